@@ -1,0 +1,147 @@
+"""Settings that every environment shares. Secrets and backends have no default here."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+from config.settings.product import *  # noqa: F403
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+SECRET_KEY = env.str("SECRET_KEY")
+# Fernet keys, newest first. The first encrypts; all of them decrypt.
+ENCRYPTION_KEYS = env.list("ENCRYPTION_KEYS")
+PUBLIC_URL = env.str("PUBLIC_URL")
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django_filters",
+    "drf_spectacular",
+    "pgtrigger",
+    "rest_framework",
+    "mithaq.core",
+    "mithaq.accounts",
+    "mithaq.ledger",
+    "mithaq.notifications",
+    "mithaq.files",
+    "mithaq.audit",
+    "mithaq.profiles",
+    "mithaq.verification",
+    "mithaq.jobs",
+    "mithaq.proposals",
+    "mithaq.chat",
+    "mithaq.contracts",
+    "mithaq.wallet",
+    "mithaq.escrow",
+    "mithaq.timesheets",
+    "mithaq.disputes",
+    "mithaq.reviews",
+    "mithaq.tickets",
+    "mithaq.invoices",
+    "mithaq.discovery",
+    "mithaq.dashboard",
+    "mithaq.privacy",
+    "mithaq.moderation",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "mithaq.core.middleware.limit_body_size",
+]
+
+ROOT_URLCONF = "config.urls"
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+LANGUAGE_CODE = "en"
+LANGUAGES = [("ar", "Arabic"), ("en", "English")]
+TIME_ZONE = "UTC"
+
+DATABASES: dict[str, Any] = {"default": env.db("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "timeout": 10,
+}
+
+REDIS_URL = env.str("REDIS_URL")
+# Deployments with different databases can share one Redis server.
+REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
+
+CACHES: dict[str, Any] = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "KEY_PREFIX": REDIS_KEY_PREFIX,
+    }
+}
+
+CHANNEL_LAYERS: dict[str, Any] = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
+CELERY_TASK_IGNORE_RESULT = True
+# A request does not wait for an unreachable broker: periodic tasks find the work later.
+CELERY_TASK_PUBLISH_RETRY = False
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+
+PAYMENT_GATEWAY_BACKEND = env.str("PAYMENT_GATEWAY_BACKEND")
+PAYOUT_PROVIDER_BACKEND = env.str("PAYOUT_PROVIDER_BACKEND")
+PUSH_SENDER_BACKEND = env.str("PUSH_SENDER_BACKEND")
+SMS_SENDER_BACKEND = env.str("SMS_SENDER_BACKEND")
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PAGINATION_CLASS": "mithaq.core.pagination.KeysetPagination",
+    "DEFAULT_SCHEMA_CLASS": "mithaq.core.schema.ErrorAwareSchema",
+    "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_FORMATTER_CLASS": "mithaq.core.error_format.ErrorFormatter",
+}
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=60),
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Mithaq API",
+    "VERSION": "0.1.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [
+        "mithaq.core.schema.name_enums",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "mithaq.core.schema.require_response_fields",
+        "mithaq.core.schema.list_error_codes",
+    ],
+}

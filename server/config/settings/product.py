@@ -1,0 +1,41 @@
+"""The marketplace's rates, periods and limits."""
+
+from datetime import timedelta
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+import environ
+
+_env = environ.Env()
+
+# Days, weeks and months in product rules start in this zone.
+BUSINESS_TIME_ZONE = ZoneInfo("Asia/Riyadh")
+
+COMMISSION_RATE = Decimal(_env.str("COMMISSION_RATE", default="0.10"))
+GATEWAY_FEE_RATE = Decimal(_env.str("GATEWAY_FEE_RATE", default="0.025"))
+VAT_RATE = Decimal(_env.str("VAT_RATE", default="0.15"))
+
+AUTO_RELEASE_PERIOD = timedelta(days=14)
+AUTO_RELEASE_REMINDER_DELAYS = (timedelta(days=7), timedelta(days=13))
+HOLDING_PERIOD = timedelta(days=3)
+PAYMENT_EXPIRY = timedelta(minutes=30)
+REVIEW_WINDOW = timedelta(days=14)
+DISPUTE_REPLY_PERIOD = timedelta(days=5)
+WEEK_QUERY_PERIOD = timedelta(days=7)
+MAX_TIMER_DURATION = timedelta(hours=8)
+
+MIN_WITHDRAWAL_AMOUNT = Decimal("50.00")
+MAX_WITHDRAWALS_PER_DAY = 3
+
+MAX_AMOUNT = Decimal("10000000.00")
+MAX_MILESTONES_PER_CONTRACT = 30
+MAX_WEEKLY_LIMIT_HOURS = 60
+MAX_JOBS_PER_DAY = 100
+MAX_PROPOSALS_PER_DAY = 100
+MAX_MESSAGE_LENGTH = 4000
+MAX_SEARCH_LENGTH = 200
+
+MAX_UPLOAD_BYTES = 50 * 1024 * 1024
+MAX_IMAGE_PIXELS = 64_000_000
+MAX_JSON_BODY_BYTES = 1024 * 1024
+MAX_SOCKET_FRAME_BYTES = 32 * 1024

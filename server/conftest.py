@@ -1,0 +1,51 @@
+import pytest
+from django.core.cache import cache
+from django.core.management import call_command
+from hypothesis import settings as hypothesis_settings
+from rest_framework.test import APIClient
+
+from mithaq.accounts.tests.factories import UserFactory
+
+hypothesis_settings.register_profile("seeded", deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+def pytest_sessionstart(session):
+    is_xdist_worker = hasattr(session.config, "workerinput")
+    if not is_xdist_worker:
+        call_command("compile_translations")
+
+
+@pytest.fixture(autouse=True)
+def clear_cache():
+    cache.clear()
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def stranger(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def agent(db):
+    return UserFactory(is_agent=True)
+
+
+@pytest.fixture
+def guest_client(db):
+    return APIClient()
+
+
+@pytest.fixture
+def create_client(db):
+    def create_authenticated_client(user):
+        client = APIClient()
+        client.force_authenticate(user)
+        return client
+
+    return create_authenticated_client

@@ -1,0 +1,26 @@
+import dev.environment  # noqa: F401
+from config.settings.base import *  # noqa: F403
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE
+
+ALLOWED_HOSTS = ["*"]
+ROOT_URLCONF = "dev.urls"
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = [
+    "corsheaders.middleware.CorsMiddleware",
+    "dev.clock.synchronize_requests",
+    *MIDDLEWARE,
+]
+
+EMAIL_BACKEND = "dev.backends.email.OutboxEmailBackend"
+
+# The browser preview runs on another port of this host.
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"dev": {"level": "INFO"}, "django.request": {"level": "ERROR"}},
+}

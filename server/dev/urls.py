@@ -1,0 +1,13 @@
+from django.urls import include, path
+
+from config.urls import handler404
+from dev import views
+
+__all__ = ["handler404", "urlpatterns"]
+
+urlpatterns = [
+    path("", include("config.urls")),
+    path("dev/outbox", views.render_outbox_page),
+    path("dev/outbox.json", views.render_outbox_json),
+    path("dev/clock", views.handle_clock),
+]

@@ -1,0 +1,41 @@
+"""Celery conventions: tasks take ids, are idempotent, and are enqueued on commit."""
+
+import logging
+from collections.abc import Callable, Iterable
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from celery import Task, current_app, shared_task
+from django.db import transaction
+
+logger = logging.getLogger(__name__)
+
+
+def enqueue_on_commit(task: Task, *args: Any) -> None:
+    """An unreachable broker is logged, not raised: a periodic task finds the same work later."""
+    transaction.on_commit(lambda: task.delay(*args), robust=True)
+
+
+def schedule_task(*, interval: timedelta) -> Callable[[Callable[[], None]], Task]:
+    """Register the decorated function as a task that Celery beat runs every `interval`."""
+
+    def register_task(function: Callable[[], None]) -> Task:
+        name = f"{function.__module__}.{function.__name__}"
+        current_app.conf.beat_schedule[name] = {
+            "task": name,
+            "schedule": interval,
+            "options": {"expires": interval.total_seconds()},
+        }
+        return shared_task(name=name)(function)
+
+    return register_task
+
+
+def process_each(object_ids: Iterable[UUID], operation: Callable[[UUID], object]) -> None:
+    """Run `operation` per id. One failure is logged and does not block the remaining ids."""
+    for object_id in object_ids:
+        try:
+            operation(object_id)
+        except Exception:
+            logger.exception("%r failed for object_id=%s", operation, object_id)

@@ -1,0 +1,44 @@
+"""Serializer fields that the apps share."""
+
+from collections.abc import Callable
+from typing import Any
+
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from mithaq.core.errors import DomainError
+from mithaq.core.money import Currency
+from mithaq.core.parsing import normalize_typed_text, parse_amount
+
+
+@extend_schema_field(OpenApiTypes.STR)
+class ParsedField(serializers.CharField):
+    """Text that `parse` converts. Its DomainError becomes this field's validation error."""
+
+    parse: Callable[[str], Any]
+
+    def to_internal_value(self, data: Any) -> Any:
+        try:
+            return self.parse(super().to_internal_value(data))
+        except DomainError as error:
+            raise serializers.ValidationError(str(error.detail), code=error.code) from error
+
+
+class AmountField(ParsedField):
+    """Reads a positive amount as people type it; writes any amount with two decimal places."""
+
+    parse = staticmethod(parse_amount)
+
+    def to_representation(self, value: Any) -> str:
+        return f"{value:.2f}"
+
+
+class TypedIntegerField(serializers.IntegerField):
+    def to_internal_value(self, data: Any) -> int:
+        return super().to_internal_value(normalize_typed_text(str(data)))
+
+
+class CurrencyField(serializers.ChoiceField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(choices=Currency.choices, **kwargs)

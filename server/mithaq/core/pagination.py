@@ -1,0 +1,82 @@
+from typing import Any
+
+from django.core import signing
+from django.db.models import Q
+from rest_framework import serializers
+from rest_framework.pagination import BasePagination
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.utils.urls import replace_query_param
+
+from mithaq.core.errors import InvalidCursorError
+from mithaq.core.validation import validate_input
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+
+class PageQuerySerializer(serializers.Serializer):
+    cursor = serializers.CharField(default=None)
+    page_size = serializers.IntegerField(
+        min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_PAGE_SIZE
+    )
+
+
+def build_after_filter(ordering: list[str], position: list[str]) -> Q:
+    """Match the rows that sort after `position`, in a form that an index can seek to."""
+    name = ordering[0].removeprefix("-")
+    lookup = "lt" if ordering[0].startswith("-") else "gt"
+    strictly_after = Q(**{f"{name}__{lookup}": position[0]})
+    if len(ordering) == 1:
+        return strictly_after
+    at_or_after = Q(**{f"{name}__{lookup}e": position[0]})
+    return at_or_after & (strictly_after | build_after_filter(ordering[1:], position[1:]))
+
+
+def get_position(row: Any, ordering: list[str]) -> list[str]:
+    values = row if isinstance(row, dict) else vars(row)
+    return [str(values[term.removeprefix("-")]) for term in ordering]
+
+
+class KeysetPagination(BasePagination):
+    """Pages by the queryset's own `order_by`, so a deep page costs what the first one does.
+
+    The ordering names non-null columns or annotations and ends with a unique one.
+    DRF's CursorPagination seeks on one column only, and falls back to offsets on ties.
+    """
+
+    next_url: str | None = None
+
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page_size = query["page_size"]
+        ordering = [str(term) for term in queryset.query.order_by]
+        signer = signing.Signer(salt=f"cursor:{request.path}:{','.join(ordering)}")
+        if query["cursor"]:
+            try:
+                position = signer.unsign_object(query["cursor"])
+            except signing.BadSignature as error:
+                raise InvalidCursorError from error
+            queryset = queryset.filter(build_after_filter(ordering, position))
+
+        rows = list(queryset[: page_size + 1])
+        if len(rows) > page_size:
+            cursor = signer.sign_object(get_position(rows[page_size - 1], ordering))
+            self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
+        return rows[:page_size]
+
+    def get_paginated_response(self, data: Any) -> Response:
+        return Response({"next": self.next_url, "results": data})
+
+    def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
+        return {
+            "type": "object",
+            "properties": {"next": {"type": "string", "nullable": True}, "results": schema},
+        }
+
+    def get_schema_operation_parameters(self, view: Any) -> list[dict[str, Any]]:
+        page_size_schema = {"type": "integer", "minimum": 1, "maximum": MAX_PAGE_SIZE}
+        return [
+            {"name": "cursor", "in": "query", "required": False, "schema": {"type": "string"}},
+            {"name": "page_size", "in": "query", "required": False, "schema": page_size_schema},
+        ]

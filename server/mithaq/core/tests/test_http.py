@@ -1,0 +1,15 @@
+from mithaq.core.tests.support import get_error
+
+
+def test_health_answers_when_database_and_cache_do(guest_client):
+    assert guest_client.get("/health").status_code == 200
+
+
+def test_unknown_path_gets_the_error_shape(guest_client):
+    assert get_error(guest_client.get("/unknown"))["code"] == "not_found"
+
+
+def test_oversized_json_body_is_refused_with_the_limit(guest_client):
+    response = guest_client.post("/health", {"text": "a" * 1024 * 1024})
+
+    assert (response.status_code, get_error(response)["params"]) == (413, {"limit_mb": 1})

@@ -1,0 +1,29 @@
+"""Each app declares its notification types in its own `notification_types` module."""
+
+from dataclasses import dataclass
+
+from django_stubs_ext import StrOrPromise
+
+
+@dataclass(frozen=True)
+class NotificationType:
+    """`title`, `body` and `link` are `str.format` templates over the notification's payload.
+
+    A payload key that ends in `amount` is formatted as money in the payload's `currency`, and one
+    that ends in `date` as a date, both in the recipient's language. `link` is a route of the app.
+    """
+
+    code: str
+    title: StrOrPromise
+    body: StrOrPromise
+    link: str
+
+
+NOTIFICATION_TYPES: dict[str, NotificationType] = {}
+
+
+def register_notification_type(
+    *, code: str, title: StrOrPromise, body: StrOrPromise, link: str
+) -> NotificationType:
+    NOTIFICATION_TYPES[code] = NotificationType(code=code, title=title, body=body, link=link)
+    return NOTIFICATION_TYPES[code]
