@@ -1,0 +1,3 @@
+from mithaq.escrow.urls import payments, release
+
+urlpatterns = [*payments.urlpatterns, *release.urlpatterns]
