@@ -1,0 +1,91 @@
+"""Contract state changes that follow a payment. The caller holds the contract's lock."""
+
+from django.utils import timezone
+
+from mithaq.contracts.locks import lock_contract
+from mithaq.contracts.models import Contract, ContractStatus, Milestone, MilestoneStatus
+from mithaq.contracts.rules import get_fundable_milestone
+from mithaq.contracts.services.events import publish_contract_change
+from mithaq.core.errors import ActionNotAllowedError
+from mithaq.proposals.models import Proposal
+
+
+def prepare_contract(*, proposal: Proposal) -> Contract:
+    """Create or refresh the awaiting_payment contract of `proposal`, and return it locked.
+
+    The caller holds the job's lock.
+    """
+    terms = {
+        "proposal_version": proposal.version,
+        "type": proposal.job.budget_type,
+        "currency": proposal.job.currency,
+        "commission_rate": proposal.commission_rate,
+        "hourly_rate": proposal.hourly_rate,
+        "weekly_limit_hours": proposal.weekly_limit_hours,
+        "status": ContractStatus.AWAITING_PAYMENT,
+        "ended_at": None,
+    }
+    contract, _ = Contract.objects.get_or_create(
+        proposal=proposal,
+        defaults={
+            "job": proposal.job,
+            "employer_id": proposal.job.employer_id,
+            "freelancer_id": proposal.freelancer_id,
+            **terms,
+        },
+    )
+    contract = lock_contract(contract.id)
+    if contract.started_at is not None:
+        raise ActionNotAllowedError(action="hire", status=contract.status)
+    Contract.objects.filter(id=contract.id).update(**terms)
+    contract.refresh_from_db()
+    copy_milestones(proposal=proposal, contract=contract)
+    return contract
+
+
+def copy_milestones(*, proposal: Proposal, contract: Contract) -> None:
+    """Update by `seq`, so that an earlier payment of the first milestone keeps its reference."""
+    proposed_milestones = list(proposal.milestones.all())
+    contract.milestones.exclude(seq__in=[item.seq for item in proposed_milestones]).delete()
+    Milestone.objects.bulk_create(
+        [
+            Milestone(
+                contract=contract,
+                seq=item.seq,
+                title=item.title,
+                amount=item.amount,
+                due_date=item.due_date,
+            )
+            for item in proposed_milestones
+        ],
+        update_conflicts=True,
+        unique_fields=["contract", "seq"],
+        update_fields=["title", "amount", "due_date"],
+    )
+
+
+def activate_contract(*, contract: Contract) -> None:
+    if contract.status != ContractStatus.AWAITING_PAYMENT:
+        raise ActionNotAllowedError(action="activate", status=contract.status)
+    contract.status = ContractStatus.ACTIVE
+    contract.started_at = timezone.now()
+    contract.save(update_fields=["status", "started_at"])
+    publish_contract_change(contract)
+
+
+def mark_milestone_funded(*, contract: Contract, milestone: Milestone) -> None:
+    if milestone != get_fundable_milestone(contract):
+        raise ActionNotAllowedError(action="fund", status=milestone.status)
+    milestone.status = MilestoneStatus.FUNDED
+    milestone.funded_at = timezone.now()
+    milestone.save(update_fields=["status", "funded_at"])
+    publish_contract_change(contract)
+
+
+def discard_unpaid_contract(*, contract: Contract) -> None:
+    """Cancel an awaiting_payment contract. The row stays because its payments refer to it."""
+    if contract.status == ContractStatus.AWAITING_PAYMENT:
+        contract.status = ContractStatus.CANCELLED
+        contract.ended_at = timezone.now()
+        contract.save(update_fields=["status", "ended_at"])
+        publish_contract_change(contract)
