@@ -70,6 +70,17 @@ class LedgerTransaction(BaseModel):
         triggers = [create_append_only_trigger()]
 
 
+class TransactionLabel(models.Model):
+    """The titles that a wallet shows for a transaction. Unlike the ledger, they can be erased."""
+
+    transaction = models.OneToOneField(
+        LedgerTransaction, primary_key=True, on_delete=models.PROTECT, related_name="label"
+    )
+    job_title = models.TextField()
+    milestone_title = models.TextField(blank=True)
+    week_start = models.DateField(null=True)
+
+
 class LedgerEntry(BaseModel):
     transaction = models.ForeignKey(
         LedgerTransaction, on_delete=models.PROTECT, related_name="entries"

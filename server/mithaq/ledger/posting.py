@@ -1,8 +1,8 @@
 """Writes one balanced transaction and updates the running totals that it touches."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import datetime
+from dataclasses import asdict, dataclass
+from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from mithaq.ledger.models import (
     EscrowAccount,
     LedgerEntry,
     LedgerTransaction,
+    TransactionLabel,
     Wallet,
     WalletEntryType,
 )
@@ -33,6 +34,13 @@ class WalletLine:
     available_at: datetime
 
 
+@dataclass(frozen=True)
+class Label:
+    job_title: str
+    milestone_title: str = ""
+    week_start: date | None = None
+
+
 def lock_wallet(*, user_id: UUID, currency: str) -> Wallet:
     """The wallet is last in the lock order: job, contract, wallet."""
     wallet, _ = Wallet.objects.select_for_update(no_key=True).get_or_create(
@@ -49,6 +57,7 @@ def post_transaction(
     currency: str,
     lines: Sequence[AccountLine | WalletLine],
     contract_id: UUID | None = None,
+    label: Label | None = None,
 ) -> None:
     """Post `lines` once per `event` and `ref_id`; a repeated call changes nothing."""
     ledger_transaction, is_new = LedgerTransaction.objects.get_or_create(
@@ -65,6 +74,8 @@ def post_transaction(
         if line.amount != 0
     ]
     LedgerEntry.objects.bulk_create(entries)
+    if label is not None:
+        TransactionLabel.objects.create(transaction=ledger_transaction, **asdict(label))
 
 
 def _apply_account_line(ledger_transaction: LedgerTransaction, line: AccountLine) -> LedgerEntry:

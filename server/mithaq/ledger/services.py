@@ -1,8 +1,10 @@
 """Every way that money moves. Callers hold the lock of the contract or wallet concerned.
 
-The ledger is append-only, so it holds ids and amounts, never text that a user wrote.
+The ledger is append-only, so it holds ids and amounts, never text that a user wrote. A `label`
+puts such text beside it, for the wallet's history.
 """
 
+from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,8 +12,8 @@ from django.conf import settings
 from django.utils import timezone
 
 from mithaq.core.money import ZERO, CommissionSplit, split_commission
-from mithaq.ledger.models import Account, WalletEntryType
-from mithaq.ledger.posting import AccountLine, WalletLine, post_transaction
+from mithaq.ledger.models import Account, TransactionLabel, WalletEntryType
+from mithaq.ledger.posting import AccountLine, Label, WalletLine, post_transaction
 
 
 def record_charge(
@@ -39,6 +41,7 @@ def record_release(
     currency: str,
     gross: Decimal,
     commission_rate: Decimal,
+    label: Label | None = None,
 ) -> CommissionSplit:
     """Pay the milestone or week `ref_id` from escrow. The net is pending for HOLDING_PERIOD."""
     split = split_commission(gross, commission_rate)
@@ -54,6 +57,7 @@ def record_release(
             WalletLine(freelancer_id, WalletEntryType.COMMISSION, -split.commission, available_at),
             AccountLine(Account.COMMISSION, split.commission),
         ],
+        label=label,
     )
     return split
 
@@ -81,7 +85,13 @@ def record_card_refund(
 
 
 def record_wallet_refund(
-    *, refund_id: UUID, contract_id: UUID, employer_id: UUID, currency: str, amount: Decimal
+    *,
+    refund_id: UUID,
+    contract_id: UUID,
+    employer_id: UUID,
+    currency: str,
+    amount: Decimal,
+    label: Label | None = None,
 ) -> None:
     """Redirect a card refund that the gateway refused to the employer's wallet."""
     post_transaction(
@@ -93,6 +103,7 @@ def record_wallet_refund(
             AccountLine(Account.CARD_REFUNDS, -amount),
             WalletLine(employer_id, WalletEntryType.REFUND, amount, timezone.now()),
         ],
+        label=label,
     )
 
 
@@ -122,3 +133,7 @@ def record_withdrawal_reversal(
             WalletLine(user_id, WalletEntryType.WITHDRAWAL_REVERSAL, amount, timezone.now()),
         ],
     )
+
+
+def erase_labels(*, contract_ids: Iterable[UUID]) -> None:
+    TransactionLabel.objects.filter(transaction__contract_id__in=contract_ids).delete()
