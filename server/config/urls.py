@@ -5,6 +5,7 @@ urlpatterns = [
     path("", include("mithaq.accounts.urls")),
     path("", include("mithaq.notifications.urls")),
     path("", include("mithaq.files.urls")),
+    path("", include("mithaq.audit.urls")),
     path("", include("mithaq.profiles.urls")),
     path("", include("mithaq.verification.urls")),
     path("", include("mithaq.jobs.urls")),

@@ -1,5 +1,6 @@
 import uuid
 
+import pgtrigger
 from django.conf import settings
 from django.db import models
 from django.utils import timezone
@@ -11,6 +12,10 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+def create_append_only_trigger() -> pgtrigger.Protect:
+    return pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)
 
 
 class IdempotencyRecord(BaseModel):

@@ -3,7 +3,7 @@ from django.db import models
 from django.db.models import Q
 
 from mithaq.accounts.models import User
-from mithaq.core.models import BaseModel
+from mithaq.core.models import BaseModel, create_append_only_trigger
 from mithaq.core.money import ZERO, Currency, create_amount_column
 
 
@@ -33,6 +33,7 @@ class Wallet(BaseModel):
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="wallets", db_index=False)
     currency = models.CharField(max_length=3, choices=Currency)
     balance = create_amount_column(default=ZERO)
+    withdrawn_total = create_amount_column(default=ZERO)
     entry_count = models.PositiveIntegerField(default=0)
 
     class Meta:
@@ -53,10 +54,6 @@ class EscrowAccount(models.Model):
         constraints = [
             models.CheckConstraint(condition=Q(balance__gte=0), name="escrow_balance_not_negative")
         ]
-
-
-def create_append_only_trigger() -> pgtrigger.Protect:
-    return pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)
 
 
 class LedgerTransaction(BaseModel):

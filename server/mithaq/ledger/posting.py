@@ -93,7 +93,9 @@ def _apply_wallet_line(ledger_transaction: LedgerTransaction, line: WalletLine) 
     wallet = lock_wallet(user_id=line.user_id, currency=ledger_transaction.currency)
     wallet.balance += line.amount
     wallet.entry_count += 1
-    wallet.save(update_fields=["balance", "entry_count"])
+    if line.type in (WalletEntryType.WITHDRAWAL, WalletEntryType.WITHDRAWAL_REVERSAL):
+        wallet.withdrawn_total -= line.amount
+    wallet.save(update_fields=["balance", "withdrawn_total", "entry_count"])
     return LedgerEntry(
         transaction=ledger_transaction,
         account=Account.WALLET,

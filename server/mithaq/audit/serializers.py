@@ -1,0 +1,69 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from mithaq.accounts.request_user import get_user
+from mithaq.accounts.summaries import UserSummarySerializer
+from mithaq.audit.models import ApprovalOutcome, AuditAction, Case, CaseAction, CaseQueue
+from mithaq.audit.selectors import get_allowed_actions
+
+MAX_REASON_LENGTH = 500
+MAX_HISTORY_LENGTH = 50
+
+
+class QueueSummarySerializer(serializers.Serializer):
+    queue = serializers.ChoiceField(CaseQueue.choices)
+    open_count = serializers.IntegerField()
+    oldest_created_at = serializers.DateTimeField(allow_null=True)
+
+
+class CaseQuerySerializer(serializers.Serializer):
+    queue = serializers.ChoiceField(CaseQueue.choices)
+
+
+class CaseSerializer(serializers.Serializer):
+    """What every agent may see of a case, before claiming it."""
+
+    id = serializers.UUIDField()
+    queue = serializers.ChoiceField(CaseQueue.choices)
+    subject_id = serializers.UUIDField()
+    requester = UserSummarySerializer()
+    counterparty = UserSummarySerializer(allow_null=True)
+    agent_name = serializers.CharField(source="agent.name", allow_null=True)
+    created_at = serializers.DateTimeField()
+    closed_at = serializers.DateTimeField(allow_null=True)
+    outcome = serializers.CharField(allow_blank=True)
+    allowed_actions = serializers.SerializerMethodField()
+
+    @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(CaseAction.choices)))
+    def get_allowed_actions(self, case: Case) -> list[CaseAction]:
+        return get_allowed_actions(case=case, agent=get_user(self.context["request"]))
+
+
+class AuditRecordSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    action = serializers.ChoiceField(AuditAction.choices)
+    actor_name = serializers.CharField(source="actor.name")
+    created_at = serializers.DateTimeField()
+
+
+class CaseDetailSerializer(CaseSerializer):
+    history = serializers.SerializerMethodField()
+
+    @extend_schema_field(AuditRecordSerializer(many=True))
+    def get_history(self, case: Case) -> Any:
+        records = case.records.select_related("actor").order_by("-created_at")
+        return AuditRecordSerializer(records[:MAX_HISTORY_LENGTH], many=True).data
+
+
+class ApprovalDecisionSerializer(serializers.Serializer):
+    outcome = serializers.ChoiceField(ApprovalOutcome.choices)
+    reason = serializers.CharField(max_length=MAX_REASON_LENGTH, allow_blank=True, default="")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["outcome"] == ApprovalOutcome.REJECTED and not attrs["reason"]:
+            raise serializers.ValidationError(
+                {"reason": "Outcome rejected requires a reason."}, code="required"
+            )
+        return attrs

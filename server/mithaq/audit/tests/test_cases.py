@@ -1,0 +1,187 @@
+from datetime import timedelta
+from functools import partial
+
+import pytest
+from django.db import DatabaseError, IntegrityError
+from django.http import Http404
+from django.utils import timezone
+
+from mithaq.accounts.tests.factories import UserFactory
+from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError, CaseNotClaimedError
+from mithaq.audit.models import AuditRecord, CaseQueue
+from mithaq.audit.services import (
+    access_case,
+    cancel_case,
+    claim_case,
+    decide_case,
+    open_case,
+    unclaim_case,
+)
+from mithaq.audit.tests.factories import CaseFactory
+from mithaq.core.tests.support import count_queries, get_error, run_concurrently
+
+QUEUE_PATH = "/agent/cases?queue=verification"
+
+
+@pytest.fixture
+def client(create_client, agent):
+    return create_client(agent)
+
+
+@pytest.fixture
+def other_agent(db):
+    return UserFactory(is_agent=True)
+
+
+def list_case_ids(client):
+    return [case["id"] for case in client.get(QUEUE_PATH).json()["results"]]
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("get", "/agent/queues"),
+        ("get", QUEUE_PATH),
+        ("get", "/agent/cases/{id}"),
+        ("post", "/agent/cases/{id}/claim"),
+        ("post", "/agent/cases/{id}/unclaim"),
+    ],
+)
+def test_console_refuses_user_who_is_not_an_agent(create_client, user, method, path):
+    case = CaseFactory()
+
+    response = getattr(create_client(user), method)(path.format(id=case.id))
+
+    assert response.status_code == 403
+
+
+def test_queue_lists_oldest_case_first(client):
+    newer_case = CaseFactory()
+    older_case = CaseFactory(created_at=timezone.now() - timedelta(days=1))
+
+    assert list_case_ids(client) == [str(older_case.id), str(newer_case.id)]
+
+
+def test_queue_omits_cancelled_case(client):
+    case = CaseFactory()
+
+    cancel_case(queue=case.queue, subject_id=case.subject_id)
+
+    assert list_case_ids(client) == []
+
+
+def test_queue_query_count_is_independent_of_page_size(client, other_agent):
+    CaseFactory.create_batch(5, agent=other_agent)
+
+    query_counts = {
+        count_queries(partial(client.get, f"{QUEUE_PATH}&page_size={size}")) for size in (1, 5)
+    }
+
+    assert len(query_counts) == 1
+
+
+def test_summary_counts_open_cases_per_queue(client):
+    CaseFactory.create_batch(2)
+    CaseFactory(closed_at=timezone.now())
+
+    counts = {row["queue"]: row["open_count"] for row in client.get("/agent/queues").json()}
+
+    assert (counts["verification"], counts["payout_method"]) == (2, 0)
+
+
+def test_subject_has_one_open_case(db):
+    case = CaseFactory()
+
+    reopened_case = open_case(
+        queue=case.queue, subject_id=case.subject_id, requester_id=case.requester_id
+    )
+
+    assert reopened_case == case
+
+
+def test_claim_allows_deciding(client):
+    response = client.post(f"/agent/cases/{CaseFactory().id}/claim")
+
+    assert response.json()["allowed_actions"] == ["decide", "unclaim"]
+
+
+@pytest.mark.parametrize("role", ["requester", "counterparty"])
+def test_agent_cannot_claim_own_case(client, agent, role):
+    case = CaseFactory(**{role: agent})
+
+    assert client.post(f"/agent/cases/{case.id}/claim").status_code == 404
+
+
+@pytest.mark.parametrize("role", ["requester", "counterparty"])
+def test_database_refuses_party_as_agent(agent, role):
+    with pytest.raises(IntegrityError, match="case_agent_is_not_a_party"):
+        CaseFactory(agent=agent, **{role: agent})
+
+
+def test_claimed_case_refuses_second_agent(client, other_agent):
+    response = client.post(f"/agent/cases/{CaseFactory(agent=other_agent).id}/claim")
+
+    assert get_error(response)["code"] == "case_already_claimed"
+
+
+def test_unclaimed_case_accepts_second_agent(client, other_agent):
+    case = CaseFactory(agent=other_agent)
+
+    unclaim_case(agent=other_agent, case_id=case.id)
+
+    assert client.post(f"/agent/cases/{case.id}/claim").status_code == 200
+
+
+def test_claim_of_former_agent_lapses(client, user):
+    assert client.post(f"/agent/cases/{CaseFactory(agent=user).id}/claim").status_code == 200
+
+
+def test_only_claim_holder_can_decide(agent, other_agent):
+    with pytest.raises(CaseNotClaimedError):
+        decide_case(agent=agent, case=CaseFactory(agent=other_agent), outcome="approved")
+
+
+def test_claim_gives_no_access_through_another_queue(agent):
+    case = CaseFactory(agent=agent)
+
+    with pytest.raises(Http404):
+        access_case(agent=agent, case_id=case.id, queue=CaseQueue.PAYOUT_METHOD)
+
+
+def test_every_step_is_audited(client, agent):
+    case = CaseFactory()
+
+    claim_case(agent=agent, case_id=case.id)
+    access_case(agent=agent, case_id=case.id, queue=case.queue)
+    decide_case(agent=agent, case=case, outcome="approved")
+
+    history = client.get(f"/agent/cases/{case.id}").json()["history"]
+    assert [record["action"] for record in history] == ["decided", "viewed", "claimed"]
+
+
+@pytest.mark.parametrize(
+    "change", [lambda records: records.update(details={}), lambda records: records.delete()]
+)
+def test_audit_log_is_append_only(agent, change):
+    claim_case(agent=agent, case_id=CaseFactory().id)
+
+    with pytest.raises(DatabaseError, match="Cannot update or delete"):
+        change(AuditRecord.objects.all())
+
+
+@pytest.mark.django_db(transaction=True)
+def test_one_of_two_concurrent_claims_succeeds(agent, other_agent):
+    claim = partial(claim_case, case_id=CaseFactory().id)
+
+    results = run_concurrently(partial(claim, agent=agent), partial(claim, agent=other_agent))
+
+    assert {type(result) for result in results} == {type(None), CaseAlreadyClaimedError}
+
+
+@pytest.mark.django_db(transaction=True)
+def test_one_of_two_concurrent_decisions_succeeds(agent):
+    decide = partial(decide_case, agent=agent, case=CaseFactory(agent=agent), outcome="approved")
+
+    results = run_concurrently(decide, decide)
+
+    assert {type(result) for result in results} == {type(None), CaseClosedError}
