@@ -148,6 +148,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /files:
+    post:
+      operationId: files_create
+      tags:
+      - files
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /files/{file_id}:
+    get:
+      operationId: files_retrieve
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - files
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /health:
     get:
       operationId: health_retrieve
@@ -176,6 +236,39 @@ paths:
                 $ref: '#/components/schemas/ErrorReply'
 components:
   schemas:
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        content_type:
+          type: string
+        size:
+          type: integer
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+        url:
+          type: string
+          description: Relative to the API's address.
+        thumbnail_url:
+          type: string
+          nullable: true
+      required:
+      - content_type
+      - height
+      - id
+      - name
+      - size
+      - thumbnail_url
+      - url
+      - width
     AuditAction:
       enum:
       - claimed
@@ -376,6 +469,20 @@ components:
       - oldest_created_at
       - open_count
       - queue
+    UploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        name:
+          type: string
+          minLength: 1
+          description: The display name. A phone percent-encodes the file name of
+            a part.
+          maxLength: 255
+      required:
+      - file
     UserSummary:
       type: object
       description: What anyone may see of a user.
@@ -410,13 +517,17 @@ components:
       - case_closed
       - case_not_claimed
       - empty
+      - empty_file
       - error
+      - file_too_large
       - idempotency_key_required
       - idempotency_key_reused
+      - image_too_large
       - invalid
       - invalid_amount
       - invalid_choice
       - invalid_cursor
+      - invalid_image
       - max_length
       - max_value
       - min_length

@@ -65,4 +65,5 @@ def create_download_response(request: Request, file: StoredFile) -> FileResponse
         content_type="image/webp" if is_thumbnail else file.content_type,
     )
     response["Cache-Control"] = "private, max-age=86400"
+    response["Content-Security-Policy"] = "sandbox; default-src 'none'"
     return response

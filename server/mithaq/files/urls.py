@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.files.views import OwnFileView, UploadView
+
+urlpatterns = [
+    path("files", UploadView.as_view()),
+    path("files/<uuid:file_id>", OwnFileView.as_view()),
+]
