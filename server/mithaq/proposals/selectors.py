@@ -1,0 +1,111 @@
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from django.db import models
+from django.db.models import Avg, Case, Count, Exists, OuterRef, Q, QuerySet, When
+from django.db.models.functions import Coalesce
+
+from mithaq.accounts.models import User
+from mithaq.core.money import round_amount
+from mithaq.jobs.models import Job, JobStatus
+from mithaq.proposals.models import Invitation, InvitationStatus, Proposal, ProposalStatus
+
+
+class ProposalSort(models.TextChoices):
+    NEWEST = "newest"
+    PRICE = "price"
+    RATING = "rating"
+
+
+class ProposalGroup(models.TextChoices):
+    ACTIVE = "active"
+    SHORTLISTED = "shortlisted"
+    DECLINED = "declined"
+
+
+NEWEST_FIRST = ["-created_at", "-id"]
+PRICE = Coalesce("amount", "hourly_rate")
+IS_ACTIVE = Q(status__in=[ProposalStatus.SUBMITTED, ProposalStatus.HIRED])
+
+ORDERING_BY_SORT = {
+    ProposalSort.NEWEST: NEWEST_FIRST,
+    ProposalSort.PRICE: ["sort_price", *NEWEST_FIRST],
+    ProposalSort.RATING: ["-sort_rating", "-sort_rating_count", *NEWEST_FIRST],
+}
+FILTER_BY_GROUP = {
+    ProposalGroup.ACTIVE: IS_ACTIVE,
+    ProposalGroup.SHORTLISTED: IS_ACTIVE & Q(is_shortlisted=True),
+    ProposalGroup.DECLINED: Q(status=ProposalStatus.DECLINED),
+}
+
+
+def select_proposals() -> QuerySet[Proposal]:
+    is_invited = Invitation.objects.filter(job=OuterRef("job"), freelancer=OuterRef("freelancer"))
+    return (
+        Proposal.objects.select_related(
+            "job__employer__employer_profile", "freelancer__freelancer_profile"
+        )
+        .prefetch_related("milestones")
+        .annotate(is_invited=Exists(is_invited), hired_contract_id=Case(When(status=ProposalStatus.HIRED, then="contract__id")))
+    )
+
+
+def select_visible_proposals(user: User) -> QuerySet[Proposal]:
+    return select_proposals().filter(Q(freelancer=user) | Q(job__employer=user))
+
+
+def select_sent_proposals(*, freelancer: User, status: str | None) -> QuerySet[Proposal]:
+    proposals = select_proposals().filter(freelancer=freelancer).order_by(*NEWEST_FIRST)
+    return proposals.filter(status=status) if status else proposals
+
+
+def select_job_proposals(
+    *, job: Job, group: ProposalGroup, sort: ProposalSort
+) -> QuerySet[Proposal]:
+    return (
+        select_proposals()
+        .filter(FILTER_BY_GROUP[group], job=job)
+        .annotate(
+            sort_price=PRICE,
+            sort_rating=Coalesce("freelancer__freelancer_profile__rating_avg", Decimal(0)),
+            sort_rating_count=Coalesce("freelancer__freelancer_profile__rating_count", 0),
+        )
+        .order_by(*ORDERING_BY_SORT[sort])
+    )
+
+
+def summarize_job_proposals(job: Job) -> dict[str, Any]:
+    counts = {
+        f"{group}_count": Count("id", filter=condition)
+        for group, condition in FILTER_BY_GROUP.items()
+    }
+    summary = job.proposals.aggregate(average_price=Avg(PRICE, filter=IS_ACTIVE), **counts)
+    average_price = summary["average_price"]
+    return {**summary, "job": job, "average_price": average_price and round_amount(average_price)}
+
+
+def select_published_jobs() -> QuerySet[Job]:
+    return Job.objects.exclude(status=JobStatus.DRAFT).select_related("employer__employer_profile")
+
+
+def select_pending_invitations(freelancer: User) -> QuerySet[Invitation]:
+    return (
+        freelancer.invitations.filter(status=InvitationStatus.PENDING, job__status=JobStatus.OPEN)
+        .select_related("job__employer__employer_profile")
+        .order_by(*NEWEST_FIRST)
+    )
+
+
+def select_invitable_jobs(*, employer: User, freelancer_id: UUID) -> QuerySet[Job]:
+    """The employer's open jobs, each marked with what the freelancer already has on it."""
+    on_job = {"job": OuterRef("id"), "freelancer_id": freelancer_id}
+    return (
+        employer.jobs.filter(status=JobStatus.OPEN)
+        .select_related("employer__employer_profile")
+        .annotate(
+            is_invited=Exists(Invitation.objects.filter(**on_job)),
+            has_proposed=Exists(Proposal.objects.filter(**on_job)),
+        )
+        .order_by(*NEWEST_FIRST)
+    )

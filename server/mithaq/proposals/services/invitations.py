@@ -1,0 +1,68 @@
+from uuid import UUID
+
+from django.conf import settings
+from django.db import transaction
+
+from mithaq.accounts.models import User
+from mithaq.core.business_time import get_business_date, get_day_start
+from mithaq.core.errors import ActionNotAllowedError
+from mithaq.jobs.locks import lock_job
+from mithaq.jobs.models import Job, JobStatus
+from mithaq.notifications.events import publish_change
+from mithaq.notifications.services import notify_user
+from mithaq.proposals import notification_types
+from mithaq.proposals.errors import (
+    DuplicateInvitationError,
+    InvitationLimitError,
+    InviteeAlreadyProposedError,
+    JobNotAcceptingProposalsError,
+    SelfInvitationError,
+)
+from mithaq.proposals.models import Invitation, InvitationStatus
+
+
+@transaction.atomic
+def invite_freelancer(*, job_id: UUID, freelancer: User, message: str = "") -> Invitation:
+    job = lock_job(job_id)
+    check_can_invite(job=job, freelancer=freelancer)
+    invitation = Invitation.objects.create(job=job, freelancer=freelancer, message=message)
+    notify_user(
+        user_id=freelancer.id,
+        notification_type=notification_types.INVITATION_RECEIVED,
+        payload={"job_id": job.id, "job_title": job.title, "employer_name": job.employer.name},
+    )
+    publish_change(user_ids=[job.employer_id, freelancer.id], resources=["invitations"])
+    return invitation
+
+
+@transaction.atomic
+def decline_invitation(*, invitation: Invitation) -> None:
+    job = lock_job(invitation.job_id)
+    invitation.refresh_from_db(fields=["status"])
+    if invitation.status != InvitationStatus.PENDING:
+        raise ActionNotAllowedError(action="decline", status=invitation.status)
+    invitation.status = InvitationStatus.DECLINED
+    invitation.save(update_fields=["status"])
+    freelancer = invitation.freelancer
+    notify_user(
+        user_id=job.employer_id,
+        notification_type=notification_types.INVITATION_DECLINED,
+        payload={"job_id": job.id, "job_title": job.title, "freelancer_name": freelancer.name},
+    )
+    publish_change(user_ids=[job.employer_id, freelancer.id], resources=["invitations"])
+
+
+def check_can_invite(*, job: Job, freelancer: User) -> None:
+    if job.employer_id == freelancer.id:
+        raise SelfInvitationError
+    if job.status != JobStatus.OPEN:
+        raise JobNotAcceptingProposalsError(status=job.status)
+    if job.proposals.filter(freelancer=freelancer).exists():
+        raise InviteeAlreadyProposedError
+    if job.invitations.filter(freelancer=freelancer).exists():
+        raise DuplicateInvitationError
+    sent_today = Invitation.objects.filter(
+        job__employer_id=job.employer_id, created_at__gte=get_day_start(get_business_date())
+    )
+    if sent_today.count() >= settings.MAX_INVITATIONS_PER_DAY:
+        raise InvitationLimitError(limit=settings.MAX_INVITATIONS_PER_DAY)

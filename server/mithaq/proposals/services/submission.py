@@ -1,0 +1,101 @@
+"""The freelancer's writes."""
+
+from uuid import UUID
+
+from django.conf import settings
+from django.db import transaction
+
+from mithaq.accounts.models import User
+from mithaq.core.business_time import get_business_date, get_day_start
+from mithaq.jobs.locks import lock_job
+from mithaq.jobs.models import Job, JobStatus
+from mithaq.proposals import notification_types
+from mithaq.proposals.actions import ProposalAction, lock_proposal_for_action
+from mithaq.proposals.eligibility import check_can_propose
+from mithaq.proposals.errors import (
+    DuplicateProposalError,
+    JobNotAcceptingProposalsError,
+    OwnJobProposalError,
+    ProposalLimitError,
+)
+from mithaq.proposals.models import InvitationStatus, Proposal, ProposalMilestone, ProposalStatus
+from mithaq.proposals.services.events import notify_about_proposal, publish_proposal_change
+from mithaq.proposals.terms import ProposalTerms, validate_terms
+
+
+@transaction.atomic
+def submit_proposal(*, job_id: UUID, freelancer: User, terms: ProposalTerms) -> Proposal:
+    job = lock_job(job_id)
+    check_can_propose(job=job, freelancer=freelancer)
+    proposal = Proposal(job=job, freelancer=freelancer, commission_rate=settings.COMMISSION_RATE)
+    save_terms(proposal, terms)
+    update_proposal_count(job)
+    job.invitations.filter(freelancer=freelancer).update(status=InvitationStatus.ACCEPTED)
+    notify_about_proposal(
+        user_id=job.employer_id,
+        proposal=proposal,
+        notification_type=notification_types.PROPOSAL_RECEIVED,
+    )
+    publish_proposal_change(proposal)
+    return proposal
+
+
+@transaction.atomic
+def edit_proposal(*, proposal_id: UUID, user: User, terms: ProposalTerms) -> Proposal:
+    """Replace the terms. The proposal keeps the commission rate that it was sent with."""
+    proposal = lock_proposal_for_action(
+        proposal_id=proposal_id, user=user, action=ProposalAction.EDIT
+    )
+    proposal.version += 1
+    proposal.milestones.all().delete()
+    save_terms(proposal, terms)
+    notify_about_proposal(
+        user_id=proposal.job.employer_id,
+        proposal=proposal,
+        notification_type=notification_types.PROPOSAL_EDITED,
+        # A series of corrections reaches the employer once a day.
+        deduplication_key=f"{proposal.id}:{get_business_date()}",
+    )
+    publish_proposal_change(proposal)
+    return proposal
+
+
+@transaction.atomic
+def withdraw_proposal(*, proposal_id: UUID, user: User) -> Proposal:
+    proposal = lock_proposal_for_action(
+        proposal_id=proposal_id, user=user, action=ProposalAction.WITHDRAW
+    )
+    proposal.status = ProposalStatus.WITHDRAWN
+    proposal.save(update_fields=["status"])
+    update_proposal_count(proposal.job)
+    notify_about_proposal(
+        user_id=proposal.job.employer_id,
+        proposal=proposal,
+        notification_type=notification_types.PROPOSAL_WITHDRAWN,
+    )
+    publish_proposal_change(proposal)
+    return proposal
+
+
+def save_terms(proposal: Proposal, terms: ProposalTerms) -> None:
+    validate_terms(terms, budget_type=proposal.job.budget_type)
+    proposal.cover_letter = terms.cover_letter
+    proposal.amount = terms.amount
+    proposal.hourly_rate = terms.hourly_rate
+    proposal.weekly_limit_hours = terms.weekly_limit_hours
+    proposal.save()
+    ProposalMilestone.objects.bulk_create(
+        ProposalMilestone(
+            proposal=proposal,
+            seq=seq,
+            title=milestone.title,
+            amount=milestone.amount,
+            due_date=milestone.due_date,
+        )
+        for seq, milestone in enumerate(terms.milestones, start=1)
+    )
+
+
+def update_proposal_count(job: Job) -> None:
+    job.proposal_count = job.proposals.exclude(status=ProposalStatus.WITHDRAWN).count()
+    job.save(update_fields=["proposal_count"])
