@@ -234,6 +234,506 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /invitations:
+    get:
+      operationId: invitations_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - invitations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvitationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: invitations_create
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /invitations/{invitation_id}/decline:
+    post:
+      operationId: invitations_decline_create
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /invitations/jobs:
+    get:
+      operationId: invitations_jobs_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: freelancer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - invitations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvitableJobList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/{job_id}/proposals:
+    get:
+      operationId: jobs_proposals_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: group
+        schema:
+          enum:
+          - active
+          - shortlisted
+          - declined
+          type: string
+          default: active
+          minLength: 1
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - price
+          - rating
+          type: string
+          default: newest
+          minLength: 1
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProposalList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: jobs_proposals_create
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposalTermsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/{job_id}/proposals/eligibility:
+    get:
+      operationId: jobs_proposals_eligibility_retrieve
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProposalEligibility'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/{job_id}/proposals/summary:
+    get:
+      operationId: jobs_proposals_summary_retrieve
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobProposalsSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals:
+    get:
+      operationId: proposals_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - submitted
+          - withdrawn
+          - declined
+          - hired
+          type: string
+          minLength: 1
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProposalList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{proposal_id}:
+    get:
+      operationId: proposals_retrieve
+      parameters:
+      - in: path
+        name: proposal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    put:
+      operationId: proposals_update
+      parameters:
+      - in: path
+        name: proposal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposalTermsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{proposal_id}/decline:
+    post:
+      operationId: proposals_decline_create
+      parameters:
+      - in: path
+        name: proposal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{proposal_id}/shortlist:
+    post:
+      operationId: proposals_shortlist_create
+      parameters:
+      - in: path
+        name: proposal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{proposal_id}/unshortlist:
+    post:
+      operationId: proposals_unshortlist_create
+      parameters:
+      - in: path
+        name: proposal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{proposal_id}/withdraw:
+    post:
+      operationId: proposals_withdraw_create
+      parameters:
+      - in: path
+        name: proposal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/preview:
+    post:
+      operationId: proposals_preview_create
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EarningsPreviewRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProposalEarnings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
 components:
   schemas:
     Attachment:
@@ -294,6 +794,11 @@ components:
       - actor_name
       - created_at
       - id
+    BudgetType:
+      enum:
+      - fixed
+      - hourly
+      type: string
     Case:
       type: object
       description: What every agent may see of a case, before claiming it.
@@ -403,6 +908,66 @@ components:
       - verification
       - payout_method
       type: string
+    Currency:
+      enum:
+      - SAR
+      - AED
+      - EGP
+      - USD
+      type: string
+    EarningsPreviewRequest:
+      type: object
+      properties:
+        hourly_rate:
+          type: string
+          nullable: true
+          minLength: 1
+        weekly_limit_hours:
+          type: integer
+          maximum: 60
+          minimum: 1
+          nullable: true
+        milestone_amounts:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 30
+        proposal_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The proposal being edited, whose rate applies.
+    EmployerSummary:
+      type: object
+      description: What anyone may see of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        country:
+          type: string
+        avatar_url:
+          type: string
+        is_verified:
+          type: boolean
+        rating_avg:
+          type: number
+          format: double
+          readOnly: true
+        rating_count:
+          type: integer
+          readOnly: true
+      required:
+      - avatar_url
+      - country
+      - id
+      - is_verified
+      - name
+      - rating_avg
+      - rating_count
     ErrorDetail:
       type: object
       properties:
@@ -434,6 +999,40 @@ components:
       required:
       - errors
       - type
+    FreelancerSummary:
+      type: object
+      description: What anyone may see of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        country:
+          type: string
+        avatar_url:
+          type: string
+        is_verified:
+          type: boolean
+        headline:
+          type: string
+          readOnly: true
+        rating_avg:
+          type: number
+          format: double
+          readOnly: true
+        rating_count:
+          type: integer
+          readOnly: true
+      required:
+      - avatar_url
+      - country
+      - headline
+      - id
+      - is_verified
+      - name
+      - rating_avg
+      - rating_count
     Health:
       type: object
       properties:
@@ -441,6 +1040,103 @@ components:
           type: boolean
       required:
       - is_healthy
+    InvitableJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        budget_type:
+          $ref: '#/components/schemas/BudgetType'
+        budget_min:
+          type: string
+        budget_max:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        employer:
+          $ref: '#/components/schemas/EmployerSummary'
+        is_invited:
+          type: boolean
+        has_proposed:
+          type: boolean
+      required:
+      - budget_max
+      - budget_min
+      - budget_type
+      - currency
+      - employer
+      - has_proposed
+      - id
+      - is_invited
+      - status
+      - title
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job:
+          $ref: '#/components/schemas/ProposalJob'
+        message:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - job
+      - message
+    InvitationInputRequest:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+        freelancer_id:
+          type: string
+          format: uuid
+        message:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - freelancer_id
+      - job_id
+    JobProposalsSummary:
+      type: object
+      properties:
+        job:
+          $ref: '#/components/schemas/ProposalJob'
+        active_count:
+          type: integer
+        shortlisted_count:
+          type: integer
+        declined_count:
+          type: integer
+        average_price:
+          type: string
+          nullable: true
+          description: Over the active proposals.
+      required:
+      - active_count
+      - average_price
+      - declined_count
+      - job
+      - shortlisted_count
+    JobStatus:
+      enum:
+      - draft
+      - open
+      - closed
+      - filled
+      type: string
     PaginatedCaseList:
       type: object
       properties:
@@ -454,6 +1150,274 @@ components:
       required:
       - next
       - results
+    PaginatedInvitableJobList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvitableJob'
+      required:
+      - next
+      - results
+    PaginatedInvitationList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
+      required:
+      - next
+      - results
+    PaginatedProposalList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Proposal'
+      required:
+      - next
+      - results
+    Proposal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job:
+          $ref: '#/components/schemas/ProposalJob'
+        freelancer:
+          $ref: '#/components/schemas/FreelancerSummary'
+        status:
+          $ref: '#/components/schemas/ProposalStatus'
+        decline_reason:
+          allOf:
+          - $ref: '#/components/schemas/ProposalDeclineReason'
+          nullable: true
+          readOnly: true
+        version:
+          type: integer
+        cover_letter:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        price:
+          type: string
+          description: Equals amount or hourly_rate, whichever is set.
+        amount:
+          type: string
+          nullable: true
+        hourly_rate:
+          type: string
+          nullable: true
+        weekly_limit_hours:
+          type: integer
+          nullable: true
+        milestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposalMilestone'
+        earnings:
+          allOf:
+          - $ref: '#/components/schemas/ProposalEarnings'
+          readOnly: true
+        is_shortlisted:
+          type: boolean
+        is_invited:
+          type: boolean
+        is_author:
+          type: boolean
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposalAction'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - allowed_actions
+      - amount
+      - contract_id
+      - cover_letter
+      - created_at
+      - currency
+      - decline_reason
+      - earnings
+      - freelancer
+      - hourly_rate
+      - id
+      - is_author
+      - is_invited
+      - is_shortlisted
+      - job
+      - milestones
+      - price
+      - status
+      - version
+      - weekly_limit_hours
+    ProposalAction:
+      enum:
+      - edit
+      - withdraw
+      - hire
+      - shortlist
+      - unshortlist
+      - decline
+      type: string
+    ProposalDeclineReason:
+      enum:
+      - employer_decision
+      - job_filled
+      - job_closed
+      type: string
+    ProposalEarnings:
+      type: object
+      description: The whole of a fixed proposal, or one full week of an hourly one.
+      properties:
+        gross:
+          type: string
+        commission:
+          type: string
+        net:
+          type: string
+        commission_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,4})?$
+      required:
+      - commission
+      - commission_rate
+      - gross
+      - net
+    ProposalEligibility:
+      type: object
+      properties:
+        job:
+          $ref: '#/components/schemas/ProposalJob'
+        refusal_code:
+          type: string
+          nullable: true
+          description: The ErrorCode that sending a proposal would get.
+        refusal_params:
+          type: object
+          additionalProperties: {}
+        proposal_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The caller's own proposal.
+      required:
+      - job
+      - proposal_id
+      - refusal_code
+      - refusal_params
+    ProposalJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        budget_type:
+          $ref: '#/components/schemas/BudgetType'
+        budget_min:
+          type: string
+        budget_max:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        employer:
+          $ref: '#/components/schemas/EmployerSummary'
+      required:
+      - budget_max
+      - budget_min
+      - budget_type
+      - currency
+      - employer
+      - id
+      - status
+      - title
+    ProposalMilestone:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        amount:
+          type: string
+        due_date:
+          type: string
+          format: date
+      required:
+      - amount
+      - due_date
+      - title
+    ProposalMilestoneRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        amount:
+          type: string
+          minLength: 1
+        due_date:
+          type: string
+          format: date
+      required:
+      - amount
+      - due_date
+      - title
+    ProposalStatus:
+      enum:
+      - submitted
+      - withdrawn
+      - declined
+      - hired
+      type: string
+    ProposalTermsRequest:
+      type: object
+      properties:
+        hourly_rate:
+          type: string
+          nullable: true
+          minLength: 1
+        weekly_limit_hours:
+          type: integer
+          maximum: 60
+          minimum: 1
+          nullable: true
+        cover_letter:
+          type: string
+          minLength: 1
+          maxLength: 3000
+        milestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposalMilestoneRequest'
+      required:
+      - cover_letter
     QueueSummary:
       type: object
       properties:
@@ -516,6 +1480,8 @@ components:
       - case_already_claimed
       - case_closed
       - case_not_claimed
+      - duplicate_invitation
+      - duplicate_proposal
       - empty
       - empty_file
       - error
@@ -528,6 +1494,9 @@ components:
       - invalid_choice
       - invalid_cursor
       - invalid_image
+      - invitation_limit_reached
+      - invitee_already_proposed
+      - job_not_accepting_proposals
       - max_length
       - max_value
       - min_length
@@ -535,8 +1504,16 @@ components:
       - not_authenticated
       - not_found
       - 'null'
+      - own_job_proposal
       - permission_denied
+      - proposal_due_date_in_past
+      - proposal_due_date_order
+      - proposal_hourly_terms_required
+      - proposal_limit_reached
+      - proposal_milestones_required
+      - proposal_too_many_milestones
       - required
+      - self_invitation
       - throttled
       - token_not_valid
       - unknown_file

@@ -42,5 +42,3 @@ def check_can_propose(*, job: Job, freelancer: User) -> None:
     sent_today = freelancer.proposals.filter(created_at__gte=get_day_start(get_business_date()))
     if sent_today.count() >= settings.MAX_PROPOSALS_PER_DAY:
         raise ProposalLimitError(limit=settings.MAX_PROPOSALS_PER_DAY)
-
-

@@ -47,7 +47,10 @@ def select_proposals() -> QuerySet[Proposal]:
             "job__employer__employer_profile", "freelancer__freelancer_profile"
         )
         .prefetch_related("milestones")
-        .annotate(is_invited=Exists(is_invited), hired_contract_id=Case(When(status=ProposalStatus.HIRED, then="contract__id")))
+        .annotate(
+            is_invited=Exists(is_invited),
+            hired_contract_id=Case(When(status=ProposalStatus.HIRED, then="contract__id")),
+        )
     )
 
 

@@ -6,18 +6,12 @@ from django.conf import settings
 from django.db import transaction
 
 from mithaq.accounts.models import User
-from mithaq.core.business_time import get_business_date, get_day_start
+from mithaq.core.business_time import get_business_date
 from mithaq.jobs.locks import lock_job
-from mithaq.jobs.models import Job, JobStatus
+from mithaq.jobs.models import Job
 from mithaq.proposals import notification_types
 from mithaq.proposals.actions import ProposalAction, lock_proposal_for_action
 from mithaq.proposals.eligibility import check_can_propose
-from mithaq.proposals.errors import (
-    DuplicateProposalError,
-    JobNotAcceptingProposalsError,
-    OwnJobProposalError,
-    ProposalLimitError,
-)
 from mithaq.proposals.models import InvitationStatus, Proposal, ProposalMilestone, ProposalStatus
 from mithaq.proposals.services.events import notify_about_proposal, publish_proposal_change
 from mithaq.proposals.terms import ProposalTerms, validate_terms

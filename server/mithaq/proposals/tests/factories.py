@@ -7,7 +7,7 @@ from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.business_time import get_business_date
 from mithaq.jobs.models import BudgetType
 from mithaq.jobs.tests.factories import JobFactory
-from mithaq.proposals.models import Proposal, ProposalMilestone
+from mithaq.proposals.models import Invitation, Proposal, ProposalMilestone
 
 
 class ProposalMilestoneFactory(factory.django.DjangoModelFactory):
@@ -45,3 +45,11 @@ class HourlyProposalFactory(BaseProposalFactory):
     job = factory.SubFactory(JobFactory, budget_type=BudgetType.HOURLY)
     hourly_rate = Decimal("100.00")
     weekly_limit_hours = 10
+
+
+class InvitationFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Invitation
+
+    job = factory.SubFactory(JobFactory)
+    freelancer = factory.SubFactory(UserFactory)
