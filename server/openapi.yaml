@@ -148,6 +148,267 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/logout-all:
+    post:
+      operationId: auth_logout_all_create
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/otp/register:
+    post:
+      operationId: auth_otp_register_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneRegistrationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/otp/request:
+    post:
+      operationId: auth_otp_request_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/otp/verify:
+    post:
+      operationId: auth_otp_verify_create
+      description: A number without an account gets 202, and continues at /auth/otp/register.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneVerificationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingRegistration'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/password-reset/request:
+    post:
+      operationId: auth_password_reset_request_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/password-reset/verify:
+    post:
+      operationId: auth_password_reset_verify_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /auth/register:
+    post:
+      operationId: auth_register_create
+      description: Ignores the Authorization header, which can hold an expired token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRegistrationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /files:
     post:
       operationId: files_create
@@ -492,6 +753,200 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/JobProposalsSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/confirmation-code:
+    post:
+      operationId: me_confirmation_code_create
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/email/request:
+    post:
+      operationId: me_email_request_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/email/verify:
+    post:
+      operationId: me_email_verify_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailVerificationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/password:
+    post:
+      operationId: me_password_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/phone/request:
+    post:
+      operationId: me_phone_request_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/phone/verify:
+    post:
+      operationId: me_phone_verify_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneVerificationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
           description: ''
         default:
           description: Error
@@ -938,6 +1393,90 @@ components:
           format: uuid
           nullable: true
           description: The proposal being edited, whose rate applies.
+    EmailChangeRequest:
+      type: object
+      description: The arguments of `confirm_identity`, for other inputs to inherit.
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 1
+      required:
+      - email
+    EmailRegistrationRequest:
+      type: object
+      description: Validates without `accepts_terms`, which must be true.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        country:
+          type: string
+          minLength: 1
+        accepts_terms:
+          type: boolean
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: ar
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - accepts_terms
+      - country
+      - email
+      - name
+      - password
+    EmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    EmailSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    EmailVerificationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - email
     EmployerSummary:
       type: object
       description: What anyone may see of a user.
@@ -1137,6 +1676,11 @@ components:
       - closed
       - filled
       type: string
+    Locale:
+      enum:
+      - ar
+      - en
+      type: string
     PaginatedCaseList:
       type: object
       properties:
@@ -1189,6 +1733,126 @@ components:
       required:
       - next
       - results
+    PasswordChangeRequest:
+      type: object
+      description: The arguments of `confirm_identity`, for other inputs to inherit.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 1
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - new_password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - email
+      - new_password
+    PatchedUserUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        country:
+          type: string
+          minLength: 1
+        locale:
+          $ref: '#/components/schemas/Locale'
+        active_role:
+          $ref: '#/components/schemas/Role'
+    PendingRegistration:
+      type: object
+      properties:
+        registration_token:
+          type: string
+      required:
+      - registration_token
+    PhoneChangeRequest:
+      type: object
+      description: Validates to `phone` in E.164 format, without `country`.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        country:
+          type: string
+          minLength: 1
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 1
+      required:
+      - country
+      - phone
+    PhoneRegistrationRequest:
+      type: object
+      description: Validates without `accepts_terms`, which must be true.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        country:
+          type: string
+          minLength: 1
+        accepts_terms:
+          type: boolean
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: ar
+        registration_token:
+          type: string
+          minLength: 1
+      required:
+      - accepts_terms
+      - country
+      - name
+      - registration_token
+    PhoneVerificationRequest:
+      type: object
+      description: Validates to `phone` in E.164 format, without `country`.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        country:
+          type: string
+          minLength: 1
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - country
+      - phone
     Proposal:
       type: object
       properties:
@@ -1433,6 +2097,82 @@ components:
       - oldest_created_at
       - open_count
       - queue
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+      required:
+      - refresh
+    Role:
+      enum:
+      - employer
+      - freelancer
+      type: string
+    SentCode:
+      type: object
+      properties:
+        address:
+          type: string
+          description: The normalized email address or phone number.
+        resend_after_seconds:
+          type: integer
+      required:
+      - address
+      - resend_after_seconds
+    Session:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - access
+      - refresh
+      - user
+    SignInCodeRequest:
+      type: object
+      description: Validates to `phone` in E.164 format, without `country`.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        country:
+          type: string
+          minLength: 1
+        locale:
+          allOf:
+          - $ref: '#/components/schemas/Locale'
+          default: ar
+      required:
+      - country
+      - phone
+    Suspension:
+      type: object
+      properties:
+        reason:
+          type: string
+        suspended_at:
+          type: string
+          format: date-time
+      required:
+      - reason
+      - suspended_at
+    TokenPair:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+      required:
+      - access
+      - refresh
     UploadRequest:
       type: object
       properties:
@@ -1447,6 +2187,68 @@ components:
           maxLength: 255
       required:
       - file
+    User:
+      type: object
+      description: What a user sees of their own account.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        country:
+          type: string
+        locale:
+          $ref: '#/components/schemas/Locale'
+        active_role:
+          $ref: '#/components/schemas/Role'
+        is_agent:
+          type: boolean
+        verify_status:
+          $ref: '#/components/schemas/VerifyStatus'
+        avatar_url:
+          type: string
+        default_currency:
+          $ref: '#/components/schemas/Currency'
+        has_password:
+          type: boolean
+        terms_version:
+          type: string
+        suspension:
+          allOf:
+          - $ref: '#/components/schemas/Suspension'
+          nullable: true
+          readOnly: true
+        deletion_requested_at:
+          type: string
+          format: date-time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - active_role
+      - avatar_url
+      - country
+      - created_at
+      - default_currency
+      - deletion_requested_at
+      - email
+      - has_password
+      - id
+      - is_agent
+      - locale
+      - name
+      - phone
+      - suspension
+      - terms_version
+      - verify_status
     UserSummary:
       type: object
       description: What anyone may see of a user.
@@ -1468,20 +2270,35 @@ components:
       - id
       - is_verified
       - name
+    VerifyStatus:
+      enum:
+      - none
+      - pending
+      - verified
+      - rejected
+      type: string
     ErrorCode:
       type: string
       enum:
+      - account_suspended
       - action_not_allowed
       - ambiguous_amount
       - amount_too_large
       - authentication_failed
       - blank
       - body_too_large
+      - cannot_block_self
       - case_already_claimed
       - case_closed
       - case_not_claimed
+      - code_attempts_exceeded
+      - code_expired
+      - confirmation_required
+      - deletion_requested
       - duplicate_invitation
       - duplicate_proposal
+      - email_required
+      - email_taken
       - empty
       - empty_file
       - error
@@ -1492,11 +2309,17 @@ components:
       - invalid
       - invalid_amount
       - invalid_choice
+      - invalid_country
+      - invalid_credentials
       - invalid_cursor
+      - invalid_email
       - invalid_image
+      - invalid_name
+      - invalid_phone
       - invitation_limit_reached
       - invitee_already_proposed
       - job_not_accepting_proposals
+      - malformed_code
       - max_length
       - max_value
       - min_length
@@ -1505,18 +2328,27 @@ components:
       - not_found
       - 'null'
       - own_job_proposal
+      - password_entirely_numeric
+      - password_too_common
+      - password_too_short
       - permission_denied
+      - phone_taken
       - proposal_due_date_in_past
       - proposal_due_date_order
       - proposal_hourly_terms_required
       - proposal_limit_reached
       - proposal_milestones_required
       - proposal_too_many_milestones
+      - registration_expired
       - required
       - self_invitation
+      - terms_not_accepted
       - throttled
       - token_not_valid
       - unknown_file
+      - user_blocked
+      - wrong_code
+      - wrong_password
   securitySchemes:
     jwtAuth:
       type: http

@@ -11,6 +11,11 @@ MIDDLEWARE = [
     *MIDDLEWARE,
 ]
 
+# The end-to-end tests and the benchmarks register hundreds of users from one IP address.
+CODE_LIMITS_PER_IP = {}
+SIGN_IN_LIMITS_PER_IP = {}
+REGISTRATION_LIMITS_PER_IP = {}
+
 EMAIL_BACKEND = "dev.backends.email.OutboxEmailBackend"
 
 # The browser preview runs on another port of this host.

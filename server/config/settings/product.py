@@ -24,6 +24,18 @@ DISPUTE_REPLY_PERIOD = timedelta(days=5)
 WEEK_QUERY_PERIOD = timedelta(days=7)
 MAX_TIMER_DURATION = timedelta(hours=8)
 
+# Change it with the text of the terms: each user's record holds the version that they accepted.
+TERMS_VERSION = "2027-01"
+
+ONE_TIME_CODE_LIFETIME = timedelta(minutes=5)
+MAX_ONE_TIME_CODE_ATTEMPTS = 5
+# Each maps a sliding window to the number of requests that it allows.
+CODE_LIMITS_PER_ADDRESS = {timedelta(minutes=1): 1, timedelta(hours=1): 5, timedelta(days=1): 10}
+CODE_LIMITS_PER_IP = {timedelta(hours=1): 30, timedelta(days=1): 200}
+PASSWORD_LIMITS_PER_ACCOUNT = {timedelta(minutes=15): 10, timedelta(days=1): 50}
+SIGN_IN_LIMITS_PER_IP = {timedelta(minutes=15): 100}
+REGISTRATION_LIMITS_PER_IP = {timedelta(hours=1): 60}
+
 MIN_WITHDRAWAL_AMOUNT = Decimal("50.00")
 MAX_WITHDRAWALS_PER_DAY = 3
 MAX_PAYOUT_METHODS = 5

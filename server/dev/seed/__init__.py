@@ -2,7 +2,9 @@
 
 from django.db import transaction
 
+from dev.seed.people import seed_people
+
 
 @transaction.atomic
 def seed_marketplace() -> None:
-    pass
+    seed_people()

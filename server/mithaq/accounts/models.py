@@ -1,8 +1,14 @@
+import uuid
+
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models
+from django.utils import timezone
 
 from mithaq.core.models import BaseModel
+from mithaq.core.money import Currency
+
+CURRENCY_BY_COUNTRY = {"SA": Currency.SAR, "AE": Currency.AED, "EG": Currency.EGP}
 
 
 class Locale(models.TextChoices):
@@ -22,6 +28,13 @@ class VerifyStatus(models.TextChoices):
     REJECTED = "rejected"
 
 
+class CodePurpose(models.TextChoices):
+    SIGN_IN = "sign_in"
+    RESET_PASSWORD = "reset_password"  # noqa: S105
+    CHANGE_ADDRESS = "change_address"
+    CONFIRM_IDENTITY = "confirm_identity"
+
+
 class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     name = models.CharField(max_length=80)
     email = models.EmailField(null=True, blank=True, unique=True)
@@ -36,7 +49,10 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     is_agent = models.BooleanField(default=False)
     is_staff = models.BooleanField(default=False)
     suspended_at = models.DateTimeField(null=True, blank=True)
+    suspension_reason = models.TextField(blank=True)
     deletion_requested_at = models.DateTimeField(null=True, blank=True)
+    terms_version = models.CharField(max_length=20, blank=True)
+    terms_accepted_at = models.DateTimeField(null=True, blank=True)
 
     USERNAME_FIELD = "email"
 
@@ -45,3 +61,61 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     @property
     def is_verified(self) -> bool:
         return self.verify_status == VerifyStatus.VERIFIED
+
+    @property
+    def has_password(self) -> bool:
+        return bool(self.password) and self.has_usable_password()
+
+    @property
+    def default_currency(self) -> Currency:
+        return CURRENCY_BY_COUNTRY.get(self.country, Currency.USD)
+
+
+class Session(BaseModel):
+    """One signed-in device. Its tokens work only while this row exists."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    refresh_token_id = models.UUIDField(default=uuid.uuid4)
+    previous_refresh_token_id = models.UUIDField(null=True)
+    rotated_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+
+class OneTimeCode(BaseModel):
+    purpose = models.CharField(max_length=20, choices=CodePurpose)
+    # An email address, or a phone number in E.164 format.
+    address = models.CharField(max_length=254)
+    user = models.ForeignKey(User, null=True, on_delete=models.CASCADE, related_name="+")
+    locale = models.CharField(max_length=2, choices=Locale)
+    # Empty until the worker generates and sends the code; an empty digest matches no code.
+    digest = models.CharField(max_length=64, blank=True)
+    is_delivery_pending = models.BooleanField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["address", "purpose"], name="one_code_per_purpose")
+        ]
+
+
+class RateLimitHit(BaseModel):
+    # A keyed digest, so that the table holds no phone number, email or IP address.
+    key = models.CharField(max_length=64)
+
+    class Meta:
+        indexes = [models.Index(fields=["key", "created_at"], name="rate_limit_hit_by_key")]
+
+
+class Block(BaseModel):
+    blocker = models.ForeignKey(
+        User, on_delete=models.CASCADE, related_name="blocks_made", db_index=False
+    )
+    blocked = models.ForeignKey(User, on_delete=models.CASCADE, related_name="blocks_received")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["blocker", "blocked"], name="block_unique_per_pair"),
+            models.CheckConstraint(
+                condition=~models.Q(blocker=models.F("blocked")), name="block_not_self"
+            ),
+        ]

@@ -1,0 +1,42 @@
+from django.conf import settings
+from django.contrib.auth.hashers import make_password
+from django.db import IntegrityError, transaction
+from django.utils import timezone
+
+from mithaq.accounts.errors import EmailTakenError, PhoneTakenError
+from mithaq.accounts.models import Locale, User
+
+
+def register_user(
+    *,
+    name: str,
+    country: str,
+    email: str | None = None,
+    phone: str | None = None,
+    password: str | None = None,
+    locale: str = Locale.ARABIC,
+) -> User:
+    """Create an account whose owner has accepted the current terms."""
+    password_hash = make_password(password)
+    try:
+        with transaction.atomic():
+            return User.objects.create(
+                name=name,
+                country=country,
+                email=email,
+                phone=phone,
+                password=password_hash,
+                locale=locale,
+                terms_version=settings.TERMS_VERSION,
+                terms_accepted_at=timezone.now(),
+            )
+    except IntegrityError as error:
+        raise (EmailTakenError if email else PhoneTakenError) from error
+
+
+def update_user(*, user: User, **changes: object) -> User:
+    """Write only the columns in `changes`, since other apps write the remaining ones."""
+    for field_name, value in changes.items():
+        setattr(user, field_name, value)
+    user.save(update_fields=list(changes))
+    return user

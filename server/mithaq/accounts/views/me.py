@@ -1,0 +1,89 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from mithaq.accounts import serializers
+from mithaq.accounts.rate_limits import get_client_ip
+from mithaq.accounts.request_user import get_session_id, get_user
+from mithaq.accounts.serializers import SentCodeSerializer, UserSerializer
+from mithaq.accounts.services import credentials
+from mithaq.accounts.services.identity import request_confirmation_code
+from mithaq.accounts.services.users import update_user
+from mithaq.core.validation import validate_input
+
+
+class MeView(APIView):
+    @extend_schema(responses=UserSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(UserSerializer(get_user(request)).data)
+
+    @extend_schema(request=serializers.UserUpdateSerializer, responses=UserSerializer)
+    def patch(self, request: Request) -> Response:
+        changes = validate_input(serializers.UserUpdateSerializer, request.data)
+        return Response(UserSerializer(update_user(user=get_user(request), **changes)).data)
+
+
+class ConfirmationCodeView(APIView):
+    @extend_schema(request=None, responses=SentCodeSerializer)
+    def post(self, request: Request) -> Response:
+        sent_code = request_confirmation_code(
+            user=get_user(request), client_ip=get_client_ip(request)
+        )
+        return Response(SentCodeSerializer(sent_code).data)
+
+
+class PasswordView(APIView):
+    @extend_schema(request=serializers.PasswordChangeSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        data = validate_input(serializers.PasswordChangeSerializer, request.data)
+        user = credentials.change_password(
+            user=get_user(request), current_session_id=get_session_id(request), **data
+        )
+        return Response(UserSerializer(user).data)
+
+
+class EmailCodeView(APIView):
+    @extend_schema(request=serializers.EmailChangeSerializer, responses=SentCodeSerializer)
+    def post(self, request: Request) -> Response:
+        data = validate_input(serializers.EmailChangeSerializer, request.data)
+        sent_code = credentials.request_address_change(
+            user=get_user(request),
+            address=data.pop("email"),
+            client_ip=get_client_ip(request),
+            **data,
+        )
+        return Response(SentCodeSerializer(sent_code).data)
+
+
+class EmailView(APIView):
+    @extend_schema(request=serializers.EmailVerificationSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        data = validate_input(serializers.EmailVerificationSerializer, request.data)
+        user = credentials.change_address(
+            user=get_user(request), address=data["email"], code=data["code"]
+        )
+        return Response(UserSerializer(user).data)
+
+
+class PhoneCodeView(APIView):
+    @extend_schema(request=serializers.PhoneChangeSerializer, responses=SentCodeSerializer)
+    def post(self, request: Request) -> Response:
+        data = validate_input(serializers.PhoneChangeSerializer, request.data)
+        sent_code = credentials.request_address_change(
+            user=get_user(request),
+            address=data.pop("phone"),
+            client_ip=get_client_ip(request),
+            **data,
+        )
+        return Response(SentCodeSerializer(sent_code).data)
+
+
+class PhoneView(APIView):
+    @extend_schema(request=serializers.PhoneVerificationSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        data = validate_input(serializers.PhoneVerificationSerializer, request.data)
+        user = credentials.change_address(
+            user=get_user(request), address=data["phone"], code=data["code"]
+        )
+        return Response(UserSerializer(user).data)
