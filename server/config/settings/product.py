@@ -23,6 +23,7 @@ REVIEW_WINDOW = timedelta(days=14)
 DISPUTE_REPLY_PERIOD = timedelta(days=5)
 WEEK_QUERY_PERIOD = timedelta(days=7)
 MAX_TIMER_DURATION = timedelta(hours=8)
+UNREAD_MESSAGE_PUSH_DELAY = timedelta(seconds=15)
 
 # Change it with the text of the terms: each user's record holds the version that they accepted.
 TERMS_VERSION = "2027-01"
