@@ -409,6 +409,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /categories:
+    get:
+      operationId: categories_list
+      tags:
+      - categories
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /files:
     post:
       operationId: files_create
@@ -615,6 +637,261 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /jobs:
+    get:
+      operationId: jobs_list
+      parameters:
+      - in: query
+        name: budget_max
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: budget_min
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: budget_type
+        schema:
+          enum:
+          - fixed
+          - hourly
+          type: string
+          minLength: 1
+      - in: query
+        name: category_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - SAR
+          - AED
+          - EGP
+          - USD
+          type: string
+          minLength: 1
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employer_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: posted_within_days
+        schema:
+          type: integer
+          maximum: 365
+          minimum: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: jobs_create
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/{job_id}:
+    get:
+      operationId: jobs_retrieve
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    put:
+      operationId: jobs_update
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: jobs_destroy
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/{job_id}/attachments/{file_id}:
+    get:
+      operationId: jobs_attachments_retrieve
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/{job_id}/close:
+    post:
+      operationId: jobs_close_create
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /jobs/{job_id}/proposals:
     get:
       operationId: jobs_proposals_list
@@ -753,6 +1030,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/JobProposalsSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/mine:
+    get:
+      operationId: jobs_mine_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - draft
+          - open
+          - closed
+          - filled
+          type: string
+          default: open
+          minLength: 1
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /jobs/mine/counts:
+    get:
+      operationId: jobs_mine_counts_retrieve
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobCounts'
           description: ''
         default:
           description: Error
@@ -1363,6 +1704,34 @@ components:
       - verification
       - payout_method
       type: string
+    Category:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        slug:
+          type: string
+        name_ar:
+          type: string
+        name_en:
+          type: string
+        description_ar:
+          type: string
+        description_en:
+          type: string
+        parent_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - description_ar
+      - description_en
+      - id
+      - name_ar
+      - name_en
+      - parent_id
+      - slug
     Currency:
       enum:
       - SAR
@@ -1648,6 +2017,257 @@ components:
       required:
       - freelancer_id
       - job_id
+    Job:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        excerpt:
+          type: string
+        category_id:
+          type: string
+          format: uuid
+          nullable: true
+        skills:
+          type: array
+          items:
+            type: string
+        budget_type:
+          $ref: '#/components/schemas/BudgetType'
+        budget_min:
+          type: string
+          nullable: true
+        budget_max:
+          type: string
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        proposal_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        published_at:
+          type: string
+          format: date-time
+          nullable: true
+        employer:
+          $ref: '#/components/schemas/JobEmployer'
+        description:
+          type: string
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        is_owner:
+          type: boolean
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobAction'
+      required:
+      - allowed_actions
+      - attachments
+      - budget_max
+      - budget_min
+      - budget_type
+      - category_id
+      - created_at
+      - currency
+      - deadline
+      - description
+      - employer
+      - excerpt
+      - id
+      - is_owner
+      - proposal_count
+      - published_at
+      - skills
+      - status
+      - title
+    JobAction:
+      enum:
+      - edit
+      - delete
+      - close
+      - repost
+      type: string
+    JobCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        excerpt:
+          type: string
+        category_id:
+          type: string
+          format: uuid
+          nullable: true
+        skills:
+          type: array
+          items:
+            type: string
+        budget_type:
+          $ref: '#/components/schemas/BudgetType'
+        budget_min:
+          type: string
+          nullable: true
+        budget_max:
+          type: string
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        proposal_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        published_at:
+          type: string
+          format: date-time
+          nullable: true
+        employer:
+          $ref: '#/components/schemas/JobEmployer'
+      required:
+      - budget_max
+      - budget_min
+      - budget_type
+      - category_id
+      - created_at
+      - currency
+      - employer
+      - excerpt
+      - id
+      - proposal_count
+      - published_at
+      - skills
+      - status
+      - title
+    JobCounts:
+      type: object
+      properties:
+        draft:
+          type: integer
+        open:
+          type: integer
+        closed:
+          type: integer
+        filled:
+          type: integer
+      required:
+      - closed
+      - draft
+      - filled
+      - open
+    JobEmployer:
+      type: object
+      description: What anyone may see of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        country:
+          type: string
+        avatar_url:
+          type: string
+        is_verified:
+          type: boolean
+        rating_avg:
+          type: number
+          format: double
+          readOnly: true
+        rating_count:
+          type: integer
+          readOnly: true
+        posted_job_count:
+          type: integer
+        filled_job_count:
+          type: integer
+        hire_rate_percent:
+          type: integer
+          nullable: true
+      required:
+      - avatar_url
+      - country
+      - filled_job_count
+      - hire_rate_percent
+      - id
+      - is_verified
+      - name
+      - posted_job_count
+      - rating_avg
+      - rating_count
+    JobInputRequest:
+      type: object
+      description: Status open also requires title, category_id, description, budget_min
+        and budget_max.
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        category_id:
+          type: string
+          format: uuid
+          nullable: true
+        skills:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 10
+        description:
+          type: string
+          maxLength: 5000
+        budget_type:
+          $ref: '#/components/schemas/BudgetType'
+        budget_min:
+          type: string
+          nullable: true
+          minLength: 1
+        budget_max:
+          type: string
+          nullable: true
+          minLength: 1
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          description: By default, that of the user's country.
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JobInputStatus'
+          default: open
+    JobInputStatus:
+      enum:
+      - draft
+      - open
+      type: string
     JobProposalsSummary:
       type: object
       properties:
@@ -1717,6 +2337,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invitation'
+      required:
+      - next
+      - results
+    PaginatedJobCardList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobCard'
       required:
       - next
       - results
@@ -2287,6 +2920,8 @@ components:
       - authentication_failed
       - blank
       - body_too_large
+      - budget_currency_required
+      - budget_range_reversed
       - cannot_block_self
       - case_already_claimed
       - case_closed
@@ -2294,6 +2929,7 @@ components:
       - code_attempts_exceeded
       - code_expired
       - confirmation_required
+      - daily_job_limit
       - deletion_requested
       - duplicate_invitation
       - duplicate_proposal
@@ -2318,7 +2954,9 @@ components:
       - invalid_phone
       - invitation_limit_reached
       - invitee_already_proposed
+      - job_deadline_passed
       - job_not_accepting_proposals
+      - job_pricing_locked
       - malformed_code
       - max_length
       - max_value

@@ -7,6 +7,10 @@ from mithaq.accounts.models import User
 from mithaq.core.money import Currency, create_amount_column
 
 
+def calculate_hire_rate_percent(posted_job_count: int, filled_job_count: int) -> int | None:
+    return round(100 * filled_job_count / posted_job_count) if posted_job_count else None
+
+
 class RatedProfile(models.Model):
     """Counts visible reviews only."""
 
@@ -37,6 +41,4 @@ class EmployerProfile(RatedProfile):
 
     @property
     def hire_rate_percent(self) -> int | None:
-        if self.posted_job_count == 0:
-            return None
-        return round(100 * self.filled_job_count / self.posted_job_count)
+        return calculate_hire_rate_percent(self.posted_job_count, self.filled_job_count)

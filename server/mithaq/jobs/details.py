@@ -1,0 +1,38 @@
+"""A job as its own screen shows it: the card and the remaining fields."""
+
+from typing import Any
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from rest_framework import serializers
+
+from mithaq.accounts.models import User
+from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
+from mithaq.files.models import StoredFile
+from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
+from mithaq.jobs.models import JobAction
+from mithaq.jobs.selectors import get_allowed_actions, get_visible_jobs
+
+DETAIL_COLUMNS = ("description", "deadline")
+
+
+class JobSerializer(JobCardSerializer):
+    description = serializers.CharField()
+    deadline = serializers.DateField(allow_null=True)
+    attachments = AttachmentSerializer(many=True)
+    is_owner = serializers.BooleanField()
+    allowed_actions = serializers.ListField(child=serializers.ChoiceField(JobAction.choices))
+
+
+def get_job_detail(*, job_id: UUID, viewer: User | None) -> dict[str, Any]:
+    """Return the reply that JobSerializer declares, or raise Http404."""
+    row = get_object_or_404(select_card_rows(get_visible_jobs(viewer), *DETAIL_COLUMNS), id=job_id)
+    files = StoredFile.objects.filter(jobs=job_id)
+    is_owner = viewer is not None and viewer.id == row["employer_id"]
+    return {
+        **serialize_card(row),
+        **{column: row[column] for column in DETAIL_COLUMNS},
+        "attachments": serialize_attachments(files, base_path=f"/jobs/{job_id}/attachments"),
+        "is_owner": is_owner,
+        "allowed_actions": get_allowed_actions(status=row["status"], is_owner=is_owner),
+    }

@@ -1,0 +1,74 @@
+"""The feed's filters. Saved searches store and apply the same ones."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import Q
+from django.utils import timezone
+from rest_framework import serializers
+
+from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.search import build_search_query
+from mithaq.jobs.errors import BudgetCurrencyRequiredError, BudgetRangeReversedError
+from mithaq.jobs.models import BudgetType
+
+MAX_POSTED_WITHIN_DAYS = 365
+
+
+@dataclass(frozen=True, kw_only=True)
+class JobFilters:
+    search: str = ""
+    category_id: UUID | None = None
+    employer_id: UUID | None = None
+    budget_type: str | None = None
+    currency: str | None = None
+    budget_min: Decimal | None = None
+    budget_max: Decimal | None = None
+    posted_within_days: int | None = None
+
+
+def check_budget_order(values: dict[str, Any]) -> None:
+    budget_min, budget_max = values.get("budget_min"), values.get("budget_max")
+    if budget_min and budget_max and budget_max < budget_min:
+        raise BudgetRangeReversedError
+
+
+class JobFiltersSerializer(serializers.Serializer):
+    search = serializers.CharField(
+        required=False, allow_blank=True, max_length=settings.MAX_SEARCH_LENGTH
+    )
+    category_id = serializers.UUIDField(required=False)
+    employer_id = serializers.UUIDField(required=False)
+    budget_type = serializers.ChoiceField(BudgetType.choices, required=False)
+    currency = CurrencyField(required=False)
+    budget_min = AmountField(required=False)
+    budget_max = AmountField(required=False)
+    posted_within_days = serializers.IntegerField(
+        required=False, min_value=1, max_value=MAX_POSTED_WITHIN_DAYS
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("budget_min" in attrs or "budget_max" in attrs) and "currency" not in attrs:
+            raise BudgetCurrencyRequiredError
+        check_budget_order(attrs)
+        return attrs
+
+
+def build_job_condition(filters: JobFilters) -> Q:
+    """A job matches a budget range when its own range overlaps it."""
+    days = filters.posted_within_days
+    lookups = {
+        "search_document__matches": build_search_query(filters.search),
+        "category_id": filters.category_id,
+        "employer_id": filters.employer_id,
+        "budget_type": filters.budget_type,
+        "currency": filters.currency,
+        "budget_max__gte": filters.budget_min,
+        "budget_min__lte": filters.budget_max,
+        "published_at__gte": timezone.now() - timedelta(days=days) if days else None,
+    }
+    return Q(**{lookup: value for lookup, value in lookups.items() if value})

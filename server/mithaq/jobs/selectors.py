@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet
+
+from mithaq.accounts.models import User
+from mithaq.jobs.models import IS_OPEN, Job, JobAction, JobStatus
+
+OWNER_ACTIONS: dict[str, list[JobAction]] = {
+    JobStatus.DRAFT: [JobAction.EDIT, JobAction.DELETE],
+    JobStatus.OPEN: [JobAction.EDIT, JobAction.CLOSE],
+    JobStatus.CLOSED: [JobAction.REPOST],
+    JobStatus.FILLED: [JobAction.REPOST],
+}
+
+HAS_ACTIVE_EMPLOYER = Q(employer__suspended_at=None)
+
+
+def get_allowed_actions(*, status: str, is_owner: bool) -> list[JobAction]:
+    return OWNER_ACTIONS[status] if is_owner else []
+
+
+def get_visible_jobs(viewer: User | None) -> QuerySet[Job]:
+    """The jobs whose detail `viewer` may open. Closed and filled ones keep their links working."""
+    is_public = ~Q(status=JobStatus.DRAFT) & HAS_ACTIVE_EMPLOYER
+    return Job.objects.filter(is_public | Q(employer=viewer) if viewer else is_public)
+
+
+def get_feed_jobs(viewer: User | None) -> QuerySet[Job]:
+    return Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
+
+
+def get_own_jobs(*, employer: User, status: str) -> QuerySet[Job]:
+    return Job.objects.filter(employer=employer, status=status).order_by("-created_at", "-id")
+
+
+def count_jobs_by_status(employer_id: UUID) -> dict[str, int]:
+    jobs = Job.objects.filter(employer_id=employer_id)
+    counts = dict(jobs.values_list("status").annotate(job_count=Count("*")))
+    return {status: counts.get(status, 0) for status in JobStatus.values}

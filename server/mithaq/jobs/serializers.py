@@ -1,0 +1,109 @@
+from typing import Any
+
+from django.db import models
+from rest_framework import serializers
+
+from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.search import normalize_search_text
+from mithaq.jobs.filters import check_budget_order
+from mithaq.jobs.models import (
+    MAX_ATTACHMENT_COUNT,
+    MAX_DESCRIPTION_LENGTH,
+    MAX_SKILL_COUNT,
+    MAX_SKILL_LENGTH,
+    MAX_TITLE_LENGTH,
+    MIN_DESCRIPTION_LENGTH,
+    MIN_TITLE_LENGTH,
+    BudgetType,
+    Category,
+    JobStatus,
+)
+
+
+class JobInputStatus(models.TextChoices):
+    DRAFT = "draft"
+    OPEN = "open"
+
+
+class CategorySerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    slug = serializers.CharField()
+    name_ar = serializers.CharField()
+    name_en = serializers.CharField()
+    description_ar = serializers.CharField()
+    description_en = serializers.CharField()
+    parent_id = serializers.UUIDField(allow_null=True)
+
+
+class JobInputSerializer(serializers.Serializer):
+    """Status open also requires title, category_id, description, budget_min and budget_max."""
+
+    title = serializers.CharField(required=False, allow_blank=True, max_length=MAX_TITLE_LENGTH)
+    category_id = serializers.PrimaryKeyRelatedField(
+        source="category",
+        queryset=Category.objects.all(),
+        pk_field=serializers.UUIDField(),
+        required=False,
+        allow_null=True,
+    )
+    skills = serializers.ListField(
+        child=serializers.CharField(max_length=MAX_SKILL_LENGTH),
+        max_length=MAX_SKILL_COUNT,
+        required=False,
+    )
+    description = serializers.CharField(
+        required=False, allow_blank=True, max_length=MAX_DESCRIPTION_LENGTH
+    )
+    budget_type = serializers.ChoiceField(BudgetType.choices, required=False)
+    budget_min = AmountField(required=False, allow_null=True)
+    budget_max = AmountField(required=False, allow_null=True)
+    currency = CurrencyField(required=False, help_text="By default, that of the user's country.")
+    deadline = serializers.DateField(required=False, allow_null=True)
+    attachment_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_ATTACHMENT_COUNT, required=False
+    )
+    status = serializers.ChoiceField(JobInputStatus.choices, default=JobInputStatus.OPEN)
+
+    def validate_title(self, title: str) -> str:
+        return " ".join(title.split())
+
+    def validate_skills(self, skills: list[str]) -> list[str]:
+        """Keep the first spelling of each skill."""
+        skill_by_key: dict[str, str] = {}
+        for skill in skills:
+            skill_by_key.setdefault(normalize_search_text(skill), " ".join(skill.split()))
+        return list(skill_by_key.values())
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["status"] == JobInputStatus.OPEN:
+            CompleteJobSerializer(data={**attrs, "category_id": attrs.get("category")}).is_valid(
+                raise_exception=True
+            )
+        check_budget_order(attrs)
+        return attrs
+
+
+class PresentField(serializers.Field):
+    def to_internal_value(self, data: Any) -> Any:
+        return data
+
+
+class CompleteJobSerializer(serializers.Serializer):
+    """What publishing requires beyond a draft. It reads values that are already parsed."""
+
+    title = serializers.CharField(min_length=MIN_TITLE_LENGTH)
+    category_id = PresentField()
+    description = serializers.CharField(min_length=MIN_DESCRIPTION_LENGTH)
+    budget_min = PresentField()
+    budget_max = PresentField()
+
+
+class OwnJobsQuerySerializer(serializers.Serializer):
+    status = serializers.ChoiceField(JobStatus.choices, default=JobStatus.OPEN)
+
+
+class JobCountsSerializer(serializers.Serializer):
+    draft = serializers.IntegerField()
+    open = serializers.IntegerField()
+    closed = serializers.IntegerField()
+    filled = serializers.IntegerField()

@@ -1,0 +1,109 @@
+from uuid import UUID
+
+from django.http import FileResponse
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.generics import GenericAPIView
+from rest_framework.permissions import AllowAny, IsAuthenticatedOrReadOnly
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from mithaq.accounts.request_user import get_optional_user, get_user
+from mithaq.core.validation import validate_input
+from mithaq.files.attachments import create_download_response, document_download
+from mithaq.jobs import selectors, services
+from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
+from mithaq.jobs.details import JobSerializer, get_job_detail
+from mithaq.jobs.filters import JobFilters, JobFiltersSerializer, build_job_condition
+from mithaq.jobs.models import Category
+from mithaq.jobs.serializers import (
+    CategorySerializer,
+    JobCountsSerializer,
+    JobInputSerializer,
+    OwnJobsQuerySerializer,
+)
+
+
+def read_job_input(request: Request) -> tuple[services.JobContent, str]:
+    values = validate_input(JobInputSerializer, request.data)
+    job_status = values.pop("status")
+    return services.JobContent(**values), job_status
+
+
+class CategoryListView(APIView):
+    authentication_classes = []
+    permission_classes = [AllowAny]
+
+    @extend_schema(responses=CategorySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        return Response(CategorySerializer(Category.objects.all(), many=True).data)
+
+
+class JobListView(GenericAPIView):
+    permission_classes = [IsAuthenticatedOrReadOnly]
+
+    @extend_schema(parameters=[JobFiltersSerializer], responses=JobCardSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        filters = JobFilters(**validate_input(JobFiltersSerializer, request.query_params))
+        jobs = selectors.get_feed_jobs(get_optional_user(request))
+        rows = self.paginate_queryset(select_card_rows(jobs.filter(build_job_condition(filters))))
+        return self.get_paginated_response([serialize_card(row) for row in rows or []])
+
+    @extend_schema(request=JobInputSerializer, responses={201: JobSerializer})
+    def post(self, request: Request) -> Response:
+        employer = get_user(request)
+        content, job_status = read_job_input(request)
+        job = services.create_job(employer=employer, content=content, status=job_status)
+        return Response(get_job_detail(job_id=job.id, viewer=employer), status.HTTP_201_CREATED)
+
+
+class OwnJobListView(GenericAPIView):
+    @extend_schema(parameters=[OwnJobsQuerySerializer], responses=JobCardSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        query = validate_input(OwnJobsQuerySerializer, request.query_params)
+        jobs = selectors.get_own_jobs(employer=get_user(request), status=query["status"])
+        rows = self.paginate_queryset(select_card_rows(jobs))
+        return self.get_paginated_response([serialize_card(row) for row in rows or []])
+
+
+class OwnJobCountsView(APIView):
+    @extend_schema(responses=JobCountsSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(selectors.count_jobs_by_status(get_user(request).id))
+
+
+class JobDetailView(APIView):
+    permission_classes = [IsAuthenticatedOrReadOnly]
+
+    @extend_schema(responses=JobSerializer)
+    def get(self, request: Request, job_id: UUID) -> Response:
+        return Response(get_job_detail(job_id=job_id, viewer=get_optional_user(request)))
+
+    @extend_schema(request=JobInputSerializer, responses=JobSerializer)
+    def put(self, request: Request, job_id: UUID) -> Response:
+        employer = get_user(request)
+        content, job_status = read_job_input(request)
+        services.update_job(job_id=job_id, employer=employer, content=content, status=job_status)
+        return Response(get_job_detail(job_id=job_id, viewer=employer))
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, job_id: UUID) -> Response:
+        services.delete_draft(job_id=job_id, employer=get_user(request))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class JobCloseView(APIView):
+    @extend_schema(request=None, responses=JobSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        employer = get_user(request)
+        services.close_job(job_id=job_id, employer=employer)
+        return Response(get_job_detail(job_id=job_id, viewer=employer))
+
+
+class JobAttachmentView(APIView):
+    @document_download
+    def get(self, request: Request, job_id: UUID, file_id: UUID) -> FileResponse:
+        job = get_object_or_404(selectors.get_visible_jobs(get_user(request)), id=job_id)
+        return create_download_response(request, get_object_or_404(job.attachments, id=file_id))
