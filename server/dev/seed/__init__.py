@@ -2,9 +2,11 @@
 
 from django.db import transaction
 
+from dev.seed.jobs import seed_jobs
 from dev.seed.people import seed_people
 
 
 @transaction.atomic
 def seed_marketplace() -> None:
     seed_people()
+    seed_jobs()
