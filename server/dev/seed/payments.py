@@ -1,0 +1,59 @@
+"""Hires and payments for the other seed modules."""
+
+from uuid import UUID, uuid4
+
+from django.test import override_settings
+
+from dev.fake_gateway.cards import FakeCard, create_order
+from mithaq.contracts.models import Contract, Milestone
+from mithaq.core.idempotency import IdempotencyKey
+from mithaq.core.money import Currency
+from mithaq.escrow.checkout import Checkout, get_funding_checkout, get_hire_checkout
+from mithaq.escrow.services.payments import PaymentOrder, fund_contract, hire_freelancer
+from mithaq.proposals.models import Proposal
+
+use_seed_gateway = override_settings(
+    PAYMENT_GATEWAY_BACKEND="dev.backends.gateway.SeedPaymentGateway"
+)
+
+
+def create_key(user_id: UUID) -> IdempotencyKey:
+    return IdempotencyKey(user_id=user_id, value=str(uuid4()))
+
+
+def create_approved_order(checkout: Checkout) -> PaymentOrder:
+    is_sar = checkout.job.currency == Currency.SAR
+    return create_order(checkout, FakeCard.MADA_APPROVED if is_sar else FakeCard.VISA_APPROVED)
+
+
+def hire_and_fund(proposal: Proposal) -> Contract:
+    checkout = get_hire_checkout(proposal=proposal, proposal_version=proposal.version)
+    with use_seed_gateway:
+        payment = hire_freelancer(
+            proposal=proposal,
+            proposal_version=proposal.version,
+            order=create_approved_order(checkout),
+            key=create_key(proposal.job.employer_id),
+        )
+    return Contract.objects.get(id=payment.contract_id)
+
+
+def fund_milestone(milestone: Milestone) -> None:
+    pay_into_escrow(milestone.contract_id, milestone)
+    milestone.refresh_from_db()
+
+
+def top_up(contract: Contract) -> None:
+    pay_into_escrow(contract.id, None)
+
+
+def pay_into_escrow(contract_id: UUID, milestone: Milestone | None) -> None:
+    contract = Contract.objects.get(id=contract_id)
+    checkout = get_funding_checkout(contract=contract, milestone=milestone)
+    with use_seed_gateway:
+        fund_contract(
+            contract=contract,
+            milestone=milestone,
+            order=create_approved_order(checkout),
+            key=create_key(contract.employer_id),
+        )

@@ -1,0 +1,74 @@
+"""Tells the parties about payments and refunds."""
+
+from typing import Any
+
+from mithaq.escrow.models import Payment, PaymentPurpose, Refund, RefundStatus
+from mithaq.escrow.notification_types import payments as types
+from mithaq.notifications.events import publish_change
+from mithaq.notifications.registry import NotificationType
+from mithaq.notifications.services import notify_user
+
+FREELANCER_TYPE_BY_PURPOSE: dict[str, NotificationType] = {
+    PaymentPurpose.HIRE: types.CONTRACT_STARTED,
+    PaymentPurpose.MILESTONE: types.MILESTONE_FUNDED,
+    PaymentPurpose.TOP_UP: types.ESCROW_TOPPED_UP,
+}
+
+
+def publish_payment_change(payment: Payment) -> None:
+    publish_change(user_ids=[payment.contract.employer_id], resources=["payments", "contracts"])
+
+
+def notify_funding(payment: Payment) -> None:
+    contract = payment.contract
+    notify_user(
+        user_id=contract.freelancer_id,
+        notification_type=FREELANCER_TYPE_BY_PURPOSE[payment.purpose],
+        payload=_build_payload(payment),
+    )
+    _notify_employer(payment, types.PAYMENT_SUCCEEDED)
+    publish_change(
+        user_ids=[contract.employer_id, contract.freelancer_id],
+        resources=["contracts", "dashboard"],
+    )
+
+
+def notify_failure(payment: Payment) -> None:
+    is_hire = payment.purpose == PaymentPurpose.HIRE
+    _notify_employer(payment, types.HIRE_PAYMENT_FAILED if is_hire else types.PAYMENT_FAILED)
+
+
+def notify_late_refund(payment: Payment) -> None:
+    _notify_employer(payment, types.LATE_PAYMENT_REFUNDED)
+
+
+def notify_refund(refund: Refund) -> None:
+    payment = refund.payment
+    if refund.status == RefundStatus.SENT_TO_WALLET:
+        _notify_employer(payment, types.REFUND_SENT_TO_WALLET, amount=refund.total)
+        publish_change(user_ids=[payment.contract.employer_id], resources=["wallet"])
+    else:
+        _notify_employer(payment, types.REFUND_SENT_TO_CARD, amount=refund.total)
+    publish_payment_change(payment)
+
+
+def _notify_employer(
+    payment: Payment, notification_type: NotificationType, **overrides: Any
+) -> None:
+    notify_user(
+        user_id=payment.contract.employer_id,
+        notification_type=notification_type,
+        payload={**_build_payload(payment), "total_amount": payment.total, **overrides},
+    )
+
+
+def _build_payload(payment: Payment) -> dict[str, Any]:
+    return {
+        "contract_id": payment.contract_id,
+        "job_id": payment.job_id,
+        "job_title": payment.job.title,
+        "milestone_title": payment.milestone.title if payment.milestone else "",
+        "employer_name": payment.contract.employer.name,
+        "amount": payment.amount,
+        "currency": payment.currency,
+    }
