@@ -431,6 +431,117 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /contracts/{id}/checkout:
+    get:
+      operationId: contracts_checkout_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        description: Absent for an hourly top-up.
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{id}/payments:
+    get:
+      operationId: contracts_payments_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: contracts_payments_create
+      description: 'A declined payment is recorded too: the reply''s status holds
+        the outcome.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FundingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /files:
     post:
       operationId: files_create
@@ -1295,6 +1406,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /payments/{id}/cancel:
+    post:
+      operationId: payments_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /payments/{id}/check:
+    post:
+      operationId: payments_check_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /proposals:
     get:
       operationId: proposals_list
@@ -1331,6 +1496,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedProposalList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{id}/checkout:
+    get:
+      operationId: proposals_checkout_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: proposal_version
+        schema:
+          type: integer
+        description: The version that the employer saw.
+        required: true
+      tags:
+      - proposals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /proposals/{id}/hire:
+    post:
+      operationId: proposals_hire_create
+      description: 'A declined payment is recorded too: the reply''s status holds
+        the outcome.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HireRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
           description: ''
         default:
           description: Error
@@ -1595,6 +1833,28 @@ components:
       - fixed
       - hourly
       type: string
+    CardRequest:
+      type: object
+      properties:
+        number:
+          type: string
+          minLength: 1
+        expiry:
+          type: string
+          minLength: 1
+          description: MM/YY
+        security_code:
+          type: string
+          minLength: 1
+        holder_name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - expiry
+      - holder_name
+      - number
+      - security_code
     Case:
       type: object
       description: What every agent may see of a case, before claiming it.
@@ -1732,6 +1992,52 @@ components:
       - name_en
       - parent_id
       - slug
+    Checkout:
+      type: object
+      properties:
+        purpose:
+          $ref: '#/components/schemas/PaymentPurpose'
+        milestone_title:
+          type: string
+          nullable: true
+        weekly_limit_hours:
+          type: integer
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          type: string
+        gateway_fee:
+          type: string
+        total:
+          type: string
+        auto_release_days:
+          type: integer
+        methods:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckoutMethod'
+        payment_in_flight:
+          allOf:
+          - $ref: '#/components/schemas/Payment'
+          nullable: true
+      required:
+      - amount
+      - auto_release_days
+      - currency
+      - gateway_fee
+      - methods
+      - milestone_title
+      - payment_in_flight
+      - purpose
+      - total
+      - weekly_limit_hours
+    CheckoutMethod:
+      enum:
+      - mada
+      - applepay
+      - card
+      type: string
     Currency:
       enum:
       - SAR
@@ -1941,6 +2247,27 @@ components:
       - name
       - rating_avg
       - rating_count
+    FundingRequest:
+      type: object
+      description: Validates to an `order`, beside the fields that a subclass adds.
+      properties:
+        milestone_id:
+          type: string
+          format: uuid
+          description: Absent for an hourly top-up.
+        method:
+          $ref: '#/components/schemas/CheckoutMethod'
+        expected_total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        card:
+          allOf:
+          - $ref: '#/components/schemas/CardRequest'
+          description: Required unless method is applepay.
+      required:
+      - expected_total
+      - method
     Health:
       type: object
       properties:
@@ -1948,6 +2275,27 @@ components:
           type: boolean
       required:
       - is_healthy
+    HireRequest:
+      type: object
+      description: Validates to an `order`, beside the fields that a subclass adds.
+      properties:
+        proposal_version:
+          type: integer
+          description: The version that the employer saw.
+        method:
+          $ref: '#/components/schemas/CheckoutMethod'
+        expected_total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        card:
+          allOf:
+          - $ref: '#/components/schemas/CardRequest'
+          description: Required unless method is applepay.
+      required:
+      - expected_total
+      - method
+      - proposal_version
     InvitableJob:
       type: object
       properties:
@@ -2353,6 +2701,19 @@ components:
       required:
       - next
       - results
+    PaginatedPaymentList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+      required:
+      - next
+      - results
     PaginatedProposalList:
       type: object
       properties:
@@ -2415,6 +2776,101 @@ components:
           $ref: '#/components/schemas/Locale'
         active_role:
           $ref: '#/components/schemas/Role'
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contract_id:
+          type: string
+          format: uuid
+        milestone_id:
+          type: string
+          format: uuid
+          nullable: true
+        milestone_title:
+          type: string
+        purpose:
+          $ref: '#/components/schemas/PaymentPurpose'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          type: string
+        gateway_fee:
+          type: string
+        total:
+          type: string
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        card_last_four:
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/PaymentFailureReason'
+          nullable: true
+        action_url:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+      required:
+      - action_url
+      - amount
+      - card_last_four
+      - contract_id
+      - created_at
+      - currency
+      - expires_at
+      - failure_reason
+      - gateway_fee
+      - id
+      - method
+      - milestone_id
+      - milestone_title
+      - purpose
+      - refunds
+      - status
+      - total
+    PaymentFailureReason:
+      enum:
+      - declined
+      - insufficient_funds
+      - authentication_failed
+      - gateway_unavailable
+      - cancelled
+      - expired
+      - no_longer_applicable
+      type: string
+    PaymentMethod:
+      enum:
+      - mada
+      - applepay
+      - visa
+      - mastercard
+      type: string
+    PaymentPurpose:
+      enum:
+      - hire
+      - milestone
+      - top_up
+      type: string
+    PaymentStatus:
+      enum:
+      - initiated
+      - succeeded
+      - failed
+      - refunded
+      type: string
     PendingRegistration:
       type: object
       properties:
@@ -2738,6 +3194,30 @@ components:
           minLength: 1
       required:
       - refresh
+    Refund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        total:
+          type: string
+        status:
+          $ref: '#/components/schemas/RefundStatus'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - status
+      - total
+    RefundStatus:
+      enum:
+      - pending
+      - sent_to_card
+      - sent_to_wallet
+      type: string
     Role:
       enum:
       - employer
@@ -2923,9 +3403,11 @@ components:
       - budget_currency_required
       - budget_range_reversed
       - cannot_block_self
+      - card_expired
       - case_already_claimed
       - case_closed
       - case_not_claimed
+      - checkout_total_changed
       - code_attempts_exceeded
       - code_expired
       - confirmation_required
@@ -2939,11 +3421,15 @@ components:
       - empty_file
       - error
       - file_too_large
+      - freelancer_not_hireable
       - idempotency_key_required
       - idempotency_key_reused
       - image_too_large
       - invalid
       - invalid_amount
+      - invalid_card_expiry
+      - invalid_card_number
+      - invalid_card_security_code
       - invalid_choice
       - invalid_country
       - invalid_credentials
@@ -2956,6 +3442,7 @@ components:
       - invitee_already_proposed
       - job_deadline_passed
       - job_not_accepting_proposals
+      - job_not_hiring
       - job_pricing_locked
       - malformed_code
       - max_length
@@ -2964,26 +3451,33 @@ components:
       - min_value
       - not_authenticated
       - not_found
+      - nothing_to_fund
       - 'null'
       - own_job_proposal
       - password_entirely_numeric
       - password_too_common
       - password_too_short
+      - payment_in_flight
+      - payment_method_unavailable
       - permission_denied
       - phone_taken
+      - proposal_changed
       - proposal_due_date_in_past
       - proposal_due_date_order
       - proposal_hourly_terms_required
       - proposal_limit_reached
       - proposal_milestones_required
+      - proposal_not_hireable
       - proposal_too_many_milestones
       - registration_expired
       - required
+      - self_hire
       - self_invitation
       - terms_not_accepted
       - throttled
       - token_not_valid
       - unknown_file
+      - unsupported_card_brand
       - user_blocked
       - wrong_code
       - wrong_password

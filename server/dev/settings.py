@@ -4,7 +4,7 @@ from config.settings.base import INSTALLED_APPS, MIDDLEWARE
 
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev", "dev.fake_gateway"]
 MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "dev.clock.synchronize_requests",

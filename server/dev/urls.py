@@ -2,6 +2,7 @@ from django.urls import include, path
 
 from config.urls import handler404
 from dev import views
+from dev.fake_gateway.views import handle_action_page
 
 __all__ = ["handler404", "urlpatterns"]
 
@@ -9,5 +10,6 @@ urlpatterns = [
     path("", include("config.urls")),
     path("dev/outbox", views.render_outbox_page),
     path("dev/outbox.json", views.render_outbox_json),
+    path("dev/gateway/<uuid:reference>", handle_action_page),
     path("dev/clock", views.handle_clock),
 ]

@@ -46,7 +46,9 @@ SCENARIO_BY_NUMBER: dict[str, Scenario] = {
     FakeCard.VISA_APPROVED: APPROVAL,
     FakeCard.MASTERCARD_APPROVED: APPROVAL,
     FakeCard.REQUIRES_3D_SECURE: ACTION,
-    FakeCard.TIMEOUT_THEN_SUCCESS: Scenario(GatewayStatus.SUCCEEDED, delay=TIMEOUT_RESOLUTION_DELAY),
+    FakeCard.TIMEOUT_THEN_SUCCESS: Scenario(
+        GatewayStatus.SUCCEEDED, delay=TIMEOUT_RESOLUTION_DELAY
+    ),
     FakeCard.TIMEOUT_THEN_FAILURE: Scenario(GatewayStatus.FAILED, delay=TIMEOUT_RESOLUTION_DELAY),
     FakeCard.SUCCESS_AFTER_EXPIRY: Scenario(GatewayStatus.SUCCEEDED, delay=LATE_RESOLUTION_DELAY),
     FakeCard.REFUND_REFUSED: Scenario(GatewayStatus.SUCCEEDED, refuses_refunds=True),
@@ -87,7 +89,9 @@ class FakePaymentGateway(PaymentGateway):
             return GatewayResult(GatewayStatus.PENDING)
         status = GatewayStatus[charge.status]
         if status == GatewayStatus.REQUIRES_ACTION:
-            return GatewayResult(status, action_url=f"{settings.PUBLIC_URL}/dev/gateway/{reference}")
+            return GatewayResult(
+                status, action_url=f"{settings.PUBLIC_URL}/dev/gateway/{reference}"
+            )
         if status == GatewayStatus.FAILED:
             return GatewayResult(status, failure_reason=PaymentFailureReason(charge.failure_reason))
         return GatewayResult(

@@ -5,6 +5,8 @@ from decimal import Decimal
 
 from django.conf import settings
 
+from mithaq.accounts.services.blocks import require_no_block
+from mithaq.accounts.services.standing import require_good_standing
 from mithaq.contracts.models import Contract, ContractStatus, Milestone
 from mithaq.contracts.rules import get_fundable_milestone
 from mithaq.core.errors import AmountTooLargeError
@@ -86,6 +88,8 @@ def check_hireable(*, proposal: Proposal, proposal_version: int) -> None:
         raise ProposalNotHireableError(status=proposal.status)
     if proposal.version != proposal_version:
         raise ProposalChangedError
+    require_good_standing(job.employer)
+    require_no_block(job.employer_id, proposal.freelancer_id)
     if proposal.freelancer.suspended_at or proposal.freelancer.deletion_requested_at:
         raise FreelancerNotHireableError
 

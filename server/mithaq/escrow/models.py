@@ -116,6 +116,10 @@ class Payment(BaseModel):
         return Decimal(self.amount + self.gateway_fee)
 
     @property
+    def milestone_title(self) -> str:
+        return self.milestone.title if self.milestone else ""
+
+    @property
     def expires_at(self) -> datetime:
         return self.created_at + settings.PAYMENT_EXPIRY
 

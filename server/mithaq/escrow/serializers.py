@@ -83,7 +83,7 @@ class PaymentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     contract_id = serializers.UUIDField()
     milestone_id = serializers.UUIDField(allow_null=True)
-    milestone_title = serializers.CharField(source="milestone.title", allow_null=True)
+    milestone_title = serializers.CharField(allow_blank=True)
     purpose = serializers.ChoiceField(PaymentPurpose.choices)
     currency = CurrencyField()
     amount = AmountField()

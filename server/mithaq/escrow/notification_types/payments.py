@@ -50,7 +50,9 @@ LATE_PAYMENT_REFUNDED = register_notification_type(
 REFUND_SENT_TO_CARD = register_notification_type(
     code="refund_sent_to_card",
     title=_("Your refund is on its way"),
-    body=_("We returned {amount} from “{job_title}” to your card. Banks take a few days to show it."),
+    body=_(
+        "We returned {amount} from “{job_title}” to your card. Banks take a few days to show it."
+    ),
     link=CONTRACT_LINK,
 )
 REFUND_SENT_TO_WALLET = register_notification_type(

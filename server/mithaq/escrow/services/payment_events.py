@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from mithaq.chat.models import ContractEventKind
+from mithaq.chat.services import post_contract_event
 from mithaq.escrow.models import Payment, PaymentPurpose, Refund, RefundStatus
 from mithaq.escrow.notification_types import payments as types
 from mithaq.notifications.events import publish_change
@@ -27,6 +29,13 @@ def notify_funding(payment: Payment) -> None:
         payload=_build_payload(payment),
     )
     _notify_employer(payment, types.PAYMENT_SUCCEEDED)
+    post_contract_event(
+        proposal_id=contract.proposal_id,
+        contract_id=contract.id,
+        kind=ContractEventKind.FUNDED,
+        title=payment.milestone_title,
+        amount=payment.amount,
+    )
     publish_change(
         user_ids=[contract.employer_id, contract.freelancer_id],
         resources=["contracts", "dashboard"],
@@ -67,7 +76,7 @@ def _build_payload(payment: Payment) -> dict[str, Any]:
         "contract_id": payment.contract_id,
         "job_id": payment.job_id,
         "job_title": payment.job.title,
-        "milestone_title": payment.milestone.title if payment.milestone else "",
+        "milestone_title": payment.milestone_title,
         "employer_name": payment.contract.employer.name,
         "amount": payment.amount,
         "currency": payment.currency,

@@ -108,10 +108,7 @@ def _settle_refund(refund: Refund, outcome: RefundOutcome) -> None:
             employer_id=contract.employer_id,
             currency=contract.currency,
             amount=refund.total,
-            label=Label(
-                job_title=payment.job.title,
-                milestone_title=payment.milestone.title if payment.milestone else "",
-            ),
+            label=Label(job_title=payment.job.title, milestone_title=payment.milestone_title),
         )
     refund.next_attempt_at = None
     refund.settled_at = timezone.now()

@@ -31,9 +31,9 @@ from mithaq.escrow.services.payment_events import (
 )
 from mithaq.escrow.services.refunds import create_refund
 from mithaq.jobs.locks import lock_job
-from mithaq.jobs.models import Job, JobStatus
+from mithaq.jobs.services import mark_job_filled
 from mithaq.ledger.services import record_charge
-from mithaq.proposals.models import Proposal, ProposalStatus
+from mithaq.proposals.services.decisions import mark_proposal_hired
 
 
 @transaction.atomic
@@ -142,8 +142,8 @@ def _apply_funding(payment: Payment) -> None:
     contract = payment.contract
     if payment.purpose == PaymentPurpose.HIRE:
         activate_contract(contract=contract)
-        Job.objects.filter(id=payment.job_id).update(status=JobStatus.FILLED)
-        Proposal.objects.filter(id=contract.proposal_id).update(status=ProposalStatus.HIRED)
+        mark_job_filled(job=payment.job)
+        mark_proposal_hired(proposal=contract.proposal)
         for other_contract in payment.job.contracts.exclude(id=contract.id):
             discard_unpaid_contract(contract=lock_contract(other_contract.id))
     if payment.milestone is not None:
