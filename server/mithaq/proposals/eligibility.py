@@ -5,6 +5,8 @@ from typing import Any
 from django.conf import settings
 
 from mithaq.accounts.models import User
+from mithaq.accounts.services.blocks import require_no_block
+from mithaq.accounts.services.standing import require_good_standing
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.errors import DomainError
 from mithaq.jobs.models import Job, JobStatus
@@ -17,12 +19,12 @@ from mithaq.proposals.errors import (
 
 
 def get_eligibility(*, job: Job, freelancer: User) -> dict[str, Any]:
+    refusal_code: str | None = None
+    refusal_params: dict[str, Any] = {}
     try:
         check_can_propose(job=job, freelancer=freelancer)
     except DomainError as error:
         refusal_code, refusal_params = error.code, error.params
-    else:
-        refusal_code, refusal_params = None, {}
     return {
         "job": job,
         "refusal_code": refusal_code,
@@ -39,6 +41,8 @@ def check_can_propose(*, job: Job, freelancer: User) -> None:
         raise DuplicateProposalError(proposal_id=existing_proposal.id)
     if job.status != JobStatus.OPEN:
         raise JobNotAcceptingProposalsError(status=job.status)
+    require_good_standing(freelancer)
+    require_no_block(freelancer.id, job.employer_id)
     sent_today = freelancer.proposals.filter(created_at__gte=get_day_start(get_business_date()))
     if sent_today.count() >= settings.MAX_PROPOSALS_PER_DAY:
         raise ProposalLimitError(limit=settings.MAX_PROPOSALS_PER_DAY)

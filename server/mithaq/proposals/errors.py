@@ -69,6 +69,11 @@ class InviteeAlreadyProposedError(ConflictError):
     message = "The freelancer already sent a proposal for this job."
 
 
+class InviteeUnavailableError(ConflictError):
+    code = "invitee_unavailable"
+    message = "The freelancer cannot take new work."
+
+
 class InvitationLimitError(DomainError):
     status_code = status.HTTP_429_TOO_MANY_REQUESTS
     code = "invitation_limit_reached"

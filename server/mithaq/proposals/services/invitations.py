@@ -4,6 +4,8 @@ from django.conf import settings
 from django.db import transaction
 
 from mithaq.accounts.models import User
+from mithaq.accounts.services.blocks import require_no_block
+from mithaq.accounts.services.standing import require_good_standing
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.jobs.locks import lock_job
@@ -15,6 +17,7 @@ from mithaq.proposals.errors import (
     DuplicateInvitationError,
     InvitationLimitError,
     InviteeAlreadyProposedError,
+    InviteeUnavailableError,
     JobNotAcceptingProposalsError,
     SelfInvitationError,
 )
@@ -57,6 +60,10 @@ def check_can_invite(*, job: Job, freelancer: User) -> None:
         raise SelfInvitationError
     if job.status != JobStatus.OPEN:
         raise JobNotAcceptingProposalsError(status=job.status)
+    require_good_standing(job.employer)
+    require_no_block(job.employer_id, freelancer.id)
+    if freelancer.suspended_at or freelancer.deletion_requested_at:
+        raise InviteeUnavailableError
     if job.proposals.filter(freelancer=freelancer).exists():
         raise InviteeAlreadyProposedError
     if job.invitations.filter(freelancer=freelancer).exists():

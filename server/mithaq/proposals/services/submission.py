@@ -6,6 +6,8 @@ from django.conf import settings
 from django.db import transaction
 
 from mithaq.accounts.models import User
+from mithaq.accounts.services.blocks import require_no_block
+from mithaq.accounts.services.standing import require_good_standing
 from mithaq.core.business_time import get_business_date
 from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import Job
@@ -40,6 +42,8 @@ def edit_proposal(*, proposal_id: UUID, user: User, terms: ProposalTerms) -> Pro
     proposal = lock_proposal_for_action(
         proposal_id=proposal_id, user=user, action=ProposalAction.EDIT
     )
+    require_good_standing(user)
+    require_no_block(user.id, proposal.job.employer_id)
     proposal.version += 1
     proposal.milestones.all().delete()
     save_terms(proposal, terms)
