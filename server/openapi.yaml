@@ -3440,6 +3440,7 @@ components:
       - invalid_phone
       - invitation_limit_reached
       - invitee_already_proposed
+      - invitee_unavailable
       - job_deadline_passed
       - job_not_accepting_proposals
       - job_not_hiring

@@ -42,5 +42,9 @@ def create_amount_column(**options: Any) -> models.DecimalField:
     return models.DecimalField(max_digits=16, decimal_places=2, **options)
 
 
+def create_optional_amount_column() -> "models.DecimalField[Decimal | None, Decimal | None]":
+    return models.DecimalField(max_digits=16, decimal_places=2, null=True)
+
+
 def create_rate_column() -> models.DecimalField:
     return models.DecimalField(max_digits=5, decimal_places=4)

@@ -1,19 +1,20 @@
 from decimal import Decimal
-from typing import TypeAlias
 
 from django.db import models
 from django.db.models import Q
 
 from mithaq.accounts.models import User
 from mithaq.core.models import BaseModel
-from mithaq.core.money import create_amount_column, create_rate_column
+from mithaq.core.money import (
+    create_amount_column,
+    create_optional_amount_column,
+    create_rate_column,
+)
 from mithaq.jobs.models import Job
 
 MAX_COVER_LETTER_LENGTH = 3000
 MAX_MILESTONE_TITLE_LENGTH = 100
 MAX_INVITATION_MESSAGE_LENGTH = 500
-
-OptionalAmountColumn: TypeAlias = "models.DecimalField[Decimal | None, Decimal | None]"
 
 
 class ProposalStatus(models.TextChoices):
@@ -40,8 +41,8 @@ class Proposal(BaseModel):
     freelancer = models.ForeignKey(
         User, on_delete=models.PROTECT, related_name="proposals", db_index=False
     )
-    amount: OptionalAmountColumn = create_amount_column(null=True)
-    hourly_rate: OptionalAmountColumn = create_amount_column(null=True)
+    amount = create_optional_amount_column()
+    hourly_rate = create_optional_amount_column()
     weekly_limit_hours = models.PositiveSmallIntegerField(null=True)
     cover_letter = models.TextField(max_length=MAX_COVER_LETTER_LENGTH)
     commission_rate = create_rate_column()

@@ -10,7 +10,7 @@ from mithaq.accounts.services.blocks import require_no_block
 from mithaq.accounts.services.standing import require_good_standing
 from mithaq.core.business_time import get_business_date
 from mithaq.jobs.locks import lock_job
-from mithaq.jobs.models import Job
+from mithaq.jobs.services import adjust_proposal_count
 from mithaq.proposals import notification_types
 from mithaq.proposals.actions import ProposalAction, lock_proposal_for_action
 from mithaq.proposals.eligibility import check_can_propose
@@ -25,7 +25,7 @@ def submit_proposal(*, job_id: UUID, freelancer: User, terms: ProposalTerms) -> 
     check_can_propose(job=job, freelancer=freelancer)
     proposal = Proposal(job=job, freelancer=freelancer, commission_rate=settings.COMMISSION_RATE)
     save_terms(proposal, terms)
-    update_proposal_count(job)
+    adjust_proposal_count(job=job, delta=1)
     job.invitations.filter(freelancer=freelancer).update(status=InvitationStatus.ACCEPTED)
     notify_about_proposal(
         user_id=job.employer_id,
@@ -65,7 +65,7 @@ def withdraw_proposal(*, proposal_id: UUID, user: User) -> Proposal:
     )
     proposal.status = ProposalStatus.WITHDRAWN
     proposal.save(update_fields=["status"])
-    update_proposal_count(proposal.job)
+    adjust_proposal_count(job=proposal.job, delta=-1)
     notify_about_proposal(
         user_id=proposal.job.employer_id,
         proposal=proposal,
@@ -92,8 +92,3 @@ def save_terms(proposal: Proposal, terms: ProposalTerms) -> None:
         )
         for seq, milestone in enumerate(terms.milestones, start=1)
     )
-
-
-def update_proposal_count(job: Job) -> None:
-    job.proposal_count = job.proposals.exclude(status=ProposalStatus.WITHDRAWN).count()
-    job.save(update_fields=["proposal_count"])
