@@ -1,5 +1,6 @@
 """The email and SMS messages about an account's security."""
 
+from celery import shared_task
 from django.conf import settings
 from django.utils import translation
 from django.utils.translation import gettext, gettext_lazy
@@ -39,3 +40,15 @@ def send_code_message(record: OneTimeCode, *, code: str) -> None:
                 gettext("If you did not ask for it, ignore this message."),
             ],
         )
+
+
+@shared_task(autoretry_for=(OSError,), retry_backoff=True)
+def send_credentials_notice(address: str, locale: str) -> None:
+    """Takes the address itself, since the account may no longer hold it."""
+    with translation.override(locale):
+        subject = gettext("The sign-in details of your Mithaq account have changed")
+        advice = gettext("If this was not you, contact Mithaq support now.")
+    if is_email_address(address):
+        send_branded_email(recipient=address, locale=locale, subject=subject, paragraphs=[advice])
+    else:
+        get_sms_sender().send_sms(phone=address, text=f"{subject}\n{advice}")

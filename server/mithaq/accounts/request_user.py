@@ -2,9 +2,8 @@ from uuid import UUID
 
 from rest_framework.exceptions import NotAuthenticated
 from rest_framework.request import Request
-from rest_framework_simplejwt.tokens import Token
 
-from mithaq.accounts.authentication import SESSION_ID_CLAIM
+from mithaq.accounts.authentication import AccessGrant
 from mithaq.accounts.models import User
 
 
@@ -20,4 +19,4 @@ def get_user(request: Request) -> User:
 
 
 def get_session_id(request: Request) -> UUID | None:
-    return UUID(request.auth[SESSION_ID_CLAIM]) if isinstance(request.auth, Token) else None
+    return request.auth.session_id if isinstance(request.auth, AccessGrant) else None

@@ -6,12 +6,13 @@ from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError, transaction
 
 from mithaq.accounts.errors import EmailRequiredError, EmailTakenError, PhoneTakenError
-from mithaq.accounts.messages import is_email_address
+from mithaq.accounts.messages import is_email_address, send_credentials_notice
 from mithaq.accounts.models import CodePurpose, OneTimeCode, User
 from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
 from mithaq.accounts.services.identity import confirm_identity
 from mithaq.accounts.services.sessions import end_all_sessions
 from mithaq.accounts.services.users import update_user
+from mithaq.core.background import enqueue_on_commit
 
 
 def change_password(
@@ -27,6 +28,7 @@ def change_password(
     confirm_identity(user=user, password=password, code=code)
     with transaction.atomic():
         end_all_sessions(user=user, kept_session_id=current_session_id)
+        enqueue_on_commit(send_credentials_notice, user.email, user.locale)
         return update_user(user=user, password=make_password(new_password))
 
 
@@ -57,8 +59,10 @@ def change_address(*, user: User, address: str, code: str) -> User:
     """Only the owner of `address`, who has its code, learns that another account has it."""
     consume_code(purpose=CodePurpose.CHANGE_ADDRESS, address=address, user=user, code=code)
     is_email = is_email_address(address)
+    previous_address = (user.email or user.phone) if is_email else (user.phone or user.email)
     try:
         with transaction.atomic():
+            enqueue_on_commit(send_credentials_notice, previous_address, user.locale)
             return update_user(user=user, **{"email" if is_email else "phone": address})
     except IntegrityError as error:
         raise (EmailTakenError if is_email else PhoneTakenError) from error

@@ -4,11 +4,10 @@ from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework_simplejwt.exceptions import InvalidToken, TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from mithaq.accounts.access_events import publish_access_change
-from mithaq.accounts.authentication import SESSION_ID_CLAIM
+from mithaq.accounts.authentication import SESSION_ID_CLAIM, InvalidTokenError, decode_token
 from mithaq.accounts.models import Session, User
 
 # Retries within this period get the same successor, so their order of arrival does not matter.
@@ -30,10 +29,10 @@ def issue_tokens(session: Session) -> SessionTokens:
 
 
 def decode_refresh_token(token_text: str) -> Token:
-    try:
-        return RefreshToken(token_text)  # type: ignore[arg-type]  # It annotates text as Token.
-    except TokenError as error:
-        raise InvalidToken("Field refresh is invalid or has expired.") from error
+    token = decode_token(RefreshToken, token_text)
+    if token is None:
+        raise InvalidTokenError
+    return token
 
 
 def start_session(*, user: User) -> SessionTokens:
@@ -59,16 +58,16 @@ def refresh_session(*, refresh: str) -> SessionTokens:
     token = decode_refresh_token(refresh)
     token_id = UUID(token["jti"])
     with transaction.atomic():
-        session = Session.objects.select_for_update().filter(id=token.get(SESSION_ID_CLAIM)).first()
+        session = Session.objects.select_for_update().filter(id=token[SESSION_ID_CLAIM]).first()
         if session and token_id in (session.refresh_token_id, session.previous_refresh_token_id):
             rotate_refresh_token(session, presented_token_id=token_id)
             return issue_tokens(session)
     end_session(refresh=refresh)
-    raise InvalidToken("The session of field refresh has ended.")
+    raise InvalidTokenError
 
 
 def end_session(*, refresh: str) -> None:
-    session = Session.objects.filter(id=decode_refresh_token(refresh).get(SESSION_ID_CLAIM)).first()
+    session = Session.objects.filter(id=decode_refresh_token(refresh)[SESSION_ID_CLAIM]).first()
     if session is not None:
         session.delete()
         publish_access_change(user_id=session.user_id)

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts import serializers
+from mithaq.accounts.authentication import AUTHENTICATE_HEADER
 from mithaq.accounts.rate_limits import get_client_ip
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.serializers import SentCodeSerializer, SessionSerializer
@@ -21,7 +22,7 @@ class PublicView(APIView):
 
     def get_authenticate_header(self, request: Request) -> str:
         # Without this header DRF turns a 401 into a 403.
-        return 'Bearer realm="api"'
+        return AUTHENTICATE_HEADER
 
 
 class RegisterView(PublicView):
