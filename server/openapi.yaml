@@ -542,6 +542,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /devices:
+    post:
+      operationId: devices_create
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /devices/unregister:
+    post:
+      operationId: devices_unregister_create
+      description: The push token is the credential, so this works after the session
+        has ended.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /files:
     post:
       operationId: files_create
@@ -1406,6 +1452,142 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /notification-settings:
+    get:
+      operationId: notification_settings_retrieve
+      tags:
+      - notification-settings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    patch:
+      operationId: notification_settings_partial_update
+      tags:
+      - notification-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /notifications/{notification_id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: notification_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /notifications/unread-count:
+    get:
+      operationId: notifications_unread_count_retrieve
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadNotificationCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /payments/{id}/cancel:
     post:
       operationId: payments_cancel_create
@@ -2045,6 +2227,34 @@ components:
       - EGP
       - USD
       type: string
+    DevicePlatform:
+      enum:
+      - ios
+      - android
+      type: string
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+      required:
+      - platform
+      - token
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+      required:
+      - token
     EarningsPreviewRequest:
       type: object
       properties:
@@ -2649,6 +2859,47 @@ components:
       - ar
       - en
       type: string
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        link:
+          type: string
+          description: A route of the app.
+        is_read:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - created_at
+      - id
+      - is_read
+      - link
+      - title
+      - type
+    NotificationSettings:
+      type: object
+      properties:
+        push:
+          type: boolean
+        email:
+          type: boolean
+        in_app:
+          type: boolean
+      required:
+      - email
+      - in_app
+      - push
     PaginatedCaseList:
       type: object
       properties:
@@ -2698,6 +2949,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/JobCard'
+      required:
+      - next
+      - results
+    PaginatedNotificationList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
       required:
       - next
       - results
@@ -2762,6 +3026,15 @@ components:
       - code
       - email
       - new_password
+    PatchedNotificationSettingsRequest:
+      type: object
+      properties:
+        push:
+          type: boolean
+        email:
+          type: boolean
+        in_app:
+          type: boolean
     PatchedUserUpdateRequest:
       type: object
       properties:
@@ -3286,6 +3559,13 @@ components:
       required:
       - access
       - refresh
+    UnreadNotificationCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     UploadRequest:
       type: object
       properties:

@@ -86,7 +86,7 @@ def open_image(source: IO[bytes]) -> Iterator[Image.Image]:
 
 
 def is_rotated(image: Image.Image) -> bool:
-    return image.getexif().get(ExifTags.Base.Orientation, 1) != 1
+    return image.getexif().get(ExifTags.Base.Orientation) not in (None, 1)
 
 
 def has_location(image: Image.Image) -> bool:

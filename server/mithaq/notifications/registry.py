@@ -11,19 +11,28 @@ class NotificationType:
 
     A payload key that ends in `amount` is formatted as money in the payload's `currency`, and one
     that ends in `date` as a date, both in the recipient's language. `link` is a route of the app.
+    A security alert goes out on every channel, whatever the recipient's settings.
     """
 
     code: str
     title: StrOrPromise
     body: StrOrPromise
     link: str
+    is_security_alert: bool = False
 
 
 NOTIFICATION_TYPES: dict[str, NotificationType] = {}
 
 
 def register_notification_type(
-    *, code: str, title: StrOrPromise, body: StrOrPromise, link: str
+    *,
+    code: str,
+    title: StrOrPromise,
+    body: StrOrPromise,
+    link: str,
+    is_security_alert: bool = False,
 ) -> NotificationType:
-    NOTIFICATION_TYPES[code] = NotificationType(code=code, title=title, body=body, link=link)
+    NOTIFICATION_TYPES[code] = NotificationType(
+        code=code, title=title, body=body, link=link, is_security_alert=is_security_alert
+    )
     return NOTIFICATION_TYPES[code]

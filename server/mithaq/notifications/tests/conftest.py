@@ -1,0 +1,22 @@
+from functools import partial
+
+import pytest
+
+from mithaq.notifications.registry import NOTIFICATION_TYPES
+from mithaq.notifications.tests.factories import SAMPLE_TYPE
+
+
+@pytest.fixture(autouse=True)
+def register_sample_type(monkeypatch):
+    monkeypatch.setitem(NOTIFICATION_TYPES, SAMPLE_TYPE.code, SAMPLE_TYPE)
+
+
+@pytest.fixture
+def client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def commit(django_capture_on_commit_callbacks):
+    """A block whose on-commit callbacks run at its end."""
+    return partial(django_capture_on_commit_callbacks, execute=True)

@@ -1,0 +1,139 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from django.utils import timezone
+
+from mithaq.core.tests.support import count_queries, get_error
+from mithaq.notifications.devices import MAX_DEVICES_PER_USER
+from mithaq.notifications.models import Device, Notification
+from mithaq.notifications.tests.factories import DeviceFactory, send_sample
+
+
+def list_results(client):
+    return client.get("/notifications").json()["results"]
+
+
+def get_unread_count(client):
+    return client.get("/notifications/unread-count").json()["count"]
+
+
+def test_list_shows_rendered_unread_notification(client, user):
+    user.locale = "en"
+    send_sample(user)
+
+    [notification] = list_results(client)
+
+    expected = {"title": "Logo", "body": "Funded: Logo", "link": "/contracts/1", "is_read": False}
+    assert notification.items() >= expected.items()
+
+
+def test_list_starts_with_newest(client, user):
+    with time_machine.travel(timezone.now() - timedelta(hours=1)):
+        send_sample(user, contract_id="old")
+    send_sample(user, contract_id="new")
+
+    assert [row["link"] for row in list_results(client)] == ["/contracts/new", "/contracts/old"]
+
+
+def test_list_hides_notifications_of_other_users(client, stranger):
+    send_sample(stranger)
+
+    assert list_results(client) == []
+
+
+def test_list_hides_unregistered_type(client, user):
+    Notification.objects.create(user=user, type="retired")
+
+    assert list_results(client) == []
+
+
+def test_list_query_count_is_independent_of_page_size(client, user):
+    for _ in range(10):
+        send_sample(user)
+
+    small_page_count = count_queries(lambda: client.get("/notifications?page_size=1"))
+    large_page_count = count_queries(lambda: client.get("/notifications?page_size=10"))
+
+    assert small_page_count == large_page_count
+
+
+def test_marking_one_read_lowers_unread_count(client, user):
+    send_sample(user)
+    send_sample(user)
+
+    client.post(f"/notifications/{list_results(client)[0]['id']}/read")
+
+    assert get_unread_count(client) == 1
+    assert [row["is_read"] for row in list_results(client)] == [True, False]
+
+
+def test_stranger_cannot_mark_read(client, stranger):
+    send_sample(stranger)
+
+    response = client.post(f"/notifications/{Notification.objects.get().id}/read")
+
+    assert response.status_code == 404
+
+
+def test_marking_all_read_affects_only_caller(client, create_client, user, stranger):
+    for recipient in (user, user, stranger):
+        send_sample(recipient)
+
+    client.post("/notifications/read-all")
+
+    assert (get_unread_count(client), get_unread_count(create_client(stranger))) == (0, 1)
+
+
+def test_settings_default_to_every_channel(client):
+    expected = {"push": True, "email": True, "in_app": True}
+
+    assert client.get("/notification-settings").json() == expected
+
+
+def test_settings_patch_keeps_other_channels(client):
+    client.patch("/notification-settings", {"email": False})
+    client.patch("/notification-settings", {"push": False})
+
+    expected = {"push": False, "email": False, "in_app": True}
+    assert client.get("/notification-settings").json() == expected
+
+
+def test_token_moves_to_whoever_signs_in(client, user):
+    device = DeviceFactory()
+
+    client.post("/devices", {"token": device.token, "platform": "ios"})
+
+    assert Device.objects.get().user == user
+
+
+def test_least_recent_device_is_dropped_past_limit(client, user):
+    oldest, *_ = DeviceFactory.create_batch(MAX_DEVICES_PER_USER, user=user)
+
+    client.post("/devices", {"token": "newest", "platform": "ios"})
+
+    assert Device.objects.count() == MAX_DEVICES_PER_USER
+    assert not Device.objects.filter(id=oldest.id).exists()
+
+
+@pytest.mark.parametrize("token", ["", "a b", "رمز", "a" * 1025])
+def test_malformed_token_is_refused(client, token):
+    assert (
+        get_error(client.post("/devices", {"token": token, "platform": "ios"}))["attr"] == "token"
+    )
+
+
+def test_guest_cannot_register_device(guest_client):
+    assert guest_client.post("/devices", {"token": "a", "platform": "ios"}).status_code == 401
+
+
+def test_token_unregisters_without_session(guest_client):
+    device, other_device = DeviceFactory.create_batch(2)
+
+    guest_client.post("/devices/unregister", {"token": device.token})
+
+    assert Device.objects.get() == other_device
+
+
+def test_email_link_page_opens_route_in_app(guest_client):
+    assert 'href="mithaq://contracts/1"' in guest_client.get("/open/contracts/1").text

@@ -1,0 +1,47 @@
+"""Checks every notification type that any app registers."""
+
+import re
+from string import Formatter
+
+import pytest
+from django.utils import translation
+
+from mithaq.notifications.registry import NOTIFICATION_TYPES
+from mithaq.notifications.rendering import ARABIC_LETTER, LATIN_LETTER
+
+for_each_type = pytest.mark.parametrize(
+    "notification_type", list(NOTIFICATION_TYPES.values()), ids=list(NOTIFICATION_TYPES)
+)
+for_each_part = pytest.mark.parametrize("part", ["title", "body"])
+
+
+def get_template(notification_type, part, locale):
+    with translation.override(locale):
+        return str(getattr(notification_type, part))
+
+
+def get_placeholders(template):
+    return {name for _, name, _, _ in Formatter().parse(template) if name}
+
+
+def remove_placeholders(template):
+    return re.sub(r"\{\w+\}", "", template)
+
+
+@for_each_type
+@for_each_part
+def test_text_exists_in_both_languages(notification_type, part):
+    arabic = remove_placeholders(get_template(notification_type, part, "ar"))
+    english = remove_placeholders(get_template(notification_type, part, "en"))
+
+    assert not ARABIC_LETTER.search(english)
+    assert bool(ARABIC_LETTER.search(arabic)) == bool(LATIN_LETTER.search(english))
+
+
+@for_each_type
+@for_each_part
+def test_languages_have_equal_placeholders(notification_type, part):
+    arabic = get_template(notification_type, part, "ar")
+    english = get_template(notification_type, part, "en")
+
+    assert get_placeholders(arabic) == get_placeholders(english)
