@@ -6,9 +6,9 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
-from mithaq.accounts.access_events import publish_access_change
 from mithaq.accounts.authentication import SESSION_ID_CLAIM, InvalidTokenError, decode_token
 from mithaq.accounts.models import Session, User
+from mithaq.core.sockets import reauthenticate_sockets
 
 # Retries within this period get the same successor, so their order of arrival does not matter.
 REFRESH_RETRY_PERIOD = timedelta(minutes=2)
@@ -70,12 +70,12 @@ def end_session(*, refresh: str) -> None:
     session = Session.objects.filter(id=decode_refresh_token(refresh)[SESSION_ID_CLAIM]).first()
     if session is not None:
         session.delete()
-        publish_access_change(user_id=session.user_id)
+        reauthenticate_sockets(user_id=session.user_id)
 
 
 def end_all_sessions(*, user: User, kept_session_id: UUID | None = None) -> None:
     user.sessions.exclude(id__in=[kept_session_id] if kept_session_id else []).delete()
-    publish_access_change(user_id=user.id)
+    reauthenticate_sockets(user_id=user.id)
 
 
 def delete_expired_sessions() -> None:

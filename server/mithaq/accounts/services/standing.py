@@ -1,9 +1,9 @@
 from django.utils import timezone
 
-from mithaq.accounts.access_events import publish_access_change
 from mithaq.accounts.errors import AccountSuspendedError, DeletionRequestedError
 from mithaq.accounts.models import User
 from mithaq.accounts.services.users import update_user
+from mithaq.core.sockets import reauthenticate_sockets
 
 
 def require_good_standing(user: User) -> None:
@@ -17,9 +17,9 @@ def require_good_standing(user: User) -> None:
 def suspend_user(*, user: User, reason: str) -> None:
     """The user sees `reason` in their account."""
     update_user(user=user, suspended_at=timezone.now(), suspension_reason=reason)
-    publish_access_change(user_id=user.id)
+    reauthenticate_sockets(user_id=user.id)
 
 
 def unsuspend_user(*, user: User) -> None:
     update_user(user=user, suspended_at=None, suspension_reason="")
-    publish_access_change(user_id=user.id)
+    reauthenticate_sockets(user_id=user.id)
