@@ -7,7 +7,7 @@ from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.business_time import get_business_date
 from mithaq.jobs.models import BudgetType
 from mithaq.jobs.tests.factories import JobFactory
-from mithaq.proposals.models import Invitation, Proposal, ProposalMilestone
+from mithaq.proposals.models import Invitation, Proposal, ProposalMilestone, ProposalStatus
 
 
 class ProposalMilestoneFactory(factory.django.DjangoModelFactory):
@@ -28,6 +28,12 @@ class BaseProposalFactory(factory.django.DjangoModelFactory):
     freelancer = factory.SubFactory(UserFactory)
     cover_letter = "صمّمت هويات لأربعة مقاهٍ في الرياض وجدة، وسأقدّم لك ثلاثة مقترحات للشعار."
     commission_rate = Decimal("0.10")
+
+    @factory.post_generation
+    def count_on_job(self, create, extracted):
+        if create and self.status != ProposalStatus.WITHDRAWN:
+            self.job.proposal_count += 1
+            self.job.save(update_fields=["proposal_count"])
 
 
 class ProposalFactory(BaseProposalFactory):

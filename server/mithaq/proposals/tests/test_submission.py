@@ -199,7 +199,7 @@ def test_edits_on_one_day_notify_the_employer_once(create_client, user):
 
 
 def test_withdrawal_decrements_the_proposal_count(create_client, user):
-    proposal = ProposalFactory(freelancer=user, job__proposal_count=1)
+    proposal = ProposalFactory(freelancer=user)
 
     response = create_client(user).post(f"/proposals/{proposal.id}/withdraw")
 
