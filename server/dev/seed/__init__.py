@@ -4,9 +4,11 @@ from django.db import transaction
 
 from dev.seed.jobs import seed_jobs
 from dev.seed.people import seed_people
+from dev.seed.proposals import seed_proposals
 
 
 @transaction.atomic
 def seed_marketplace() -> None:
     seed_people()
     seed_jobs()
+    seed_proposals()
