@@ -1,6 +1,53 @@
-from mithaq.contracts.models import Contract, ContractStatus, Milestone, MilestoneStatus
+"""Who may do what, and when. Replies list these actions and the services enforce them."""
 
-FUNDABLE_CONTRACT_STATUSES = (ContractStatus.AWAITING_PAYMENT, ContractStatus.ACTIVE)
+from uuid import UUID
+
+from django.db import models
+
+from mithaq.contracts.models import (
+    ONGOING_CONTRACT_STATUSES,
+    Amendment,
+    AmendmentKind,
+    AmendmentStatus,
+    Contract,
+    ContractStatus,
+    Milestone,
+    MilestoneStatus,
+)
+from mithaq.core.errors import ActionNotAllowedError
+from mithaq.jobs.models import BudgetType
+
+FUNDABLE_CONTRACT_STATUSES = (
+    ContractStatus.AWAITING_PAYMENT,
+    ContractStatus.ACTIVE,
+    ContractStatus.DISPUTED,
+)
+
+
+class ContractAction(models.TextChoices):
+    FUND = "fund"
+    ADD_MILESTONE = "add_milestone"
+    END = "end"
+
+
+class MilestoneAction(models.TextChoices):
+    FUND = "fund"
+    SUBMIT = "submit"
+    APPROVE = "approve"
+    REQUEST_CHANGES = "request_changes"
+    MOVE_DUE_DATE = "move_due_date"
+    DROP = "drop"
+    REQUEST_CANCELLATION = "request_cancellation"
+    REFUND = "refund"
+    DISPUTE = "dispute"
+
+
+class AmendmentAction(models.TextChoices):
+    ACCEPT = "accept"
+    # Replaces accept on a cancellation: the freelancer consents by refunding the milestone.
+    REFUND = "refund"
+    DECLINE = "decline"
+    RETRACT = "retract"
 
 
 def get_fundable_milestone(contract: Contract) -> Milestone | None:
@@ -9,3 +56,84 @@ def get_fundable_milestone(contract: Contract) -> Milestone | None:
         return None
     milestones = contract.milestones.all()
     return next((item for item in milestones if item.status == MilestoneStatus.PENDING), None)
+
+
+def get_open_amendments(contract: Contract) -> list[Amendment]:
+    return [item for item in contract.amendments.all() if item.status == AmendmentStatus.OPEN]
+
+
+def get_contract_actions(contract: Contract, user_id: UUID) -> list[ContractAction]:
+    if user_id not in contract.party_ids or contract.type != BudgetType.FIXED:
+        return []
+    is_employer = user_id == contract.employer_id
+    is_active = contract.status == ContractStatus.ACTIVE
+    open_kinds = {amendment.kind for amendment in get_open_amendments(contract)}
+    has_escrow = any(milestone.is_in_escrow for milestone in contract.milestones.all())
+    conditions = {
+        ContractAction.FUND: is_employer and get_fundable_milestone(contract) is not None,
+        ContractAction.ADD_MILESTONE: is_active and AmendmentKind.ADD_MILESTONE not in open_kinds,
+        ContractAction.END: is_active and not has_escrow,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+def get_milestone_actions(milestone: Milestone, user_id: UUID) -> list[MilestoneAction]:
+    contract = milestone.contract
+    if user_id not in contract.party_ids or milestone.is_frozen:
+        return []
+    is_employer = user_id == contract.employer_id
+    can_fund = is_employer and milestone == get_fundable_milestone(contract)
+    if contract.status not in ONGOING_CONTRACT_STATUSES:
+        return [MilestoneAction.FUND] if can_fund else []
+
+    is_pending = milestone.status == MilestoneStatus.PENDING
+    is_submitted = milestone.status == MilestoneStatus.SUBMITTED
+    is_in_progress = milestone.status in (MilestoneStatus.FUNDED, MilestoneStatus.CHANGES_REQUESTED)
+    open_kinds = {
+        amendment.kind
+        for amendment in get_open_amendments(contract)
+        if amendment.milestone_id == milestone.id
+    }
+    conditions = {
+        MilestoneAction.FUND: can_fund,
+        MilestoneAction.SUBMIT: not is_employer and is_in_progress,
+        MilestoneAction.APPROVE: is_employer and is_submitted,
+        MilestoneAction.REQUEST_CHANGES: is_employer and is_submitted,
+        MilestoneAction.MOVE_DUE_DATE: (
+            (is_pending or is_in_progress) and AmendmentKind.MOVE_DUE_DATE not in open_kinds
+        ),
+        MilestoneAction.DROP: is_pending,
+        MilestoneAction.REQUEST_CANCELLATION: (
+            is_employer
+            and milestone.is_in_escrow
+            and AmendmentKind.CANCEL_MILESTONE not in open_kinds
+        ),
+        MilestoneAction.REFUND: not is_employer and milestone.is_in_escrow,
+        MilestoneAction.DISPUTE: milestone.is_in_escrow,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+def get_amendment_actions(amendment: Amendment, user_id: UUID) -> list[AmendmentAction]:
+    if user_id not in amendment.contract.party_ids or amendment.status != AmendmentStatus.OPEN:
+        return []
+    if user_id == amendment.proposer_id:
+        return [AmendmentAction.RETRACT]
+    if amendment.kind == AmendmentKind.CANCEL_MILESTONE:
+        return [AmendmentAction.REFUND, AmendmentAction.DECLINE]
+    return [AmendmentAction.ACCEPT, AmendmentAction.DECLINE]
+
+
+def require_contract_action(contract: Contract, user_id: UUID, action: ContractAction) -> None:
+    if action not in get_contract_actions(contract, user_id):
+        raise ActionNotAllowedError(action=action, status=contract.status)
+
+
+def require_milestone_action(milestone: Milestone, user_id: UUID, action: MilestoneAction) -> None:
+    if action not in get_milestone_actions(milestone, user_id):
+        raise ActionNotAllowedError(action=action, status=milestone.status)
+
+
+def require_amendment_action(amendment: Amendment, user_id: UUID, action: AmendmentAction) -> None:
+    if action not in get_amendment_actions(amendment, user_id):
+        raise ActionNotAllowedError(action=action, status=amendment.status)

@@ -1,9 +1,47 @@
-from mithaq.contracts.models import Contract
+"""Tells the parties about a contract's changes."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from mithaq.contracts.models import Amendment, Contract, Milestone
 from mithaq.notifications.events import publish_change
+from mithaq.notifications.registry import NotificationType
+from mithaq.notifications.services import notify_user
 
 
 def publish_contract_change(contract: Contract) -> None:
-    publish_change(
-        user_ids=[contract.employer_id, contract.freelancer_id],
-        resources=["contracts", "dashboard", "wallet"],
+    publish_change(user_ids=contract.party_ids, resources=["contracts", "dashboard", "wallet"])
+
+
+def notify_parties(
+    contract: Contract,
+    notification_type: NotificationType,
+    user_ids: Iterable[UUID],
+    **details: Any,
+) -> None:
+    payload = {
+        "contract_id": contract.id,
+        "job_title": contract.job.title,
+        "currency": contract.currency,
+        **details,
+    }
+    for user_id in user_ids:
+        notify_user(user_id=user_id, notification_type=notification_type, payload=payload)
+
+
+def notify_about_milestone(
+    terms: Milestone | Amendment,
+    notification_type: NotificationType,
+    user_ids: Iterable[UUID],
+    **details: Any,
+) -> None:
+    notify_parties(
+        terms.contract,
+        notification_type,
+        user_ids,
+        milestone_title=terms.title,
+        amount=terms.amount,
+        due_date=terms.due_date,
+        **details,
     )

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.escrow.views.endings import RefundMilestoneView
+from mithaq.escrow.views.release import ApproveMilestoneView
+
+urlpatterns = [
+    path("milestones/<uuid:milestone_id>/approve", ApproveMilestoneView.as_view()),
+    path("milestones/<uuid:milestone_id>/refund", RefundMilestoneView.as_view()),
+]

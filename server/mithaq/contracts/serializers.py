@@ -1,0 +1,209 @@
+"""Replies. Each serializer reads the viewer from `context["request"]`."""
+
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from mithaq.accounts.models import Role
+from mithaq.accounts.request_user import get_user
+from mithaq.accounts.summaries import UserSummarySerializer
+from mithaq.contracts import rules
+from mithaq.contracts.models import Amendment, Contract, Milestone, Submission
+from mithaq.contracts.next_step import NextStepKind, get_next_step
+from mithaq.contracts.selectors import get_contract_totals
+from mithaq.core.fields import AmountField
+from mithaq.core.money import split_commission
+from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
+
+
+def get_viewer_id(serializer: serializers.BaseSerializer) -> UUID:
+    return get_user(serializer.context["request"]).id
+
+
+def describe_actions(choices: list[tuple[str, Any]]) -> serializers.ListField:
+    return serializers.ListField(child=serializers.ChoiceField(choices))
+
+
+class SubmissionSerializer(serializers.ModelSerializer):
+    files = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Submission
+        fields = [
+            "id",
+            "created_at",
+            "note",
+            "links",
+            "files",
+            "change_reason",
+            "changes_requested_at",
+        ]
+
+    @extend_schema_field(AttachmentSerializer(many=True))
+    def get_files(self, submission: Submission) -> list[dict[str, Any]]:
+        base_path = f"/submissions/{submission.id}/files"
+        return serialize_attachments(submission.files.all(), base_path=base_path)
+
+
+class MilestoneEarningsSerializer(serializers.Serializer):
+    net = AmountField()
+    commission = AmountField()
+
+
+class MilestoneSerializer(serializers.ModelSerializer):
+    earnings = serializers.SerializerMethodField(
+        help_text="Of released_amount once settled, and of amount before."
+    )
+    auto_release_at = serializers.DateTimeField(allow_null=True)
+    submissions = SubmissionSerializer(many=True)
+    allowed_actions = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Milestone
+        fields = [
+            "id",
+            "seq",
+            "title",
+            "amount",
+            "earnings",
+            "due_date",
+            "status",
+            "is_overdue",
+            "is_frozen",
+            "funded_at",
+            "submitted_at",
+            "approved_at",
+            "auto_release_at",
+            "settled_at",
+            "is_auto_released",
+            "released_amount",
+            "refunded_amount",
+            "dispute_id",
+            "split_percent_to_freelancer",
+            "submissions",
+            "allowed_actions",
+        ]
+
+    @extend_schema_field(MilestoneEarningsSerializer)
+    def get_earnings(self, milestone: Milestone) -> dict[str, Any]:
+        gross = milestone.released_amount if milestone.settled_at else milestone.amount
+        split = split_commission(gross, milestone.contract.commission_rate)
+        return MilestoneEarningsSerializer(split).data
+
+    @extend_schema_field(describe_actions(rules.MilestoneAction.choices))
+    def get_allowed_actions(self, milestone: Milestone) -> list[rules.MilestoneAction]:
+        return rules.get_milestone_actions(milestone, get_viewer_id(self))
+
+
+class AmendmentSerializer(serializers.ModelSerializer):
+    milestone_id = serializers.UUIDField(allow_null=True)
+    allowed_actions = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Amendment
+        fields = [
+            "id",
+            "kind",
+            "milestone_id",
+            "title",
+            "amount",
+            "due_date",
+            "reason",
+            "created_at",
+            "allowed_actions",
+        ]
+
+    @extend_schema_field(describe_actions(rules.AmendmentAction.choices))
+    def get_allowed_actions(self, amendment: Amendment) -> list[rules.AmendmentAction]:
+        return rules.get_amendment_actions(amendment, get_viewer_id(self))
+
+
+class ContractTotalsSerializer(serializers.Serializer):
+    paid = AmountField()
+    in_escrow = AmountField()
+    remaining = AmountField()
+    refunded = AmountField()
+
+
+class ContractNextStepSerializer(serializers.Serializer):
+    kind = serializers.ChoiceField(NextStepKind.choices)
+    is_action_required = serializers.BooleanField()
+    milestone_id = serializers.UUIDField(allow_null=True)
+    milestone_title = serializers.CharField()
+
+
+class ContractSummarySerializer(serializers.ModelSerializer):
+    job_id = serializers.UUIDField()
+    title = serializers.CharField(source="job.title")
+    role = serializers.SerializerMethodField(help_text="The viewer's side of the contract.")
+    employer = UserSummarySerializer()
+    freelancer = UserSummarySerializer()
+    totals = serializers.SerializerMethodField()
+    next_step = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Contract
+        fields = [
+            "id",
+            "job_id",
+            "title",
+            "type",
+            "status",
+            "role",
+            "employer",
+            "freelancer",
+            "currency",
+            "hourly_rate",
+            "weekly_limit_hours",
+            "totals",
+            "next_step",
+            "started_at",
+            "ended_at",
+        ]
+
+    @extend_schema_field(serializers.ChoiceField(Role.choices))
+    def get_role(self, contract: Contract) -> Role:
+        return Role.EMPLOYER if contract.employer_id == get_viewer_id(self) else Role.FREELANCER
+
+    @extend_schema_field(ContractTotalsSerializer)
+    def get_totals(self, contract: Contract) -> dict[str, Any]:
+        return ContractTotalsSerializer(get_contract_totals(contract)).data
+
+    @extend_schema_field(ContractNextStepSerializer(allow_null=True))
+    def get_next_step(self, contract: Contract) -> dict[str, Any] | None:
+        next_step = get_next_step(contract, get_viewer_id(self))
+        return ContractNextStepSerializer(next_step).data if next_step else None
+
+
+class ContractDetailSerializer(ContractSummarySerializer):
+    proposal_id = serializers.UUIDField()
+    milestones = MilestoneSerializer(many=True)
+    amendments = AmendmentSerializer(many=True, help_text="The open ones.")
+    auto_release_days = serializers.SerializerMethodField()
+    holding_days = serializers.SerializerMethodField()
+    allowed_actions = serializers.SerializerMethodField()
+
+    class Meta(ContractSummarySerializer.Meta):
+        fields = [
+            *ContractSummarySerializer.Meta.fields,
+            "proposal_id",
+            "commission_rate",
+            "milestones",
+            "amendments",
+            "auto_release_days",
+            "holding_days",
+            "allowed_actions",
+        ]
+
+    def get_auto_release_days(self, contract: Contract) -> int:
+        return settings.AUTO_RELEASE_PERIOD.days
+
+    def get_holding_days(self, contract: Contract) -> int:
+        return settings.HOLDING_PERIOD.days
+
+    @extend_schema_field(describe_actions(rules.ContractAction.choices))
+    def get_allowed_actions(self, contract: Contract) -> list[rules.ContractAction]:
+        return rules.get_contract_actions(contract, get_viewer_id(self))
