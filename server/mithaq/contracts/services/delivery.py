@@ -6,12 +6,17 @@ from django.db import transaction
 from django.utils import timezone
 
 from mithaq.accounts.models import User
+from mithaq.chat.models import ContractEventKind
 from mithaq.contracts import notification_types
 from mithaq.contracts.errors import EmptySubmissionError
 from mithaq.contracts.locks import lock_milestone
 from mithaq.contracts.models import MilestoneStatus, Submission
 from mithaq.contracts.rules import MilestoneAction, require_milestone_action
-from mithaq.contracts.services.events import notify_about_milestone, publish_contract_change
+from mithaq.contracts.services.events import (
+    notify_about_milestone,
+    post_milestone_event,
+    publish_contract_change,
+)
 from mithaq.core.business_time import get_business_date
 from mithaq.files.attachments import get_owned_files
 
@@ -44,6 +49,7 @@ def submit_work(
         [milestone.contract.employer_id],
         release_date=get_business_date(milestone.auto_release_at),
     )
+    post_milestone_event(milestone, ContractEventKind.SUBMITTED)
     publish_contract_change(milestone.contract)
     return submission
 
@@ -63,6 +69,7 @@ def request_changes(*, user: User, milestone_id: UUID, reason: str) -> None:
     notify_about_milestone(
         milestone, notification_types.CHANGES_REQUESTED, [milestone.contract.freelancer_id]
     )
+    post_milestone_event(milestone, ContractEventKind.CHANGES_REQUESTED)
     publish_contract_change(milestone.contract)
 
 

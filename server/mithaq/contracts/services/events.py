@@ -1,9 +1,12 @@
 """Tells the parties about a contract's changes."""
 
 from collections.abc import Iterable
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from mithaq.chat.models import ContractEventKind
+from mithaq.chat.services import post_contract_event
 from mithaq.contracts.models import Amendment, Contract, Milestone
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.registry import NotificationType
@@ -12,6 +15,18 @@ from mithaq.notifications.services import notify_user
 
 def publish_contract_change(contract: Contract) -> None:
     publish_change(user_ids=contract.party_ids, resources=["contracts", "dashboard", "wallet"])
+
+
+def post_milestone_event(
+    milestone: Milestone, kind: ContractEventKind, amount: Decimal | None = None
+) -> None:
+    post_contract_event(
+        proposal_id=milestone.contract.proposal_id,
+        contract_id=milestone.contract_id,
+        kind=kind,
+        title=milestone.title,
+        amount=amount,
+    )
 
 
 def notify_parties(

@@ -7,6 +7,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from mithaq.accounts.models import User
+from mithaq.chat.models import ContractEventKind
+from mithaq.chat.services import post_contract_event
 from mithaq.contracts import notification_types
 from mithaq.contracts.locks import lock_contract, lock_milestone
 from mithaq.contracts.models import (
@@ -26,6 +28,7 @@ from mithaq.contracts.services.amendments import close_amendments
 from mithaq.contracts.services.events import (
     notify_about_milestone,
     notify_parties,
+    post_milestone_event,
     publish_contract_change,
 )
 
@@ -64,6 +67,7 @@ def freeze_milestone(*, user: User, milestone_id: UUID, dispute_id: UUID) -> Mil
     milestone.dispute_id = dispute_id
     milestone.save(update_fields=["dispute_id"])
     close_amendments(milestone.amendments.all(), AmendmentStatus.OBSOLETE)
+    post_milestone_event(milestone, ContractEventKind.DISPUTED)
     _update_contract_status(milestone.contract)
     return milestone
 
@@ -91,6 +95,11 @@ def close_contract(*, contract: Contract, is_completed: bool) -> None:
         else notification_types.CONTRACT_CANCELLED
     )
     notify_parties(contract, notification_type, contract.party_ids)
+    post_contract_event(
+        proposal_id=contract.proposal_id,
+        contract_id=contract.id,
+        kind=ContractEventKind.COMPLETED if is_completed else ContractEventKind.CANCELLED,
+    )
     publish_contract_change(contract)
 
 

@@ -7,11 +7,12 @@ from uuid import UUID
 from django.db import transaction
 
 from mithaq.accounts.models import User
+from mithaq.chat.models import ContractEventKind
 from mithaq.contracts.locks import lock_milestone
 from mithaq.contracts.models import AmendmentKind, AmendmentStatus, Milestone
 from mithaq.contracts.rules import MilestoneAction, require_milestone_action
 from mithaq.contracts.services.amendments import close_amendments
-from mithaq.contracts.services.events import notify_about_milestone
+from mithaq.contracts.services.events import notify_about_milestone, post_milestone_event
 from mithaq.contracts.services.settlement import mark_milestone_settled
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.core.money import ZERO, round_amount
@@ -55,6 +56,7 @@ def settle_frozen_milestone(*, milestone_id: UUID, percent_to_freelancer: int) -
     if not milestone.is_frozen:
         raise ActionNotAllowedError(action="settle", status=milestone.status)
     split = split_escrow(amount=milestone.amount, percent_to_freelancer=percent_to_freelancer)
+    post_milestone_event(milestone, ContractEventKind.DISPUTE_RESOLVED)
     if split.released_amount:
         credit_freelancer(milestone=milestone, gross=split.released_amount)
     if split.refunded_amount:
@@ -68,3 +70,4 @@ def _refund_employer(milestone: Milestone, amount: Decimal) -> None:
     request_refund(
         contract=milestone.contract, amount=amount, ref_id=milestone.id, milestone=milestone
     )
+    post_milestone_event(milestone, ContractEventKind.REFUNDED, amount)

@@ -8,14 +8,16 @@ from django.db import transaction
 from django.utils import timezone
 
 from mithaq.accounts.models import User
+from mithaq.chat.models import ContractEventKind
 from mithaq.contracts.locks import lock_milestone
 from mithaq.contracts.models import Milestone
 from mithaq.contracts.rules import MilestoneAction, require_milestone_action
-from mithaq.contracts.services.events import notify_about_milestone
+from mithaq.contracts.services.events import notify_about_milestone, post_milestone_event
 from mithaq.contracts.services.settlement import mark_milestone_settled
 from mithaq.core.business_time import get_business_date
 from mithaq.escrow.notification_types.release import MILESTONE_AUTO_RELEASED, MILESTONE_RELEASED
 from mithaq.ledger.models import WalletEntryType
+from mithaq.ledger.posting import Label
 from mithaq.ledger.services import record_release
 
 
@@ -49,6 +51,7 @@ def credit_freelancer(*, milestone: Milestone, gross: Decimal) -> None:
         currency=contract.currency,
         gross=gross,
         commission_rate=contract.commission_rate,
+        label=Label(job_title=contract.job.title, milestone_title=milestone.title),
     )
     notify_about_milestone(
         milestone,
@@ -57,6 +60,7 @@ def credit_freelancer(*, milestone: Milestone, gross: Decimal) -> None:
         net_amount=split.net,
         available_date=get_business_date(timezone.now() + settings.HOLDING_PERIOD),
     )
+    post_milestone_event(milestone, ContractEventKind.RELEASED, gross)
 
 
 def _release_in_full(milestone: Milestone) -> None:
