@@ -148,6 +148,87 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /amendments/{amendment_id}/accept:
+    post:
+      operationId: amendments_accept_create
+      parameters:
+      - in: path
+        name: amendment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - amendments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /amendments/{amendment_id}/decline:
+    post:
+      operationId: amendments_decline_create
+      parameters:
+      - in: path
+        name: amendment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - amendments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /amendments/{amendment_id}/retract:
+    post:
+      operationId: amendments_retract_create
+      parameters:
+      - in: path
+        name: amendment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - amendments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /auth/login:
     post:
       operationId: auth_login_create
@@ -424,6 +505,147 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Category'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts:
+    get:
+      operationId: contracts_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: role
+        schema:
+          enum:
+          - employer
+          - freelancer
+          type: string
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - awaiting_payment
+            - active
+            - paused
+            - disputed
+            - completed
+            - cancelled
+            type: string
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContractSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}:
+    get:
+      operationId: contracts_retrieve
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/end:
+    post:
+      operationId: contracts_end_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/propose-milestone:
+    post:
+      operationId: contracts_propose_milestone_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposeMilestoneRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
           description: ''
         default:
           description: Error
@@ -1452,6 +1674,228 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/approve:
+    post:
+      operationId: milestones_approve_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/drop:
+    post:
+      operationId: milestones_drop_create
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/propose-due-date:
+    post:
+      operationId: milestones_propose_due_date_create
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposeDueDateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/refund:
+    post:
+      operationId: milestones_refund_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/request-cancellation:
+    post:
+      operationId: milestones_request_cancellation_create
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MilestoneReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/request-changes:
+    post:
+      operationId: milestones_request_changes_create
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MilestoneReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/submit:
+    post:
+      operationId: milestones_submit_create
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmitWorkRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /notification-settings:
     get:
       operationId: notification_settings_retrieve
@@ -1950,8 +2394,106 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /submissions/{submission_id}/files/{file_id}:
+    get:
+      operationId: submissions_files_retrieve
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: submission_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - submissions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
 components:
   schemas:
+    Amendment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/AmendmentKind'
+        milestone_id:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 100
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        due_date:
+          type: string
+          format: date
+        reason:
+          type: string
+          maxLength: 2000
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AmendmentAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - amount
+      - created_at
+      - due_date
+      - id
+      - kind
+      - milestone_id
+      - reason
+      - title
+    AmendmentAction:
+      enum:
+      - accept
+      - refund
+      - decline
+      - retract
+      type: string
+    AmendmentKind:
+      enum:
+      - add_milestone
+      - move_due_date
+      - cancel_milestone
+      type: string
     Attachment:
       type: object
       properties:
@@ -2220,6 +2762,229 @@ components:
       - applepay
       - card
       type: string
+    ContractAction:
+      enum:
+      - fund
+      - add_milestone
+      - end
+      type: string
+    ContractDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        job_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        type:
+          $ref: '#/components/schemas/BudgetType'
+        status:
+          $ref: '#/components/schemas/ContractStatus'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+          description: The viewer's side of the contract.
+        employer:
+          $ref: '#/components/schemas/UserSummary'
+        freelancer:
+          $ref: '#/components/schemas/UserSummary'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        weekly_limit_hours:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/ContractTotals'
+          readOnly: true
+        next_step:
+          allOf:
+          - $ref: '#/components/schemas/ContractNextStep'
+          nullable: true
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+        proposal_id:
+          type: string
+          format: uuid
+        commission_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,4})?$
+        milestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/Milestone'
+        amendments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amendment'
+          description: The open ones.
+        auto_release_days:
+          type: integer
+          readOnly: true
+        holding_days:
+          type: integer
+          readOnly: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContractAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - amendments
+      - auto_release_days
+      - commission_rate
+      - currency
+      - employer
+      - ended_at
+      - freelancer
+      - holding_days
+      - hourly_rate
+      - id
+      - job_id
+      - milestones
+      - next_step
+      - proposal_id
+      - role
+      - started_at
+      - status
+      - title
+      - totals
+      - type
+      - weekly_limit_hours
+    ContractNextStep:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/NextStepKind'
+        is_action_required:
+          type: boolean
+        milestone_id:
+          type: string
+          format: uuid
+          nullable: true
+        milestone_title:
+          type: string
+      required:
+      - is_action_required
+      - kind
+      - milestone_id
+      - milestone_title
+    ContractStatus:
+      enum:
+      - awaiting_payment
+      - active
+      - paused
+      - disputed
+      - completed
+      - cancelled
+      type: string
+    ContractSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        job_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        type:
+          $ref: '#/components/schemas/BudgetType'
+        status:
+          $ref: '#/components/schemas/ContractStatus'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+          description: The viewer's side of the contract.
+        employer:
+          $ref: '#/components/schemas/UserSummary'
+        freelancer:
+          $ref: '#/components/schemas/UserSummary'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        weekly_limit_hours:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/ContractTotals'
+          readOnly: true
+        next_step:
+          allOf:
+          - $ref: '#/components/schemas/ContractNextStep'
+          nullable: true
+          readOnly: true
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - currency
+      - employer
+      - ended_at
+      - freelancer
+      - hourly_rate
+      - id
+      - job_id
+      - next_step
+      - role
+      - started_at
+      - status
+      - title
+      - totals
+      - type
+      - weekly_limit_hours
+    ContractTotals:
+      type: object
+      properties:
+        paid:
+          type: string
+        in_escrow:
+          type: string
+        remaining:
+          type: string
+        refunded:
+          type: string
+      required:
+      - in_escrow
+      - paid
+      - refunded
+      - remaining
     Currency:
       enum:
       - SAR
@@ -2859,6 +3624,164 @@ components:
       - ar
       - en
       type: string
+    Milestone:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        seq:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        title:
+          type: string
+          maxLength: 100
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        earnings:
+          allOf:
+          - $ref: '#/components/schemas/MilestoneEarnings'
+          readOnly: true
+          description: Of released_amount once settled, and of amount before.
+        due_date:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/MilestoneStatus'
+        is_overdue:
+          type: boolean
+          readOnly: true
+        is_frozen:
+          type: boolean
+          readOnly: true
+        funded_at:
+          type: string
+          format: date-time
+          nullable: true
+        submitted_at:
+          type: string
+          format: date-time
+          nullable: true
+        approved_at:
+          type: string
+          format: date-time
+          nullable: true
+        auto_release_at:
+          type: string
+          format: date-time
+          nullable: true
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_auto_released:
+          type: boolean
+        released_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        refunded_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        dispute_id:
+          type: string
+          format: uuid
+          nullable: true
+        split_percent_to_freelancer:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        submissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Submission'
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/MilestoneAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - amount
+      - approved_at
+      - auto_release_at
+      - dispute_id
+      - due_date
+      - earnings
+      - funded_at
+      - id
+      - is_auto_released
+      - is_frozen
+      - is_overdue
+      - refunded_amount
+      - released_amount
+      - seq
+      - settled_at
+      - split_percent_to_freelancer
+      - status
+      - submissions
+      - submitted_at
+      - title
+    MilestoneAction:
+      enum:
+      - fund
+      - submit
+      - approve
+      - request_changes
+      - move_due_date
+      - drop
+      - request_cancellation
+      - refund
+      - dispute
+      type: string
+    MilestoneEarnings:
+      type: object
+      properties:
+        net:
+          type: string
+        commission:
+          type: string
+      required:
+      - commission
+      - net
+    MilestoneReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - reason
+    MilestoneStatus:
+      enum:
+      - pending
+      - funded
+      - submitted
+      - changes_requested
+      - approved
+      - released
+      - refunded
+      - dropped
+      type: string
+    NextStepKind:
+      enum:
+      - answer_amendment
+      - review_submission
+      - revise_work
+      - submit_work
+      - await_ruling
+      - await_review
+      - await_delivery
+      - fund_milestone
+      - await_funding
+      type: string
     Notification:
       type: object
       properties:
@@ -2910,6 +3833,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Case'
+      required:
+      - next
+      - results
+    PaginatedContractSummaryList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContractSummary'
       required:
       - next
       - results
@@ -3444,6 +4380,34 @@ components:
             $ref: '#/components/schemas/ProposalMilestoneRequest'
       required:
       - cover_letter
+    ProposeDueDateRequest:
+      type: object
+      properties:
+        due_date:
+          type: string
+          format: date
+        reason:
+          type: string
+          maxLength: 2000
+      required:
+      - due_date
+    ProposeMilestoneRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        amount:
+          type: string
+          minLength: 1
+        due_date:
+          type: string
+          format: date
+      required:
+      - amount
+      - due_date
+      - title
     QueueSummary:
       type: object
       properties:
@@ -3538,6 +4502,65 @@ components:
       required:
       - country
       - phone
+    Submission:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        note:
+          type: string
+          maxLength: 3000
+        links:
+          type: array
+          items:
+            type: string
+            format: uri
+            maxLength: 500
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        change_reason:
+          type: string
+          maxLength: 2000
+        changes_requested_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - change_reason
+      - changes_requested_at
+      - created_at
+      - files
+      - id
+      - links
+      - note
+    SubmitWorkRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          maxLength: 3000
+        links:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 10
+        file_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
     Suspension:
       type: object
       properties:
@@ -3676,6 +4699,8 @@ components:
       - account_suspended
       - action_not_allowed
       - ambiguous_amount
+      - amendment_date_in_past
+      - amendment_date_unchanged
       - amount_too_large
       - authentication_failed
       - blank
@@ -3691,6 +4716,7 @@ components:
       - code_attempts_exceeded
       - code_expired
       - confirmation_required
+      - contract_milestone_limit
       - daily_job_limit
       - deletion_requested
       - duplicate_invitation
@@ -3699,6 +4725,7 @@ components:
       - email_taken
       - empty
       - empty_file
+      - empty_submission
       - error
       - file_too_large
       - freelancer_not_hireable
@@ -3718,6 +4745,7 @@ components:
       - invalid_image
       - invalid_name
       - invalid_phone
+      - invalid_submission_link
       - invitation_limit_reached
       - invitee_already_proposed
       - invitee_unavailable

@@ -103,7 +103,7 @@ def test_last_release_completes_contract():
 def test_chat_shows_delivery_release_and_completion_in_order():
     approve_as_employer(create_submitted_milestone(second_milestone=None))
 
-    kinds = list(Message.objects.order_by("created_at").values_list("event_kind", flat=True))
+    kinds = [message.event["kind"] for message in Message.objects.order_by("seq")]
 
     assert kinds[-3:] == [
         ContractEventKind.SUBMITTED,
