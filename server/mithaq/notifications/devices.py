@@ -9,11 +9,16 @@ MAX_DEVICES_PER_USER = 10
 
 
 @transaction.atomic
-def register_device(*, user_id: UUID, token: str, platform: str) -> None:
+def register_device(*, user_id: UUID, session_id: UUID | None, token: str, platform: str) -> None:
     """Give `token` to `user_id`, taking it from whoever used that phone before."""
     Device.objects.update_or_create(
         token=token,
-        defaults={"user_id": user_id, "platform": platform, "registered_at": timezone.now()},
+        defaults={
+            "user_id": user_id,
+            "session_id": session_id,
+            "platform": platform,
+            "registered_at": timezone.now(),
+        },
     )
     devices = Device.objects.filter(user_id=user_id).order_by("-registered_at")
     Device.objects.filter(id__in=devices.values("id")[MAX_DEVICES_PER_USER:]).delete()

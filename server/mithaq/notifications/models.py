@@ -1,7 +1,7 @@
 from django.db import models
 from django.db.models import Q
 
-from mithaq.accounts.models import User
+from mithaq.accounts.models import Session, User
 from mithaq.core.models import BaseModel
 
 MAX_PUSH_TOKEN_LENGTH = 1024
@@ -78,6 +78,8 @@ class Device(BaseModel):
     """A phone's native push token: APNs on iOS, FCM on Android."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="devices")
+    # Every kind of sign-out deletes the session, and so stops this phone's pushes.
+    session = models.ForeignKey(Session, null=True, on_delete=models.CASCADE, related_name="+")
     token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, unique=True)
     platform = models.CharField(max_length=7, choices=DevicePlatform)
     registered_at = models.DateTimeField()

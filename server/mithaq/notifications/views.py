@@ -10,7 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from mithaq.accounts.request_user import get_user
+from mithaq.accounts.request_user import get_session_id, get_user
 from mithaq.core.validation import validate_input
 from mithaq.notifications import devices, selectors, services
 from mithaq.notifications.models import Notification
@@ -73,7 +73,9 @@ class RegisterDeviceView(APIView):
     @extend_schema(request=DeviceSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         device = validate_input(DeviceSerializer, request.data)
-        devices.register_device(user_id=get_user(request).id, **device)
+        devices.register_device(
+            user_id=get_user(request).id, session_id=get_session_id(request), **device
+        )
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 from django.utils import timezone
 
+from mithaq.accounts.services.sessions import end_all_sessions, start_session
 from mithaq.core.tests.support import count_queries, get_error
 from mithaq.notifications.devices import MAX_DEVICES_PER_USER
 from mithaq.notifications.models import Device, Notification
@@ -125,6 +126,15 @@ def test_malformed_token_is_refused(client, token):
 
 def test_guest_cannot_register_device(guest_client):
     assert guest_client.post("/devices", {"token": "a", "platform": "ios"}).status_code == 401
+
+
+def test_device_is_removed_when_its_session_ends(guest_client, user):
+    headers = {"Authorization": f"Bearer {start_session(user=user).access}"}
+    response = guest_client.post("/devices", {"token": "a", "platform": "ios"}, headers=headers)
+
+    end_all_sessions(user=user)
+
+    assert (response.status_code, Device.objects.count()) == (204, 0)
 
 
 def test_token_unregisters_without_session(guest_client):
