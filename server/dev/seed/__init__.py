@@ -3,6 +3,7 @@
 from django.db import transaction
 
 from dev.seed.jobs import seed_jobs
+from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
 from dev.seed.proposals import seed_proposals
 
@@ -12,3 +13,5 @@ def seed_marketplace() -> None:
     seed_people()
     seed_jobs()
     seed_proposals()
+    # Last, since it settles the notifications that the calls above caused.
+    seed_notifications()
