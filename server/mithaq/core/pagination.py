@@ -52,18 +52,22 @@ class KeysetPagination(BasePagination):
         page_size = query["page_size"]
         ordering = [str(term) for term in queryset.query.order_by]
         signer = signing.Signer(salt=f"cursor:{request.path}:{','.join(ordering)}")
+        after_cursor = Q()
         if query["cursor"]:
             try:
                 position = signer.unsign_object(query["cursor"])
             except signing.BadSignature as error:
                 raise InvalidCursorError from error
-            queryset = queryset.filter(build_after_filter(ordering, position))
+            after_cursor = build_after_filter(ordering, position)
 
-        rows = list(queryset[: page_size + 1])
+        rows = self.fetch_rows(queryset, after_cursor, page_size + 1)
         if len(rows) > page_size:
             cursor = signer.sign_object(get_position(rows[page_size - 1], ordering))
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
         return rows[:page_size]
+
+    def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
+        return list(queryset.filter(after_cursor)[:row_count])
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"next": self.next_url, "results": data})

@@ -30,6 +30,11 @@ class JobFilters:
     budget_max: Decimal | None = None
     posted_within_days: int | None = None
 
+    @property
+    def can_be_sparse(self) -> bool:
+        """Whether a filter is set that no index serves in the feed's order."""
+        return bool(self.search or self.currency or self.employer_id)
+
 
 def check_budget_order(values: dict[str, Any]) -> None:
     budget_min, budget_max = values.get("budget_min"), values.get("budget_max")

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db.models import Count, Q, QuerySet
 
 from mithaq.accounts.models import User
+from mithaq.accounts.selectors import select_blocked_user_ids
 from mithaq.jobs.models import IS_OPEN, Job, JobAction, JobStatus
 
 OWNER_ACTIONS: dict[str, list[JobAction]] = {
@@ -26,7 +27,8 @@ def get_visible_jobs(viewer: User | None) -> QuerySet[Job]:
 
 
 def get_feed_jobs(viewer: User | None) -> QuerySet[Job]:
-    return Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
+    jobs = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
+    return jobs.exclude(employer_id__in=select_blocked_user_ids(viewer.id)) if viewer else jobs
 
 
 def get_own_jobs(*, employer: User, status: str) -> QuerySet[Job]:

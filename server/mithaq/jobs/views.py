@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.http import FileResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
@@ -11,13 +12,15 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_optional_user, get_user
+from mithaq.core.pagination import KeysetPagination
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
 from mithaq.jobs import selectors, services
 from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
 from mithaq.jobs.details import JobSerializer, get_job_detail
 from mithaq.jobs.filters import JobFilters, JobFiltersSerializer, build_job_condition
-from mithaq.jobs.models import Category
+from mithaq.jobs.models import Category, Job
+from mithaq.jobs.pagination import SparseFeedPagination
 from mithaq.jobs.serializers import (
     CategorySerializer,
     JobCountsSerializer,
@@ -30,6 +33,13 @@ def read_job_input(request: Request) -> tuple[services.JobContent, str]:
     values = validate_input(JobInputSerializer, request.data)
     job_status = values.pop("status")
     return services.JobContent(**values), job_status
+
+
+def create_card_page(
+    request: Request, jobs: QuerySet[Job], paginator: KeysetPagination
+) -> Response:
+    rows = paginator.paginate_queryset(select_card_rows(jobs), request)
+    return paginator.get_paginated_response([serialize_card(row) for row in rows])
 
 
 class CategoryListView(APIView):
@@ -48,8 +58,8 @@ class JobListView(GenericAPIView):
     def get(self, request: Request) -> Response:
         filters = JobFilters(**validate_input(JobFiltersSerializer, request.query_params))
         jobs = selectors.get_feed_jobs(get_optional_user(request))
-        rows = self.paginate_queryset(select_card_rows(jobs.filter(build_job_condition(filters))))
-        return self.get_paginated_response([serialize_card(row) for row in rows or []])
+        paginator = SparseFeedPagination() if filters.can_be_sparse else KeysetPagination()
+        return create_card_page(request, jobs.filter(build_job_condition(filters)), paginator)
 
     @extend_schema(request=JobInputSerializer, responses={201: JobSerializer})
     def post(self, request: Request) -> Response:
@@ -64,8 +74,7 @@ class OwnJobListView(GenericAPIView):
     def get(self, request: Request) -> Response:
         query = validate_input(OwnJobsQuerySerializer, request.query_params)
         jobs = selectors.get_own_jobs(employer=get_user(request), status=query["status"])
-        rows = self.paginate_queryset(select_card_rows(jobs))
-        return self.get_paginated_response([serialize_card(row) for row in rows or []])
+        return create_card_page(request, jobs, KeysetPagination())
 
 
 class OwnJobCountsView(APIView):
