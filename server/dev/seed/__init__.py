@@ -2,6 +2,7 @@
 
 from django.db import transaction
 
+from dev.seed.contracts import seed_contracts
 from dev.seed.jobs import seed_jobs
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
@@ -13,5 +14,6 @@ def seed_marketplace() -> None:
     seed_people()
     seed_jobs()
     seed_proposals()
+    seed_contracts()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()
