@@ -12,6 +12,7 @@ DEFAULTS = {
     "SECRET_KEY": "development-only-secret-key-of-sufficient-length",
     "ENCRYPTION_KEYS": "ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE=",
     "DEFAULT_FROM_EMAIL": "Mithaq <no-reply@mithaq.example>",
+    "OPERATOR_EMAIL": "operator@mithaq.example",
     "PAYMENT_GATEWAY_BACKEND": "dev.backends.gateway.FakePaymentGateway",
     "PAYOUT_PROVIDER_BACKEND": "dev.backends.payout.FakePayoutProvider",
     "PUSH_SENDER_BACKEND": "dev.backends.push.FakePushSender",

@@ -114,6 +114,8 @@ PAYOUT_PROVIDER_BACKEND = env.str("PAYOUT_PROVIDER_BACKEND")
 PUSH_SENDER_BACKEND = env.str("PUSH_SENDER_BACKEND")
 SMS_SENDER_BACKEND = env.str("SMS_SENDER_BACKEND")
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+# Receives the alert of a failed ledger reconciliation.
+OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["mithaq.accounts.authentication.AccessTokenAuthentication"],
