@@ -1,13 +1,10 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.audit.models import Case
@@ -20,12 +17,11 @@ from mithaq.audit.serializers import (
     QueueSummarySerializer,
 )
 from mithaq.audit.services import claim_case, unclaim_case
+from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 
 
-# A phone's HTTP cache must not keep the replies of the agent console.
-@method_decorator(never_cache, name="dispatch")
-class AgentView(APIView):
+class AgentView(UncachedView):
     permission_classes = [IsAgent]
 
 

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.verification import views
+
+urlpatterns = [
+    path("verification", views.VerificationView.as_view()),
+    path("verification/images", views.IdentityImageView.as_view()),
+    path("agent/cases/<uuid:case_id>/verification", views.VerificationCaseView.as_view()),
+]

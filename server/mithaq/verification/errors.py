@@ -1,0 +1,6 @@
+from mithaq.core.errors import DomainError
+
+
+class IdentityImageMissingError(DomainError):
+    code = "identity_image_missing"
+    message = "The document type requires an image of side {side}."

@@ -1,0 +1,89 @@
+"""A user's view of the ledger: balances and entries."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.models import OuterRef, QuerySet, Sum
+from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from mithaq.accounts.models import User
+from mithaq.core.money import ZERO
+from mithaq.ledger.models import Account, LedgerEntry, WalletEntryType
+from mithaq.wallet.models import Withdrawal
+
+EARNING_TYPES = (
+    WalletEntryType.ESCROW_RELEASE,
+    WalletEntryType.HOURLY_PAYOUT,
+    WalletEntryType.COMMISSION,
+)
+
+
+@dataclass(frozen=True)
+class Balance:
+    currency: str
+    available: Decimal = ZERO
+    pending: Decimal = ZERO
+    withdrawn: Decimal = ZERO
+    next_clearing_at: datetime | None = None
+
+
+@dataclass(frozen=True)
+class Earning:
+    gross: Decimal
+    commission: Decimal
+    net: Decimal
+
+
+def list_balances(user: User) -> list[Balance]:
+    """Return at least one balance; the currency of the user's country comes first."""
+    # One statement reads the total and its pending part, so a concurrent release is in both.
+    pending_entries = LedgerEntry.objects.filter(
+        wallet=OuterRef("id"), available_at__gt=timezone.now()
+    ).values("wallet")
+    wallets = user.wallets.annotate(
+        pending=Coalesce(pending_entries.annotate(total=Sum("amount")).values("total"), ZERO),
+        next_clearing_at=pending_entries.order_by("available_at").values("available_at")[:1],
+    )
+    balances = [
+        Balance(
+            currency=wallet.currency,
+            available=wallet.balance - wallet.pending,
+            pending=wallet.pending,
+            withdrawn=wallet.withdrawn_total,
+            next_clearing_at=wallet.next_clearing_at,
+        )
+        for wallet in wallets.order_by("currency")
+    ]
+    balances.sort(key=lambda balance: balance.currency != user.default_currency)
+    return balances or [Balance(currency=user.default_currency)]
+
+
+def list_entries(*, user: User, currency: str) -> QuerySet[LedgerEntry]:
+    """Filtering by the wallet's id, not through a join, lets the sequence index give the order."""
+    wallet_ids = list(user.wallets.filter(currency=currency).values_list("id", flat=True))
+    entries = LedgerEntry.objects.filter(wallet_id__in=wallet_ids)
+    return entries.select_related("transaction__label").order_by("-sequence")
+
+
+def get_entry(*, user: User, entry_id: UUID) -> LedgerEntry:
+    entries = LedgerEntry.objects.filter(wallet__user=user).select_related("transaction__label")
+    return get_object_or_404(entries, id=entry_id)
+
+
+def get_entry_withdrawals(entries: Sequence[LedgerEntry]) -> dict[UUID, Withdrawal]:
+    ref_ids = [entry.transaction.ref_id for entry in entries if entry.type not in EARNING_TYPES]
+    return Withdrawal.objects.select_related("payout_method").in_bulk(ref_ids)
+
+
+def get_earning(entry: LedgerEntry) -> Earning | None:
+    if entry.type not in EARNING_TYPES:
+        return None
+    siblings = entry.transaction.entries.filter(account=Account.WALLET)
+    amounts = list(siblings.values_list("amount", flat=True))
+    gross, net = max(amounts), sum(amounts, ZERO)
+    return Earning(gross=gross, commission=gross - net, net=net)
