@@ -99,6 +99,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/payout-method:
+    get:
+      operationId: agent_cases_payout_method_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutMethodCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: agent_cases_payout_method_create
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalDecisionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /agent/cases/{case_id}/unclaim:
     post:
       operationId: agent_cases_unclaim_create
@@ -111,6 +170,65 @@ paths:
         required: true
       tags:
       - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/verification:
+    get:
+      operationId: agent_cases_verification_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VerificationCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: agent_cases_verification_create
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalDecisionRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -2086,6 +2204,122 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /payout-methods:
+    get:
+      operationId: payout_methods_list
+      tags:
+      - payout-methods
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PayoutMethod'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: payout_methods_create
+      tags:
+      - payout-methods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPayoutMethodRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutMethod'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /payout-methods/{method_id}:
+    delete:
+      operationId: payout_methods_destroy
+      parameters:
+      - in: path
+        name: method_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payout-methods
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /payout-methods/check:
+    post:
+      operationId: payout_methods_check_create
+      description: Validate an account's details, so that a typing error does not
+        use up a one-time code.
+      tags:
+      - payout-methods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutAccountRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /payout-methods/ewallets:
+    get:
+      operationId: payout_methods_ewallets_list
+      tags:
+      - payout-methods
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Ewallet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /proposals:
     get:
       operationId: proposals_list
@@ -2434,6 +2668,318 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /verification:
+    get:
+      operationId: verification_retrieve
+      tags:
+      - verification
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VerificationState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: verification_create
+      tags:
+      - verification
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationSubmissionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VerificationState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /verification/images:
+    post:
+      operationId: verification_images_create
+      tags:
+      - verification
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/IdentityImageUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /wallet:
+    get:
+      operationId: wallet_retrieve
+      tags:
+      - wallet
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Wallet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /wallet/entries:
+    get:
+      operationId: wallet_entries_list
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - SAR
+          - AED
+          - EGP
+          - USD
+          type: string
+          minLength: 1
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - wallet
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWalletEntryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /wallet/entries/{entry_id}:
+    get:
+      operationId: wallet_entries_retrieve
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wallet
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WalletEntryDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /wallet/statement:
+    get:
+      operationId: wallet_statement_retrieve
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - SAR
+          - AED
+          - EGP
+          - USD
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - wallet
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /withdrawals:
+    post:
+      operationId: withdrawals_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWithdrawalRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Withdrawal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /withdrawals/{withdrawal_id}:
+    get:
+      operationId: withdrawals_retrieve
+      parameters:
+      - in: path
+        name: withdrawal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - withdrawals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Withdrawal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /withdrawals/confirmation:
+    post:
+      operationId: withdrawals_confirmation_create
+      description: |-
+        Check the password or code that replaces the screen lock on a phone without one.
+
+        It is a separate call because a code is single-use, and a withdrawal must be retryable.
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdentityConfirmationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /withdrawals/options:
+    get:
+      operationId: withdrawals_options_retrieve
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - SAR
+          - AED
+          - EGP
+          - USD
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - withdrawals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WithdrawalOptions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
 components:
   schemas:
     Amendment:
@@ -2493,6 +3039,22 @@ components:
       - add_milestone
       - move_due_date
       - cancel_milestone
+      type: string
+    ApprovalDecisionRequest:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/ApprovalOutcome'
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - outcome
+    ApprovalOutcome:
+      enum:
+      - approved
+      - rejected
       type: string
     Attachment:
       type: object
@@ -3020,6 +3582,23 @@ components:
           pattern: ^[!-~]+$
       required:
       - token
+    DocumentRequirement:
+      type: object
+      properties:
+        document_type:
+          $ref: '#/components/schemas/IdentityDocumentType'
+        sides:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentSide'
+      required:
+      - document_type
+      - sides
+    DocumentSide:
+      enum:
+      - front
+      - back
+      type: string
     EarningsPreviewRequest:
       type: object
       properties:
@@ -3188,6 +3767,26 @@ components:
       required:
       - errors
       - type
+    Ewallet:
+      type: object
+      properties:
+        provider:
+          $ref: '#/components/schemas/EwalletProvider'
+        currency:
+          $ref: '#/components/schemas/Currency'
+      required:
+      - currency
+      - provider
+    EwalletProvider:
+      enum:
+      - stc_pay
+      - urpay
+      - vodafone_cash
+      - orange_cash
+      - eand_cash
+      - eand_money
+      - payit
+      type: string
     FreelancerSummary:
       type: object
       description: What anyone may see of a user.
@@ -3271,6 +3870,47 @@ components:
       - expected_total
       - method
       - proposal_version
+    IdentityConfirmationRequest:
+      type: object
+      description: The arguments of `confirm_identity`, for other inputs to inherit.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 1
+    IdentityDocumentType:
+      enum:
+      - national_id
+      - residence_permit
+      - passport
+      type: string
+    IdentityImage:
+      type: object
+      description: The image is inline, so no address exists that a cache or a log
+        could keep.
+      properties:
+        side:
+          $ref: '#/components/schemas/DocumentSide'
+        data_url:
+          type: string
+          readOnly: true
+      required:
+      - data_url
+      - side
+    IdentityImageUploadRequest:
+      type: object
+      properties:
+        side:
+          $ref: '#/components/schemas/DocumentSide'
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - side
     InvitableJob:
       type: object
       properties:
@@ -3770,6 +4410,49 @@ components:
       - refunded
       - dropped
       type: string
+    NewPayoutMethodRequest:
+      type: object
+      description: The arguments of `confirm_identity`, for other inputs to inherit.
+      properties:
+        kind:
+          $ref: '#/components/schemas/PayoutMethodKind'
+        provider:
+          $ref: '#/components/schemas/EwalletProvider'
+        number:
+          type: string
+          minLength: 1
+          description: An IBAN or a mobile number.
+          maxLength: 100
+        holder_name:
+          type: string
+          minLength: 3
+          maxLength: 120
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 1
+      required:
+      - holder_name
+      - kind
+      - number
+    NewWithdrawalRequest:
+      type: object
+      properties:
+        payout_method_id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          minLength: 1
+        currency:
+          $ref: '#/components/schemas/Currency'
+      required:
+      - amount
+      - currency
+      - payout_method_id
     NextStepKind:
       enum:
       - answer_amendment
@@ -3927,6 +4610,19 @@ components:
       required:
       - next
       - results
+    PaginatedWalletEntryList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WalletEntry'
+      required:
+      - next
+      - results
     PasswordChangeRequest:
       type: object
       description: The arguments of `confirm_identity`, for other inputs to inherit.
@@ -4079,6 +4775,130 @@ components:
       - succeeded
       - failed
       - refunded
+      type: string
+    PayoutAccountRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/PayoutMethodKind'
+        provider:
+          $ref: '#/components/schemas/EwalletProvider'
+        number:
+          type: string
+          minLength: 1
+          description: An IBAN or a mobile number.
+          maxLength: 100
+        holder_name:
+          type: string
+          minLength: 3
+          maxLength: 120
+      required:
+      - holder_name
+      - kind
+      - number
+    PayoutDestination:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PayoutMethodKind'
+        provider:
+          allOf:
+          - $ref: '#/components/schemas/EwalletProvider'
+          nullable: true
+          readOnly: true
+        last_digits:
+          type: string
+      required:
+      - id
+      - kind
+      - last_digits
+      - provider
+    PayoutFailureReason:
+      enum:
+      - account_unavailable
+      - name_mismatch
+      - limit_exceeded
+      - transfer_refused
+      type: string
+    PayoutMethod:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PayoutMethodKind'
+        provider:
+          allOf:
+          - $ref: '#/components/schemas/EwalletProvider'
+          nullable: true
+          readOnly: true
+        last_digits:
+          type: string
+        holder_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/PayoutMethodStatus'
+        rejection_reason:
+          type: string
+      required:
+      - holder_name
+      - id
+      - kind
+      - last_digits
+      - provider
+      - rejection_reason
+      - status
+    PayoutMethodCase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PayoutMethodKind'
+        provider:
+          allOf:
+          - $ref: '#/components/schemas/EwalletProvider'
+          nullable: true
+          readOnly: true
+        last_digits:
+          type: string
+        holder_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/PayoutMethodStatus'
+        rejection_reason:
+          type: string
+        number:
+          type: string
+        verified_name:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - holder_name
+      - id
+      - kind
+      - last_digits
+      - number
+      - provider
+      - rejection_reason
+      - status
+      - verified_name
+    PayoutMethodKind:
+      enum:
+      - iban
+      - ewallet
+      type: string
+    PayoutMethodStatus:
+      enum:
+      - pending
+      - verified
+      - rejected
       type: string
     PendingRegistration:
       type: object
@@ -4686,12 +5506,340 @@ components:
       - id
       - is_verified
       - name
+    Verification:
+      type: object
+      properties:
+        document_type:
+          $ref: '#/components/schemas/IdentityDocumentType'
+        legal_name:
+          type: string
+          maxLength: 120
+          minLength: 3
+        rejection_reason:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - document_type
+      - legal_name
+      - rejection_reason
+    VerificationCase:
+      type: object
+      properties:
+        document_type:
+          $ref: '#/components/schemas/IdentityDocumentType'
+        legal_name:
+          type: string
+          maxLength: 120
+          minLength: 3
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdentityImage'
+      required:
+      - document_type
+      - images
+      - legal_name
+    VerificationState:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/VerifyStatus'
+        latest:
+          allOf:
+          - $ref: '#/components/schemas/Verification'
+          nullable: true
+        requirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentRequirement'
+      required:
+      - latest
+      - requirements
+      - status
+    VerificationSubmissionRequest:
+      type: object
+      properties:
+        document_type:
+          $ref: '#/components/schemas/IdentityDocumentType'
+        legal_name:
+          type: string
+          minLength: 3
+          maxLength: 120
+      required:
+      - document_type
+      - legal_name
     VerifyStatus:
       enum:
       - none
       - pending
       - verified
       - rejected
+      type: string
+    Wallet:
+      type: object
+      properties:
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/WalletBalance'
+      required:
+      - balances
+    WalletBalance:
+      type: object
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        available:
+          type: string
+        pending:
+          type: string
+        withdrawn:
+          type: string
+        next_clearing_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - available
+      - currency
+      - next_clearing_at
+      - pending
+      - withdrawn
+    WalletEarning:
+      type: object
+      properties:
+        gross:
+          type: string
+        commission:
+          type: string
+        net:
+          type: string
+      required:
+      - commission
+      - gross
+      - net
+    WalletEntry:
+      type: object
+      description: The context holds `withdrawals`, from `get_entry_withdrawals`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/WalletEntryType'
+        amount:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        balance_after:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        available_at:
+          type: string
+          format: date-time
+        is_pending:
+          type: boolean
+          readOnly: true
+        ref_id:
+          type: string
+          format: uuid
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          allOf:
+          - $ref: '#/components/schemas/WalletEntryLabel'
+          nullable: true
+        withdrawal:
+          allOf:
+          - $ref: '#/components/schemas/Withdrawal'
+          nullable: true
+          readOnly: true
+      required:
+      - amount
+      - available_at
+      - balance_after
+      - contract_id
+      - created_at
+      - currency
+      - id
+      - is_pending
+      - ref_id
+      - subject
+      - type
+      - withdrawal
+    WalletEntryDetail:
+      type: object
+      description: The context holds `withdrawals`, from `get_entry_withdrawals`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/WalletEntryType'
+        amount:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        balance_after:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        available_at:
+          type: string
+          format: date-time
+        is_pending:
+          type: boolean
+          readOnly: true
+        ref_id:
+          type: string
+          format: uuid
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          allOf:
+          - $ref: '#/components/schemas/WalletEntryLabel'
+          nullable: true
+        withdrawal:
+          allOf:
+          - $ref: '#/components/schemas/Withdrawal'
+          nullable: true
+          readOnly: true
+        earning:
+          allOf:
+          - $ref: '#/components/schemas/WalletEarning'
+          nullable: true
+          readOnly: true
+      required:
+      - amount
+      - available_at
+      - balance_after
+      - contract_id
+      - created_at
+      - currency
+      - earning
+      - id
+      - is_pending
+      - ref_id
+      - subject
+      - type
+      - withdrawal
+    WalletEntryLabel:
+      type: object
+      properties:
+        job_title:
+          type: string
+        milestone_title:
+          type: string
+        week_start:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - job_title
+      - milestone_title
+      - week_start
+    WalletEntryType:
+      enum:
+      - escrow_release
+      - hourly_payout
+      - commission
+      - refund
+      - withdrawal
+      - withdrawal_reversal
+      type: string
+    Withdrawal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        status:
+          $ref: '#/components/schemas/WithdrawalStatus'
+        payout_method:
+          $ref: '#/components/schemas/PayoutDestination'
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/PayoutFailureReason'
+          nullable: true
+          readOnly: true
+        reference:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        processing_at:
+          type: string
+          format: date-time
+          nullable: true
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amount
+      - created_at
+      - currency
+      - failure_reason
+      - id
+      - payout_method
+      - processing_at
+      - reference
+      - settled_at
+      - status
+    WithdrawalBlocker:
+      enum:
+      - identity_unverified
+      - no_payout_method
+      - daily_limit
+      - low_balance
+      type: string
+    WithdrawalOptions:
+      type: object
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        available_amount:
+          type: string
+        minimum_amount:
+          type: string
+        remaining_count:
+          type: integer
+          description: Withdrawals still allowed today.
+        payout_methods:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayoutMethod'
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/WithdrawalBlocker'
+      required:
+      - available_amount
+      - blockers
+      - currency
+      - minimum_amount
+      - payout_methods
+      - remaining_count
+    WithdrawalStatus:
+      enum:
+      - requested
+      - processing
+      - paid
+      - failed
       type: string
     ErrorCode:
       type: string
@@ -4720,6 +5868,7 @@ components:
       - daily_job_limit
       - deletion_requested
       - duplicate_invitation
+      - duplicate_payout_method
       - duplicate_proposal
       - email_required
       - email_taken
@@ -4727,11 +5876,16 @@ components:
       - empty_file
       - empty_submission
       - error
+      - ewallet_country
       - file_too_large
       - freelancer_not_hireable
+      - iban_checksum
       - idempotency_key_required
       - idempotency_key_reused
+      - identity_image_missing
+      - identity_unverified
       - image_too_large
+      - insufficient_balance
       - invalid
       - invalid_amount
       - invalid_card_expiry
@@ -4742,6 +5896,7 @@ components:
       - invalid_credentials
       - invalid_cursor
       - invalid_email
+      - invalid_iban
       - invalid_image
       - invalid_name
       - invalid_phone
@@ -4768,6 +5923,9 @@ components:
       - password_too_short
       - payment_in_flight
       - payment_method_unavailable
+      - payout_method_in_use
+      - payout_method_limit
+      - payout_method_unusable
       - permission_denied
       - phone_taken
       - proposal_changed
@@ -4785,9 +5943,12 @@ components:
       - terms_not_accepted
       - throttled
       - token_not_valid
+      - transfer_recording_forbidden
       - unknown_file
       - unsupported_card_brand
       - user_blocked
+      - withdrawal_below_minimum
+      - withdrawal_limit
       - wrong_code
       - wrong_password
   securitySchemes:

@@ -7,13 +7,17 @@ from dev.seed.jobs import seed_jobs
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
 from dev.seed.proposals import seed_proposals
+from dev.seed.verification import seed_verifications
+from dev.seed.wallet import seed_wallets
 
 
 @transaction.atomic
 def seed_marketplace() -> None:
     seed_people()
+    seed_verifications()
     seed_jobs()
     seed_proposals()
     seed_contracts()
+    seed_wallets()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()
