@@ -58,6 +58,13 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
 
     objects = BaseUserManager["User"]()
 
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["id"], condition=models.Q(suspended_at__isnull=False), name="user_suspended"
+            )
+        ]
+
     @property
     def is_verified(self) -> bool:
         return self.verify_status == VerifyStatus.VERIFIED

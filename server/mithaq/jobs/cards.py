@@ -1,22 +1,42 @@
 """A job as lists show it.
 
-The feed is the busiest endpoint, so cards go from `values()` rows straight to JSON, without model
-instances or serializer fields. JobCardSerializer declares their shape for the schema.
+The feed is the busiest endpoint, so PostgreSQL builds each card, without model instances or
+serializer fields. JobCardSerializer declares the shape, and a test holds the two together.
 """
 
 from typing import Any
 
 from django.db.models import QuerySet
-from django.db.models.functions import Left
+from django.db.models.expressions import RawSQL
 from rest_framework import serializers
 
-from mithaq.accounts.models import VerifyStatus
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.jobs.models import BudgetType, Job, JobStatus
 from mithaq.profiles.models import calculate_hire_rate_percent
 from mithaq.profiles.summaries import EmployerSummarySerializer
 
-EXCERPT_LENGTH = 160
+# As a subquery it runs only for the rows of the page, after they are sorted.
+CARD = RawSQL(
+    """
+    SELECT to_json(card) FROM (
+        SELECT jobs_job.id, title, left(description, 160) AS excerpt, category_id, skills,
+            budget_type, budget_min::text, budget_max::text, currency, status, proposal_count,
+            jobs_job.created_at, published_at, employer
+        FROM (
+            SELECT account.id, name, country, avatar_url,
+                verify_status = 'verified' AS is_verified,
+                coalesce(rating_avg, 0) AS rating_avg,
+                coalesce(rating_count, 0) AS rating_count,
+                coalesce(posted_job_count, 0) AS posted_job_count,
+                coalesce(filled_job_count, 0) AS filled_job_count
+            FROM accounts_user AS account
+            LEFT JOIN profiles_employerprofile ON user_id = account.id
+            WHERE account.id = jobs_job.employer_id
+        ) AS employer
+    ) AS card
+    """,
+    params=[],
+)
 
 
 class JobEmployerSerializer(EmployerSummarySerializer):
@@ -43,65 +63,15 @@ class JobCardSerializer(serializers.Serializer):
 
 
 def select_card_rows(jobs: QuerySet[Job], *extra_columns: str) -> QuerySet[Job, Any]:
-    return jobs.values(
-        "id",
-        "title",
-        "category_id",
-        "skills",
-        "budget_type",
-        "budget_min",
-        "budget_max",
-        "currency",
-        "status",
-        "proposal_count",
-        "created_at",
-        "published_at",
-        "employer_id",
-        "employer__name",
-        "employer__country",
-        "employer__avatar_url",
-        "employer__verify_status",
-        "employer__employer_profile__rating_avg",
-        "employer__employer_profile__rating_count",
-        "employer__employer_profile__posted_job_count",
-        "employer__employer_profile__filled_job_count",
-        *extra_columns,
-        excerpt=Left("description", EXCERPT_LENGTH),
-    )
+    """Each row also holds the columns that `jobs` is ordered by, for the page's cursor."""
+    ordering_columns = [str(term).removeprefix("-") for term in jobs.query.order_by]
+    return jobs.values(*ordering_columns, *extra_columns, card=CARD)
 
 
 def serialize_card(row: dict[str, Any]) -> dict[str, Any]:
-    return {
-        "id": row["id"],
-        "title": row["title"],
-        "excerpt": " ".join(row["excerpt"].split()),
-        "category_id": row["category_id"],
-        "skills": row["skills"],
-        "budget_type": row["budget_type"],
-        "budget_min": row["budget_min"] and str(row["budget_min"]),
-        "budget_max": row["budget_max"] and str(row["budget_max"]),
-        "currency": row["currency"],
-        "status": row["status"],
-        "proposal_count": row["proposal_count"],
-        "created_at": row["created_at"],
-        "published_at": row["published_at"],
-        "employer": serialize_employer(row),
-    }
-
-
-def serialize_employer(row: dict[str, Any]) -> dict[str, Any]:
-    """The profile's columns are null until the employer has a profile row."""
-    posted_job_count = row["employer__employer_profile__posted_job_count"] or 0
-    filled_job_count = row["employer__employer_profile__filled_job_count"] or 0
-    return {
-        "id": row["employer_id"],
-        "name": row["employer__name"],
-        "country": row["employer__country"],
-        "avatar_url": row["employer__avatar_url"],
-        "is_verified": row["employer__verify_status"] == VerifyStatus.VERIFIED,
-        "rating_avg": float(row["employer__employer_profile__rating_avg"] or 0),
-        "rating_count": row["employer__employer_profile__rating_count"] or 0,
-        "posted_job_count": posted_job_count,
-        "filled_job_count": filled_job_count,
-        "hire_rate_percent": calculate_hire_rate_percent(posted_job_count, filled_job_count),
-    }
+    card: dict[str, Any] = row["card"]
+    employer = card["employer"]
+    employer["hire_rate_percent"] = calculate_hire_rate_percent(
+        employer["posted_job_count"], employer["filled_job_count"]
+    )
+    return card

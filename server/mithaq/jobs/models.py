@@ -5,7 +5,7 @@ from django.db.models import F, Q
 
 from mithaq.accounts.models import User
 from mithaq.core.models import BaseModel
-from mithaq.core.money import Currency, create_amount_column
+from mithaq.core.money import Currency, create_optional_amount_column
 from mithaq.core.search import SearchDocumentField
 from mithaq.files.models import StoredFile
 
@@ -64,8 +64,8 @@ class Job(BaseModel):
     )
     description = models.TextField(max_length=MAX_DESCRIPTION_LENGTH, blank=True)
     budget_type = models.CharField(max_length=6, choices=BudgetType)
-    budget_min = create_amount_column(null=True)
-    budget_max = create_amount_column(null=True)
+    budget_min = create_optional_amount_column()
+    budget_max = create_optional_amount_column()
     currency = models.CharField(max_length=3, choices=Currency)
     deadline = models.DateField(null=True)
     attachments = models.ManyToManyField(StoredFile, related_name="jobs")

@@ -6,7 +6,7 @@ from django.db.models import F, Q, Subquery
 from mithaq.core.pagination import KeysetPagination
 from mithaq.jobs.models import IS_OPEN, Job
 
-RECENT_JOB_COUNT = 1000
+RECENT_JOB_COUNT = 3000
 
 
 class SparseFeedPagination(KeysetPagination):

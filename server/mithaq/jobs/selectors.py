@@ -13,7 +13,9 @@ OWNER_ACTIONS: dict[str, list[JobAction]] = {
     JobStatus.FILLED: [JobAction.REPOST],
 }
 
-HAS_ACTIVE_EMPLOYER = Q(employer__suspended_at=None)
+# Few users are suspended, so listing them costs less than joining every job to its employer.
+HAS_ACTIVE_EMPLOYER = ~Q(employer__in=User.objects.filter(suspended_at__isnull=False).values("id"))
+PUBLIC_FEED = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
 
 
 def get_allowed_actions(*, status: str, is_owner: bool) -> list[JobAction]:
@@ -27,8 +29,9 @@ def get_visible_jobs(viewer: User | None) -> QuerySet[Job]:
 
 
 def get_feed_jobs(viewer: User | None) -> QuerySet[Job]:
-    jobs = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
-    return jobs.exclude(employer_id__in=select_blocked_user_ids(viewer.id)) if viewer else jobs
+    if viewer is None:
+        return PUBLIC_FEED.all()
+    return PUBLIC_FEED.exclude(employer_id__in=select_blocked_user_ids(viewer.id))
 
 
 def get_own_jobs(*, employer: User, status: str) -> QuerySet[Job]:

@@ -10,9 +10,9 @@ from django.http import Http404
 from django.utils import timezone
 
 from mithaq.accounts.models import User
+from mithaq.accounts.services.standing import require_good_standing
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.errors import ActionNotAllowedError
-from mithaq.core.money import get_default_currency
 from mithaq.core.search import build_search_document
 from mithaq.files.attachments import get_owned_files
 from mithaq.jobs.errors import DailyJobLimitError, JobDeadlinePassedError, JobPricingLockedError
@@ -41,9 +41,8 @@ class JobContent:
 
 @transaction.atomic
 def create_job(*, employer: User, content: JobContent, status: str = JobStatus.OPEN) -> Job:
-    job = Job(
-        employer=employer, status=JobStatus.DRAFT, currency=get_default_currency(employer.country)
-    )
+    require_good_standing(employer)
+    job = Job(employer=employer, status=JobStatus.DRAFT, currency=employer.default_currency)
     check_daily_limit(job)
     save_content(job, content, should_publish=status == JobStatus.OPEN)
     return job
@@ -52,6 +51,7 @@ def create_job(*, employer: User, content: JobContent, status: str = JobStatus.O
 @transaction.atomic
 def update_job(*, job_id: UUID, employer: User, content: JobContent, status: str) -> Job:
     """Replace the job's content. `status` open publishes a draft."""
+    require_good_standing(employer)
     job = lock_own_job(job_id=job_id, employer=employer, action=JobAction.EDIT)
     if job.status == JobStatus.OPEN and status == JobStatus.DRAFT:
         raise ActionNotAllowedError(action="save_draft", status=job.status)

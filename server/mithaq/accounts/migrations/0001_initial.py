@@ -105,7 +105,13 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("suspended_at__isnull", False)),
+                        fields=["id"],
+                        name="user_suspended",
+                    )
+                ],
             },
         ),
         migrations.CreateModel(
