@@ -65,7 +65,8 @@ class JobCardSerializer(serializers.Serializer):
 def select_card_rows(jobs: QuerySet[Job], *extra_columns: str) -> QuerySet[Job, Any]:
     """Each row also holds the columns that `jobs` is ordered by, for the page's cursor."""
     ordering_columns = [str(term).removeprefix("-") for term in jobs.query.order_by]
-    return jobs.values(*ordering_columns, *extra_columns, card=CARD)
+    rows: QuerySet[Job, Any] = jobs.values(*ordering_columns, *extra_columns, card=CARD)
+    return rows
 
 
 def serialize_card(row: dict[str, Any]) -> dict[str, Any]:

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
+from django.http import Http404
 from rest_framework import serializers
 
 from mithaq.accounts.models import User
@@ -12,8 +12,6 @@ from mithaq.files.models import StoredFile
 from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
 from mithaq.jobs.models import JobAction
 from mithaq.jobs.selectors import get_allowed_actions, get_visible_jobs
-
-DETAIL_COLUMNS = ("description", "deadline")
 
 
 class JobSerializer(JobCardSerializer):
@@ -26,13 +24,19 @@ class JobSerializer(JobCardSerializer):
 
 def get_job_detail(*, job_id: UUID, viewer: User | None) -> dict[str, Any]:
     """Return the reply that JobSerializer declares, or raise Http404."""
-    row = get_object_or_404(select_card_rows(get_visible_jobs(viewer), *DETAIL_COLUMNS), id=job_id)
+    jobs = get_visible_jobs(viewer).filter(id=job_id)
+    rows = list(select_card_rows(jobs, "employer_id", "description", "deadline"))
+    if not rows:
+        raise Http404
+    [row] = rows
+    card = serialize_card(row)
     files = StoredFile.objects.filter(jobs=job_id)
     is_owner = viewer is not None and viewer.id == row["employer_id"]
     return {
-        **serialize_card(row),
-        **{column: row[column] for column in DETAIL_COLUMNS},
+        **card,
+        "description": row["description"],
+        "deadline": row["deadline"],
         "attachments": serialize_attachments(files, base_path=f"/jobs/{job_id}/attachments"),
         "is_owner": is_owner,
-        "allowed_actions": get_allowed_actions(status=row["status"], is_owner=is_owner),
+        "allowed_actions": get_allowed_actions(status=card["status"], is_owner=is_owner),
     }
