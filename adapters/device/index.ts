@@ -1,0 +1,18 @@
+import { crashReporter } from '@/adapters/device/crash-reporter';
+import { DatePicker } from '@/adapters/device/date-picker';
+import { layoutDirection } from '@/adapters/device/layout-direction';
+import { network } from '@/adapters/device/network';
+import { secretStorage } from '@/adapters/device/secret-storage';
+import type { Adapters } from '@/adapters/types';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
+
+export const deviceAdapters: Adapters = {
+  apiUrl,
+  secretStorage,
+  layoutDirection,
+  DatePicker,
+  network,
+  crashReporter,
+};

@@ -1,0 +1,50 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import type { Direction } from '@/constants/locales';
+
+export type SecretStorage = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+};
+
+export type DirectionRootProps = PropsWithChildren<{ direction: Direction }>;
+
+export type LayoutDirection = {
+  /** Lays its children out in `direction`. */
+  Root: ComponentType<DirectionRootProps>;
+  /** Whether a Text's `textAlign: 'left'` means the right side in a right-to-left layout. */
+  mirrorsTextAlignment: boolean;
+  /** Whether native headers and gestures need `reloadApp` to follow `direction`. */
+  needsReload(direction: Direction): boolean;
+  saveDirection(direction: Direction): void;
+  reloadApp(): Promise<void>;
+};
+
+export type DatePickerProps = {
+  label: string;
+  mode: 'date' | 'time';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange(date: Date): void;
+  onClose(): void;
+};
+
+export type Network = {
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+};
+
+export type CrashReporter = {
+  start(): void;
+  reportError(error: Error): void;
+};
+
+export type Adapters = {
+  apiUrl: string;
+  secretStorage: SecretStorage;
+  layoutDirection: LayoutDirection;
+  DatePicker: ComponentType<DatePickerProps>;
+  network: Network;
+  crashReporter: CrashReporter;
+};

@@ -1,0 +1,55 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isRetryableError } from '@/api/errors';
+
+export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+const STALE_TIME_MS = 10_000;
+const MAX_REFETCH_WAIT_MS = 1500;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** Only a query with `isPersisted` is written to the phone's storage. */
+    queryMeta: { isPersisted?: boolean };
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_LIFETIME_MS,
+      retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
+    },
+    // A write fails at once when offline; it never waits in a queue.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** A query's key starts with its resource: the first segment of its API path. */
+export async function invalidateResources(resources: readonly string[]): Promise<void> {
+  await Promise.all(
+    resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
+  );
+}
+
+/**
+ * Awaits a write, then refetches `resources`. A refusal refetches too, since a conflict means that
+ * the screen is out of date. The wait lets the caller's screen show the new state at once.
+ */
+export async function writeResources<Data>(
+  resources: readonly string[],
+  pendingWrite: Promise<Data>,
+): Promise<Data> {
+  try {
+    return await pendingWrite;
+  } finally {
+    await new Promise<void>((resolve) => {
+      const timeout = setTimeout(resolve, MAX_REFETCH_WAIT_MS);
+      void invalidateResources(resources).then(() => {
+        clearTimeout(timeout);
+        resolve();
+      });
+    });
+  }
+}

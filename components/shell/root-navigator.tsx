@@ -1,0 +1,42 @@
+import { router, Stack, type Href } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { renderGuardedRoute } from '@/components/shell/route-guard';
+import { SessionServices } from '@/components/shell/session-services';
+import { FONTS, TYPOGRAPHY } from '@/constants/theme';
+import { useOptionalUser } from '@/hooks/use-session';
+import { useColors } from '@/hooks/use-theme';
+
+export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
+  const colors = useColors();
+  const user = useOptionalUser();
+
+  useEffect(() => {
+    if (resumeRoute) router.navigate(resumeRoute);
+    hideSplashScreen();
+  }, [resumeRoute]);
+
+  return (
+    <>
+      <Stack
+        screenLayout={renderGuardedRoute}
+        screenOptions={{
+          title: '',
+          headerShadowVisible: false,
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+          headerTintColor: colors.primary,
+          headerTitleStyle: {
+            color: colors.text,
+            fontFamily: FONTS.semibold,
+            fontSize: TYPOGRAPHY.heading.fontSize,
+          },
+        }}
+      >
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+      {user && <SessionServices key={user.id} />}
+    </>
+  );
+}

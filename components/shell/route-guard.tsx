@@ -1,0 +1,34 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { hasChosenLocaleStore } from '@/hooks/use-locale';
+import { useOptionalUser } from '@/hooks/use-session';
+import { useStore } from '@/hooks/use-store';
+
+/** Route names, as files under app/. Every other route needs a session. */
+const PUBLIC_ROUTES = new Set([
+  '(tabs)',
+  '+not-found',
+  'index',
+  'jobs',
+  'jobs/[id]/index',
+  'freelancers',
+  'welcome',
+  'sign-in',
+  'register',
+]);
+
+type RouteGuardProps = { route: { name: string }; children: ReactElement };
+
+function RouteGuard({ route, children }: RouteGuardProps) {
+  const user = useOptionalUser();
+  const hasChosenLocale = useStore(hasChosenLocaleStore);
+  if (!hasChosenLocale && route.name !== 'welcome') return <Redirect href="/welcome" />;
+  if (!user && !PUBLIC_ROUTES.has(route.name)) return <Redirect href="/sign-in" />;
+  return children;
+}
+
+/** A navigator's `screenLayout`. */
+export function renderGuardedRoute({ route, children }: RouteGuardProps): ReactElement {
+  return <RouteGuard route={route}>{children}</RouteGuard>;
+}

@@ -1,0 +1,32 @@
+import { DateField, type DateFieldProps } from '@/components/ui/date-field';
+import { useFormField } from '@/components/ui/form';
+import { SelectField, type SelectFieldProps } from '@/components/ui/select-field';
+import { TagsField, type TagsFieldProps } from '@/components/ui/tags-field';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+
+type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & { name: string };
+
+export function FormTextField({ name, ...props }: Bound<TextFieldProps>) {
+  const { value, error, onChange, onBlur } = useFormField<string>(name);
+  return (
+    <TextField {...props} value={value} error={error} onChangeText={onChange} onBlur={onBlur} />
+  );
+}
+
+export function FormSelectField<Value extends string>({
+  name,
+  ...props
+}: Bound<SelectFieldProps<Value>>) {
+  const { value, error, onChange } = useFormField<Value | ''>(name);
+  return <SelectField<Value> {...props} value={value} error={error} onChange={onChange} />;
+}
+
+export function FormDateField({ name, ...props }: Bound<DateFieldProps>) {
+  const { value, error, onChange } = useFormField<string>(name);
+  return <DateField {...props} value={value} error={error} onChange={onChange} />;
+}
+
+export function FormTagsField({ name, ...props }: Bound<TagsFieldProps>) {
+  const { value, error, onChange } = useFormField<string[]>(name);
+  return <TagsField {...props} value={value} error={error} onChange={onChange} />;
+}

@@ -1,0 +1,139 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/layout';
+import { QueryFallback } from '@/components/ui/query-view';
+import { CardsSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { createStylesHook, useColors } from '@/hooks/use-theme';
+
+type PagedListProps<Item> = {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  /** `cards` spaces the items apart; `rows` joins them in one card, like a RowGroup. */
+  layout?: 'cards' | 'rows';
+  /** With `rows`: consecutive items with the same title share a card under it. */
+  renderGroupTitle?: (item: Item) => ReactNode;
+  getGroupKey?: (item: Item) => string;
+  header?: ReactElement;
+  skeleton?: ReactElement;
+};
+
+/** An infinite list with its loading, empty, error and offline states and pull to refresh. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  layout = 'cards',
+  renderGroupTitle,
+  getGroupKey = () => '',
+  header,
+  skeleton = layout === 'cards' ? <CardsSkeleton /> : <RowsSkeleton />,
+}: PagedListProps<Item>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const items = query.data ?? [];
+
+  function renderGroupedRow(item: Item, index: number) {
+    const isInGroup = (neighbor?: Item) => neighbor && getGroupKey(neighbor) === getGroupKey(item);
+    const isFirst = !isInGroup(items[index - 1]);
+    const isLast = !isInGroup(items[index + 1]);
+    return (
+      <View>
+        {isFirst && renderGroupTitle && (
+          <View style={styles.groupTitle}>{renderGroupTitle(item)}</View>
+        )}
+        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+          {renderItem(item)}
+          {!isLast && <Divider />}
+        </View>
+      </View>
+    );
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      {...refreshProps}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) =>
+        layout === 'rows' ? (
+          renderGroupedRow(item, index)
+        ) : (
+          <View style={styles.card}>{renderItem(item)}</View>
+        )
+      }
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+      onEndReached={loadNextPage}
+      // New items belong in view at the top, not above the scroll position.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
+    />
+  );
+}
+
+function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  if (query.isFetching) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.states.loading')}
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="plain"
+      requiresNetwork
+      label={t(query.isFetchNextPageError ? 'common.actions.retry' : 'common.actions.showMore')}
+      onPress={query.fetchNextPage}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+    header: { gap: SPACING.md, paddingBottom: SPACING.md },
+    card: { paddingBottom: SPACING.md },
+    groupTitle: { paddingBottom: SPACING.sm },
+    row: {
+      paddingHorizontal: SPACING.lg,
+      borderStartWidth: SIZES.border,
+      borderEndWidth: SIZES.border,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+    firstRow: {
+      borderTopWidth: SIZES.border,
+      borderTopStartRadius: RADIUS.card,
+      borderTopEndRadius: RADIUS.card,
+    },
+    lastRow: {
+      marginBottom: SPACING.lg,
+      borderBottomWidth: SIZES.border,
+      borderBottomStartRadius: RADIUS.card,
+      borderBottomEndRadius: RADIUS.card,
+    },
+    spinner: { height: SIZES.button },
+  }),
+);

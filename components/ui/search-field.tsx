@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconAction } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Input } from '@/components/ui/input';
+import { Row } from '@/components/ui/layout';
+import { MAX_SEARCH_LENGTH } from '@/constants/limits';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useSettledValue } from '@/hooks/use-settled-value';
+import { createStylesHook } from '@/hooks/use-theme';
+
+type SearchFieldProps = { placeholder: string; value: string; onSearch: (text: string) => void };
+
+/** Holds the keystrokes itself, and calls `onSearch` when typing pauses. It grows in a Row. */
+export function SearchField({ placeholder, value, onSearch }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [text, setText] = useState(value);
+  const settledText = useSettledValue(text);
+
+  const reportText = useEffectEvent((nextText: string) => {
+    if (nextText !== value) onSearch(nextText);
+  });
+  const adoptValue = useEffectEvent((nextValue: string) => {
+    if (nextValue !== settledText) setText(nextValue);
+  });
+  useEffect(() => reportText(settledText), [settledText]);
+  useEffect(() => adoptValue(value), [value]);
+
+  return (
+    <Row style={styles.box}>
+      <Icon name="search-outline" color="secondary" />
+      <Input
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_SEARCH_LENGTH}
+        enterKeyHint="search"
+        autoCorrect={false}
+      />
+      {text !== '' && (
+        <IconAction
+          icon="close-circle"
+          color="outline"
+          label={t('common.actions.clear')}
+          onPress={() => setText('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    box: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minHeight: SIZES.touchTarget + SPACING.xs,
+      paddingStart: SPACING.md,
+      borderRadius: RADIUS.input,
+      borderWidth: SIZES.border,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+  }),
+);

@@ -1,0 +1,163 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconAction } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { OPACITY, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/use-theme';
+
+/** Inputs inside a sheet tell it when the keyboard opens. */
+export const IsInSheetContext = createContext(false);
+
+export type SheetControlProps = { isOpen: boolean; onClose: () => void };
+
+type SheetProps = PropsWithChildren<
+  SheetControlProps & {
+    title: string;
+    /** Keeps the sheet open, for example while a payment is in flight. */
+    isLocked?: boolean;
+  }
+>;
+
+/**
+ * The content renders in a portal, outside the screen's contexts, and only while the sheet is open.
+ * A form in a sheet therefore has its own Form, and starts empty each time.
+ */
+export function Sheet(props: SheetProps) {
+  // The modal stays mounted through its closing animation.
+  const [isMounted, setIsMounted] = useState(props.isOpen);
+  if (props.isOpen && !isMounted) setIsMounted(true);
+
+  function handleDismiss() {
+    setIsMounted(false);
+    if (props.isOpen) props.onClose();
+  }
+
+  return isMounted ? <SheetModal {...props} onDismiss={handleDismiss} /> : null;
+}
+
+function SheetModal(props: SheetProps & { onDismiss: () => void }) {
+  const { isOpen, onClose, onDismiss, title, isLocked = false, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!isLocked) onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, isLocked, onClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={OPACITY.scrim}
+        pressBehavior={isLocked ? 'none' : 'close'}
+      />
+    ),
+    [isLocked],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default the sheet is one accessibility element, which hides its controls on iOS.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.xl}
+      enablePanDownToClose={!isLocked}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={onDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <IconAction
+              icon="close"
+              color="secondary"
+              label={t('common.actions.close')}
+              isDisabled={isLocked}
+              onPress={onClose}
+            />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    background: {
+      borderTopStartRadius: RADIUS.sheet,
+      borderTopEndRadius: RADIUS.sheet,
+      backgroundColor: colors.surface,
+      pointerEvents: 'none',
+    },
+    handle: {
+      alignSelf: 'center',
+      width: SIZES.tile,
+      height: SPACING.xs,
+      marginVertical: SPACING.sm,
+      borderRadius: RADIUS.full,
+      backgroundColor: colors.divider,
+    },
+    header: { marginEnd: -SPACING.sm, marginBottom: -SPACING.xs },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  }),
+);

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeError, isNotFoundError } from '@/api/errors';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SIZES, SPACING, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/use-theme';
+
+type StateMessageProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+};
+
+/** An empty, error or result state: an icon, a sentence and the next action. */
+export function StateMessage({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  action,
+}: StateMessageProps) {
+  const colors = useColors();
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      <View style={[styles.icon, { backgroundColor: colors[`${tone}Container`] }]}>
+        <Icon name={icon} size="xl" color={tone} />
+      </View>
+      <Column gap="xs">
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="detail" color="secondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button isCompact {...action} />}
+    </Column>
+  );
+}
+
+/** A screen opened from a link has no history, so it returns to the first tab. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function NotFoundState() {
+  const { t } = useTranslation();
+  return (
+    <StateMessage
+      icon="compass-outline"
+      tone="neutral"
+      title={t('common.states.notFoundTitle')}
+      message={t('common.states.notFoundBody')}
+      action={{ label: t('common.actions.back'), variant: 'secondary', onPress: navigateBack }}
+    />
+  );
+}
+
+export function OfflineState() {
+  const { t } = useTranslation();
+  return (
+    <StateMessage
+      icon="cloud-offline-outline"
+      tone="neutral"
+      title={t('common.states.offlineTitle')}
+      message={t('common.states.offlineBody')}
+    />
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  if (isNotFoundError(error)) return <NotFoundState />;
+  return (
+    <StateMessage
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.states.errorTitle')}
+      message={describeError(error)}
+      action={{ label: t('common.actions.retry'), variant: 'secondary', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
+  icon: {
+    width: SIZES.stateIcon,
+    height: SIZES.stateIcon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+});

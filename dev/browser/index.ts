@@ -1,0 +1,26 @@
+import type { Adapters } from '@/adapters/types';
+import { DatePicker } from '@/dev/browser/date-picker';
+import { layoutDirection } from '@/dev/browser/layout-direction';
+
+export const browserAdapters: Adapters = {
+  // The end-to-end tests store the address of their own server.
+  apiUrl: localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:8000`,
+  secretStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  layoutDirection,
+  DatePicker,
+  network: {
+    subscribe(listener) {
+      const reportState = () => listener(navigator.onLine);
+      const subscription = new AbortController();
+      window.addEventListener('online', reportState, { signal: subscription.signal });
+      window.addEventListener('offline', reportState, { signal: subscription.signal });
+      reportState();
+      return () => subscription.abort();
+    },
+  },
+  crashReporter: { start: () => undefined, reportError: (error) => window.reportError(error) },
+};

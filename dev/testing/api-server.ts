@@ -1,0 +1,22 @@
+import { HttpResponse } from 'msw';
+import { setupServer } from 'msw/native';
+import { createOpenApiHttp } from 'openapi-msw';
+
+import type { ErrorDetail } from '@/api/errors';
+import type { paths } from '@/api/schema';
+
+export const TEST_API_URL = 'http://api.test';
+
+/** The in-memory API. A test adds routes with `apiServer.use(http.get('/jobs', ...))`. */
+export const apiServer = setupServer();
+
+export const http = createOpenApiHttp<paths>({ baseUrl: TEST_API_URL });
+
+export function createErrorResponse(status: number, code: string, detail?: Partial<ErrorDetail>) {
+  const errors = [{ code, detail: '', attr: null, params: {}, ...detail }];
+  return HttpResponse.json({ type: 'client_error', errors }, { status });
+}
+
+export function createPageResponse<Item>(results: Item[], next: string | null = null) {
+  return HttpResponse.json({ next, results });
+}

@@ -1,0 +1,58 @@
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const { defineConfig } = require('eslint/config');
+
+// A directory imports only those after it.
+const LAYERS = [
+  'dev',
+  'app',
+  'components',
+  'hooks',
+  'repositories',
+  'api',
+  'adapters',
+  'i18n',
+  'utils',
+  'constants',
+];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**'];
+
+function forbidImports(directory, patterns) {
+  return {
+    files: [`${directory}/**`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ['server/', 'output/', '**/.expo/', 'api/schema.d.ts', 'expo-env.d.ts'] },
+  expoConfig,
+  prettierConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      // The TypeScript compiler checks these.
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // A Playwright fixture calls a parameter named `use`, which is not React's hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  ...LAYERS.slice(1).map((layer, index) =>
+    forbidImports(
+      layer,
+      LAYERS.slice(0, index + 1).map((higherLayer) => `@/${higherLayer}/*`),
+    ),
+  ),
+  forbidImports('components/ui', [
+    '@/dev/*',
+    '@/app/*',
+    '@/repositories/*',
+    '@/components/*',
+    '!@/components/ui',
+  ]),
+]);

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Store } from '@/utils/store';
+
+export function useStore<State>(store: Store<State>): State {
+  return useSyncExternalStore(store.subscribe, store.getState);
+}

@@ -1,0 +1,72 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
+
+const PHONE = { width: 390, height: 844 };
+const SERVER_START_TIMEOUT_MS = 600_000;
+
+const SCREENSHOT_VARIANTS = {
+  'ar-light': {},
+  'ar-dark': { colorScheme: 'dark' },
+  'ar-narrow': { viewport: { width: 320, height: 640 } },
+  'en-light': { locale: 'en' },
+  'en-dark': { locale: 'en', colorScheme: 'dark' },
+} as const;
+
+const python = 'poetry -C server run';
+const apiCommand = `${python} uvicorn config.asgi:application --port ${API_PORT} --log-level warning`;
+const workerCommand = `${python} celery --quiet -A config worker --pool threads --concurrency 2`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'output/playwright',
+  // The tests share the server's clock.
+  workers: 1,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: PHONE,
+    hasTouch: true,
+    locale: 'ar',
+    timezoneId: 'Asia/Riyadh',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
+      name,
+      testMatch: '*.screens.ts',
+      use: { deviceScaleFactor: 2, ...options },
+    })),
+  ],
+  webServer: [
+    {
+      command: `${python} python manage.py prepare_database --reset && concurrently --raw --kill-others "${apiCommand}" "${workerCommand}"`,
+      url: `${API_URL}/health`,
+      env: {
+        DJANGO_SETTINGS_MODULE: 'dev.settings',
+        DATABASE_SUFFIX: 'e2e',
+        PUBLIC_URL: API_URL,
+        MEDIA_ROOT: 'var/e2e-media',
+        DEV_LOG_LEVEL: 'WARNING',
+      },
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+    {
+      command: `npm run --silent preview:export && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      url: PREVIEW_URL,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+  ],
+});
