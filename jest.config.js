@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@formatjs',
   '@open-draft',
+  'openapi-msw',
   'rettime',
   'until-async',
 ];

@@ -1,6 +1,6 @@
 import dev.environment  # noqa: F401
 from config.settings.base import *  # noqa: F403
-from config.settings.base import INSTALLED_APPS, MIDDLEWARE
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
 
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
@@ -27,5 +27,5 @@ LOGGING = {
     "disable_existing_loggers": False,
     "handlers": {"console": {"class": "logging.StreamHandler"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"dev": {"level": "INFO"}, "django.request": {"level": "ERROR"}},
+    "loggers": {"dev": {"level": env.str("DEV_LOG_LEVEL", default="INFO")}, "django.request": {"level": "ERROR"}},
 }
