@@ -630,6 +630,201 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /chats:
+    get:
+      operationId: chats_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChatList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: chats_create
+      description: Return the proposal's chat, which the first call creates.
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenChatRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /chats/{id}:
+    get:
+      operationId: chats_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /chats/{id}/files/{file_id}:
+    get:
+      operationId: chats_files_retrieve
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /chats/{id}/messages:
+    get:
+      operationId: chats_messages_list
+      parameters:
+      - in: query
+        name: after_seq
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: before_seq
+        schema:
+          type: integer
+          minimum: 0
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /chats/unread:
+    get:
+      operationId: chats_unread_retrieve
+      tags:
+      - chats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadMessages'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /contracts:
     get:
       operationId: contracts_list
@@ -2628,6 +2823,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /socket:
+    get:
+      operationId: socket_retrieve
+      description: The WebSocket. Each frame is JSON text of the form `{event, data}`.
+      tags:
+      - socket
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '101':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketEvents'
+          description: The data of each event.
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /submissions/{submission_id}/files/{file_id}:
     get:
       operationId: submissions_files_retrieve
@@ -3278,6 +3495,64 @@ components:
       - name_en
       - parent_id
       - slug
+    Chat:
+      type: object
+      description: A chat as one member sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        proposal_id:
+          type: string
+          format: uuid
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        job_id:
+          type: string
+          format: uuid
+        job_title:
+          type: string
+        peer:
+          $ref: '#/components/schemas/UserSummary'
+        peer_role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        escrow_amount:
+          type: string
+          nullable: true
+          description: Null until the contract is funded.
+        currency:
+          $ref: '#/components/schemas/Currency'
+        can_send:
+          type: boolean
+        last_message:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        read_seq:
+          type: integer
+        peer_read_seq:
+          type: integer
+        unread_count:
+          type: integer
+      required:
+      - can_send
+      - contract_id
+      - currency
+      - escrow_amount
+      - id
+      - job_id
+      - job_title
+      - last_message
+      - peer
+      - peer_read_seq
+      - peer_role
+      - proposal_id
+      - read_seq
+      - unread_count
     Checkout:
       type: object
       properties:
@@ -3324,6 +3599,29 @@ components:
       - applepay
       - card
       type: string
+    ClientEvents:
+      type: object
+      properties:
+        session.start:
+          $ref: '#/components/schemas/SessionStart'
+        message.send:
+          $ref: '#/components/schemas/MessageSend'
+        message.read:
+          $ref: '#/components/schemas/ReadMark'
+        typing.start:
+          $ref: '#/components/schemas/Typing'
+        typing.stop:
+          $ref: '#/components/schemas/Typing'
+        ping:
+          type: object
+          additionalProperties: {}
+      required:
+      - message.read
+      - message.send
+      - ping
+      - session.start
+      - typing.start
+      - typing.stop
     ContractAction:
       enum:
       - fund
@@ -3434,6 +3732,38 @@ components:
       - totals
       - type
       - weekly_limit_hours
+    ContractEvent:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ContractEventKind'
+        title:
+          type: string
+          description: The milestone's title, if any.
+        amount:
+          type: string
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+      required:
+      - amount
+      - currency
+      - kind
+      - title
+    ContractEventKind:
+      enum:
+      - funded
+      - submitted
+      - changes_requested
+      - released
+      - refunded
+      - disputed
+      - dispute_resolved
+      - paused
+      - resumed
+      - completed
+      - cancelled
+      type: string
     ContractNextStep:
       type: object
       properties:
@@ -3787,6 +4117,22 @@ components:
       - eand_money
       - payit
       type: string
+    FrameError:
+      type: object
+      properties:
+        code:
+          type: string
+          description: One of ErrorCode.
+        client_id:
+          type: string
+          nullable: true
+          description: Copied from the refused frame.
+        is_retryable:
+          type: boolean
+      required:
+      - client_id
+      - code
+      - is_retryable
     FreelancerSummary:
       type: object
       description: What anyone may see of a user.
@@ -4264,6 +4610,71 @@ components:
       - ar
       - en
       type: string
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chat_id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+        sender_id:
+          type: string
+          format: uuid
+          nullable: true
+        client_id:
+          type: string
+          format: uuid
+          nullable: true
+        text:
+          type: string
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+          readOnly: true
+        event:
+          allOf:
+          - $ref: '#/components/schemas/ContractEvent'
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - attachment
+      - chat_id
+      - client_id
+      - created_at
+      - event
+      - id
+      - sender_id
+      - seq
+      - text
+    MessageSend:
+      type: object
+      properties:
+        chat_id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          default: ''
+          maxLength: 4000
+        file_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - chat_id
+      - client_id
+      - file_id
+      - text
     Milestone:
       type: object
       properties:
@@ -4506,6 +4917,14 @@ components:
       - email
       - in_app
       - push
+    OpenChatRequest:
+      type: object
+      properties:
+        proposal_id:
+          type: string
+          format: uuid
+      required:
+      - proposal_id
     PaginatedCaseList:
       type: object
       properties:
@@ -4516,6 +4935,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Case'
+      required:
+      - next
+      - results
+    PaginatedChatList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chat'
       required:
       - next
       - results
@@ -4568,6 +5000,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/JobCard'
+      required:
+      - next
+      - results
+    PaginatedMessageList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
       required:
       - next
       - results
@@ -5243,6 +5688,34 @@ components:
       - oldest_created_at
       - open_count
       - queue
+    ReadMark:
+      type: object
+      properties:
+        chat_id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+          minimum: 0
+      required:
+      - chat_id
+      - seq
+    ReadReceipt:
+      type: object
+      properties:
+        chat_id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+          minimum: 0
+        user_id:
+          type: string
+          format: uuid
+      required:
+      - chat_id
+      - seq
+      - user_id
     RefreshTokenRequest:
       type: object
       properties:
@@ -5275,6 +5748,15 @@ components:
       - sent_to_card
       - sent_to_wallet
       type: string
+    ResourceChange:
+      type: object
+      properties:
+        resources:
+          type: array
+          items:
+            type: string
+      required:
+      - resources
     Role:
       enum:
       - employer
@@ -5291,6 +5773,39 @@ components:
       required:
       - address
       - resend_after_seconds
+    ServerEvents:
+      type: object
+      properties:
+        session.ready:
+          type: object
+          additionalProperties: {}
+        message.ack:
+          $ref: '#/components/schemas/Message'
+        message.new:
+          $ref: '#/components/schemas/Message'
+        message.read:
+          $ref: '#/components/schemas/ReadReceipt'
+        typing.start:
+          $ref: '#/components/schemas/Typing'
+        typing.stop:
+          $ref: '#/components/schemas/Typing'
+        resource.changed:
+          $ref: '#/components/schemas/ResourceChange'
+        error:
+          $ref: '#/components/schemas/FrameError'
+        pong:
+          type: object
+          additionalProperties: {}
+      required:
+      - error
+      - message.ack
+      - message.new
+      - message.read
+      - pong
+      - resource.changed
+      - session.ready
+      - typing.start
+      - typing.stop
     Session:
       type: object
       properties:
@@ -5304,6 +5819,13 @@ components:
       - access
       - refresh
       - user
+    SessionStart:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
     SignInCodeRequest:
       type: object
       description: Validates to `phone` in E.164 format, without `country`.
@@ -5322,6 +5844,16 @@ components:
       required:
       - country
       - phone
+    SocketEvents:
+      type: object
+      properties:
+        client:
+          $ref: '#/components/schemas/ClientEvents'
+        server:
+          $ref: '#/components/schemas/ServerEvents'
+      required:
+      - client
+      - server
     Submission:
       type: object
       properties:
@@ -5402,6 +5934,21 @@ components:
       required:
       - access
       - refresh
+    Typing:
+      type: object
+      properties:
+        chat_id:
+          type: string
+          format: uuid
+      required:
+      - chat_id
+    UnreadMessages:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
     UnreadNotificationCount:
       type: object
       properties:
@@ -5860,6 +6407,7 @@ components:
       - case_already_claimed
       - case_closed
       - case_not_claimed
+      - chat_closed
       - checkout_total_changed
       - code_attempts_exceeded
       - code_expired
@@ -5874,10 +6422,12 @@ components:
       - email_taken
       - empty
       - empty_file
+      - empty_message
       - empty_submission
       - error
       - ewallet_country
       - file_too_large
+      - frame_too_large
       - freelancer_not_hireable
       - iban_checksum
       - idempotency_key_required
@@ -5909,6 +6459,7 @@ components:
       - job_not_hiring
       - job_pricing_locked
       - malformed_code
+      - malformed_frame
       - max_length
       - max_value
       - min_length
@@ -5946,6 +6497,7 @@ components:
       - transfer_recording_forbidden
       - unknown_file
       - unsupported_card_brand
+      - upgrade_required
       - user_blocked
       - withdrawal_below_minimum
       - withdrawal_limit

@@ -39,9 +39,7 @@ class Message(BaseModel):
     )
     # 1, 2, 3, ... within the chat, without gaps: a client detects a missed message by it.
     seq = models.PositiveIntegerField()
-    sender = models.ForeignKey(
-        User, on_delete=models.PROTECT, null=True, related_name="messages", db_index=False
-    )
+    sender = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="messages")
     client_id = models.UUIDField(null=True)
     text = models.TextField(blank=True)
     file = models.ForeignKey(
@@ -52,7 +50,9 @@ class Message(BaseModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["chat", "seq"], name="message_seq_unique"),
-            models.UniqueConstraint(fields=["sender", "client_id"], name="message_sent_once"),
+            models.UniqueConstraint(
+                fields=["chat", "sender", "client_id"], name="message_sent_once"
+            ),
         ]
 
 

@@ -3,9 +3,16 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from mithaq.chat.models import ContractEventKind, Message
-from mithaq.core.fields import CurrencyField
+from mithaq.accounts.models import Role
+from mithaq.accounts.summaries import UserSummarySerializer
+from mithaq.chat.models import ChatMember, ContractEventKind, Message
+from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
+
+
+class SeqField(serializers.IntegerField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=0, **kwargs)
 
 
 class ContractEventSerializer(serializers.Serializer):
@@ -31,3 +38,40 @@ class MessageSerializer(serializers.Serializer):
         if message.file is None:
             return None
         return serialize_attachments([message.file], base_path=f"/chats/{message.chat_id}/files")[0]
+
+
+class ChatSerializer(serializers.Serializer):
+    """A chat as one member sees it."""
+
+    id = serializers.UUIDField(source="chat_id")
+    proposal_id = serializers.UUIDField(source="chat.proposal_id")
+    contract_id = serializers.UUIDField(source="chat.contract_id", allow_null=True)
+    job_id = serializers.UUIDField(source="chat.proposal.job_id")
+    job_title = serializers.CharField(source="chat.proposal.job.title")
+    peer = UserSummarySerializer()
+    peer_role = serializers.SerializerMethodField()
+    escrow_amount = AmountField(allow_null=True, help_text="Null until the contract is funded.")
+    currency = CurrencyField(source="chat.proposal.job.currency")
+    can_send = serializers.BooleanField()
+    last_message = MessageSerializer(allow_null=True)
+    read_seq = serializers.IntegerField()
+    peer_read_seq = serializers.IntegerField()
+    unread_count = serializers.IntegerField()
+
+    @extend_schema_field(serializers.ChoiceField(Role.choices))
+    def get_peer_role(self, member: ChatMember) -> Role:
+        is_freelancer = member.peer_id == member.chat.proposal.freelancer_id
+        return Role.FREELANCER if is_freelancer else Role.EMPLOYER
+
+
+class OpenChatSerializer(serializers.Serializer):
+    proposal_id = serializers.UUIDField()
+
+
+class MessageRangeSerializer(serializers.Serializer):
+    after_seq = SeqField(required=False)
+    before_seq = SeqField(required=False)
+
+
+class UnreadMessagesSerializer(serializers.Serializer):
+    unread_count = serializers.IntegerField()

@@ -1,14 +1,37 @@
 from decimal import Decimal
 from uuid import UUID
 
+from django.conf import settings
 from django.db import transaction
+from django.db.models import F, Value
+from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from django.utils.text import Truncator
 
+from mithaq.accounts.models import User
+from mithaq.accounts.services.blocks import require_no_block
+from mithaq.accounts.services.standing import require_good_standing
+from mithaq.chat.errors import ChatClosedError, EmptyMessageError
 from mithaq.chat.models import Chat, ChatMember, ContractEventKind, Message
+from mithaq.chat.notification_types import UNREAD_MESSAGE
+from mithaq.chat.selectors import get_reachable_peer_id
 from mithaq.chat.serializers import MessageSerializer
+from mithaq.files.attachments import get_owned_files
 from mithaq.notifications.events import publish_change, publish_event
+from mithaq.notifications.services import send_push_only
 from mithaq.proposals.models import Proposal
 
 ENDING_EVENT_KINDS = (ContractEventKind.COMPLETED, ContractEventKind.CANCELLED)
+PREVIEW_LENGTH = 120
+
+
+def open_chat(*, user: User, proposal: Proposal) -> Chat:
+    """Return the proposal's chat. Starting one needs good standing and no block."""
+    if not Chat.objects.filter(proposal=proposal).exists():
+        require_good_standing(user)
+        require_no_block(proposal.job.employer_id, proposal.freelancer_id)
+    return get_or_create_chat(proposal=proposal)
 
 
 @transaction.atomic
@@ -25,6 +48,74 @@ def get_or_create_chat(*, proposal: Proposal) -> Chat:
     return chat
 
 
+def lock_chat(*, chat_id: UUID, user_id: UUID) -> Chat:
+    """Lock a chat of this user. It is the last lock in the order: job, contract, wallet, chat."""
+    chats = Chat.objects.select_for_update(of=["self"], no_key=True)
+    return get_object_or_404(chats, id=chat_id, members__user_id=user_id)
+
+
+def append_message(*, chat: Chat, message: Message, user_ids: list[UUID]) -> None:
+    """Number, save and publish `message`. The caller holds the lock of `chat`."""
+    chat.last_seq += 1
+    chat.save()
+    message.chat = chat
+    message.seq = chat.last_seq
+    message.save()
+    chat.members.update(last_message=message, last_message_at=message.created_at)
+    publish_event(user_ids=user_ids, event="message.new", data=MessageSerializer(message).data)
+
+
+@transaction.atomic
+def send_message(
+    *, sender_id: UUID, chat_id: UUID, client_id: UUID, text: str, file_id: UUID | None = None
+) -> Message:
+    """Store a message once per `client_id`. A repeated call returns the stored message."""
+    chat = lock_chat(chat_id=chat_id, user_id=sender_id)
+    duplicate = chat.messages.filter(sender_id=sender_id, client_id=client_id).first()
+    if duplicate:
+        return duplicate
+    peer_id = get_reachable_peer_id(user_id=sender_id, chat_id=chat_id)
+    if peer_id is None:
+        raise ChatClosedError
+    if not text and file_id is None:
+        raise EmptyMessageError
+
+    file = get_owned_files(owner_id=sender_id, file_ids=[file_id])[0] if file_id else None
+    message = Message(sender_id=sender_id, client_id=client_id, text=text, file=file)
+    append_message(chat=chat, message=message, user_ids=[peer_id, sender_id])
+    push_due_at = message.created_at + settings.UNREAD_MESSAGE_PUSH_DELAY
+    chat.members.filter(user_id=peer_id).update(
+        unread_count=F("unread_count") + 1, push_due_at=Coalesce("push_due_at", Value(push_due_at))
+    )
+    return message
+
+
+@transaction.atomic
+def mark_messages_read(*, user_id: UUID, chat_id: UUID, seq: int) -> None:
+    """Move the user's read mark forward to `seq`, at most to the chat's last message."""
+    chat = lock_chat(chat_id=chat_id, user_id=user_id)
+    member = chat.members.get(user_id=user_id)
+    read_seq = min(seq, chat.last_seq)
+    if read_seq <= member.read_seq:
+        return
+    member.read_seq = read_seq
+    member.unread_count = chat.messages.filter(seq__gt=read_seq, sender=member.peer_id).count()
+    if member.unread_count == 0:
+        member.push_due_at = None
+    member.save(update_fields=["read_seq", "unread_count", "push_due_at"])
+    publish_event(
+        user_ids=[member.peer_id, user_id],
+        event="message.read",
+        data={"chat_id": str(chat_id), "user_id": str(user_id), "seq": read_seq},
+    )
+
+
+def publish_typing(*, user_id: UUID, chat_id: UUID, event: str) -> None:
+    peer_id = get_reachable_peer_id(user_id=user_id, chat_id=chat_id)
+    if peer_id is not None:
+        publish_event(user_ids=[peer_id], event=event, data={"chat_id": str(chat_id)})
+
+
 @transaction.atomic
 def post_contract_event(
     *,
@@ -36,14 +127,14 @@ def post_contract_event(
 ) -> None:
     """Add an event to the proposal's chat. `title` names the milestone, if there is one."""
     proposal = Proposal.objects.select_related("job").get(id=proposal_id)
-    chat = Chat.objects.select_for_update().get(id=get_or_create_chat(proposal=proposal).id)
+    chat = lock_chat(
+        chat_id=get_or_create_chat(proposal=proposal).id, user_id=proposal.freelancer_id
+    )
     if chat.contract_id != contract_id:
         chat.contract_id = contract_id
         chat.is_contract_running = True
     if kind in ENDING_EVENT_KINDS:
         chat.is_contract_running = False
-    chat.last_seq += 1
-    chat.save()
 
     event = {
         "kind": kind.value,
@@ -51,8 +142,27 @@ def post_contract_event(
         "amount": None if amount is None else f"{amount:.2f}",
         "currency": proposal.job.currency,
     }
-    message = Message.objects.create(chat=chat, seq=chat.last_seq, event=event)
-    chat.members.update(last_message=message, last_message_at=message.created_at)
     user_ids = [proposal.job.employer_id, proposal.freelancer_id]
-    publish_event(user_ids=user_ids, event="message.new", data=MessageSerializer(message).data)
+    append_message(chat=chat, message=Message(event=event), user_ids=user_ids)
     publish_change(user_ids=user_ids, resources=["chats"])
+
+
+@transaction.atomic
+def notify_unread_message(member_id: UUID) -> None:
+    """Tell the member of the peer's newest message, if the push is still due."""
+    due_members = ChatMember.objects.filter(id=member_id, push_due_at__lte=timezone.now())
+    member = due_members.select_for_update(of=["self"]).select_related("peer").first()
+    if member is None:
+        return
+    due_members.update(push_due_at=None)
+    message = Message.objects.filter(chat=member.chat_id, sender=member.peer).latest("seq")
+    preview = message.text or (message.file.name if message.file else "")
+    send_push_only(
+        user_id=member.user_id,
+        notification_type=UNREAD_MESSAGE,
+        payload={
+            "chat_id": member.chat_id,
+            "sender_name": member.peer.name,
+            "preview": Truncator(preview).chars(PREVIEW_LENGTH),
+        },
+    )

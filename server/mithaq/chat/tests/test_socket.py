@@ -1,0 +1,237 @@
+import json
+from datetime import timedelta
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+from channels.db import database_sync_to_async
+from channels.testing import WebsocketCommunicator
+from django.db import OperationalError
+from rest_framework_simplejwt.tokens import AccessToken
+
+from config.asgi import application
+from mithaq.accounts.services.sessions import end_all_sessions, start_session
+from mithaq.accounts.services.standing import suspend_user
+from mithaq.chat.models import Message
+from mithaq.notifications.events import publish_change
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+TIMEOUT_SECONDS = 10
+UNAUTHENTICATED_CLOSE = {"type": "websocket.close", "code": 4401}
+
+
+class Device(WebsocketCommunicator):
+    async def send_frame(self, event, **data):
+        await self.send_to(json.dumps({"event": event, "data": data}, default=str))
+
+    async def send_message(self, chat, **data):
+        defaults = {"chat_id": chat.id, "client_id": uuid4(), "text": "مرحبًا"}
+        await self.send_frame("message.send", **defaults | data)
+
+    async def receive_event(self, event):
+        """Return the data of the next frame of `event`, skipping other frames."""
+        while (frame := await self.receive_json_from(TIMEOUT_SECONDS))["event"] != event:
+            continue
+        return frame["data"]
+
+
+@database_sync_to_async
+def create_token(user, lifetime=timedelta(minutes=15)):
+    token = AccessToken(start_session(user=user).access)
+    token.set_exp(lifetime=lifetime)
+    return str(token)
+
+
+@pytest.fixture
+async def open_socket():
+    devices = []
+
+    async def open_unauthenticated_socket():
+        devices.append(Device(application, "/socket"))
+        await devices[-1].connect(TIMEOUT_SECONDS)
+        return devices[-1]
+
+    yield open_unauthenticated_socket
+    for device in devices:
+        await device.disconnect(timeout=TIMEOUT_SECONDS)
+
+
+@pytest.fixture
+def connect_user(open_socket):
+    async def open_authenticated_socket(user, **token_options):
+        device = await open_socket()
+        await device.send_frame("session.start", token=await create_token(user, **token_options))
+        await device.receive_event("session.ready")
+        return device
+
+    return open_authenticated_socket
+
+
+async def test_message_is_acknowledged_and_delivered(connect_user, chat, employer, freelancer):
+    sender, recipient = await connect_user(employer), await connect_user(freelancer)
+    client_id = str(uuid4())
+
+    await sender.send_message(chat, client_id=client_id, text=" أهلًا <b> ")
+
+    ack = await sender.receive_event("message.ack")
+    assert (ack["client_id"], ack["seq"], ack["text"]) == (client_id, 1, "أهلًا <b>")
+    assert await recipient.receive_event("message.new") == ack
+
+
+async def test_message_reaches_the_other_devices_of_its_sender(connect_user, chat, employer):
+    phone, tablet = await connect_user(employer), await connect_user(employer)
+
+    await phone.send_message(chat)
+
+    assert (await tablet.receive_event("message.new"))["seq"] == 1
+
+
+async def test_duplicate_is_not_delivered_again(connect_user, chat, employer, freelancer):
+    sender, recipient = await connect_user(employer), await connect_user(freelancer)
+    repeated_id = uuid4()
+
+    for client_id in (repeated_id, repeated_id, uuid4()):
+        await sender.send_message(chat, client_id=client_id)
+
+    assert [(await recipient.receive_event("message.new"))["seq"] for _ in range(2)] == [1, 2]
+
+
+async def test_read_mark_reaches_the_sender(connect_user, chat, employer, freelancer):
+    sender, reader = await connect_user(employer), await connect_user(freelancer)
+    await sender.send_message(chat)
+    await reader.receive_event("message.new")
+
+    await reader.send_frame("message.read", chat_id=chat.id, seq=1)
+
+    expected_receipt = {"chat_id": str(chat.id), "user_id": str(freelancer.id), "seq": 1}
+    assert await sender.receive_event("message.read") == expected_receipt
+
+
+@pytest.mark.parametrize("event", ["typing.start", "typing.stop"])
+async def test_typing_reaches_the_peer(connect_user, chat, employer, freelancer, event):
+    typist, peer = await connect_user(employer), await connect_user(freelancer)
+
+    await typist.send_frame(event, chat_id=chat.id)
+
+    assert await peer.receive_event(event) == {"chat_id": str(chat.id)}
+
+
+async def test_resource_change_is_forwarded(connect_user, user):
+    device = await connect_user(user)
+
+    await database_sync_to_async(publish_change)(user_ids=[user.id], resources=["wallet"])
+
+    assert await device.receive_event("resource.changed") == {"resources": ["wallet"]}
+
+
+async def test_frames_of_a_non_member_reach_nobody(connect_user, chat, employer, stranger):
+    member, non_member = await connect_user(employer), await connect_user(stranger)
+
+    await non_member.send_frame("typing.start", chat_id=chat.id)
+    await non_member.send_frame("message.read", chat_id=chat.id, seq=1)
+    await non_member.send_message(chat)
+
+    codes = [(await non_member.receive_event("error"))["code"] for _ in range(2)]
+    assert codes == ["not_found", "not_found"]
+    assert await member.receive_nothing()
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_code"),
+    [
+        ({"text": "ا" * 4001}, "max_length"),
+        ({"text": " \n "}, "empty_message"),
+        ({"text": "a\x00"}, "null_characters_not_allowed"),
+        ({"text": "\ud800"}, "surrogate_characters_not_allowed"),
+        ({"chat_id": "1"}, "invalid"),
+    ],
+)
+async def test_invalid_message_gets_a_final_error(
+    connect_user, chat, employer, fields, expected_code
+):
+    device, client_id = await connect_user(employer), str(uuid4())
+
+    await device.send_message(chat, client_id=client_id, **fields)
+
+    expected_error = {"code": expected_code, "client_id": client_id, "is_retryable": False}
+    assert await device.receive_event("error") == expected_error
+
+
+async def test_database_failure_gets_a_retryable_error(connect_user, chat, employer):
+    device = await connect_user(employer)
+
+    with patch.object(Message, "save", side_effect=OperationalError):
+        await device.send_message(chat)
+        error = await device.receive_event("error")
+
+    assert error["is_retryable"] is True
+
+
+@pytest.mark.parametrize(
+    ("frame", "expected_code"),
+    [
+        pytest.param({"text_data": "{"}, "malformed_frame", id="not JSON"),
+        pytest.param({"text_data": "[]"}, "malformed_frame", id="not an object"),
+        pytest.param({"text_data": "[" * 20_000}, "malformed_frame", id="deeply nested"),
+        pytest.param({"text_data": '{"event":"x","data":{}}'}, "malformed_frame", id="bad event"),
+        pytest.param({"bytes_data": b"\x00"}, "malformed_frame", id="binary"),
+        pytest.param({"text_data": "ا" * 17_000}, "frame_too_large", id="oversized"),
+    ],
+)
+async def test_bad_frame_gets_an_error_and_both_sockets_keep_working(
+    connect_user, chat, employer, freelancer, frame, expected_code
+):
+    sender, recipient = await connect_user(employer), await connect_user(freelancer)
+
+    await sender.send_to(**frame)
+    await sender.send_message(chat)
+
+    assert (await sender.receive_event("error"))["code"] == expected_code
+    assert (await recipient.receive_event("message.new"))["seq"] == 1
+
+
+async def test_ping_gets_a_pong(connect_user, user):
+    device = await connect_user(user)
+
+    await device.send_frame("ping")
+
+    assert await device.receive_event("pong") == {}
+
+
+@pytest.mark.parametrize("event", ["session.start", "ping"])
+async def test_first_frame_without_a_valid_token_closes_the_socket(open_socket, event):
+    device = await open_socket()
+
+    await device.send_frame(event, token="invalid")
+
+    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
+
+
+async def test_socket_that_never_authenticates_is_closed(open_socket):
+    with patch("mithaq.chat.consumer.AUTHENTICATION_TIMEOUT_SECONDS", 0):
+        device = await open_socket()
+
+        assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
+
+
+async def test_socket_closes_when_its_token_expires(connect_user, user):
+    device = await connect_user(user, lifetime=timedelta(seconds=3))
+
+    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
+
+
+async def test_socket_closes_on_sign_out_everywhere(connect_user, user):
+    device = await connect_user(user)
+
+    await database_sync_to_async(end_all_sessions)(user=user)
+
+    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
+
+
+async def test_socket_closes_on_suspension(connect_user, user):
+    device = await connect_user(user)
+
+    await database_sync_to_async(suspend_user)(user=user, reason="احتيال")
+
+    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
