@@ -1,5 +1,7 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 
+import type { FileAdapter } from '@/adapters/files';
+import type { PushAdapter } from '@/adapters/push';
 import type { Direction } from '@/constants/locales';
 
 export type SecretStorage = {
@@ -47,4 +49,6 @@ export type Adapters = {
   DatePicker: ComponentType<DatePickerProps>;
   network: Network;
   crashReporter: CrashReporter;
+  files: FileAdapter;
+  push: PushAdapter;
 };

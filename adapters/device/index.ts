@@ -1,7 +1,9 @@
 import { crashReporter } from '@/adapters/device/crash-reporter';
 import { DatePicker } from '@/adapters/device/date-picker';
+import { files } from '@/adapters/device/files';
 import { layoutDirection } from '@/adapters/device/layout-direction';
 import { network } from '@/adapters/device/network';
+import { push } from '@/adapters/device/push';
 import { secretStorage } from '@/adapters/device/secret-storage';
 import type { Adapters } from '@/adapters/types';
 
@@ -15,4 +17,6 @@ export const deviceAdapters: Adapters = {
   DatePicker,
   network,
   crashReporter,
+  files,
+  push,
 };

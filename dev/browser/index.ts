@@ -1,6 +1,8 @@
 import type { Adapters } from '@/adapters/types';
 import { DatePicker } from '@/dev/browser/date-picker';
+import { files } from '@/dev/browser/files';
 import { layoutDirection } from '@/dev/browser/layout-direction';
+import { push } from '@/dev/browser/push';
 
 export const browserAdapters: Adapters = {
   // The end-to-end tests store the address of their own server.
@@ -12,6 +14,8 @@ export const browserAdapters: Adapters = {
   },
   layoutDirection,
   DatePicker,
+  files,
+  push,
   network: {
     subscribe(listener) {
       const reportState = () => listener(navigator.onLine);

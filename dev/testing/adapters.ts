@@ -2,6 +2,8 @@ import { DatePicker } from '@/adapters/device/date-picker';
 import { layoutDirection } from '@/adapters/device/layout-direction';
 import type { Adapters } from '@/adapters/types';
 import { TEST_API_URL } from '@/dev/testing/api-server';
+import { createTestFileAdapter } from '@/dev/testing/files';
+import { createTestPushAdapter } from '@/dev/testing/push';
 
 /** Fresh for each test. A test reads or overrides one through `getAdapters()`. */
 export function createTestAdapters(): Adapters {
@@ -20,6 +22,8 @@ export function createTestAdapters(): Adapters {
       reloadApp: jest.fn(),
     },
     DatePicker,
+    files: createTestFileAdapter(),
+    push: createTestPushAdapter(),
     network: { subscribe: () => () => undefined },
     crashReporter: { start: jest.fn(), reportError: jest.fn() },
   };

@@ -1,0 +1,24 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { getButton, getSheet } from '@/e2e/support/controls';
+
+export type TestFile = { name: string; mimeType: string; buffer: Buffer };
+
+export function createPdf(name: string): TestFile {
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
+}
+
+/** Presses `trigger`, by default an attachments field's button, and picks `files` in its sheet. */
+export async function attachFiles(
+  page: Page,
+  t: TFunction,
+  files: TestFile[],
+  trigger: Locator = getButton(page, t('files.addFile')),
+): Promise<void> {
+  await trigger.click();
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, t('files.sources.documents')).click();
+  await (await chooser).setFiles(files);
+  await getSheet(page, t('files.addFile')).waitFor({ state: 'detached' });
+}
