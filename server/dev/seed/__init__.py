@@ -2,6 +2,7 @@
 
 from django.db import transaction
 
+from dev.seed.chats import list_chat_steps
 from dev.seed.contracts import seed_contracts
 from dev.seed.jobs import seed_jobs
 from dev.seed.notifications import seed_notifications
@@ -17,7 +18,7 @@ def seed_marketplace() -> None:
     seed_verifications()
     seed_jobs()
     seed_proposals()
-    seed_contracts()
+    seed_contracts(list_chat_steps())
     seed_wallets()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()

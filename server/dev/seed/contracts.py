@@ -1,7 +1,7 @@
 """The sample contracts of contracts.toml. Other seed modules find one by its key."""
 
 import tomllib
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from datetime import timedelta
 from decimal import Decimal
 from functools import partial
@@ -125,9 +125,9 @@ def list_steps() -> Iterator[SeedStep]:
                 yield SeedStep(age_days, partial(apply_event, key, seq, event))
 
 
-def seed_contracts() -> None:
+def seed_contracts(other_steps: Iterable[SeedStep]) -> None:
     """Steps of all contracts run oldest first, because a wallet lists entries as posted."""
     now = timezone.now()
-    for step in sorted(list_steps(), key=lambda step: -step.age_days):
+    for step in sorted([*list_steps(), *other_steps], key=lambda step: -step.age_days):
         with time_machine.travel(now - timedelta(days=step.age_days)):
             step.run()
