@@ -1,0 +1,67 @@
+export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
+  const { t } = useTranslation();
+  const queries = useQueries({ queries: proposalIds.map(getProposalQuery) });
+  const hireSheet = useHireSheet();
+  const missingQuery = queries.find((query) => query.data === undefined);
+  const proposals = queries.flatMap((query) => query.data ?? []);
+
+  if (missingQuery || proposals.length === 0) {
+    return (
+      <Screen>
+        <ScrollBody>
+          {missingQuery ? <QueryFallback query={missingQuery} /> : <NotFoundState />}
+        </ScrollBody>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Row align="flex-start" style={styles.header}>
+        {proposals.map((proposal) => (
+          <ColumnHeading key={proposal.id} proposal={proposal} />
+        ))}
+      </Row>
+      <ScrollBody>
+        <ComparisonTable proposals={proposals} />
+      </ScrollBody>
+      <Footer>
+        <Row>
+          {proposals.map((proposal) => (
+            <Column key={proposal.id} grows>
+              {proposal.allowed_actions.includes('hire') ? (
+                <Button
+                  label={t('proposals.actions.hire')}
+                  isCompact
+                  requiresNetwork
+                  onPress={() => hireSheet.open(proposal)}
+                />
+              ) : (
+                <Row justify="center">
+                  <ProposalStatusPill proposal={proposal} />
+                </Row>
+              )}
+            </Column>
+          ))}
+        </Row>
+      </Footer>
+      <PaymentSheet {...hireSheet.sheetProps} />
+    </Screen>
+  );
+}
+
+function ColumnHeading({ proposal }: { proposal: Proposal }) {
+  return (
+    <Touchable onPress={() => router.push(`/proposals/${proposal.id}`)} style={styles.heading}>
+      <Avatar person={proposal.freelancer} />
+      <Text variant="detail" weight="semibold" align="center" numberOfLines={2}>
+        {proposal.freelancer.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gutter plus the card's padding, so that each heading stands over its column.
+  header: { paddingHorizontal: SPACING.xxl, paddingVertical: SPACING.sm },
+  heading: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,36 @@
+import { useFormikContext } from 'formik';
+
+type EarningsPreviewProps = { job: ProposalJob; proposalId: string | undefined };
+
+/** The server's net amount for the enclosing proposal form. */
+export function EarningsPreview({ job, proposalId }: EarningsPreviewProps) {
+  const { t } = useTranslation();
+  const { values } = useFormikContext<ProposalValues>();
+  const hourlyRate = useSettledValue(values.hourly_rate);
+  const weeklyLimit = useSettledValue(values.weekly_limit_hours);
+  const preview = useQuery(
+    getEarningsPreviewQuery({
+      ...parseHourlyTerms(hourlyRate, weeklyLimit),
+      milestone_amounts: values.milestones.map((milestone) => milestone.amount),
+      proposal_id: proposalId,
+    }),
+  );
+  // Offline, the previous terms' amounts would stay on screen indefinitely.
+  const isOutdated = preview.isPlaceholderData && preview.isPaused;
+
+  return (
+    <View style={preview.isPlaceholderData && styles.updating}>
+      <EarningsSummary earnings={isOutdated ? undefined : preview.data} job={job} />
+      {preview.isError && (
+        <Button
+          label={t('proposals.earnings.previewFailed')}
+          variant="plain"
+          isCompact
+          onPress={preview.refetch}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ updating: { opacity: OPACITY.pressed } });

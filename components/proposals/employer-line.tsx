@@ -1,0 +1,13 @@
+export function EmployerLine({ job, time }: { job: ProposalJob; time: string }) {
+  return (
+    <Row>
+      <Avatar person={job.employer} size="xs" />
+      <Column grows>
+        <PersonName person={job.employer} variant="caption" weight="regular" color="secondary" />
+      </Column>
+      <Text variant="caption" color="secondary">
+        {formatTimeAgo(time)}
+      </Text>
+    </Row>
+  );
+}

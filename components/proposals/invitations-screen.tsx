@@ -1,0 +1,83 @@
+export function InvitationsScreen() {
+  const { t } = useTranslation();
+  const invitations = useInfiniteQuery(getInvitationsQuery());
+  const [invitationIdToDecline, setInvitationIdToDecline] = useState<string | null>(null);
+
+  async function confirmDecline() {
+    if (!invitationIdToDecline) return;
+    await declineInvitation(invitationIdToDecline);
+    showSuccessToast(t('proposals.invitations.declined'));
+  }
+
+  return (
+    <Screen>
+      <PagedList
+        query={invitations}
+        renderItem={(invitation) => (
+          <InvitationCard
+            invitation={invitation}
+            onDecline={() => setInvitationIdToDecline(invitation.id)}
+          />
+        )}
+        empty={
+          <StateMessage
+            icon="mail-open-outline"
+            title={t('proposals.invitations.emptyTitle')}
+            message={t('proposals.invitations.emptyBody')}
+            action={{
+              label: t('proposals.actions.browseJobs'),
+              onPress: () => router.navigate('/jobs'),
+            }}
+          />
+        }
+      />
+      <ConfirmSheet
+        isOpen={invitationIdToDecline !== null}
+        onClose={() => setInvitationIdToDecline(null)}
+        title={t('proposals.invitations.declineTitle')}
+        message={t('proposals.invitations.declineBody')}
+        confirmLabel={t('proposals.invitations.confirmDecline')}
+        isDestructive
+        onConfirm={confirmDecline}
+      />
+    </Screen>
+  );
+}
+
+type InvitationCardProps = { invitation: Invitation; onDecline: () => void };
+
+function InvitationCard({ invitation, onDecline }: InvitationCardProps) {
+  const { t } = useTranslation();
+  const { job, message } = invitation;
+  return (
+    <Card>
+      <Touchable onPress={() => router.push(`/jobs/${job.id}`)}>
+        <Column gap="md">
+          <JobHeading title={job.title} caption={describeBudget(job)} />
+          {message ? (
+            <Card variant="inset">
+              <UserText variant="detail">{message}</UserText>
+            </Card>
+          ) : null}
+          <EmployerLine job={job} time={invitation.created_at} />
+        </Column>
+      </Touchable>
+      <Row align="flex-start">
+        <Button
+          label={t('proposals.actions.propose')}
+          isCompact
+          grows
+          requiresNetwork
+          onPress={() => router.push(`/jobs/${job.id}/propose`)}
+        />
+        <Button
+          label={t('proposals.invitations.decline')}
+          variant="secondary"
+          isCompact
+          grows
+          onPress={onDecline}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+export function JobHeading({ title, caption }: { title: string; caption: string }) {
+  return (
+    <Column>
+      <UserText role="heading" variant="heading" align="start">
+        {title}
+      </UserText>
+      <Text variant="caption" color="secondary">
+        {caption}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+const SORTS = ['newest', 'price', 'rating'] as const;
+const GROUPS = ['active', 'shortlisted', 'declined'] as const;
+
+type JobProposalsHeaderProps = {
+  summary: Schemas['JobProposalsSummary'];
+  filter: JobProposalsFilter;
+  onChange: (filter: JobProposalsFilter) => void;
+};
+
+export function JobProposalsHeader({ summary, filter, onChange }: JobProposalsHeaderProps) {
+  const { t } = useTranslation();
+  const { job, average_price: averagePrice } = summary;
+  const averageKey = job.budget_type === 'hourly' ? 'averageRate' : 'averagePrice';
+  const caption = joinDetails(
+    t('proposals.received.count', { count: summary.active_count }),
+    averagePrice &&
+      t(`proposals.received.${averageKey}`, { price: formatMoney(averagePrice, job.currency) }),
+  );
+  const groups = GROUPS.filter(
+    (group) => group === 'active' || group === filter.group || summary[`${group}_count`] > 0,
+  );
+
+  return (
+    <>
+      <JobHeading title={job.title} caption={caption} />
+      {summary[`${filter.group}_count`] > 1 && (
+        <SegmentedControl
+          options={SORTS.map((value) => ({ value, label: t(`proposals.received.sort.${value}`) }))}
+          value={filter.sort}
+          onChange={(sort) => onChange({ ...filter, sort })}
+        />
+      )}
+      {groups.length > 1 && (
+        <ChipBar>
+          {groups.map((group) => (
+            <Chip
+              key={group}
+              label={`${t(`proposals.received.group.${group}`)} (${summary[`${group}_count`]})`}
+              isSelected={group === filter.group}
+              onPress={() => onChange({ ...filter, group })}
+            />
+          ))}
+        </ChipBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+export function JobProposalsScreen({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<JobProposalsFilter>({ sort: 'newest', group: 'active' });
+  const { data: summary, refetch: refetchSummary } = useQuery(getJobProposalsSummaryQuery(jobId));
+  const proposals = useInfiniteQuery(getJobProposalsQuery(jobId, filter));
+  const hireSheet = useHireSheet();
+  // Null outside the mode that selects proposals to compare.
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const canCompare = (summary?.active_count ?? 0) >= MIN_COMPARED_COUNT;
+
+  function refetchAll() {
+    void refetchSummary();
+    return proposals.refetch();
+  }
+
+  function renderControls(proposal: Proposal) {
+    if (!selectedIds) {
+      return (
+        <ProposalActions proposal={proposal} isCompact onHire={() => hireSheet.open(proposal)} />
+      );
+    }
+    return (
+      <Checkbox
+        label={t('proposals.comparison.select')}
+        value={selectedIds.includes(proposal.id)}
+        onChange={() => setSelectedIds(toggleComparedId(selectedIds, proposal.id))}
+      />
+    );
+  }
+
+  function renderCompareToggle() {
+    return (
+      <Button
+        label={t(selectedIds ? 'common.actions.cancel' : 'proposals.comparison.start')}
+        variant="plain"
+        isCompact
+        onPress={() => setSelectedIds(selectedIds ? null : [])}
+      />
+    );
+  }
+
+  const empty =
+    filter.group === 'active' ? (
+      <StateMessage
+        icon="documents-outline"
+        title={t('proposals.received.emptyTitle')}
+        message={t(
+          summary?.job.status === 'closed'
+            ? 'proposals.received.closedBody'
+            : 'proposals.received.emptyBody',
+        )}
+        action={{
+          label: t('proposals.received.openJob'),
+          variant: 'secondary',
+          onPress: () => router.dismissTo(`/jobs/${jobId}`),
+        }}
+      />
+    ) : (
+      <StateMessage
+        icon="funnel-outline"
+        tone="neutral"
+        title={t('proposals.received.emptyGroupTitle')}
+        action={{
+          label: t('proposals.actions.showAll'),
+          variant: 'secondary',
+          onPress: () => setFilter({ ...filter, group: 'active' }),
+        }}
+      />
+    );
+
+  return (
+    <Screen>
+      <Stack.Screen
+        options={{ headerRight: canCompare || selectedIds ? renderCompareToggle : undefined }}
+      />
+      <PagedList
+        query={{ ...proposals, refetch: refetchAll }}
+        header={
+          summary && <JobProposalsHeader summary={summary} filter={filter} onChange={setFilter} />
+        }
+        renderItem={(proposal) => (
+          <ReceivedProposalCard proposal={proposal}>{renderControls(proposal)}</ReceivedProposalCard>
+        )}
+        empty={empty}
+      />
+      {selectedIds && <ComparisonFooter proposalIds={selectedIds} />}
+      <PaymentSheet {...hireSheet.sheetProps} />
+    </Screen>
+  );
+}
+
+function ComparisonFooter({ proposalIds }: { proposalIds: string[] }) {
+  const { t } = useTranslation();
+  const isFull = proposalIds.length === MAX_COMPARED_COUNT;
+  return (
+    <Footer>
+      <Text variant="caption" color="secondary" align="center" aria-live="polite">
+        {t(isFull ? 'proposals.comparison.limit' : 'proposals.comparison.hint')}
+      </Text>
+      <Button
+        label={t('proposals.comparison.open', { total: proposalIds.length })}
+        isDisabled={proposalIds.length < MIN_COMPARED_COUNT}
+        onPress={() => router.push(`/proposals/compare?ids=${proposalIds.join(',')}`)}
+      />
+    </Footer>
+  );
+}

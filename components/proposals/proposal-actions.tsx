@@ -1,0 +1,58 @@
+type ProposalActionsProps = { proposal: Proposal; onHire: () => void; isCompact?: boolean };
+
+/** The caller's main action on a proposal, beside its chat. */
+export function ProposalActions({ proposal, onHire, isCompact }: ProposalActionsProps) {
+  const { t } = useTranslation();
+  const { allowed_actions: actions, contract_id: contractId } = proposal;
+  return (
+    <Row align="flex-start">
+      {actions.includes('hire') && (
+        <Button
+          label={t('proposals.actions.hire')}
+          isCompact={isCompact}
+          grows
+          requiresNetwork
+          onPress={onHire}
+        />
+      )}
+      {actions.includes('edit') && (
+        <Button
+          label={t('proposals.actions.edit')}
+          isCompact={isCompact}
+          grows
+          requiresNetwork
+          onPress={() => router.push(`/proposals/${proposal.id}/edit`)}
+        />
+      )}
+      {contractId && (
+        <Button
+          label={t('proposals.actions.openContract')}
+          isCompact={isCompact}
+          grows
+          onPress={() => router.push(`/contracts/${contractId}`)}
+        />
+      )}
+      <OpenChatButton proposalId={proposal.id} />
+      <ShortlistToggle proposal={proposal} />
+    </Row>
+  );
+}
+
+function ShortlistToggle({ proposal }: { proposal: Proposal }) {
+  const { t } = useTranslation();
+  const action = proposal.is_shortlisted ? 'unshortlist' : 'shortlist';
+  const toggle = useAction(async () => {
+    await sendProposalAction(proposal.id, action);
+    showSuccessToast(t(`proposals.received.${action}ed`));
+  });
+
+  if (!proposal.allowed_actions.includes(action)) return null;
+  return (
+    <IconAction
+      icon={proposal.is_shortlisted ? 'bookmark' : 'bookmark-outline'}
+      label={t(`proposals.actions.${action}`)}
+      isDisabled={toggle.isPending}
+      onPress={toggle.mutate}
+    />
+  );
+}

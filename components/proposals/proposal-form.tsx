@@ -1,0 +1,63 @@
+type ProposalFormProps = {
+  job: ProposalJob;
+  /** The proposal being edited. */
+  proposal?: Proposal;
+  onSubmit: (terms: ProposalTerms) => Promise<void>;
+};
+
+export function ProposalForm({ job, proposal, onSubmit }: ProposalFormProps) {
+  const { t } = useTranslation();
+  return (
+    <Form
+      initialValues={getProposalValues(proposal)}
+      validationSchema={PROPOSAL_SCHEMAS[job.budget_type]}
+      onSubmit={(values) => onSubmit(buildTerms(values))}
+    >
+      <ScrollBody>
+        <JobHeading title={job.title} caption={describeBudget(job)} />
+        {job.budget_type === 'fixed' ? (
+          <MilestonesField currency={job.currency} />
+        ) : (
+          <HourlyFields currency={job.currency} />
+        )}
+        <FormTextField
+          name="cover_letter"
+          kind="textArea"
+          label={t('proposals.form.coverLetter')}
+          placeholder={t('proposals.form.coverLetterPlaceholder')}
+          characterLimit={MAX_COVER_LETTER_LENGTH}
+        />
+      </ScrollBody>
+      <Footer>
+        <EarningsPreview job={job} proposalId={proposal?.id} />
+        <SubmitButton label={t(proposal ? 'proposals.form.save' : 'proposals.form.submit')} />
+      </Footer>
+      <DiscardGuard />
+    </Form>
+  );
+}
+
+function HourlyFields({ currency }: { currency: Currency }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      <Row gap="md" align="flex-start">
+        <FormTextField
+          name="hourly_rate"
+          kind="amount"
+          label={t('proposals.terms.hourlyRate')}
+          suffix={getCurrencySymbol(currency)}
+          grows
+        />
+        <FormTextField
+          name="weekly_limit_hours"
+          kind="integer"
+          label={t('proposals.terms.weeklyLimit')}
+          suffix={t('proposals.terms.hoursUnit')}
+          grows
+        />
+      </Row>
+      <Notice tone="success" message={t('proposals.form.hourlyHint')} />
+    </Column>
+  );
+}

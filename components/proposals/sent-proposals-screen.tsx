@@ -1,0 +1,84 @@
+const STATUSES = ['submitted', 'hired', 'declined', 'withdrawn'] as const;
+
+export function SentProposalsScreen() {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<Proposal['status']>();
+  const proposals = useInfiniteQuery(getSentProposalsQuery(status));
+  const { data: invitations } = useInfiniteQuery(getInvitationsQuery());
+
+  const header = invitations?.length ? (
+    <RowGroup>
+      <ListRow
+        icon="mail-unread-outline"
+        title={t('proposals.invitations.pending')}
+        trailing={String(invitations.length)}
+        onPress={() => router.push('/invitations')}
+      />
+    </RowGroup>
+  ) : undefined;
+
+  const empty = status ? (
+    <StateMessage
+      icon="funnel-outline"
+      tone="neutral"
+      title={t('proposals.sent.noMatchTitle')}
+      action={{
+        label: t('proposals.actions.showAll'),
+        variant: 'secondary',
+        onPress: () => setStatus(undefined),
+      }}
+    />
+  ) : (
+    <StateMessage
+      icon="paper-plane-outline"
+      title={t('proposals.sent.emptyTitle')}
+      message={t('proposals.sent.emptyBody')}
+      action={{ label: t('proposals.actions.browseJobs'), onPress: () => router.navigate('/jobs') }}
+    />
+  );
+
+  return (
+    <Screen>
+      <Toolbar>
+        <ChipBar>
+          <Chip
+            label={t('proposals.sent.all')}
+            isSelected={status === undefined}
+            onPress={() => setStatus(undefined)}
+          />
+          {STATUSES.map((option) => (
+            <Chip
+              key={option}
+              label={t(`proposals.status.${option}`)}
+              isSelected={status === option}
+              onPress={() => setStatus(option)}
+            />
+          ))}
+        </ChipBar>
+      </Toolbar>
+      <PagedList
+        query={proposals}
+        header={header}
+        renderItem={(proposal) => <SentProposalCard proposal={proposal} />}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
+
+function SentProposalCard({ proposal }: { proposal: Proposal }) {
+  return (
+    <Card onPress={() => router.push(`/proposals/${proposal.id}`)}>
+      <Row align="flex-start">
+        <Column grows>
+          <UserText weight="semibold" align="start" numberOfLines={2}>
+            {proposal.job.title}
+          </UserText>
+        </Column>
+        <ProposalStatusPill proposal={proposal} />
+      </Row>
+      <TermsPanel proposal={proposal} />
+      <EmployerLine job={proposal.job} time={proposal.created_at} />
+    </Card>
+  );
+}

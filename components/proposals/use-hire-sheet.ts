@@ -1,0 +1,9 @@
+/** The props of a PaymentSheet, and the function that opens it on the version that is on screen. */
+export function useHireSheet() {
+  const [target, setTarget] = useState<{ proposalId: string; proposalVersion: number } | null>(null);
+  return {
+    sheetProps: { target, onClose: () => setTarget(null) },
+    open: (proposal: Proposal) =>
+      setTarget({ proposalId: proposal.id, proposalVersion: proposal.version }),
+  };
+}
