@@ -1,3 +1,22 @@
+import { useQueries } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ComparisonTable } from '@/components/proposals/comparison-table';
+import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
+import { useHireSheet } from '@/components/proposals/use-hire-sheet';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/layout';
+import { Avatar } from '@/components/ui/person';
+import { QueryFallback } from '@/components/ui/query-view';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { NotFoundState } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+import { getProposalQuery, type Proposal } from '@/repositories/proposal-repository';
+
 export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
   const { t } = useTranslation();
   const queries = useQueries({ queries: proposalIds.map(getProposalQuery) });
@@ -44,7 +63,6 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
           ))}
         </Row>
       </Footer>
-      <PaymentSheet {...hireSheet.sheetProps} />
     </Screen>
   );
 }

@@ -1,3 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { markBestScores } from '@/components/proposals/comparison';
+import { describeWeeklyLimit, getFinalDueDate } from '@/components/proposals/descriptions';
+import { StatusPill } from '@/components/ui/badges';
+import { RowGroup } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Rating } from '@/components/ui/person';
+import { Text, UserText, type TextProps } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { formatDate } from '@/i18n/dates';
+import { formatMoney } from '@/i18n/money';
+import type { Proposal } from '@/repositories/proposal-repository';
+
 type ComparisonRowProps = {
   label: string;
   proposals: Proposal[];

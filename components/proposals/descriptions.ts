@@ -1,3 +1,5 @@
+import { createErrorDetail, describeErrorDetail } from '@/api/errors';
+import type { Schemas } from '@/api/types';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { formatMoneyRange } from '@/i18n/money';

@@ -1,4 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EarningsSummary } from '@/components/proposals/earnings-summary';
+import { parseHourlyTerms, type ProposalValues } from '@/components/proposals/proposal-values';
+import { Button } from '@/components/ui/button';
+import { OPACITY } from '@/constants/theme';
+import { useSettledValue } from '@/hooks/use-settled-value';
+import { getEarningsPreviewQuery, type ProposalJob } from '@/repositories/proposal-repository';
 
 type EarningsPreviewProps = { job: ProposalJob; proposalId: string | undefined };
 

@@ -1,3 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Column, Divider } from '@/components/ui/layout';
+import { SummaryRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { Text } from '@/components/ui/text';
+import { formatPercent } from '@/i18n/money';
+import type { ProposalJob } from '@/repositories/proposal-repository';
+import { negateAmount } from '@/utils/amounts';
+
 const UNKNOWN_AMOUNT = '—';
 
 type EarningsSummaryProps = {

@@ -1,3 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { ProposalForm } from '@/components/proposals/proposal-form';
+import { useHasBeenTrue } from '@/components/proposals/use-has-been-true';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { showSuccessToast } from '@/components/ui/toast';
+import {
+  editProposal,
+  getProposalQuery,
+  type Proposal,
+  type ProposalTerms,
+} from '@/repositories/proposal-repository';
+
 export function EditProposalScreen({ proposalId }: { proposalId: string }) {
   const query = useQuery(getProposalQuery(proposalId));
   return (

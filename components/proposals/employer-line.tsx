@@ -1,3 +1,9 @@
+import { Column, Row } from '@/components/ui/layout';
+import { Avatar, PersonName } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import { formatTimeAgo } from '@/i18n/dates';
+import type { ProposalJob } from '@/repositories/proposal-repository';
+
 export function EmployerLine({ job, time }: { job: ProposalJob; time: string }) {
   return (
     <Row>

@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { TermsPanel } from '@/components/proposals/terms-panel';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { showSuccessToast } from '@/components/ui/toast';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { sendProposalAction, type Proposal } from '@/repositories/proposal-repository';
+
 const SUCCESS_KEYS = {
   withdraw: 'proposals.detail.withdrawn',
   decline: 'proposals.detail.declined',

@@ -1,3 +1,10 @@
+import { joinDetails } from '@/components/proposals/descriptions';
+import { Column, Row } from '@/components/ui/layout';
+import { Avatar, PersonName, Rating } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import { getCountryName } from '@/i18n/countries';
+import type { Proposal } from '@/repositories/proposal-repository';
+
 export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freelancer'] }) {
   return (
     <Row gap="md">

@@ -1,3 +1,27 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeBudget } from '@/components/proposals/descriptions';
+import { EmployerLine } from '@/components/proposals/employer-line';
+import { JobHeading } from '@/components/proposals/job-heading';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Column, Row } from '@/components/ui/layout';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import { UserText } from '@/components/ui/text';
+import { showSuccessToast } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/touchable';
+import {
+  declineInvitation,
+  getInvitationsQuery,
+  type Invitation,
+} from '@/repositories/invitation-repository';
+
 export function InvitationsScreen() {
   const { t } = useTranslation();
   const invitations = useInfiniteQuery(getInvitationsQuery());

@@ -1,4 +1,27 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+
+import { describeBudget } from '@/components/proposals/descriptions';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { Choice } from '@/components/ui/choices';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { FormTextField } from '@/components/ui/form-fields';
+import { QueryFallback } from '@/components/ui/query-view';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { StateMessage } from '@/components/ui/state-message';
+import { showSuccessToast } from '@/components/ui/toast';
+import { i18n } from '@/i18n';
+import { createTextRule } from '@/i18n/validation';
+import {
+  getInvitableJobsQuery,
+  inviteFreelancer,
+  type InvitableJob,
+} from '@/repositories/invitation-repository';
 
 const MAX_MESSAGE_LENGTH = 500;
 
@@ -68,7 +91,13 @@ function InviteContent({ freelancer, onClose }: InviteProps) {
           onPress={query.fetchNextPage}
         />
       )}
-      <FormTextField name="message" label={t('proposals.invite.message')} multiline isOptional characterLimit={MAX_MESSAGE_LENGTH} />
+      <FormTextField
+        name="message"
+        label={t('proposals.invite.message')}
+        multiline
+        isOptional
+        characterLimit={MAX_MESSAGE_LENGTH}
+      />
       <SubmitButton label={t('proposals.invite.send')} isDisabled={!jobs.some(isAvailable)} />
       <Button label={t('proposals.invite.postJob')} variant="plain" isCompact onPress={postJob} />
     </Form>

@@ -1,3 +1,6 @@
+import { Column } from '@/components/ui/layout';
+import { Text, UserText } from '@/components/ui/text';
+
 export function JobHeading({ title, caption }: { title: string; caption: string }) {
   return (
     <Column>

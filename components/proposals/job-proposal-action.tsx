@@ -1,3 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { describeRefusal } from '@/components/proposals/descriptions';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Footer } from '@/components/ui/screen';
+import { useOptionalUser } from '@/hooks/use-session';
+import { getEligibilityQuery } from '@/repositories/proposal-repository';
+
 type JobProposalActionProps = { job: Pick<Schemas['Job'], 'id' | 'status'> };
 
 /** The footer of a job's screen, for everyone except its employer. */

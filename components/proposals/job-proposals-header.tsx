@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { joinDetails } from '@/components/proposals/descriptions';
+import { JobHeading } from '@/components/proposals/job-heading';
+import { Chip, ChipBar, SegmentedControl } from '@/components/ui/choices';
+import { formatMoney } from '@/i18n/money';
+import type { JobProposalsFilter } from '@/repositories/proposal-repository';
+
 const SORTS = ['newest', 'price', 'rating'] as const;
 const GROUPS = ['active', 'shortlisted', 'declined'] as const;
 

@@ -1,3 +1,30 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router, Stack } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  MAX_COMPARED_COUNT,
+  MIN_COMPARED_COUNT,
+  toggleComparedId,
+} from '@/components/proposals/comparison';
+import { JobProposalsHeader } from '@/components/proposals/job-proposals-header';
+import { ProposalActions } from '@/components/proposals/proposal-actions';
+import { ReceivedProposalCard } from '@/components/proposals/received-proposal-card';
+import { useHireSheet } from '@/components/proposals/use-hire-sheet';
+import { Button } from '@/components/ui/button';
+import { Checkbox } from '@/components/ui/choices';
+import { PagedList } from '@/components/ui/paged-list';
+import { Footer, Screen } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import {
+  getJobProposalsQuery,
+  getJobProposalsSummaryQuery,
+  type JobProposalsFilter,
+  type Proposal,
+} from '@/repositories/proposal-repository';
+
 export function JobProposalsScreen({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<JobProposalsFilter>({ sort: 'newest', group: 'active' });
@@ -79,12 +106,13 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
           summary && <JobProposalsHeader summary={summary} filter={filter} onChange={setFilter} />
         }
         renderItem={(proposal) => (
-          <ReceivedProposalCard proposal={proposal}>{renderControls(proposal)}</ReceivedProposalCard>
+          <ReceivedProposalCard proposal={proposal}>
+            {renderControls(proposal)}
+          </ReceivedProposalCard>
         )}
         empty={empty}
       />
       {selectedIds && <ComparisonFooter proposalIds={selectedIds} />}
-      <PaymentSheet {...hireSheet.sheetProps} />
     </Screen>
   );
 }

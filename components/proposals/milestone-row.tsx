@@ -1,3 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { ListRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SIZES } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/use-theme';
+import { formatDate } from '@/i18n/dates';
+import type { Currency } from '@/i18n/money';
+
 type MilestoneRowProps = {
   milestone: Schemas['ProposalMilestone'];
   seq: number;

@@ -1,3 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { MILESTONE_SCHEMA, type MilestoneValues } from '@/components/proposals/proposal-values';
+import { Button } from '@/components/ui/button';
+import { Form, SubmitButton } from '@/components/ui/form';
+import { FormDateField, FormTextField } from '@/components/ui/form-fields';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { getCurrencySymbol, type Currency } from '@/i18n/money';
+import { formatAmount } from '@/utils/amounts';
+
 type MilestoneSheetProps = SheetControlProps & {
   /** Undefined for a new milestone. */
   milestone: MilestoneValues | undefined;

@@ -1,3 +1,24 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MilestoneRow } from '@/components/proposals/milestone-row';
+import { MilestoneSheet } from '@/components/proposals/milestone-sheet';
+import {
+  MAX_MILESTONE_COUNT,
+  putMilestone,
+  type MilestoneValues,
+} from '@/components/proposals/proposal-values';
+import { RowGroup } from '@/components/ui/card';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { useFormField } from '@/components/ui/form';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import type { Currency } from '@/i18n/money';
+
 /** The sheet keeps showing this milestone while it closes, after the list has changed. */
 type Selection = { index: number; milestone?: MilestoneValues };
 

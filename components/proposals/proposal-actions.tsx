@@ -1,3 +1,11 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconAction } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { showSuccessToast, useAction } from '@/components/ui/toast';
+import { sendProposalAction, type Proposal } from '@/repositories/proposal-repository';
+
 type ProposalActionsProps = { proposal: Proposal; onHire: () => void; isCompact?: boolean };
 
 /** The caller's main action on a proposal, beside its chat. */
@@ -32,7 +40,6 @@ export function ProposalActions({ proposal, onHire, isCompact }: ProposalActions
           onPress={() => router.push(`/contracts/${contractId}`)}
         />
       )}
-      <OpenChatButton proposalId={proposal.id} />
       <ShortlistToggle proposal={proposal} />
     </Row>
   );

@@ -1,3 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import {
+  describeBudget,
+  describeWeeklyLimit,
+  joinDetails,
+} from '@/components/proposals/descriptions';
+import { EarningsSummary } from '@/components/proposals/earnings-summary';
+import { EndProposalAction } from '@/components/proposals/end-proposal-action';
+import { FreelancerHeading } from '@/components/proposals/freelancer-heading';
+import { JobHeading } from '@/components/proposals/job-heading';
+import { MilestoneRow } from '@/components/proposals/milestone-row';
+import { ProposalActions } from '@/components/proposals/proposal-actions';
+import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
+import { useHireSheet } from '@/components/proposals/use-hire-sheet';
+import { Card, RowGroup, Section } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, Divider, Row } from '@/components/ui/layout';
+import { SummaryRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { Text, UserText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatTimeAgo } from '@/i18n/dates';
+import { getProposalQuery, type Proposal } from '@/repositories/proposal-repository';
+
 export function ProposalDetailScreen({ proposalId }: { proposalId: string }) {
   const query = useQuery(getProposalQuery(proposalId));
   const hireSheet = useHireSheet();
@@ -17,7 +47,6 @@ export function ProposalDetailScreen({ proposalId }: { proposalId: string }) {
           </>
         )}
       </QueryView>
-      <PaymentSheet {...hireSheet.sheetProps} />
     </Screen>
   );
 }
@@ -72,9 +101,13 @@ function ProposalContent({ proposal }: { proposal: Proposal }) {
       <Section title={t(hourlyRate ? 'proposals.terms.hourly' : 'proposals.terms.milestones')}>
         {hourlyRate ? (
           <Card gap="sm">
-<SummaryRow label={t('proposals.terms.hourlyRate')}><Money amount={hourlyRate} currency={currency} /></SummaryRow>
-<SummaryRow label={t('proposals.terms.weeklyLimit')}>{describeWeeklyLimit(proposal)}</SummaryRow>
-</Card>
+            <SummaryRow label={t('proposals.terms.hourlyRate')}>
+              <Money amount={hourlyRate} currency={currency} />
+            </SummaryRow>
+            <SummaryRow label={t('proposals.terms.weeklyLimit')}>
+              {describeWeeklyLimit(proposal)}
+            </SummaryRow>
+          </Card>
         ) : (
           <RowGroup>
             {proposal.milestones.map((milestone, index) => (

@@ -1,3 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeBudget } from '@/components/proposals/descriptions';
+import { EarningsPreview } from '@/components/proposals/earnings-preview';
+import { JobHeading } from '@/components/proposals/job-heading';
+import { MilestonesField } from '@/components/proposals/milestones-field';
+import {
+  buildTerms,
+  getProposalValues,
+  MAX_COVER_LETTER_LENGTH,
+  PROPOSAL_SCHEMAS,
+} from '@/components/proposals/proposal-values';
+import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
+import { FormTextField } from '@/components/ui/form-fields';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { Footer, ScrollBody } from '@/components/ui/screen';
+import { getCurrencySymbol, type Currency } from '@/i18n/money';
+import type { Proposal, ProposalJob, ProposalTerms } from '@/repositories/proposal-repository';
+
 type ProposalFormProps = {
   job: ProposalJob;
   /** The proposal being edited. */

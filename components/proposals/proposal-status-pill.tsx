@@ -1,3 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatusPill } from '@/components/ui/badges';
+import type { Tone } from '@/constants/theme';
+import type { Proposal } from '@/repositories/proposal-repository';
+
 const TONES = {
   submitted: 'warning',
   shortlisted: 'primary',

@@ -1,5 +1,17 @@
 import { array, object } from 'yup';
 
+import type { Schemas } from '@/api/types';
+import { i18n } from '@/i18n';
+import {
+  createAmountRule,
+  createIntegerRule,
+  createRequiredRule,
+  createTextRule,
+} from '@/i18n/validation';
+import type { Proposal, ProposalTerms } from '@/repositories/proposal-repository';
+import { formatAmount } from '@/utils/amounts';
+import { parseAmount, parseInteger } from '@/utils/typed-input';
+
 export const MAX_MILESTONE_COUNT = 30;
 export const MAX_COVER_LETTER_LENGTH = 3000;
 const MAX_MILESTONE_TITLE_LENGTH = 100;

@@ -1,8 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { describeRefusal } from '@/components/proposals/descriptions';
+import { ProposalForm } from '@/components/proposals/proposal-form';
+import { useHasBeenTrue } from '@/components/proposals/use-has-been-true';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { showSuccessToast } from '@/components/ui/toast';
+import {
+  getEligibilityQuery,
+  submitProposal,
+  type ProposalTerms,
+} from '@/repositories/proposal-repository';
+
 export function ProposeScreen({ jobId }: { jobId: string }) {
   const query = useQuery(getEligibilityQuery(jobId));
   return (
     <Screen>
-      <QueryView query={query}>{(eligibility) => <NewProposal eligibility={eligibility} />}</QueryView>
+      <QueryView query={query}>
+        {(eligibility) => <NewProposal eligibility={eligibility} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,3 +1,22 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmployerLine } from '@/components/proposals/employer-line';
+import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
+import { TermsPanel } from '@/components/proposals/terms-panel';
+import { Card, RowGroup } from '@/components/ui/card';
+import { Chip, ChipBar } from '@/components/ui/choices';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen, Toolbar } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import { UserText } from '@/components/ui/text';
+import { getInvitationsQuery } from '@/repositories/invitation-repository';
+import { getSentProposalsQuery, type Proposal } from '@/repositories/proposal-repository';
+
 const STATUSES = ['submitted', 'hired', 'declined', 'withdrawn'] as const;
 
 export function SentProposalsScreen() {

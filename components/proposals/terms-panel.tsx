@@ -1,3 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeSchedule } from '@/components/proposals/descriptions';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Money } from '@/components/ui/money';
+import { Text } from '@/components/ui/text';
+import type { Proposal } from '@/repositories/proposal-repository';
+
 /** The price and the schedule on one line. */
 export function TermsPanel({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();

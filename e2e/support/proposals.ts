@@ -4,7 +4,11 @@ import { unwrapReply, type TestUser } from '@/e2e/support/users';
 
 export const COVER_LETTER =
   'صمّمت هويات لأربعة مقاهٍ في الرياض وجدة، وسأقدّم لك ثلاثة مقترحات للشعار خلال أسبوع.';
-export const MILESTONE_TITLES = ['الشعار ودليل الألوان', 'الأكواب والقائمة', 'لوحات المحل'] as const;
+export const MILESTONE_TITLES = [
+  'الشعار ودليل الألوان',
+  'الأكواب والقائمة',
+  'لوحات المحل',
+] as const;
 
 const DAYS_PER_MILESTONE = 10;
 
@@ -14,7 +18,11 @@ function sendProposal(freelancer: TestUser, jobId: string, body: Schemas['Propos
 }
 
 /** One milestone per amount, ten days apart. */
-export async function createProposal(freelancer: TestUser, jobId: string, amounts = ['300', '300']) {
+export async function createProposal(
+  freelancer: TestUser,
+  jobId: string,
+  amounts = ['300', '300'],
+) {
   const milestones = await Promise.all(
     amounts.map(async (amount, index) => ({
       title: MILESTONE_TITLES[index] ?? `المرحلة ${index + 1}`,

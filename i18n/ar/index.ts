@@ -1,2 +1,3 @@
 export { common } from './common';
 export { files } from './files';
+export { proposals } from './proposals';

@@ -1,3 +1,8 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { JobProposalsScreen } from '@/components/proposals/job-proposals-screen';
+
 export default function JobProposalsRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,3 +1,8 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ProposeScreen } from '@/components/proposals/propose-screen';
+
 export default function ProposeRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();

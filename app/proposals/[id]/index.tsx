@@ -1,3 +1,8 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ProposalDetailScreen } from '@/components/proposals/proposal-detail-screen';
+
 export default function ProposalDetailRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
