@@ -1,4 +1,4 @@
-import { delay, HttpResponse } from 'msw';
+import { HttpResponse } from 'msw';
 
 import { api } from '@/api/client';
 import { sessionStore } from '@/api/session';
@@ -68,7 +68,7 @@ it("reads a proxy's error page as a server error", async () => {
 
 it('times out after 15 seconds', async () => {
   jest.useFakeTimers();
-  apiServer.use(http.get('/me', () => delay('infinite')));
+  apiServer.use(http.get('/me', () => new Promise<never>(() => undefined)));
 
   const outcome = fetchCurrentUser().catch((error) => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);

@@ -9,7 +9,7 @@ const style = document.createElement('style');
 style.textContent = `
   body { background: #858c99; }
   #root { max-width: 430px; margin: 0 auto; overflow: clip; }
-  input, textarea { outline: none; }
+  input, textarea { outline: none; unicode-bidi: isolate; }
   * { scrollbar-width: none; }
 `;
 document.head.append(style);
