@@ -16,6 +16,10 @@ const PUBLIC_ROUTES = new Set([
   'welcome',
   'sign-in',
   'register',
+  'phone-code',
+  'phone-registration',
+  'reset-password',
+  'account',
 ]);
 
 type RouteGuardProps = { route: { name: string }; children: ReactElement };

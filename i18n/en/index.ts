@@ -1,3 +1,6 @@
+export { account } from './account';
+export { auth } from './auth';
 export { common } from './common';
 export { files } from './files';
+export { onboarding } from './onboarding';
 export { proposals } from './proposals';

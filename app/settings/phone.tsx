@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { PhoneScreen } from '@/components/account/address-screens';
+
+export default function PhoneRoute() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Stack.Screen options={{ title: t('account.phone.title') }} />
+      <PhoneScreen />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Href } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+
+import type { User } from '@/api/session';
+import { LanguageRow } from '@/components/account/language-row';
+import { SignOutEverywhereRow, SignOutRow } from '@/components/account/sign-out-rows';
+import type { IconName } from '@/components/ui/icon';
+import type { AppMode } from '@/hooks/use-session';
+import { i18n } from '@/i18n';
+import { isolateLeftToRight } from '@/utils/bidi';
+
+export type AccountLink = {
+  title: ParseKeys;
+  icon: IconName;
+  href: Href;
+  getSubtitle?: (user: User) => string;
+};
+
+/** A link to a screen, or a `Row` component for an entry with its own state. */
+export type AccountEntry = (AccountLink | { Row: ComponentType }) & {
+  /** By default every signed-in mode shows the entry. */
+  modes?: AppMode[];
+  isAvailable?: (user: User) => boolean;
+};
+
+type AccountSection = { title?: ParseKeys; entries: AccountEntry[] };
+
+function describeAddress(address: string | null): string {
+  return address ? isolateLeftToRight(address) : i18n.t('account.notSet');
+}
+
+/** A section without entries for the user's mode is hidden. */
+export const ACCOUNT_SECTIONS: AccountSection[] = [
+  {
+    title: 'account.sections.work',
+    entries: [],
+  },
+  {
+    title: 'account.sections.money',
+    entries: [],
+  },
+  {
+    title: 'account.sections.security',
+    entries: [
+      { title: 'account.details.title', icon: 'person-outline', href: '/settings/details' },
+      {
+        title: 'account.email.title',
+        icon: 'mail-outline',
+        href: '/settings/email',
+        getSubtitle: (user) => describeAddress(user.email),
+      },
+      {
+        title: 'account.phone.title',
+        icon: 'call-outline',
+        href: '/settings/phone',
+        getSubtitle: (user) => describeAddress(user.phone),
+      },
+      {
+        title: 'account.password.title',
+        icon: 'key-outline',
+        href: '/settings/password',
+        isAvailable: (user) => user.email !== null,
+      },
+    ],
+  },
+  {
+    title: 'account.sections.preferences',
+    entries: [{ Row: LanguageRow }],
+  },
+  {
+    title: 'account.sections.support',
+    entries: [],
+  },
+  {
+    entries: [{ Row: SignOutRow }, { Row: SignOutEverywhereRow }],
+  },
+];

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { useAuthExit } from '@/components/auth/use-auth-exit';
+import { Choice } from '@/components/ui/choices';
+import { Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { Column } from '@/components/ui/layout';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useCurrentUser } from '@/hooks/use-session';
+import { updateAccount } from '@/repositories/account-repository';
+
+const ROLES = [
+  { role: 'freelancer', icon: 'laptop-outline' },
+  { role: 'employer', icon: 'briefcase-outline' },
+] as const;
+
+function RoleChoices() {
+  const { t } = useTranslation();
+  const { value, onChange } = useFormField<Schemas['User']['active_role']>('active_role');
+  return (
+    <Column role="radiogroup" aria-label={t('onboarding.role.title')} gap="md">
+      {ROLES.map(({ role, icon }) => (
+        <Choice
+          key={role}
+          icon={icon}
+          title={t(`onboarding.role.${role}`)}
+          description={t(`onboarding.role.${role}Description`)}
+          isSelected={role === value}
+          onPress={() => onChange(role)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function RoleScreen() {
+  const { t } = useTranslation();
+  const { active_role } = useCurrentUser();
+  const { exitAuth } = useAuthExit();
+  return (
+    <Screen>
+      <Form
+        initialValues={{ active_role }}
+        onSubmit={(values) => updateAccount(values).then(exitAuth)}
+      >
+        <ScrollBody>
+          <Column>
+            <Text role="heading" variant="largeTitle">
+              {t('onboarding.role.title')}
+            </Text>
+            <Text color="secondary">{t('onboarding.role.subtitle')}</Text>
+          </Column>
+          <RoleChoices />
+        </ScrollBody>
+        <Footer>
+          <SubmitButton label={t('common.actions.continue')} />
+        </Footer>
+      </Form>
+    </Screen>
+  );
+}

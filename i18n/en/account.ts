@@ -1,0 +1,56 @@
+import type { account as arabic } from '@/i18n/ar/account';
+import type { EnglishStrings } from '@/i18n/types';
+
+export const account: EnglishStrings<typeof arabic> = {
+  sections: {
+    work: 'My work',
+    money: 'Money',
+    security: 'Account and security',
+    preferences: 'Preferences',
+    support: 'Help',
+  },
+  roles: { freelancer: 'Freelancer', employer: 'Employer', agent: 'Support team' },
+  switched: { freelancer: 'You are in freelancer mode.', employer: 'You are in employer mode.' },
+  memberSince: 'Member since {{month}}',
+  notSet: 'Not added yet',
+  guest: {
+    title: 'Get started on Mithaq',
+    body: 'Sign in to post a job or send a proposal, with escrow on your side.',
+  },
+  suspension: {
+    title: 'Your account is suspended',
+    reason: 'Reason: {{reason}}',
+    consequence:
+      'You can finish running contracts, withdraw your balance and contact support. Posting, proposing, hiring and new chats are paused.',
+  },
+  details: {
+    title: 'Name and country',
+    countryHint: 'It sets the suggested currency of your new jobs.',
+    saved: 'Your details are saved.',
+  },
+  email: {
+    title: 'Email',
+    current: 'Your current email is {{address}}',
+    empty: 'Add an email to hear about your contracts and payments.',
+    label: 'New email',
+    hint: 'We will send it a verification code.',
+    saved: 'Your email is saved.',
+  },
+  phone: {
+    title: 'Mobile number',
+    current: 'Your current number is {{address}}',
+    empty: 'Add your number to sign in with a texted code.',
+    saved: 'Your number is saved.',
+  },
+  password: {
+    title: 'Password',
+    consequence: 'Saving signs you out of your other devices.',
+  },
+  language: { title: 'Language', restartNote: 'The app restarts to change its direction.' },
+  signOut: {
+    title: 'Sign out',
+    message: 'Your account data leaves this device. Your contracts and balance stay as they are.',
+    everywhereTitle: 'Sign out everywhere',
+    everywhereMessage: 'You are signed out at once on every device, including this one.',
+  },
+};
