@@ -39,7 +39,7 @@ def add_verified_method(handle: str, number: str, provider: str = "") -> PayoutM
 
 def withdraw_share(method: PayoutMethod, *, hours_ago: int) -> None:
     with time_machine.travel(timezone.now() - timedelta(hours=hours_ago)) as clock:
-        options = get_withdrawal_options(user=method.user, currency=method.user.default_currency)
+        options = get_withdrawal_options(user=method.user, currency="SAR")
         amount = round(options.available_amount * WITHDRAWN_SHARE, -1)
         if amount < options.minimum_amount:
             return
@@ -61,10 +61,8 @@ def seed_wallets() -> None:
         failing_ewallet = add_verified_method(
             "freelancer", "+966551230000", EwalletProvider.STC_PAY
         )
-        egyptian_ewallet = add_verified_method(
-            "ahmed", "+201001234567", EwalletProvider.VODAFONE_CASH
-        )
-        delayed_ewallet = add_verified_method("noura", "+966551239999", EwalletProvider.URPAY)
+        add_verified_method("ahmed", "+201001234567", EwalletProvider.VODAFONE_CASH)
+        delayed_ewallet = add_verified_method("omar", "+966551239999", EwalletProvider.URPAY)
     with time_machine.travel(now - timedelta(hours=9)):
         add_method("fatima", "AE070331234567890123456")
     with time_machine.travel(now - timedelta(hours=2)):
@@ -72,5 +70,4 @@ def seed_wallets() -> None:
 
     withdraw_share(failing_ewallet, hours_ago=5)
     withdraw_share(bank_account, hours_ago=3)
-    withdraw_share(egyptian_ewallet, hours_ago=4)
     withdraw_share(delayed_ewallet, hours_ago=2)

@@ -10,6 +10,7 @@ PAYOUT_METHOD_ADDED = register_notification_type(
         "If this was not you, remove it and change your password now."
     ),
     link="/wallet/payout-methods",
+    is_security_alert=True,
 )
 
 PAYOUT_METHOD_VERIFIED = register_notification_type(
@@ -31,6 +32,7 @@ WITHDRAWAL_REQUESTED = register_notification_type(
     title=_("We received your withdrawal request"),
     body=_("{amount} is on its way to the account ending in {last_digits}."),
     link="/wallet/withdrawals/{withdrawal_id}",
+    is_security_alert=True,
 )
 
 WITHDRAWAL_PAID = register_notification_type(
