@@ -2,6 +2,8 @@ import { router, Stack, type Href } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useFileCacheCleanup } from '@/components/files/use-file-cache-cleanup';
+import { usePushNotifications } from '@/components/notifications/use-push-notifications';
 import { renderGuardedRoute } from '@/components/shell/route-guard';
 import { SessionServices } from '@/components/shell/session-services';
 import { FONTS, TYPOGRAPHY } from '@/constants/theme';
@@ -11,6 +13,8 @@ import { useColors } from '@/hooks/use-theme';
 export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
   const colors = useColors();
   const user = useOptionalUser();
+  usePushNotifications();
+  useFileCacheCleanup();
 
   useEffect(() => {
     if (resumeRoute) router.navigate(resumeRoute);

@@ -2,5 +2,6 @@ export { account } from './account';
 export { auth } from './auth';
 export { common } from './common';
 export { files } from './files';
+export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { proposals } from './proposals';
