@@ -42,12 +42,20 @@ export type CrashReporter = {
   reportError(error: Error): void;
 };
 
+/** Shows the gateway's 3-D Secure and Apple Pay pages. */
+export type PaymentBrowser = {
+  supportsApplePay: boolean;
+  openPage(url: string): Promise<void>;
+  closePage(): Promise<void>;
+};
+
 export type Adapters = {
   apiUrl: string;
   secretStorage: SecretStorage;
   layoutDirection: LayoutDirection;
   DatePicker: ComponentType<DatePickerProps>;
   network: Network;
+  paymentBrowser: PaymentBrowser;
   crashReporter: CrashReporter;
   files: FileAdapter;
   push: PushAdapter;

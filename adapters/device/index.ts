@@ -3,6 +3,7 @@ import { DatePicker } from '@/adapters/device/date-picker';
 import { files } from '@/adapters/device/files';
 import { layoutDirection } from '@/adapters/device/layout-direction';
 import { network } from '@/adapters/device/network';
+import { paymentBrowser } from '@/adapters/device/payment-browser';
 import { push } from '@/adapters/device/push';
 import { secretStorage } from '@/adapters/device/secret-storage';
 import type { Adapters } from '@/adapters/types';
@@ -16,6 +17,7 @@ export const deviceAdapters: Adapters = {
   layoutDirection,
   DatePicker,
   network,
+  paymentBrowser,
   crashReporter,
   files,
   push,

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/types';
 import { DatePicker } from '@/dev/browser/date-picker';
 import { files } from '@/dev/browser/files';
 import { layoutDirection } from '@/dev/browser/layout-direction';
+import { paymentBrowser } from '@/dev/browser/payment-browser';
 import { push } from '@/dev/browser/push';
 
 export const browserAdapters: Adapters = {
@@ -14,6 +15,7 @@ export const browserAdapters: Adapters = {
   },
   layoutDirection,
   DatePicker,
+  paymentBrowser,
   files,
   push,
   network: {

@@ -1,0 +1,145 @@
+import { useFormikContext } from 'formik';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { getAdapters } from '@/adapters/registry';
+import type { Schemas } from '@/api/types';
+import { CARD_RULES, CardFields, EMPTY_CARD } from '@/components/payments/card-fields';
+import { CheckoutSummary, CheckoutTotal, EscrowRule } from '@/components/payments/checkout-summary';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { Choice } from '@/components/ui/choices';
+import { Form, SubmitButton } from '@/components/ui/form';
+import type { IconName } from '@/components/ui/icon';
+import { Column, Divider } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import type { Checkout, Payment, PaymentOrder } from '@/repositories/payment-repository';
+
+type CheckoutMethod = Schemas['CheckoutMethod'];
+type CheckoutValues = { step: 'method' | 'card'; method: CheckoutMethod; card: typeof EMPTY_CARD };
+
+const METHOD_ICONS: Record<CheckoutMethod, IconName> = {
+  mada: 'card-outline',
+  applepay: 'phone-portrait-outline',
+  card: 'card-outline',
+};
+
+const CHECKOUT_RULES = object({
+  card: object().when('step', { is: 'card', then: () => CARD_RULES }),
+});
+
+function getUsableMethods(checkout: Checkout): CheckoutMethod[] {
+  const { supportsApplePay } = getAdapters().paymentBrowser;
+  return checkout.methods.filter((method) => method !== 'applepay' || supportsApplePay);
+}
+
+type CheckoutFormProps = PropsWithChildren<{
+  checkout: Checkout;
+  onSubmit: (order: PaymentOrder) => Promise<unknown>;
+}>;
+
+/** Stays mounted while a payment is pending, so that a failure returns to the typed card. */
+export function CheckoutForm({ checkout, onSubmit, children }: CheckoutFormProps) {
+  const [firstMethod = 'card'] = getUsableMethods(checkout);
+  return (
+    <Form<CheckoutValues>
+      initialValues={{ step: 'method', method: firstMethod, card: EMPTY_CARD }}
+      validationSchema={CHECKOUT_RULES}
+      onSubmit={({ method, card }) =>
+        onSubmit({
+          method,
+          expected_total: checkout.total,
+          card: method === 'applepay' ? undefined : card,
+        })
+      }
+    >
+      {children}
+    </Form>
+  );
+}
+
+type StepProps = { checkout: Checkout };
+
+export function CheckoutSteps(props: StepProps & { failureReason?: Payment['failure_reason'] }) {
+  const { checkout, failureReason } = props;
+  const { t } = useTranslation();
+  const { values, isSubmitting, setFieldValue } = useFormikContext<CheckoutValues>();
+  const isReadyToPay = values.step === 'card' || values.method === 'applepay';
+
+  return (
+    <>
+      {values.step === 'card' ? (
+        <CardStep checkout={checkout} />
+      ) : (
+        <MethodStep checkout={checkout} />
+      )}
+      {failureReason && !isSubmitting && (
+        <Notice
+          tone="danger"
+          title={t('payments.failureTitle')}
+          message={t(`payments.failures.${failureReason}`)}
+        />
+      )}
+      {isReadyToPay ? (
+        <SubmitButton icon="lock-closed" label={t(`payments.actions.${checkout.purpose}`)} />
+      ) : (
+        <Button
+          icon="lock-closed"
+          label={t('payments.actions.enterCard')}
+          requiresNetwork
+          onPress={() => void setFieldValue('step', 'card')}
+        />
+      )}
+    </>
+  );
+}
+
+function MethodStep({ checkout }: StepProps) {
+  const { t } = useTranslation();
+  const { values, isSubmitting, setFieldValue } = useFormikContext<CheckoutValues>();
+  return (
+    <>
+      <EscrowRule checkout={checkout} />
+      <Column role="radiogroup" aria-label={t('payments.methodLabel')}>
+        <RowGroup>
+          {getUsableMethods(checkout).map((method) => (
+            <Choice
+              key={method}
+              variant="row"
+              icon={METHOD_ICONS[method]}
+              title={t(`payments.methods.${method}.title`)}
+              description={t(`payments.methods.${method}.description`)}
+              isSelected={method === values.method}
+              isDisabled={isSubmitting}
+              onPress={() => void setFieldValue('method', method)}
+            />
+          ))}
+        </RowGroup>
+      </Column>
+      <CheckoutSummary checkout={checkout} />
+    </>
+  );
+}
+
+function CardStep({ checkout }: StepProps) {
+  const { t } = useTranslation();
+  const { values, isSubmitting, setFieldValue } = useFormikContext<CheckoutValues>();
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={METHOD_ICONS[values.method]}
+          title={t(`payments.methods.${values.method}.title`)}
+          trailing={t('payments.actions.changeMethod')}
+          isDisabled={isSubmitting}
+          onPress={() => void setFieldValue('step', 'method')}
+        />
+      </RowGroup>
+      <CardFields />
+      <Divider />
+      <CheckoutTotal checkout={checkout} />
+    </>
+  );
+}

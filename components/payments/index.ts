@@ -1,0 +1,3 @@
+export { ContractPayments } from '@/components/payments/contract-payments';
+export { PaymentSheet } from '@/components/payments/payment-sheet';
+export type { PaymentTarget } from '@/repositories/payment-repository';

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { describePaymentSource } from '@/components/payments/payment-source';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { SummaryRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { Notice } from '@/components/ui/notice';
+import { StateMessage } from '@/components/ui/state-message';
+import { useAction } from '@/components/ui/toast';
+import { useColors } from '@/hooks/use-theme';
+import { formatMoney } from '@/i18n/money';
+import { cancelPayment, type Payment } from '@/repositories/payment-repository';
+
+type PaymentPendingProps = { payment: Payment; onOpenPage: (url: string) => void };
+
+export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const cancellation = useAction(() => cancelPayment(payment.id));
+  const amount = formatMoney(payment.total, payment.currency, { showsCents: true });
+
+  if (!payment.action_url) {
+    return (
+      <>
+        <StateMessage
+          icon="hourglass-outline"
+          tone="warning"
+          title={t('payments.confirming.title')}
+          message={t('payments.confirming.body', { amount })}
+        />
+        <ActivityIndicator aria-label={t('common.states.loading')} color={colors.primary} />
+        <Notice icon="notifications-outline" message={t('payments.confirming.note')} />
+      </>
+    );
+  }
+
+  const messageKey = payment.method === 'applepay' ? 'applepay' : 'card';
+  return (
+    <>
+      <StateMessage
+        icon="shield-checkmark-outline"
+        title={t('payments.actionRequired.title')}
+        message={t(`payments.actionRequired.${messageKey}`, { amount })}
+      />
+      <Button
+        icon="open-outline"
+        label={t('payments.actions.openPage')}
+        requiresNetwork
+        onPress={() => onOpenPage(payment.action_url)}
+      />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('payments.actions.cancelPayment')}
+        isLoading={cancellation.isPending}
+        onPress={() => cancellation.mutate()}
+      />
+    </>
+  );
+}
+
+export function PaymentSuccess({ payment, onClose }: { payment: Payment; onClose: () => void }) {
+  const { t } = useTranslation();
+
+  function openContract() {
+    onClose();
+    router.navigate(`/contracts/${payment.contract_id}`);
+  }
+
+  return (
+    <>
+      <StateMessage
+        icon="checkmark"
+        tone="success"
+        title={t(`payments.success.${payment.purpose}`)}
+        message={t('payments.success.body', {
+          amount: formatMoney(payment.amount, payment.currency),
+        })}
+      />
+      <Card variant="inset" gap="sm">
+        <SummaryRow label={t('payments.methodLabel')}>{describePaymentSource(payment)}</SummaryRow>
+        <SummaryRow label={t('payments.success.paid')}>
+          <Money showsCents amount={payment.total} currency={payment.currency} />
+        </SummaryRow>
+      </Card>
+      {payment.purpose === 'hire' ? (
+        <Button label={t('payments.actions.viewContract')} onPress={openContract} />
+      ) : (
+        <Button label={t('common.actions.done')} onPress={onClose} />
+      )}
+    </>
+  );
+}
