@@ -26,7 +26,7 @@ function forbidImports(directory, patterns) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['server/', 'output/', '**/.expo/', 'api/schema.d.ts', 'expo-env.d.ts'] },
+  { ignores: ['server/', 'output/', '**/dist/', '**/.expo/', 'api/schema.d.ts', 'expo-env.d.ts'] },
   expoConfig,
   prettierConfig,
   {
@@ -40,8 +40,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // A Playwright fixture calls a parameter named `use`, which is not React's hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture destructures its dependencies, even none, and calls a `use` of its own.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   ...LAYERS.slice(1).map((layer, index) =>
     forbidImports(
       layer,

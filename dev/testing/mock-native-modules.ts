@@ -17,6 +17,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
   }
   return { ...library, BottomSheetModal, __esModule: true };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
