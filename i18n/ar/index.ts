@@ -1,6 +1,7 @@
 export { account } from './account';
 export { auth } from './auth';
 export { common } from './common';
+export { contracts } from './contracts';
 export { files } from './files';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
