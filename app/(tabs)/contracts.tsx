@@ -1,0 +1,1 @@
+export { ContractListScreen as default } from '@/components/contracts/contract-list-screen';

@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { FormikValues } from 'formik';
+import type { ReactNode } from 'react';
+import type { Schema } from 'yup';
+
+import { MilestoneTerms } from '@/components/contracts/milestone-terms';
+import { Card } from '@/components/ui/card';
+import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
+import { QueryView } from '@/components/ui/query-view';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { navigateBack, NotFoundState } from '@/components/ui/state-message';
+import { showSuccessToast } from '@/components/ui/toast';
+import {
+  getContractQuery,
+  type Contract,
+  type Milestone,
+} from '@/repositories/contract-repository';
+
+export const MAX_REASON_LENGTH = 2000;
+
+export type MilestoneRouteProps = { contractId: string; milestoneId: string };
+
+type FormOptions<Values> = {
+  contractId: string;
+  strings: { title: string; action: string; success: string };
+  initialValues: Values;
+  validationSchema: Schema;
+  onSubmit: (values: Values) => Promise<unknown>;
+};
+
+/** A screen with a form about one contract. It returns to the contract after a successful submit. */
+export function ContractFormScreen<Values extends FormikValues>({
+  contractId,
+  strings,
+  onSubmit,
+  children,
+  ...formProps
+}: FormOptions<Values> & { children: (contract: Contract) => ReactNode }) {
+  const query = useQuery(getContractQuery(contractId));
+
+  async function submitValues(values: Values) {
+    await onSubmit(values);
+    showSuccessToast(strings.success);
+    navigateBack();
+  }
+
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: strings.title }} />
+      <QueryView query={query}>
+        {(contract) => (
+          <Form {...formProps} onSubmit={submitValues}>
+            <DiscardGuard />
+            <ScrollBody>{children(contract)}</ScrollBody>
+            <Footer>
+              <SubmitButton label={strings.action} />
+            </Footer>
+          </Form>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+type MilestoneFormScreenProps<Values> = FormOptions<Values> &
+  MilestoneRouteProps & { children: (milestone: Milestone, contract: Contract) => ReactNode };
+
+export function MilestoneFormScreen<Values extends FormikValues>({
+  milestoneId,
+  children,
+  ...options
+}: MilestoneFormScreenProps<Values>) {
+  function renderFields(contract: Contract) {
+    const milestone = contract.milestones.find(({ id }) => id === milestoneId);
+    if (!milestone) return <NotFoundState />;
+    return (
+      <>
+        <Card>
+          <MilestoneTerms milestone={milestone} currency={contract.currency} />
+        </Card>
+        {children(milestone, contract)}
+      </>
+    );
+  }
+
+  return <ContractFormScreen {...options}>{renderFields}</ContractFormScreen>;
+}

@@ -1,0 +1,80 @@
+import { router, Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useOfflineGuard,
+  type ContractActionProps,
+} from '@/components/contracts/use-milestone-actions';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { SummaryRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { OverflowMenu, type MenuItem } from '@/components/ui/overflow-menu';
+import { showSuccessToast } from '@/components/ui/toast';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { endContract } from '@/repositories/contract-repository';
+
+/** The header's menu: the current milestone's actions, then those of the whole contract. */
+export function ContractMenu({ contract, actions }: ContractActionProps) {
+  const { t } = useTranslation();
+  const guardOffline = useOfflineGuard();
+  const endSheet = useDisclosure();
+  const { id, currency, totals, allowed_actions: allowedActions } = contract;
+  const milestone = contract.milestones.find(
+    (item) => item.id === contract.next_step?.milestone_id,
+  );
+
+  const items: MenuItem[] = milestone ? actions.getMenuItems(milestone, milestone.title) : [];
+  if (allowedActions.includes('add_milestone')) {
+    items.push(
+      guardOffline({
+        title: t('contracts.actions.add_milestone'),
+        icon: 'add-circle-outline',
+        onPress: () => router.push(`/contracts/${id}/propose-milestone`),
+      }),
+    );
+  }
+  if (allowedActions.includes('end')) {
+    items.push(
+      guardOffline({
+        title: t('contracts.actions.end'),
+        icon: 'stop-circle-outline',
+        tone: 'danger',
+        onPress: endSheet.open,
+      }),
+    );
+  }
+  items.push({
+    title: t('contracts.actions.viewJob'),
+    icon: 'document-text-outline',
+    tone: 'neutral',
+    onPress: () => router.push(`/jobs/${contract.job_id}`),
+  });
+
+  async function confirmEnd() {
+    await endContract(id);
+    showSuccessToast(t('contracts.end.success'));
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ headerRight: () => <OverflowMenu items={items} /> }} />
+      <ConfirmSheet
+        isOpen={endSheet.isOpen}
+        onClose={endSheet.close}
+        title={t('contracts.end.title')}
+        message={t('contracts.end.message')}
+        confirmLabel={t('contracts.actions.end')}
+        cancelLabel={t('contracts.actions.goBack')}
+        isDestructive
+        onConfirm={confirmEnd}
+      >
+        <SummaryRow label={t('contracts.totals.paid')}>
+          <Money amount={totals.paid} currency={currency} />
+        </SummaryRow>
+        <SummaryRow label={t('contracts.end.droppedAmount')}>
+          <Money amount={totals.remaining} currency={currency} />
+        </SummaryRow>
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ContractMenu } from '@/components/contracts/contract-menu';
+import { ContractOverview } from '@/components/contracts/contract-overview';
+import { MilestoneFooter } from '@/components/contracts/milestone-footer';
+import { MilestoneSheets } from '@/components/contracts/milestone-sheets';
+import { useMilestoneActions } from '@/components/contracts/use-milestone-actions';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { CardsSkeleton } from '@/components/ui/skeleton';
+import { getContractQuery, type Contract } from '@/repositories/contract-repository';
+
+export function ContractScreen({ contractId }: { contractId: string }) {
+  const { t } = useTranslation();
+  const query = useQuery(getContractQuery(contractId));
+
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: t('contracts.title') }} />
+      <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
+        {(contract) => <ContractContent contract={contract} onRefresh={query.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+type ContractContentProps = { contract: Contract; onRefresh: () => Promise<unknown> };
+
+function ContractContent({ contract, onRefresh }: ContractContentProps) {
+  const actions = useMilestoneActions(contract.id);
+
+  return (
+    <>
+      <ContractMenu contract={contract} actions={actions} />
+      <ScrollBody onRefresh={onRefresh}>
+        <ContractOverview contract={contract} actions={actions} />
+      </ScrollBody>
+      <MilestoneFooter contract={contract} actions={actions} />
+      {actions.sheet && <MilestoneSheets contract={contract} {...actions.sheet} />}
+    </>
+  );
+}

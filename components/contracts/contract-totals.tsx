@@ -1,0 +1,73 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Row } from '@/components/ui/layout';
+import { Money } from '@/components/ui/money';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import type { ContractSummary } from '@/repositories/contract-repository';
+import { isZeroAmount } from '@/utils/amounts';
+
+const PARTS = [
+  { name: 'paid', barColor: 'success', textColor: 'success' },
+  { name: 'in_escrow', barColor: 'primary', textColor: 'primary' },
+  { name: 'remaining', barColor: 'divider', textColor: 'text' },
+  { name: 'refunded', barColor: 'outline', textColor: 'secondary' },
+] as const;
+
+/** Where the contract's money is. An hourly contract also shows its rate and weekly limit. */
+export function ContractTotals({ contract }: { contract: ContractSummary }) {
+  const { t } = useTranslation();
+  const { totals, currency } = contract;
+  const isShown = {
+    paid: true,
+    in_escrow: contract.ended_at === null,
+    remaining: contract.ended_at === null && contract.type === 'fixed',
+    refunded: !isZeroAmount(totals.refunded),
+  };
+  const parts = PARTS.filter(({ name }) => isShown[name]);
+
+  return (
+    <Column gap="sm">
+      {contract.type === 'fixed' && (
+        <ProgressBar
+          label={t('contracts.totals.chart')}
+          segments={parts.map(({ name, barColor }) => ({
+            value: Number(totals[name]),
+            color: barColor,
+          }))}
+        />
+      )}
+      <Row wraps justify="space-between" align="flex-start">
+        {parts.map(({ name, textColor }) => (
+          <Figure key={name} label={t(`contracts.totals.${name}`)}>
+            <Money amount={totals[name]} currency={currency} color={textColor} />
+          </Figure>
+        ))}
+        {contract.hourly_rate && (
+          <Figure label={t('contracts.totals.hourlyRate')}>
+            <Money amount={contract.hourly_rate} currency={currency} />
+          </Figure>
+        )}
+        {contract.weekly_limit_hours !== null && (
+          <Figure label={t('contracts.totals.weeklyLimit')}>
+            <Text weight="semibold">
+              {t('contracts.totals.hours', { count: contract.weekly_limit_hours })}
+            </Text>
+          </Figure>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+function Figure({ label, children }: PropsWithChildren<{ label: string }>) {
+  return (
+    <Column accessible>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      {children}
+    </Column>
+  );
+}

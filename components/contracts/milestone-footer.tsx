@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import type {
+  ContractActionProps,
+  MilestoneActionName,
+} from '@/components/contracts/use-milestone-actions';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Footer } from '@/components/ui/screen';
+
+export function MilestoneFooter({ contract, actions }: ContractActionProps) {
+  const { t } = useTranslation();
+
+  function findMilestone(name: MilestoneActionName) {
+    return contract.milestones.find((milestone) => milestone.allowed_actions.includes(name));
+  }
+
+  const milestoneToReview = findMilestone('approve');
+  if (milestoneToReview) {
+    return (
+      <Footer>
+        <Row align="flex-start">
+          <Button
+            grows
+            requiresNetwork
+            label={t('contracts.actions.approve')}
+            onPress={() => actions.startAction('approve', milestoneToReview)}
+          />
+          <Button
+            requiresNetwork
+            variant="secondary"
+            label={t('contracts.actions.request_changes')}
+            onPress={() => actions.startAction('request_changes', milestoneToReview)}
+          />
+        </Row>
+      </Footer>
+    );
+  }
+
+  const milestoneToSubmit = findMilestone('submit');
+  if (milestoneToSubmit) {
+    return (
+      <Footer>
+        <Button
+          requiresNetwork
+          label={t('contracts.actions.submit')}
+          onPress={() => actions.startAction('submit', milestoneToSubmit)}
+        />
+      </Footer>
+    );
+  }
+
+  const milestoneToFund = findMilestone('fund');
+  if (!milestoneToFund) return null;
+  return (
+    <Footer>
+      <Button
+        requiresNetwork
+        variant={contract.next_step?.kind === 'fund_milestone' ? 'primary' : 'secondary'}
+        label={t('contracts.actions.fundNext')}
+        onPress={() => actions.startAction('fund', milestoneToFund)}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { SubmitWorkScreen } from '@/components/contracts/submit-work-screen';
+import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { createContract, serveContract } from '@/dev/testing/contracts';
+import { renderScreen } from '@/dev/testing/render';
+
+async function submitForm(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await userEvent.press(screen.getByRole('button', { name: 'أرسل للمراجعة' }));
+}
+
+beforeEach(() => {
+  serveContract();
+  renderScreen(<SubmitWorkScreen contractId="contract-1" milestoneId="milestone-1" />);
+});
+
+it('states the net amount and the review period', async () => {
+  expect(await screen.findByText(/270.*بعد العمولة.*بعد 14 يومًا/)).toBeVisible();
+});
+
+it('sends each line as one link', async () => {
+  const recordBody = jest.fn();
+  apiServer.use(
+    http.post('/milestones/{milestone_id}/submit', async ({ request, response }) => {
+      recordBody(await request.json());
+      return response(200).json(createContract());
+    }),
+  );
+
+  await submitForm('روابط العمل', ' example.com/a\n\nhttps://example.com/b ');
+
+  await screen.findByText('أُرسل عملك للمراجعة');
+  expect(recordBody).toHaveBeenCalledWith({
+    note: '',
+    links: ['example.com/a', 'https://example.com/b'],
+    file_ids: [],
+  });
+});
+
+it('refuses a link that is not a web address', async () => {
+  await submitForm('روابط العمل', 'ملف الشعار');
+
+  expect(await screen.findByText(/أحد الروابط ليس عنوان صفحة/)).toBeVisible();
+});
+
+it('keeps the note when the server fails', async () => {
+  apiServer.use(
+    http.post('/milestones/{milestone_id}/submit', () => createErrorResponse(500, 'error')),
+  );
+
+  await submitForm('ملاحظة التسليم', 'أنهيت الشعار');
+
+  await screen.findByText(/من جهتنا/);
+  expect(screen.getByDisplayValue('أنهيت الشعار')).toBeVisible();
+});

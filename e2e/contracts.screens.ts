@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getText } from '@/e2e/support/controls';
+import { test } from '@/e2e/support/test';
+import { registerUser, signInUser } from '@/e2e/support/users';
+
+async function openContract(page: Page, title: string, timelineTitle: string) {
+  await getText(page, title).click();
+  await getText(page, timelineTitle).waitFor();
+}
+
+test("employer's contracts", async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
+  await getText(page, t('contracts.totals.in_escrow')).waitFor();
+  await capture(page, 'contracts-list');
+
+  await openContract(page, 'متجر إلكتروني للعطور', t('contracts.timeline.title'));
+  await capture(page, 'contract-in-review');
+
+  await getButton(page, t('contracts.actions.approve')).click();
+  await capture(page, 'contract-approve');
+  await getButton(page, t('contracts.actions.goBack')).click();
+
+  await getButton(page, t('common.actions.more')).click();
+  await capture(page, 'contract-menu');
+
+  await getButton(page, t('contracts.actions.add_milestone')).click();
+  await capture(page, 'contract-propose-milestone');
+});
+
+test('amendment', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
+  await openContract(page, 'مقالات لمدونة محمصة قهوة', t('contracts.timeline.title'));
+  await capture(page, 'contract-amendment');
+
+  await page.context().setOffline(true);
+  await capture(page, 'contract-offline');
+});
+
+test('cancelled contract', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
+  await page.getByRole('tab', { name: t('contracts.list.filters.cancelled') }).click();
+  await openContract(page, 'استبيان رضا لعملاء المقهى', t('contracts.timeline.title'));
+  await capture(page, 'contract-cancelled');
+});
+
+test('requested changes', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/contracts');
+  await openContract(page, 'رسوم معلوماتية لتقرير مدرسي', t('contracts.timeline.title'));
+  await capture(page, 'contract-changes-requested');
+
+  await getButton(page, t('contracts.actions.submit')).click();
+  await capture(page, 'contract-submit');
+});
+
+test('completed contracts', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/contracts');
+  await page.getByRole('tab', { name: t('contracts.list.filters.completed') }).click();
+  await capture(page, 'contracts-completed');
+
+  await openContract(page, 'إخراج كتالوج عطور', t('contracts.timeline.title'));
+  await capture(page, 'contract-completed');
+});
+
+test('no contracts', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('freelancer'), '/contracts');
+  await getText(page, t('contracts.list.empty.ongoing')).waitFor();
+  await capture(page, 'contracts-empty');
+});
