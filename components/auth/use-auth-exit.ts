@@ -21,7 +21,7 @@ export function useAuthExit() {
       const keptRoutes = state.routes.filter(({ name }) => !AUTH_ROUTES.has(name));
       const hasOpenScreen = keptRoutes.some(({ name }) => name !== '(tabs)');
       const routes = [...(hasOpenScreen ? keptRoutes : [{ name: '(tabs)' }]), ...nextRoutes];
-      return CommonActions.reset({ index: routes.length - 1, routes });
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes });
     });
   }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAuthExit } from '@/components/auth/use-auth-exit';
 import { LanguageChoices } from '@/components/onboarding/language-choices';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
@@ -16,6 +17,7 @@ export function WelcomeScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const locale = useLocale();
+  const { exitAuth } = useAuthExit();
   const padding = { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg };
 
   return (
@@ -38,7 +40,7 @@ export function WelcomeScreen() {
         <Button
           label={t('onboarding.browse')}
           variant="plain"
-          onPress={() => chooseLocale(locale, '/')}
+          onPress={() => chooseLocale(locale, '/').then(exitAuth)}
         />
       </Column>
     </ScrollView>
