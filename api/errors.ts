@@ -47,7 +47,15 @@ function formatParameter(name: string, value: unknown, currency: unknown): unkno
   return name.endsWith('date') ? formatDate(String(value)) : value;
 }
 
+function describeWait(seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  return minutes <= 60
+    ? i18n.t('common.retryAfter.minutes', { count: minutes })
+    : i18n.t('common.retryAfter.hours', { count: Math.ceil(minutes / 60) });
+}
+
 export function describeErrorDetail({ code, params }: ErrorDetail): string {
+  if (code === 'throttled' && params.seconds) return describeWait(Number(params.seconds));
   const values = Object.entries(params).map(([name, value]) => [
     name,
     formatParameter(name, value, params.currency),

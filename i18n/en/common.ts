@@ -101,6 +101,12 @@ export const common: EnglishStrings<typeof arabic> = {
     daysAgo_one: '1 day ago',
     daysAgo_other: '{{count}} days ago',
   },
+  retryAfter: {
+    minutes_one: 'Too many attempts. Try again in a minute.',
+    minutes_other: 'Too many attempts. Try again in {{count}} minutes.',
+    hours_one: 'Too many attempts. Try again in an hour.',
+    hours_other: 'Too many attempts. Try again in {{count}} hours.',
+  },
   errors: {
     network_unreachable: 'Could not connect. Check your internet and try again.',
     request_timeout: 'The reply took too long. Check your internet and try again.',
