@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { contracts } from './contracts';
 export { files } from './files';
+export { jobs } from './jobs';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { payments } from './payments';

@@ -1,0 +1,1 @@
+export { JobFeedScreen as default } from '@/components/jobs/job-feed-screen';

@@ -1,0 +1,1 @@
+export { MyJobsScreen as default } from '@/components/jobs/my-jobs-screen';

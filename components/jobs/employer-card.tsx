@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Card, Section } from '@/components/ui/card';
+import { Column, Divider, Row } from '@/components/ui/layout';
+import { Avatar, PersonName, Rating } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import { getCountryName } from '@/i18n/countries';
+
+export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('jobs.detail.employer')}>
+      <Card>
+        <Row gap="md">
+          <Avatar person={employer} />
+          <Column grows>
+            <PersonName person={employer} />
+            <Text variant="caption" color="secondary">
+              {getCountryName(employer.country)}
+            </Text>
+          </Column>
+          <Rating average={employer.rating_avg} count={employer.rating_count} />
+        </Row>
+        <Divider />
+        <Row align="flex-start">
+          <Figure label={t('jobs.detail.postedJobs')} value={String(employer.posted_job_count)} />
+          <Figure label={t('jobs.detail.filledJobs')} value={String(employer.filled_job_count)} />
+          <Figure label={t('jobs.detail.hireRate')} value={`${employer.hire_rate_percent ?? 0}%`} />
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }) {
+  return (
+    <Column accessible grows>
+      <Text variant="heading" align="center" direction="ltr">
+        {value}
+      </Text>
+      <Text variant="caption" color="secondary" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}

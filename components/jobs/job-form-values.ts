@@ -1,0 +1,98 @@
+import { array, object, string } from 'yup';
+
+import type { Schemas } from '@/api/types';
+import { createBudgetRules, formatBudgetInput } from '@/components/jobs/budget-fields';
+import { i18n } from '@/i18n';
+import type { Currency } from '@/i18n/money';
+import { createRequiredRule, createTextRule } from '@/i18n/validation';
+import type { Job, JobInput } from '@/repositories/job-repository';
+import { parseAmount } from '@/utils/typed-input';
+
+export const TITLE_LENGTH = { min: 10, max: 100 };
+export const DESCRIPTION_LENGTH = { min: 50, max: 5000 };
+export const MAX_SKILL_COUNT = 10;
+export const MAX_ATTACHMENT_COUNT = 5;
+
+const MAX_SKILL_LENGTH = 40;
+
+export type JobFormValues = {
+  title: string;
+  category_id: string;
+  skills: string[];
+  description: string;
+  budget_type: Schemas['BudgetType'];
+  budget_min: string;
+  budget_max: string;
+  currency: Currency;
+  deadline: string;
+  attachments: Schemas['Attachment'][];
+  /** Set by the button that submits the form. */
+  status: Schemas['JobInputStatus'];
+};
+
+function createJobSchema(isDraft: boolean) {
+  const presence = { isOptional: isDraft };
+  const createLengthRule = ({ min, max }: typeof TITLE_LENGTH) =>
+    createTextRule({ ...presence, min: isDraft ? 0 : min, max });
+  return object({
+    title: createLengthRule(TITLE_LENGTH),
+    description: createLengthRule(DESCRIPTION_LENGTH),
+    category_id: createRequiredRule(presence),
+    skills: array(string().defined())
+      .max(MAX_SKILL_COUNT, () => i18n.t('jobs.form.tooManySkills', { limit: MAX_SKILL_COUNT }))
+      .test({
+        message: () => i18n.t('jobs.form.skillTooLong', { limit: MAX_SKILL_LENGTH }),
+        test: (skills = []) => skills.every((skill) => skill.length <= MAX_SKILL_LENGTH),
+      }),
+    ...createBudgetRules(presence),
+  });
+}
+
+const SCHEMAS = { draft: createJobSchema(true), open: createJobSchema(false) };
+
+export const JOB_SCHEMA = object().when('.status', ([status]) =>
+  status === 'draft' ? SCHEMAS.draft : SCHEMAS.open,
+);
+
+export function createBlankValues(currency: Currency): JobFormValues {
+  return {
+    title: '',
+    category_id: '',
+    skills: [],
+    description: '',
+    budget_type: 'fixed',
+    budget_min: '',
+    budget_max: '',
+    currency,
+    deadline: '',
+    attachments: [],
+    status: 'open',
+  };
+}
+
+export function createValuesFromJob(job: Job): JobFormValues {
+  return {
+    title: job.title,
+    category_id: job.category_id ?? '',
+    skills: job.skills,
+    description: job.description,
+    budget_type: job.budget_type,
+    budget_min: formatBudgetInput(job.budget_min),
+    budget_max: formatBudgetInput(job.budget_max),
+    currency: job.currency,
+    deadline: job.deadline ?? '',
+    attachments: job.attachments,
+    status: 'open',
+  };
+}
+
+export function createJobInput({ attachments, ...values }: JobFormValues): JobInput {
+  return {
+    ...values,
+    category_id: values.category_id || null,
+    budget_min: parseAmount(values.budget_min),
+    budget_max: parseAmount(values.budget_max),
+    deadline: values.deadline || null,
+    attachment_ids: attachments.map((attachment) => attachment.id),
+  };
+}

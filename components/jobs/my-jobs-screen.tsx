@@ -1,0 +1,73 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OwnJobCard } from '@/components/jobs/own-job-card';
+import { Button } from '@/components/ui/button';
+import { Chip, ChipBar } from '@/components/ui/choices';
+import { PagedList } from '@/components/ui/paged-list';
+import { TabScreen, Toolbar } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import {
+  getOwnJobCountsQuery,
+  getOwnJobsQuery,
+  type JobStatus,
+} from '@/repositories/job-repository';
+
+const STATUSES: readonly JobStatus[] = ['open', 'draft', 'filled', 'closed'];
+
+function openJobForm() {
+  router.push('/jobs/new');
+}
+
+export function MyJobsScreen() {
+  const { t } = useTranslation();
+  const [selectedStatus, setSelectedStatus] = useState<JobStatus>('open');
+  const { data: counts } = useQuery(getOwnJobCountsQuery());
+
+  function getChipLabel(status: JobStatus): string {
+    const label = t(`jobs.mine.tabs.${status}`);
+    return counts?.[status] ? `${label} (${counts[status]})` : label;
+  }
+
+  return (
+    <TabScreen
+      title={t('common.tabs.myJobs')}
+      action={<Button label={t('jobs.form.newTitle')} icon="add" isCompact onPress={openJobForm} />}
+    >
+      <Toolbar>
+        <ChipBar>
+          {STATUSES.map((status) => (
+            <Chip
+              key={status}
+              label={getChipLabel(status)}
+              isSelected={status === selectedStatus}
+              onPress={() => setSelectedStatus(status)}
+            />
+          ))}
+        </ChipBar>
+      </Toolbar>
+      <OwnJobList key={selectedStatus} status={selectedStatus} />
+    </TabScreen>
+  );
+}
+
+function OwnJobList({ status }: { status: JobStatus }) {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery(getOwnJobsQuery(status));
+  return (
+    <PagedList
+      query={query}
+      renderItem={(job) => <OwnJobCard job={job} />}
+      empty={
+        <StateMessage
+          icon="albums-outline"
+          title={t(`jobs.mine.emptyTitles.${status}`)}
+          message={t(`jobs.mine.emptyBodies.${status}`)}
+          action={{ label: t('jobs.actions.post'), variant: 'secondary', onPress: openJobForm }}
+        />
+      }
+    />
+  );
+}
