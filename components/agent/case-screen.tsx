@@ -1,0 +1,101 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { CaseRow, getCaseState } from '@/components/agent/case-row';
+import { QUEUES } from '@/components/agent/queues';
+import { Button } from '@/components/ui/button';
+import { RowGroup, Section } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useAction } from '@/components/ui/toast';
+import { formatDateTime } from '@/i18n/dates';
+import {
+  claimCase,
+  getCaseQuery,
+  unclaimCase,
+  type AgentCase,
+} from '@/repositories/agent-repository';
+
+export function CaseScreen({ caseId }: { caseId: string }) {
+  const { t } = useTranslation();
+  const query = useQuery(getCaseQuery(caseId));
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {(agentCase) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <Stack.Screen options={{ title: t(`agent.queues.${agentCase.queue}`) }} />
+            <RowGroup>
+              <CaseRow agentCase={agentCase} />
+            </RowGroup>
+            <CaseBody agentCase={agentCase} />
+            <CaseHistory records={agentCase.history} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function CaseBody({ agentCase }: { agentCase: AgentCase }) {
+  const { t } = useTranslation();
+  const claim = useAction(() => claimCase(agentCase.id));
+  const unclaim = useAction(() => unclaimCase(agentCase.id));
+  const { Review } = QUEUES[agentCase.queue];
+
+  switch (getCaseState(agentCase)) {
+    case 'closed':
+      return <Notice tone="neutral" message={t('agent.closedNotice')} />;
+    case 'taken':
+      return (
+        <Notice tone="neutral" message={t('agent.takenNotice', { name: agentCase.agent_name })} />
+      );
+    case 'open':
+      return (
+        <>
+          <Notice icon="lock-closed-outline" message={t('agent.claimNotice')} />
+          <Button
+            label={t('agent.claim')}
+            requiresNetwork
+            isLoading={claim.isPending}
+            onPress={claim.mutate}
+          />
+        </>
+      );
+    case 'mine':
+      return (
+        <>
+          <Review agentCase={agentCase} />
+          <Button
+            variant="plain"
+            label={t('agent.unclaim')}
+            requiresNetwork
+            isLoading={unclaim.isPending}
+            onPress={unclaim.mutate}
+          />
+        </>
+      );
+  }
+}
+
+function CaseHistory({ records }: { records: Schemas['AuditRecord'][] }) {
+  const { t } = useTranslation();
+  if (records.length === 0) return null;
+  return (
+    <Section title={t('agent.history')}>
+      <RowGroup>
+        {records.map((record) => (
+          <ListRow
+            key={record.id}
+            title={t(`agent.auditActions.${record.action}`)}
+            subtitle={`${record.actor_name} · ${formatDateTime(record.created_at)}`}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

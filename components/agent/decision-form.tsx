@@ -1,0 +1,148 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { Card, RowGroup, Section } from '@/components/ui/card';
+import { Chip, Choice } from '@/components/ui/choices';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { FormTextField } from '@/components/ui/form-fields';
+import type { IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { navigateBack } from '@/components/ui/state-message';
+import { Text, UserText } from '@/components/ui/text';
+import { showSuccessToast } from '@/components/ui/toast';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { i18n } from '@/i18n';
+import { createTextRule } from '@/i18n/validation';
+
+const MAX_REASON_LENGTH = 500;
+
+export type DecisionOption<Outcome extends string> = {
+  outcome: Outcome;
+  icon: IconName;
+  title: string;
+  /** The consequence, shown again before the decision is sent. */
+  description: string;
+  requiresReason: boolean;
+  reasonSuggestions?: string[];
+  /** Further controls, shown while this option is selected. */
+  controls?: ReactNode;
+};
+
+type DecisionFormProps<Outcome extends string> = {
+  options: DecisionOption<Outcome>[];
+  onDecide: (decision: { outcome: Outcome; reason: string }) => Promise<unknown>;
+};
+
+function createSchema(options: DecisionOption<string>[]) {
+  return object({
+    outcome: string().required(() => i18n.t('agent.chooseOutcome')),
+    reason: string().when('outcome', {
+      is: (outcome: string) => options.find((option) => option.outcome === outcome)?.requiresReason,
+      then: () => createTextRule({ max: MAX_REASON_LENGTH }),
+    }),
+  });
+}
+
+export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Outcome>) {
+  const { options, onDecide } = props;
+  const { t } = useTranslation();
+  const confirmation = useDisclosure();
+  const [draft, setDraft] = useState<DecisionOption<Outcome> & { reason: string }>();
+
+  function reviewDecision({ outcome, reason }: { outcome: string; reason: string }) {
+    const option = options.find((candidate) => candidate.outcome === outcome);
+    setDraft(option && { ...option, reason: option.requiresReason ? reason.trim() : '' });
+    confirmation.open();
+  }
+
+  async function sendDecision(outcome: Outcome, reason: string) {
+    await onDecide({ outcome, reason });
+    showSuccessToast(t('agent.decided'));
+    navigateBack();
+  }
+
+  return (
+    <Form
+      initialValues={{ outcome: '', reason: '' }}
+      validationSchema={createSchema(options)}
+      onSubmit={reviewDecision}
+    >
+      <DecisionFields options={options} />
+      <SubmitButton label={t('agent.submitDecision')} />
+      {draft && (
+        <ConfirmSheet
+          isOpen={confirmation.isOpen}
+          onClose={confirmation.close}
+          title={t('agent.confirmTitle')}
+          message={t('agent.finalNotice')}
+          confirmLabel={t('agent.confirmTitle')}
+          onConfirm={() => sendDecision(draft.outcome, draft.reason)}
+        >
+          <RowGroup>
+            <ListRow icon={draft.icon} title={draft.title} subtitle={draft.description} />
+          </RowGroup>
+          {draft.reason ? (
+            <Card variant="inset">
+              <UserText variant="detail">{draft.reason}</UserText>
+            </Card>
+          ) : null}
+        </ConfirmSheet>
+      )}
+    </Form>
+  );
+}
+
+function DecisionFields({ options }: { options: DecisionOption<string>[] }) {
+  const { t } = useTranslation();
+  const outcomeField = useFormField<string>('outcome');
+  const reasonField = useFormField<string>('reason');
+  const selectedOption = options.find(({ outcome }) => outcome === outcomeField.value);
+
+  return (
+    <>
+      <Section title={t('agent.decision')}>
+        <RowGroup>
+          {options.map(({ outcome, icon, title, description }) => (
+            <Choice
+              key={outcome}
+              {...{ icon, title, description }}
+              variant="row"
+              isSelected={outcome === outcomeField.value}
+              onPress={() => outcomeField.onChange(outcome)}
+            />
+          ))}
+        </RowGroup>
+        {outcomeField.error ? (
+          <Text variant="caption" color="danger">
+            {outcomeField.error}
+          </Text>
+        ) : null}
+      </Section>
+      {selectedOption?.controls}
+      {selectedOption?.requiresReason && (
+        <>
+          <FormTextField
+            name="reason"
+            kind="textArea"
+            label={t('agent.reason')}
+            hint={t('agent.reasonHint')}
+            characterLimit={MAX_REASON_LENGTH}
+          />
+          <Row wraps>
+            {selectedOption.reasonSuggestions?.map((suggestion) => (
+              <Chip
+                key={suggestion}
+                label={suggestion}
+                isSelected={suggestion === reasonField.value}
+                onPress={() => reasonField.onChange(suggestion)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import type { Schemas } from '@/api/types';
+import { ConfirmIdentitySheet } from '@/components/auth/confirm-identity-sheet';
+import { SegmentedControl } from '@/components/ui/choices';
+import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { FormSelectField, FormTextField } from '@/components/ui/form-fields';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { navigateBack } from '@/components/ui/state-message';
+import { showSuccessToast } from '@/components/ui/toast';
+import { useCurrentUser } from '@/hooks/use-session';
+import { createRequiredRule, createTextRule } from '@/i18n/validation';
+import {
+  addPayoutMethod,
+  checkPayoutAccount,
+  getEwalletsQuery,
+  type PayoutAccount,
+} from '@/repositories/payout-method-repository';
+
+type Kind = PayoutAccount['kind'];
+type Values = Omit<PayoutAccount, 'provider'> & { provider: PayoutAccount['provider'] | '' };
+
+const KINDS: Kind[] = ['iban', 'ewallet'];
+
+const SCHEMA = object({
+  provider: string().when('kind', { is: 'ewallet', then: () => createRequiredRule() }),
+  number: createRequiredRule(),
+  holder_name: createTextRule({ min: 3, max: 120 }),
+});
+
+export function NewPayoutMethodScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useQuery(getEwalletsQuery());
+  const [checkedAccount, setCheckedAccount] = useState<PayoutAccount | null>(null);
+
+  async function checkAccount(values: Values) {
+    const account = { ...values, provider: values.provider || undefined };
+    await checkPayoutAccount(account);
+    setCheckedAccount(account);
+  }
+
+  async function addAccount(proof: Schemas['IdentityConfirmationRequest']) {
+    if (!checkedAccount) return;
+    await addPayoutMethod({ ...checkedAccount, ...proof });
+    showSuccessToast(t('payoutMethods.added'));
+    navigateBack();
+  }
+
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {(ewallets) => (
+          <Form<Values>
+            initialValues={{ kind: 'iban', provider: '', number: '', holder_name: user.name }}
+            validationSchema={SCHEMA}
+            onSubmit={checkAccount}
+          >
+            <ScrollBody>
+              <AccountFields ewallets={ewallets} />
+              <Notice tone="success" message={t('payoutMethods.securityNotice')} />
+              <SubmitButton label={t('payoutMethods.submit')} />
+            </ScrollBody>
+            <DiscardGuard />
+          </Form>
+        )}
+      </QueryView>
+      <ConfirmIdentitySheet
+        isOpen={checkedAccount !== null}
+        onClose={() => setCheckedAccount(null)}
+        onConfirm={addAccount}
+      />
+    </Screen>
+  );
+}
+
+function AccountFields({ ewallets }: { ewallets: Schemas['Ewallet'][] }) {
+  const { t } = useTranslation();
+  const { value: kind, onChange } = useFormField<Kind>('kind');
+  const kindOptions = KINDS.map((value) => ({ value, label: t(`payoutMethods.kinds.${value}`) }));
+  const providerOptions = ewallets.map(({ provider, currency }) => ({
+    value: provider,
+    label: `${t(`payoutMethods.providers.${provider}`)} · ${t(`common.currencyNames.${currency}`)}`,
+  }));
+  const numberProps = {
+    name: 'number',
+    label: t(`payoutMethods.numbers.${kind}`),
+    hint: t(`payoutMethods.numberHints.${kind}`),
+  };
+
+  return (
+    <>
+      <SegmentedControl options={kindOptions} value={kind} onChange={onChange} />
+      {kind === 'iban' ? (
+        <FormTextField
+          {...numberProps}
+          direction="ltr"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          placeholder="SA00 0000 0000 0000 0000 0000"
+        />
+      ) : (
+        <>
+          <FormSelectField
+            name="provider"
+            label={t('payoutMethods.provider')}
+            options={providerOptions}
+          />
+          <FormTextField {...numberProps} kind="phone" />
+        </>
+      )}
+      <FormTextField
+        name="holder_name"
+        autoComplete="name"
+        label={t('payoutMethods.holderName')}
+        hint={t('payoutMethods.holderNameHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, type Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, RowGroup, Section } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { ListRow, SummaryRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { WithdrawForm } from '@/components/wallet/withdraw-form';
+import { formatMoney, type Currency } from '@/i18n/money';
+import {
+  getWithdrawalOptionsQuery,
+  type WithdrawalOptions,
+} from '@/repositories/withdrawal-repository';
+
+const BLOCKERS: Record<WithdrawalOptions['blockers'][number], { icon: IconName; href?: Href }> = {
+  identity_unverified: { icon: 'id-card-outline', href: '/settings/verification' },
+  no_payout_method: { icon: 'business-outline', href: '/wallet/payout-methods' },
+  daily_limit: { icon: 'time-outline' },
+  low_balance: { icon: 'wallet-outline' },
+};
+
+export function WithdrawScreen({ currency }: { currency: Currency }) {
+  const { t } = useTranslation();
+  const query = useQuery(getWithdrawalOptionsQuery(currency));
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {(options) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <Card>
+              <SummaryRow label={t('wallet.available')}>
+                <Money
+                  amount={options.available_amount}
+                  currency={currency}
+                  variant="title"
+                  color="primary"
+                />
+              </SummaryRow>
+            </Card>
+            {options.blockers.length > 0 ? (
+              <BlockerList options={options} />
+            ) : (
+              <WithdrawForm options={options} />
+            )}
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function BlockerList({ options }: { options: WithdrawalOptions }) {
+  const { t } = useTranslation();
+  const minimum = formatMoney(options.minimum_amount, options.currency);
+  return (
+    <Section title={t('withdrawals.blockersTitle')}>
+      <RowGroup>
+        {options.blockers.map((blocker) => {
+          const { icon, href } = BLOCKERS[blocker];
+          return (
+            <ListRow
+              key={blocker}
+              icon={icon}
+              tone={href ? 'primary' : 'neutral'}
+              title={t(`withdrawals.blockers.${blocker}.title`)}
+              subtitle={t(`withdrawals.blockers.${blocker}.body`, { minimum })}
+              onPress={href && (() => router.push(href))}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import type { payoutMethods as arabic } from '@/i18n/ar/payout-methods';
+import type { EnglishStrings } from '@/i18n/types';
+
+export const payoutMethods: EnglishStrings<typeof arabic> = {
+  title: 'Payout methods',
+  add: 'Add a payout method',
+  emptyTitle: 'Where should your earnings go?',
+  emptyBody: 'Add a bank account or an e-wallet in your name.',
+  kinds: { iban: 'Bank account', ewallet: 'E-wallet' },
+  providers: {
+    stc_pay: 'STC Pay',
+    urpay: 'urpay',
+    vodafone_cash: 'Vodafone Cash',
+    orange_cash: 'Orange Cash',
+    eand_cash: 'e& Cash',
+    eand_money: 'e& money',
+    payit: 'Payit',
+  },
+  endingIn: 'Ending in {{digits}}',
+  statuses: { pending: 'In review', verified: 'Approved', rejected: 'Rejected' },
+  rejectionReason: 'Why it was rejected',
+  provider: 'Provider',
+  numbers: { iban: 'IBAN', ewallet: 'Mobile number' },
+  numberHints: {
+    iban: "It is in your bank's app and starts with a country code.",
+    ewallet: 'The number registered with the e-wallet.',
+  },
+  holderName: "Account holder's name",
+  holderNameHint: 'As the bank has it. It must match your ID.',
+  securityNotice: 'We store the number encrypted and check the name before your first withdrawal.',
+  submit: 'Send for review',
+  added: 'Payout method added. We will tell you when it is approved',
+  removeTitle: 'Remove this payout method?',
+  removeBody: "We will erase this account's details. Adding it again needs another review.",
+  remove: 'Remove',
+  removed: 'Payout method removed',
+  review: {
+    title: 'Account details',
+    verifiedName: 'Name on ID',
+    unverified: "This user's identity is not verified yet, so there is no name to compare.",
+    approval: 'The name matches, and the user can withdraw to this account.',
+    rejection: 'The user sees the reason and can add another account.',
+    reasons: { name: "The holder's name does not match the ID", identity: 'Verify your ID first' },
+  },
+  errors: {
+    invalid_iban: 'The IBAN is incomplete or malformed. It starts with a country code, like SA.',
+    iban_checksum: "One character of the IBAN is wrong. Compare it with your bank's app.",
+    ewallet_country: 'This e-wallet only takes mobile numbers from its own country.',
+    duplicate_payout_method: 'You have already added this account.',
+    payout_method_limit: 'You can have up to {{limit}} payout methods. Remove one first.',
+    payout_method_in_use: 'A withdrawal is on its way to this account. Remove it afterwards.',
+  },
+};
