@@ -49,6 +49,11 @@ export type PaymentBrowser = {
   closePage(): Promise<void>;
 };
 
+export type DeviceAuthentication = {
+  /** Asks for the PIN or biometrics. `unavailable` covers a phone with neither, and a lockout. */
+  authenticateOwner(promptMessage: string): Promise<'confirmed' | 'cancelled' | 'unavailable'>;
+};
+
 export type Adapters = {
   apiUrl: string;
   secretStorage: SecretStorage;
@@ -57,6 +62,7 @@ export type Adapters = {
   network: Network;
   paymentBrowser: PaymentBrowser;
   crashReporter: CrashReporter;
+  deviceAuthentication: DeviceAuthentication;
   files: FileAdapter;
   push: PushAdapter;
 };

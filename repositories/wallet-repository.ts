@@ -32,5 +32,9 @@ export function getWalletEntryQuery(entryId: string) {
 
 export function shareStatement(currency: Currency, startDate?: string): Promise<void> {
   const query = new URLSearchParams({ currency, ...(startDate && { start_date: startDate }) });
-  return shareRemoteFile({ url: `/wallet/statement?${query}`, name: `mithaq-statement-${currency}.csv`, content_type: 'text/csv' });
+  return shareRemoteFile({
+    url: `/wallet/statement?${query}`,
+    name: `mithaq-statement-${currency}.csv`,
+    content_type: 'text/csv',
+  });
 }

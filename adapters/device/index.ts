@@ -1,5 +1,6 @@
 import { crashReporter } from '@/adapters/device/crash-reporter';
 import { DatePicker } from '@/adapters/device/date-picker';
+import { deviceAuthentication } from '@/adapters/device/device-authentication';
 import { files } from '@/adapters/device/files';
 import { layoutDirection } from '@/adapters/device/layout-direction';
 import { network } from '@/adapters/device/network';
@@ -19,6 +20,7 @@ export const deviceAdapters: Adapters = {
   network,
   paymentBrowser,
   crashReporter,
+  deviceAuthentication,
   files,
   push,
 };

@@ -5,6 +5,10 @@ import { VerificationScreen } from '@/components/verification/verification-scree
 
 export default function VerificationRoute() {
   const { t } = useTranslation();
-  return (<><Stack.Screen options={{ title: t('verification.title') }} />
-<VerificationScreen /></>);
+  return (
+    <>
+      <Stack.Screen options={{ title: t('verification.title') }} />
+      <VerificationScreen />
+    </>
+  );
 }

@@ -38,7 +38,27 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
   },
   {
     title: 'account.sections.money',
-    entries: [],
+    entries: [
+      {
+        title: 'wallet.title',
+        icon: 'wallet-outline',
+        href: '/wallet',
+        modes: ['freelancer', 'employer'],
+      },
+      {
+        title: 'payoutMethods.title',
+        icon: 'business-outline',
+        href: '/wallet/payout-methods',
+        modes: ['freelancer'],
+      },
+      {
+        title: 'verification.title',
+        icon: 'id-card-outline',
+        href: '/settings/verification',
+        modes: ['freelancer', 'employer'],
+        getSubtitle: (user) => i18n.t(`verification.statuses.${user.verify_status}`),
+      },
+    ],
   },
   {
     title: 'account.sections.security',

@@ -6,7 +6,12 @@ import { Avatar } from '@/components/ui/person';
 import { formatTimeAgo } from '@/i18n/dates';
 import type { AgentCase } from '@/repositories/agent-repository';
 
-const STATE_TONES = { open: 'warning', mine: 'primary', taken: 'neutral', closed: 'neutral' } as const;
+const STATE_TONES = {
+  open: 'warning',
+  mine: 'primary',
+  taken: 'neutral',
+  closed: 'neutral',
+} as const;
 
 export function getCaseState(agentCase: AgentCase): keyof typeof STATE_TONES {
   if (agentCase.closed_at) return 'closed';

@@ -24,6 +24,8 @@ type PagedListProps<Item> = {
   getGroupKey?: (item: Item) => string;
   header?: ReactElement;
   skeleton?: ReactElement;
+  /** Replaces the refetch of `query`, for a screen that shows other data too. */
+  onRefresh?: () => Promise<unknown>;
 };
 
 /** An infinite list with its loading, empty, error and offline states and pull to refresh. */
@@ -36,10 +38,11 @@ export function PagedList<Item extends { id: string }>({
   getGroupKey = () => '',
   header,
   skeleton = layout === 'cards' ? <CardsSkeleton /> : <RowsSkeleton />,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(onRefresh);
   const items = query.data ?? [];
 
   function renderGroupedRow(item: Item, index: number) {

@@ -36,7 +36,12 @@ export function IdentityImageField({ side }: { side: DocumentSide }) {
     if (upload.isPending) return <ActivityIndicator color={colors.primary} />;
     if (uri) {
       return (
-        <Image source={uri} cachePolicy="none" contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image
+          source={uri}
+          cachePolicy="none"
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
       );
     }
     return (

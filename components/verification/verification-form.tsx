@@ -35,7 +35,8 @@ function getRequiredSides(requirements: Requirements, documentType: DocumentType
 function createSchema(requirements: Requirements) {
   const createSideRule = (side: DocumentSide) =>
     string().when('document_type', {
-      is: (documentType: DocumentType) => getRequiredSides(requirements, documentType).includes(side),
+      is: (documentType: DocumentType) =>
+        getRequiredSides(requirements, documentType).includes(side),
       then: (rule) => rule.required(() => i18n.t('verification.imageRequired')),
     });
   return object({

@@ -111,7 +111,12 @@ function PayoutMethodCard({ method }: { method: PayoutMethod }) {
         </ConfirmSheet>
       </Column>
       {method.status === 'rejected' && (
-        <ListRow icon="alert-circle" tone="danger" title={t('payoutMethods.rejectionReason')} subtitle={method.rejection_reason} />
+        <ListRow
+          icon="alert-circle"
+          tone="danger"
+          title={t('payoutMethods.rejectionReason')}
+          subtitle={method.rejection_reason}
+        />
       )}
     </RowGroup>
   );

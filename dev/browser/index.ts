@@ -15,6 +15,10 @@ export const browserAdapters: Adapters = {
   },
   layoutDirection,
   DatePicker,
+  deviceAuthentication: {
+    authenticateOwner: async () =>
+      localStorage.getItem('dev.screenLock') === 'none' ? 'unavailable' : 'confirmed',
+  },
   paymentBrowser,
   files,
   push,

@@ -22,6 +22,7 @@ export function createTestAdapters(): Adapters {
       reloadApp: jest.fn(),
     },
     DatePicker,
+    deviceAuthentication: { authenticateOwner: jest.fn().mockResolvedValue('confirmed') },
     paymentBrowser: { supportsApplePay: true, openPage: jest.fn(), closePage: jest.fn() },
     files: createTestFileAdapter(),
     push: createTestPushAdapter(),

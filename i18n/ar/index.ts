@@ -1,4 +1,5 @@
 export { account } from './account';
+export { agent } from './agent';
 export { auth } from './auth';
 export { common } from './common';
 export { contracts } from './contracts';
@@ -7,4 +8,8 @@ export { jobs } from './jobs';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { payments } from './payments';
+export { payoutMethods } from './payout-methods';
 export { proposals } from './proposals';
+export { verification } from './verification';
+export { wallet } from './wallet';
+export { withdrawals } from './withdrawals';

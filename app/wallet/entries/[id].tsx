@@ -6,6 +6,10 @@ import { EntryScreen } from '@/components/wallet/entry-screen';
 export default function WalletEntryRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (<><Stack.Screen options={{ title: t('wallet.entry.title') }} />
-<EntryScreen entryId={id} /></>);
+  return (
+    <>
+      <Stack.Screen options={{ title: t('wallet.entry.title') }} />
+      <EntryScreen entryId={id} />
+    </>
+  );
 }

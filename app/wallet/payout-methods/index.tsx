@@ -5,6 +5,10 @@ import { PayoutMethodsScreen } from '@/components/wallet/payout-methods-screen';
 
 export default function PayoutMethodsRoute() {
   const { t } = useTranslation();
-  return (<><Stack.Screen options={{ title: t('payoutMethods.title') }} />
-<PayoutMethodsScreen /></>);
+  return (
+    <>
+      <Stack.Screen options={{ title: t('payoutMethods.title') }} />
+      <PayoutMethodsScreen />
+    </>
+  );
 }

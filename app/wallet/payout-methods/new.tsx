@@ -5,6 +5,10 @@ import { NewPayoutMethodScreen } from '@/components/wallet/new-payout-method-scr
 
 export default function NewPayoutMethodRoute() {
   const { t } = useTranslation();
-  return (<><Stack.Screen options={{ title: t('payoutMethods.add') }} />
-<NewPayoutMethodScreen /></>);
+  return (
+    <>
+      <Stack.Screen options={{ title: t('payoutMethods.add') }} />
+      <NewPayoutMethodScreen />
+    </>
+  );
 }
