@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { isSocketReadyStore } from '@/api/socket';
+import { useIsPeerTyping } from '@/components/chat/use-is-peer-typing';
+import { Column, Row } from '@/components/ui/layout';
+import { Avatar, PersonName } from '@/components/ui/person';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useStore } from '@/hooks/use-store';
+import type { Chat } from '@/repositories/chat-repository';
+
+// A native header has a fixed height, which larger text would overflow.
+const MAX_HEADER_FONT_SCALE = 1.1;
+
+export function ChatHeader({ chat }: { chat: Chat }) {
+  const { t } = useTranslation();
+  const isPeerTyping = useIsPeerTyping(chat.id);
+  const isOnline = useIsOnline();
+  const isSocketReady = useStore(isSocketReadyStore);
+
+  function getSubtitle(): string {
+    if (isPeerTyping) return t('chat.typing');
+    return isOnline && !isSocketReady ? t('chat.connecting') : t(`chat.roles.${chat.peer_role}`);
+  }
+
+  return (
+    <Row style={styles.shrinks}>
+      <Avatar person={chat.peer} size="sm" />
+      <Column style={styles.shrinks}>
+        <PersonName person={chat.peer} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
+        <Text
+          aria-live="polite"
+          variant="label"
+          weight="regular"
+          color={isPeerTyping ? 'primary' : 'secondary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {getSubtitle()}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import type { chat as arabic } from '@/i18n/ar/chat';
+import type { EnglishStrings } from '@/i18n/types';
+
+export const chat: EnglishStrings<typeof arabic> = {
+  open: 'Message',
+  roles: { employer: 'Employer', freelancer: 'Freelancer' },
+  typing: 'Typing…',
+  connecting: 'Connecting…',
+  unreadCount: 'Unread messages: {{total}}',
+  list: {
+    emptyTitle: 'No messages yet',
+    emptyBody: {
+      employer: 'When proposals arrive, you can message the freelancers before you hire.',
+      freelancer: 'Send a proposal, and your chat with the employer will be here.',
+    },
+    emptyAction: { employer: 'View my jobs', freelancer: 'Browse jobs' },
+  },
+  thread: {
+    emptyTitle: 'Start the conversation',
+    emptyBody: 'Agree on the details here, and keep payment in Mithaq so escrow protects you both.',
+    inEscrow: '{{amount}} in escrow',
+    viewContract: 'View contract',
+    viewProposal: 'View proposal',
+    loadOlder: 'Show older messages',
+    scrollToLatest: 'Go to the latest message',
+    closed: 'This chat is closed. You can still read it.',
+    image: 'Photo',
+    removedContent: 'This message was removed.',
+  },
+  composer: {
+    placeholder: 'Write a message',
+    send: 'Send',
+  },
+  status: { queued: 'Waiting to send', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+  discard: 'Delete',
+  unsentWarning_one: 'You have a message that has not been sent. Signing out deletes it.',
+  unsentWarning_other:
+    'You have {{count}} messages that have not been sent. Signing out deletes them.',
+  events: {
+    funded: 'Escrow funded',
+    funded_milestone: '“{{title}}” funded',
+    submitted: 'Work submitted',
+    submitted_milestone: '“{{title}}” submitted',
+    changes_requested: 'Changes requested',
+    changes_requested_milestone: 'Changes requested on “{{title}}”',
+    released: 'Payment released',
+    released_milestone: '“{{title}}” paid',
+    refunded: 'Escrow refunded',
+    refunded_milestone: '“{{title}}” refunded',
+    disputed: 'Dispute opened',
+    disputed_milestone: 'Dispute opened on “{{title}}”',
+    dispute_resolved: 'Dispute resolved',
+    dispute_resolved_milestone: 'Dispute on “{{title}}” resolved',
+    paused: 'Contract paused',
+    resumed: 'Contract resumed',
+    completed: 'Contract completed',
+    cancelled: 'Contract cancelled',
+  },
+  errors: {
+    chat_closed: 'This chat has been closed, so nothing can be sent in it.',
+    empty_message: 'Write a message or attach a file.',
+    frame_too_large: 'This message is too long. Split it into several messages.',
+    malformed_frame: 'The message could not be sent. Update the app and try again.',
+    upgrade_required: 'Chat cannot connect from this network.',
+  },
+};

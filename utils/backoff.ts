@@ -1,0 +1,8 @@
+const BASE_DELAY_MS = 500;
+const MAX_DELAY_MS = 15_000;
+
+/** Doubles with each failure. The jitter keeps phones from retrying together after an outage. */
+export function getBackoffDelay(failureCount: number): number {
+  const ceiling = Math.min(BASE_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
+  return (ceiling * (1 + Math.random())) / 2;
+}
