@@ -171,8 +171,13 @@ export function removeEntry(clientId: string): void {
   outboxStore.setState(outboxStore.getState().filter((entry) => entry.clientId !== clientId));
 }
 
-/** While the outbox is running, this empties its storage too. */
-export function removeAllEntries(): void {
+function removeAllEntries(): void {
   uploadControllers.forEach((controller) => controller.abort());
   outboxStore.setState([]);
+}
+
+/** For a sign-out, which the user confirms after a warning. */
+export async function clearOutbox(): Promise<void> {
+  removeAllEntries();
+  await AsyncStorage.removeItem(STORAGE_KEY);
 }

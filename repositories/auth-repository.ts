@@ -1,4 +1,5 @@
 import { api } from '@/api/client';
+import { clearOutbox } from '@/api/outbox';
 import { clearSession, saveSession, sessionStore } from '@/api/session';
 import { unwrapReply } from '@/api/transport';
 import type { Schemas } from '@/api/types';
@@ -46,11 +47,13 @@ export async function resetPassword(body: Schemas['PasswordResetRequest']): Prom
 /** Works offline too: the phone forgets the tokens, and the server's session expires unused. */
 export async function signOut(): Promise<void> {
   const refresh = sessionStore.getState()?.refresh;
+  await clearOutbox();
   await clearSession();
   if (refresh) api.POST('/auth/logout', { body: { refresh } }).catch(() => undefined);
 }
 
 export async function signOutEverywhere(): Promise<void> {
   await unwrapReply(api.POST('/auth/logout-all'));
+  await clearOutbox();
   await clearSession();
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnsentMessagesNotice } from '@/components/chat/unsent-messages-notice';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -26,7 +27,9 @@ function SignOutAction({ title, icon, ...confirmation }: SignOutActionProps) {
         title={title}
         confirmLabel={title}
         isDestructive
-      />
+      >
+        <UnsentMessagesNotice />
+      </ConfirmSheet>
     </>
   );
 }

@@ -57,7 +57,10 @@ export function MessageList({ chat, listRef }: { chat: Chat; listRef: MessageLis
   const entries = useStore(outboxStore);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const messages = history.data;
-  const items = useMemo(() => buildTimeline(chat, messages ?? [], entries), [chat, messages, entries]);
+  const items = useMemo(
+    () => buildTimeline(chat, messages ?? [], entries),
+    [chat, messages, entries],
+  );
   const canLoadOlder = hasOlderMessages(messages ?? []);
 
   useReadMark(chat, getLastContiguousSeq(messages ?? []));
@@ -71,7 +74,13 @@ export function MessageList({ chat, listRef }: { chat: Chat; listRef: MessageLis
     return (
       <View style={styles.item}>
         {item.startsDay && (
-          <Text role="heading" variant="caption" color="secondary" align="center" style={styles.day}>
+          <Text
+            role="heading"
+            variant="caption"
+            color="secondary"
+            align="center"
+            style={styles.day}
+          >
             {formatDay(item.time)}
           </Text>
         )}

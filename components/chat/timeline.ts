@@ -29,7 +29,8 @@ export function buildTimeline(
   messages: readonly Message[],
   entries: readonly OutboxEntry[],
 ): TimelineItem[] {
-  const getKey = (message: Message) => (getSentStatus(message, chat) && message.client_id) || message.id;
+  const getKey = (message: Message) =>
+    (getSentStatus(message, chat) && message.client_id) || message.id;
   const sentItems = messages.map((message) => ({
     key: getKey(message),
     time: message.created_at,

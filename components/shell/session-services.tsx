@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useLocaleSync } from '@/components/account/use-locale-sync';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { getCurrentUserQuery } from '@/repositories/current-user-repository';
 
 /** Work that runs for as long as one user is signed in, whichever screen is open. */
 export function SessionServices() {
   useQuery(getCurrentUserQuery());
   useLocaleSync();
+  useLiveUpdates();
   return null;
 }

@@ -2,7 +2,9 @@ import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUnreadMessageCount } from '@/components/chat/use-unread-messages';
 import { renderGuardedRoute } from '@/components/shell/route-guard';
+import { formatBadgeCount } from '@/components/ui/badges';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { FONTS, SIZES, TYPOGRAPHY } from '@/constants/theme';
 import { useAppMode, type AppMode } from '@/hooks/use-session';
@@ -67,6 +69,7 @@ export function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const mode = useAppMode();
+  const unreadCount = useUnreadMessageCount();
 
   function getTitle({ label }: Tab): string {
     return t(`common.tabs.${label === 'account' && mode === 'guest' ? 'signIn' : label}`);
@@ -83,6 +86,7 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...TYPOGRAPHY.label, fontFamily: FONTS.medium },
+        tabBarBadgeStyle: { fontFamily: FONTS.semibold },
         tabBarStyle: { height: SIZES.tabBar + insets.bottom, backgroundColor: colors.surface },
       }}
     >
@@ -93,6 +97,11 @@ export function TabNavigator() {
           options={{
             title: getTitle(tab),
             href: tab.modes.includes(mode) ? undefined : null,
+            ...(tab.name === 'messages' &&
+              unreadCount > 0 && {
+                tabBarBadge: formatBadgeCount(unreadCount),
+                tabBarAccessibilityLabel: `${getTitle(tab)}. ${t('chat.unreadCount', { total: unreadCount })}`,
+              }),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={tab.icons[focused ? 1 : 0]}

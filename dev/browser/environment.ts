@@ -10,6 +10,7 @@ style.textContent = `
   body { background: #858c99; }
   #root { max-width: 430px; margin: 0 auto; overflow: clip; }
   input, textarea { outline: none; unicode-bidi: isolate; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; }
 `;
 document.head.append(style);

@@ -1,6 +1,7 @@
 export { account } from './account';
 export { agent } from './agent';
 export { auth } from './auth';
+export { chat } from './chat';
 export { common } from './common';
 export { contracts } from './contracts';
 export { files } from './files';
