@@ -68,7 +68,12 @@ it("reads a proxy's error page as a server error", async () => {
 
 it('times out after 15 seconds', async () => {
   jest.useFakeTimers();
-  apiServer.use(http.get('/me', () => new Promise<never>(() => undefined)));
+  // msw answers an aborted request with a 500, where a real fetch rejects.
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementationOnce(
+      (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+    );
 
   const outcome = fetchCurrentUser().catch((error) => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);

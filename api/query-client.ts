@@ -9,8 +9,12 @@ const MAX_REFETCH_WAIT_MS = 1500;
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** Only a query with `isPersisted` is written to the phone's storage. */
-    queryMeta: { isPersisted?: boolean };
+    queryMeta: {
+      /** Only such a query is written to the phone's storage. */
+      isPersisted?: boolean;
+      /** Other resources whose changes make this query stale. */
+      dependsOn?: readonly string[];
+    };
   }
 }
 
@@ -28,9 +32,10 @@ export const queryClient = new QueryClient({
 
 /** A query's key starts with its resource: the first segment of its API path. */
 export async function invalidateResources(resources: readonly string[]): Promise<void> {
-  await Promise.all(
-    resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
-  );
+  await queryClient.invalidateQueries({
+    predicate: ({ queryKey, meta }) =>
+      resources.some((resource) => resource === queryKey[0] || meta?.dependsOn?.includes(resource)),
+  });
 }
 
 /**

@@ -103,6 +103,7 @@ export const SIZES = {
   stateIcon: 72,
   brandMark: 108,
   progressBar: 8,
+  chart: 96,
 };
 
 export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 32 };

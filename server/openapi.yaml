@@ -1077,6 +1077,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /dashboard:
+    get:
+      operationId: dashboard_retrieve
+      parameters:
+      - in: query
+        name: role
+        schema:
+          enum:
+          - employer
+          - freelancer
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /dashboard/earnings:
+    get:
+      operationId: dashboard_earnings_list
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MonthlyEarnings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /devices:
     post:
       operationId: devices_create
@@ -3884,6 +3936,37 @@ components:
       - EGP
       - USD
       type: string
+    Dashboard:
+      type: object
+      properties:
+        has_started:
+          type: boolean
+          description: False until a first job or proposal.
+        waiting_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitingItem'
+        active_contract_count:
+          type: integer
+        escrow_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/EscrowTotal'
+        pending_approval_count:
+          type: integer
+        open_job_count:
+          type: integer
+        sent_proposal_count:
+          type: integer
+          description: Those that await a decision.
+      required:
+      - active_contract_count
+      - escrow_totals
+      - has_started
+      - open_job_count
+      - pending_approval_count
+      - sent_proposal_count
+      - waiting_items
     DevicePlatform:
       enum:
       - ios
@@ -4097,6 +4180,16 @@ components:
       required:
       - errors
       - type
+    EscrowTotal:
+      type: object
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          type: string
+      required:
+      - amount
+      - currency
     Ewallet:
       type: object
       properties:
@@ -4821,6 +4914,32 @@ components:
       - refunded
       - dropped
       type: string
+    MonthlyEarning:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+        amount:
+          type: string
+      required:
+      - amount
+      - month
+    MonthlyEarnings:
+      type: object
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        total:
+          type: string
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthlyEarning'
+      required:
+      - currency
+      - months
+      - total
     NewPayoutMethodRequest:
       type: object
       description: The arguments of `confirm_identity`, for other inputs to inherit.
@@ -6124,6 +6243,37 @@ components:
       - pending
       - verified
       - rejected
+      type: string
+    WaitingItem:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/WaitingItemKind'
+        link:
+          type: string
+          description: A route of the app.
+        subject:
+          type: string
+        person_name:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - kind
+      - link
+      - person_name
+      - subject
+    WaitingItemKind:
+      enum:
+      - review_submission
+      - answer_amendment
+      - revise_work
+      - submit_work
+      - fund_milestone
+      - answer_invitation
+      - compare_proposals
+      - verify_identity
       type: string
     Wallet:
       type: object

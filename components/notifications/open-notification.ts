@@ -1,14 +1,9 @@
-import { router, type Href } from 'expo-router';
-
 import { markNotificationRead } from '@/repositories/notification-repository';
-
-function isAppRoute(link: unknown): link is Href {
-  return typeof link === 'string' && /^\/(?!\/)/.test(link);
-}
+import { openAppLink } from '@/utils/app-links';
 
 /** Opens `link`, and marks the notification read when `unreadId` names it. */
 export function openNotification({ link, unreadId }: { link: unknown; unreadId: unknown }): void {
-  if (isAppRoute(link)) router.navigate(link);
+  openAppLink(link);
   // After a failure the notification stays unread, which needs no message.
   if (typeof unreadId === 'string') markNotificationRead(unreadId).catch(() => undefined);
 }

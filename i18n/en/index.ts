@@ -5,6 +5,7 @@ export { chat } from './chat';
 export { common } from './common';
 export { contracts } from './contracts';
 export { files } from './files';
+export { home } from './home';
 export { jobs } from './jobs';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';

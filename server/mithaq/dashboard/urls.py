@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.dashboard.views import DashboardView, EarningsView
+
+urlpatterns = [
+    path("dashboard", DashboardView.as_view()),
+    path("dashboard/earnings", EarningsView.as_view()),
+]

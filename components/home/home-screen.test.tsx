@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { HomeScreen } from '@/components/home/home-screen';
+import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { getCurrentHref, renderScreen } from '@/dev/testing/render';
+import { createUser } from '@/dev/testing/users';
+import { i18n } from '@/i18n';
+import type { Dashboard } from '@/repositories/dashboard-repository';
+
+const BALANCE = {
+  currency: 'SAR',
+  available: '4320.00',
+  pending: '0.00',
+  withdrawn: '0.00',
+  next_clearing_at: null,
+};
+const EARNINGS = {
+  currency: 'SAR',
+  total: '1170.00',
+  months: [
+    { month: '2026-12-01', amount: '900.00' },
+    { month: '2027-01-01', amount: '270.00' },
+  ],
+};
+
+function serveDashboard(overrides: Partial<Dashboard> = {}) {
+  const dashboard = {
+    has_started: true,
+    waiting_items: [],
+    active_contract_count: 3,
+    escrow_totals: [],
+    pending_approval_count: 0,
+    open_job_count: 0,
+    sent_proposal_count: 12,
+    ...overrides,
+  };
+  apiServer.use(http.get('/dashboard', () => HttpResponse.json(dashboard)));
+}
+
+beforeEach(() => {
+  apiServer.use(
+    http.get('/notifications/unread-count', () => HttpResponse.json({ count: 0 })),
+    http.get('/wallet', () => HttpResponse.json({ balances: [BALANCE] })),
+    http.get('/dashboard/earnings', () => HttpResponse.json([EARNINGS])),
+  );
+});
+
+it('shows a new account how to start', async () => {
+  serveDashboard({ has_started: false });
+
+  renderScreen(<HomeScreen />);
+
+  expect(await screen.findByText(i18n.t('home.start.freelancer.title'))).toBeOnTheScreen();
+});
+
+it('opens a waiting item at its link', async () => {
+  const item = {
+    kind: 'revise_work',
+    link: '/contracts/1',
+    subject: 'الشعار',
+    person_name: '',
+    count: 0,
+  };
+  serveDashboard({ waiting_items: [item] });
+  renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByText(i18n.t('home.waiting.kinds.revise_work')));
+
+  expect(getCurrentHref()).toBe('/contracts/1');
+});
+
+it("shows a month's earnings when its bar is pressed", async () => {
+  serveDashboard();
+  renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByRole('button', { name: /ديسمبر: .*900/ }));
+
+  expect(screen.getByText('أرباح ديسمبر')).toBeOnTheScreen();
+  expect(screen.getByText(/900/)).toBeOnTheScreen();
+});
+
+it("shows an employer's escrow per currency", async () => {
+  serveDashboard({
+    escrow_totals: [
+      { currency: 'SAR', amount: '270.00' },
+      { currency: 'EGP', amount: '900.00' },
+    ],
+  });
+
+  renderScreen(<HomeScreen />, { user: createUser({ active_role: 'employer' }) });
+
+  expect(await screen.findByText(/270.*ر\.س/)).toBeOnTheScreen();
+  expect(screen.getByText(/900.*ج\.م/)).toBeOnTheScreen();
+});
+
+it('offers a retry when the dashboard fails to load', async () => {
+  apiServer.use(http.get('/dashboard', () => createErrorResponse(500, 'error')));
+
+  renderScreen(<HomeScreen />);
+
+  expect(
+    await screen.findByRole('button', { name: i18n.t('common.actions.retry') }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup, Section } from '@/components/ui/card';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import type { WaitingItem } from '@/repositories/dashboard-repository';
+import { openAppLink } from '@/utils/app-links';
+
+const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone'>> = {
+  review_submission: { icon: 'document-text-outline', tone: 'warning' },
+  answer_amendment: { icon: 'swap-horizontal-outline', tone: 'warning' },
+  revise_work: { icon: 'create-outline', tone: 'warning' },
+  submit_work: { icon: 'cloud-upload-outline', tone: 'primary' },
+  fund_milestone: { icon: 'card-outline', tone: 'primary' },
+  answer_invitation: { icon: 'mail-open-outline', tone: 'success' },
+  compare_proposals: { icon: 'people-outline', tone: 'success' },
+  verify_identity: { icon: 'id-card-outline', tone: 'primary' },
+};
+
+export function WaitingList({ items }: { items: WaitingItem[] }) {
+  const { t } = useTranslation();
+
+  function describeItem({ subject, person_name, count }: WaitingItem): string {
+    const proposalCount = count > 0 ? t('home.waiting.proposalCount', { count }) : '';
+    return [subject, person_name, proposalCount].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Section title={t('home.waiting.title')}>
+      <RowGroup>
+        {items.map((item, index) => (
+          <ListRow
+            key={index}
+            {...APPEARANCES[item.kind]}
+            title={t(`home.waiting.kinds.${item.kind}`)}
+            subtitle={describeItem(item)}
+            onPress={() => openAppLink(item.link)}
+          />
+        ))}
+        {items.length === 0 && (
+          <ListRow
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('home.waiting.empty')}
+            subtitle={t('home.waiting.emptyNote')}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import type { home as arabic } from '@/i18n/ar/home';
+import type { EnglishStrings } from '@/i18n/types';
+
+export const home: EnglishStrings<typeof arabic> = {
+  greeting: { morning: 'Good morning', evening: 'Welcome back' },
+  openWallet: 'Wallet',
+  postJob: 'Post a job',
+  escrow: {
+    title: 'Held for you in escrow',
+    note: 'It reaches the freelancer only when you approve the work or the review period ends.',
+    emptyNote: 'When you hire, the money waits here until you receive your work.',
+  },
+  figures: {
+    activeContracts: 'Active contracts',
+    sentProposals: 'Proposals sent',
+    openJobs: 'Open jobs',
+    pendingApprovals: 'To approve',
+  },
+  waiting: {
+    title: 'Waiting for you',
+    empty: 'Nothing is waiting for you',
+    emptyNote: 'We will tell you when something needs your answer.',
+    proposalCount_one: '1 proposal',
+    proposalCount_other: '{{count}} proposals',
+    kinds: {
+      review_submission: 'Review the delivered work',
+      answer_amendment: 'A contract change to answer',
+      revise_work: 'Changes requested',
+      submit_work: 'A funded milestone to deliver',
+      fund_milestone: 'Fund the next milestone',
+      answer_invitation: 'An invitation to propose',
+      compare_proposals: 'Choose a proposal',
+      verify_identity: 'Verify your identity to withdraw',
+    },
+  },
+  earnings: {
+    title: 'Last 6 months',
+    monthTitle: 'Earned in {{month}}',
+    bar: '{{month}}: {{amount}}',
+  },
+  start: {
+    employer: {
+      title: 'Start your first job',
+      message: 'Posting is free. You pay only when you choose who does it.',
+      action: 'Post a job',
+      first: { title: 'Describe what you need', detail: 'Set a budget and skills in two minutes.' },
+      second: { title: 'Compare proposals', detail: 'See prices and ratings, and ask questions.' },
+      third: { title: 'Pay safely', detail: 'The money stays in escrow until you approve.' },
+    },
+    freelancer: {
+      title: 'Win your first job',
+      message: 'Proposals are free, and your pay is secured before you start.',
+      action: 'Browse jobs',
+      first: { title: 'Find a job that fits', detail: 'Search by your skills or browse by field.' },
+      second: { title: 'Send a proposal', detail: 'Set your price and see your net in advance.' },
+      third: { title: 'Deliver and get paid', detail: 'Withdraw to your bank or e-wallet.' },
+    },
+    stepsTitle: 'How Mithaq works',
+  },
+};

@@ -1,0 +1,55 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+
+from mithaq.accounts.models import Role, User
+from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
+from mithaq.contracts.selectors import get_contract_totals, list_contracts
+from mithaq.dashboard.waiting_items import WaitingItem, WaitingItemKind, list_waiting_items
+from mithaq.jobs.models import JobStatus
+from mithaq.proposals.models import ProposalStatus
+
+APPROVAL_KINDS = (WaitingItemKind.REVIEW_SUBMISSION,)
+
+
+@dataclass(frozen=True)
+class EscrowTotal:
+    currency: str
+    amount: Decimal
+
+
+@dataclass(frozen=True)
+class Overview:
+    has_started: bool
+    waiting_items: list[WaitingItem]
+    active_contract_count: int
+    escrow_totals: list[EscrowTotal]
+    pending_approval_count: int
+    open_job_count: int
+    sent_proposal_count: int
+
+
+def sum_escrow(contracts: Sequence[Contract]) -> list[EscrowTotal]:
+    amounts: dict[str, Decimal] = defaultdict(Decimal)
+    for contract in contracts:
+        amounts[contract.currency] += get_contract_totals(contract).in_escrow
+    return [EscrowTotal(currency, amount) for currency, amount in amounts.items() if amount > 0]
+
+
+def get_overview(*, user: User, role: str) -> Overview:
+    contracts = list(list_contracts(user=user, role=role, statuses=ONGOING_CONTRACT_STATUSES))
+    waiting_items = list_waiting_items(user=user, role=role, contracts=contracts)
+    is_employer = role == Role.EMPLOYER
+    history = user.jobs.exclude(status=JobStatus.DRAFT) if is_employer else user.proposals.all()
+    return Overview(
+        has_started=bool(contracts) or history.exists(),
+        waiting_items=waiting_items,
+        active_contract_count=len(contracts),
+        escrow_totals=sum_escrow(contracts),
+        pending_approval_count=sum(item.kind in APPROVAL_KINDS for item in waiting_items),
+        open_job_count=user.jobs.filter(status=JobStatus.OPEN).count() if is_employer else 0,
+        sent_proposal_count=(
+            0 if is_employer else user.proposals.filter(status=ProposalStatus.SUBMITTED).count()
+        ),
+    )

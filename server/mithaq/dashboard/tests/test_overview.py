@@ -1,0 +1,85 @@
+import pytest
+
+from mithaq.contracts.next_step import WAITING_STEPS, NextStepKind
+from mithaq.contracts.tests.builders import create_funded_milestone, create_submitted_milestone
+from mithaq.core.tests.support import count_queries
+from mithaq.dashboard.waiting_items import WaitingItemKind
+from mithaq.escrow.services.release import approve_milestone
+from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
+
+
+@pytest.fixture
+def get_dashboard(create_client):
+    return lambda user, role: create_client(user).get("/dashboard", {"role": role}).json()
+
+
+def list_kinds(dashboard):
+    return [item["kind"] for item in dashboard["waiting_items"]]
+
+
+def test_new_account_has_not_started(get_dashboard, user):
+    assert get_dashboard(user, "employer")["has_started"] is False
+
+
+def test_submitted_work_waits_for_the_employer_before_proposals(get_dashboard, user):
+    ProposalFactory(job__employer=user)
+    create_submitted_milestone(job__employer=user)
+
+    assert list_kinds(get_dashboard(user, "employer")) == ["review_submission", "compare_proposals"]
+
+
+def test_submitted_work_counts_as_a_pending_approval(get_dashboard, user):
+    create_submitted_milestone(job__employer=user)
+
+    assert get_dashboard(user, "employer")["pending_approval_count"] == 1
+
+
+def test_submitted_work_does_not_wait_for_the_freelancer(get_dashboard, user):
+    create_submitted_milestone(freelancer=user)
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == []
+
+
+def test_invitation_waits_for_the_freelancer(get_dashboard, user):
+    InvitationFactory(freelancer=user)
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == ["answer_invitation"]
+
+
+def test_unverified_freelancer_with_earnings_is_asked_to_verify(get_dashboard, user):
+    milestone = create_submitted_milestone(freelancer=user)
+    approve_milestone(user=milestone.contract.employer, milestone_id=milestone.id)
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == ["verify_identity"]
+
+
+def test_escrow_is_summed_per_currency(get_dashboard, user):
+    for currency in ["SAR", "EGP", "SAR"]:
+        create_funded_milestone(job__employer=user, job__currency=currency)
+
+    totals = get_dashboard(user, "employer")["escrow_totals"]
+
+    assert {total["currency"]: total["amount"] for total in totals} == {
+        "SAR": "600.00",
+        "EGP": "300.00",
+    }
+
+
+def test_contracts_of_the_other_role_are_left_out(get_dashboard, user):
+    create_funded_milestone(job__employer=user)
+
+    assert get_dashboard(user, "freelancer")["active_contract_count"] == 0
+
+
+def test_query_count_does_not_grow_with_contracts(get_dashboard, user):
+    create_submitted_milestone(job__employer=user)
+    expected_count = count_queries(lambda: get_dashboard(user, "employer"))
+    create_submitted_milestone(job__employer=user)
+
+    assert count_queries(lambda: get_dashboard(user, "employer")) == expected_count
+
+
+def test_every_actionable_contract_step_has_a_waiting_kind():
+    actionable_steps = set(NextStepKind.values) - set(WAITING_STEPS)
+
+    assert actionable_steps <= set(WaitingItemKind.values)
