@@ -1307,12 +1307,8 @@ paths:
       security:
       - jwtAuth: []
       responses:
-        '201':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Invitation'
-          description: ''
+        '204':
+          description: No response body
         default:
           description: Error
           content:

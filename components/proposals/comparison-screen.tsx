@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PaymentSheet } from '@/components/payments';
 import { ComparisonTable } from '@/components/proposals/comparison-table';
 import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
 import { useHireSheet } from '@/components/proposals/use-hire-sheet';
@@ -63,6 +64,7 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
           ))}
         </Row>
       </Footer>
+      <PaymentSheet {...hireSheet.sheetProps} />
     </Screen>
   );
 }

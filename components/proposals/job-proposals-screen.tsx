@@ -3,6 +3,7 @@ import { router, Stack } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PaymentSheet } from '@/components/payments';
 import {
   MAX_COMPARED_COUNT,
   MIN_COMPARED_COUNT,
@@ -113,6 +114,7 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
         empty={empty}
       />
       {selectedIds && <ComparisonFooter proposalIds={selectedIds} />}
+      <PaymentSheet {...hireSheet.sheetProps} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { PaymentSheet } from '@/components/payments';
 import {
   describeBudget,
   describeWeeklyLimit,
@@ -47,6 +48,7 @@ export function ProposalDetailScreen({ proposalId }: { proposalId: string }) {
           </>
         )}
       </QueryView>
+      <PaymentSheet {...hireSheet.sheetProps} />
     </Screen>
   );
 }

@@ -161,6 +161,8 @@ export const proposals: EnglishStrings<typeof arabic> = {
     message: 'A short message',
     send: 'Send invitation',
     sent: 'Invitation sent',
+    sentWithJob: 'Job published and invitation sent',
+    queued: 'Draft saved. The invitation goes out when you publish it',
     noJobTitle: 'You have no open job',
     noJobBody: 'Post a job, and we will invite {{name}} when you publish it.',
     postJob: 'Post a new job',

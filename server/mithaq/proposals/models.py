@@ -31,6 +31,8 @@ class ProposalDeclineReason(models.TextChoices):
 
 
 class InvitationStatus(models.TextChoices):
+    # The job is still a draft; the freelancer is told when it is published.
+    QUEUED = "queued"
     PENDING = "pending"
     ACCEPTED = "accepted"
     DECLINED = "declined"
@@ -115,5 +117,6 @@ class Invitation(BaseModel):
             models.UniqueConstraint(fields=["job", "freelancer"], name="invitation_unique_per_job")
         ]
         indexes = [
-            models.Index(fields=["freelancer", "-created_at", "-id"], name="invitation_by_invitee")
+            models.Index(fields=["freelancer", "-created_at", "-id"], name="invitation_by_invitee"),
+            models.Index(fields=["job"], condition=Q(status="queued"), name="invitation_queued"),
         ]

@@ -11,7 +11,7 @@ from mithaq.core.errors import ActionNotAllowedError
 from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import Job, JobStatus
 from mithaq.notifications.events import publish_change
-from mithaq.notifications.services import notify_user
+from mithaq.notifications.services import notify_user, notify_users
 from mithaq.proposals import notification_types
 from mithaq.proposals.errors import (
     DuplicateInvitationError,
@@ -25,17 +25,27 @@ from mithaq.proposals.models import Invitation, InvitationStatus
 
 
 @transaction.atomic
-def invite_freelancer(*, job_id: UUID, freelancer: User, message: str = "") -> Invitation:
+def invite_freelancer(*, job_id: UUID, freelancer: User, message: str = "") -> None:
     job = lock_job(job_id)
     check_can_invite(job=job, freelancer=freelancer)
-    invitation = Invitation.objects.create(job=job, freelancer=freelancer, message=message)
-    notify_user(
-        user_id=freelancer.id,
+    job.invitations.create(freelancer=freelancer, message=message, status=InvitationStatus.QUEUED)
+    send_queued_invitations(job.id)
+
+
+@transaction.atomic
+def send_queued_invitations(job_id: UUID) -> None:
+    job = lock_job(job_id)
+    if job.status != JobStatus.OPEN:
+        return
+    queued = job.invitations.filter(status=InvitationStatus.QUEUED)
+    freelancer_ids = list(queued.values_list("freelancer_id", flat=True))
+    queued.update(status=InvitationStatus.PENDING)
+    notify_users(
+        user_ids=freelancer_ids,
         notification_type=notification_types.INVITATION_RECEIVED,
         payload={"job_id": job.id, "job_title": job.title, "employer_name": job.employer.name},
     )
-    publish_change(user_ids=[job.employer_id, freelancer.id], resources=["invitations"])
-    return invitation
+    publish_change(user_ids=[job.employer_id, *freelancer_ids], resources=["invitations"])
 
 
 @transaction.atomic
@@ -58,7 +68,7 @@ def decline_invitation(*, invitation: Invitation) -> None:
 def check_can_invite(*, job: Job, freelancer: User) -> None:
     if job.employer_id == freelancer.id:
         raise SelfInvitationError
-    if job.status != JobStatus.OPEN:
+    if job.status not in (JobStatus.DRAFT, JobStatus.OPEN):
         raise JobNotAcceptingProposalsError(status=job.status)
     require_good_standing(job.employer)
     require_no_block(job.employer_id, freelancer.id)

@@ -5,6 +5,7 @@ from mithaq.core.tests.support import get_error
 from mithaq.jobs.models import JobStatus
 from mithaq.jobs.tests.factories import JobFactory
 from mithaq.proposals.models import InvitationStatus
+from mithaq.proposals.tasks import send_invitations_of_published_jobs
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
 from mithaq.proposals.tests.support import build_fixed_body, get_notification_types, get_result_ids
 
@@ -30,8 +31,25 @@ def test_invitation_notifies_the_freelancer(send_invitation, job):
 
     response = send_invitation(job, freelancer)
 
-    assert response.status_code == 201
+    assert response.status_code == 204
     assert get_notification_types(freelancer) == ["invitation_received"]
+
+
+def test_invitation_to_a_draft_is_not_sent(send_invitation, user):
+    freelancer = UserFactory()
+
+    response = send_invitation(JobFactory(employer=user, status=JobStatus.DRAFT), freelancer)
+
+    assert (response.status_code, get_notification_types(freelancer)) == (204, [])
+
+
+def test_queued_invitation_is_sent_once_after_publication(job):
+    invitation = InvitationFactory(job=job, status=InvitationStatus.QUEUED)
+
+    send_invitations_of_published_jobs()
+    send_invitations_of_published_jobs()
+
+    assert get_notification_types(invitation.freelancer) == ["invitation_received"]
 
 
 def test_second_invitation_is_refused(send_invitation, job):

@@ -30,15 +30,13 @@ class InvitationListView(ListAPIView):
     def get_queryset(self) -> QuerySet[Invitation]:
         return selectors.select_pending_invitations(get_user(self.request))
 
-    @extend_schema(request=InvitationInputSerializer, responses={201: InvitationSerializer})
+    @extend_schema(request=InvitationInputSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         data = validate_input(InvitationInputSerializer, request.data)
         job = get_object_or_404(get_user(request).jobs.all(), id=data["job_id"])
         freelancer = get_object_or_404(User, id=data["freelancer_id"])
-        invitation = invite_freelancer(
-            job_id=job.id, freelancer=freelancer, message=data["message"]
-        )
-        return Response(InvitationSerializer(invitation).data, status.HTTP_201_CREATED)
+        invite_freelancer(job_id=job.id, freelancer=freelancer, message=data["message"])
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 @extend_schema_view(get=extend_schema(parameters=[InvitableJobsQuerySerializer]))
