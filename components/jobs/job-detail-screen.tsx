@@ -6,6 +6,7 @@ import { JobAttachments } from '@/components/jobs/job-attachments';
 import { JobBudget, JobStatusPill } from '@/components/jobs/job-labels';
 import { JobOwnerActions } from '@/components/jobs/job-owner-actions';
 import { useCategoryOptions } from '@/components/jobs/use-category-options';
+import { PushPermissionPrompt } from '@/components/notifications/push-permission';
 import { JobProposalAction } from '@/components/proposals/job-proposal-action';
 import { TagList } from '@/components/ui/badges';
 import { Card, Section } from '@/components/ui/card';
@@ -28,6 +29,7 @@ export function JobDetailScreen({ jobId }: { jobId: string }) {
             <ScrollBody onRefresh={query.refetch}>
               <JobHeading job={job} />
               <JobTerms job={job} />
+              {job.is_owner && job.status === 'open' && <PushPermissionPrompt reason="jobPosted" />}
               <JobBrief job={job} />
               <JobAttachments attachments={job.attachments} />
               {!job.is_owner && <EmployerCard employer={job.employer} />}

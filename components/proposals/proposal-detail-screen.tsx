@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentSheet } from '@/components/payments';
+import { PushPermissionPrompt } from '@/components/notifications/push-permission';
 import {
   describeBudget,
   describeWeeklyLimit,
@@ -39,6 +40,9 @@ export function ProposalDetailScreen({ proposalId }: { proposalId: string }) {
           <>
             <ScrollBody onRefresh={query.refetch}>
               <ProposalOverview proposal={proposal} />
+              {proposal.allowed_actions.includes('withdraw') && (
+                <PushPermissionPrompt reason="proposalSent" />
+              )}
               <ProposalContent proposal={proposal} />
               <EndProposalAction proposal={proposal} />
             </ScrollBody>

@@ -18,7 +18,6 @@ export const notifications: EnglishStrings<typeof arabic> = {
       general: 'We tell you the moment a proposal, a delivery or a payment arrives.',
       proposalSent: 'We tell you as soon as the employer writes to you or hires you.',
       jobPosted: 'We tell you as soon as your job gets a proposal.',
-      messages: 'We tell you about new messages, even when the app is closed.',
     },
     enable: 'Turn on notifications',
     enabled: 'Notifications are on for this phone',
