@@ -34,7 +34,20 @@ function describeAddress(address: string | null): string {
 export const ACCOUNT_SECTIONS: AccountSection[] = [
   {
     title: 'account.sections.work',
-    entries: [],
+    entries: [
+      {
+        title: 'proposals.sent.title',
+        icon: 'paper-plane-outline',
+        href: '/proposals',
+        modes: ['freelancer'],
+      },
+      {
+        title: 'proposals.invitations.title',
+        icon: 'mail-open-outline',
+        href: '/invitations',
+        modes: ['freelancer'],
+      },
+    ],
   },
   {
     title: 'account.sections.money',

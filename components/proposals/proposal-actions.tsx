@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { OpenChatButton } from '@/components/chat/open-chat-button';
 import { Button, IconAction } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
@@ -40,6 +41,7 @@ export function ProposalActions({ proposal, onHire, isCompact }: ProposalActions
           onPress={() => router.push(`/contracts/${contractId}`)}
         />
       )}
+      <OpenChatButton proposalId={proposal.id} isCompact={isCompact} grows />
       <ShortlistToggle proposal={proposal} />
     </Row>
   );
