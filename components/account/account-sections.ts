@@ -99,7 +99,14 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
   },
   {
     title: 'account.sections.preferences',
-    entries: [{ Row: LanguageRow }],
+    entries: [
+      { Row: LanguageRow },
+      {
+        title: 'notifications.settings.title',
+        icon: 'notifications-outline',
+        href: '/settings/notifications',
+      },
+    ],
   },
   {
     title: 'account.sections.support',
