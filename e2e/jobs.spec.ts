@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import {
+  getButton,
+  getInput,
+  getSheet,
+  getText,
+  pickDate,
+  selectOption,
+} from '@/e2e/support/controls';
+import { getFutureDate } from '@/e2e/support/dev-server';
+import { API_URL } from '@/e2e/support/environment';
+import { attachFiles, createPdf } from '@/e2e/support/files';
+import { JOB_DESCRIPTION, JOB_TITLE, postJob } from '@/e2e/support/jobs';
+import { expect, test } from '@/e2e/support/test';
+import { registerUser } from '@/e2e/support/users';
+import { i18n } from '@/i18n';
+
+/** The feed is shared with the other tests. */
+function createUniqueTitle(): string {
+  return `${JOB_TITLE} ${randomUUID().slice(0, 8)}`;
+}
+
+function getCard(page: Page, title: string) {
+  return page.getByRole('button', { name: title });
+}
+
+async function fillJobForm(page: Page, title: string) {
+  await getInput(page, i18n.t('jobs.fields.title')).fill(title);
+  await selectOption(page, i18n.t('jobs.fields.category'), 'تصميم');
+  await getInput(page, i18n.t('jobs.fields.skills')).fill('تصميم شعارات، Illustrator');
+  await getInput(page, i18n.t('jobs.fields.description')).fill(JOB_DESCRIPTION);
+  await getInput(page, i18n.t('jobs.fields.budgetMin')).fill('٥٠٠');
+  await getInput(page, i18n.t('jobs.fields.budgetMax')).fill('800');
+}
+
+test('acceptance check 2: a posted job is in the feed, open with no proposals', async ({
+  openApp,
+  t,
+}) => {
+  const title = createUniqueTitle();
+  const employerPage = await openApp(await registerUser('employer'), '/my-jobs');
+
+  await getButton(employerPage, t('jobs.actions.post')).click();
+  await fillJobForm(employerPage, title);
+  await getButton(employerPage, t('jobs.form.publish')).click();
+  await expect(getText(employerPage, t('jobs.form.published'))).toBeVisible();
+
+  const page = await openApp(await registerUser('freelancer'), '/jobs');
+  const card = getCard(page, title);
+  for (const text of ['500 – 800', 'سعر ثابت', 'تصميم شعارات', 'Illustrator', 'لا عروض بعد']) {
+    await expect(card).toContainText(text);
+  }
+  await card.click();
+  await expect(getText(page, /^مفتوح$/)).toBeVisible();
+});
+
+test('a draft is completed and published with an attachment', async ({ openApp, t }) => {
+  const page = await openApp(await registerUser('employer'), '/jobs/new');
+  await getInput(page, t('jobs.fields.title')).fill('شعار');
+  await getButton(page, t('jobs.form.saveDraft')).click();
+
+  await getButton(page, t('jobs.actions.completeDraft')).click();
+  await fillJobForm(page, JOB_TITLE);
+  await pickDate(page, t('jobs.fields.deadline'), await getFutureDate(20));
+  await attachFiles(page, t, [createPdf('دليل الهوية.pdf')]);
+  await expect(page.getByRole('button', { name: /^دليل الهوية/ })).toBeVisible();
+  await getButton(page, t('jobs.form.publish')).click();
+
+  await expect(getButton(page, t('jobs.actions.viewProposals'))).toBeVisible();
+  await expect(getText(page, 'دليل الهوية')).toBeVisible();
+});
+
+test('a closed job is posted again as a new one', async ({ openApp, t }) => {
+  const employer = await registerUser('employer');
+  const job = await postJob(employer);
+  const page = await openApp(employer, `/jobs/${job.id}`);
+  await getButton(page, t('jobs.actions.close')).click();
+  await getButton(getSheet(page, t('jobs.actions.closeTitle')), t('jobs.actions.close')).click();
+
+  await getButton(page, t('jobs.actions.repost')).click();
+  await getButton(page, t('jobs.form.publish')).click();
+
+  await expect(getText(page, t('jobs.form.published'))).toBeVisible();
+  const { data: counts } = await employer.api.GET('/jobs/mine/counts');
+  expect(counts).toMatchObject({ open: 1, closed: 1 });
+});
+
+test('a deleted draft leaves My jobs', async ({ openApp, t }) => {
+  const employer = await registerUser('employer');
+  await postJob(employer, { status: 'draft' });
+  const page = await openApp(employer, '/my-jobs');
+  await page.getByRole('checkbox', { name: t('jobs.mine.tabs.draft') }).click();
+  await getCard(page, JOB_TITLE).click();
+
+  await getButton(page, t('jobs.actions.delete')).click();
+  await getButton(getSheet(page, t('jobs.actions.deleteTitle')), t('jobs.actions.delete')).click();
+
+  await expect(getText(page, t('jobs.mine.emptyBodies.draft'))).toBeVisible();
+});
+
+test('a guest finds a job by another spelling of its words', async ({ openApp }) => {
+  const page = await openApp(null, '/jobs');
+
+  await page.getByRole('searchbox').fill('ادارة حساب العطور');
+
+  await expect(getCard(page, 'إدارة حسابات التواصل لمتجر عطور')).toBeVisible();
+  await expect(getCard(page, JOB_TITLE)).toHaveCount(0);
+});
+
+test('filters narrow the feed by budget type and range', async ({ openApp, t }) => {
+  const page = await openApp(null, '/jobs');
+  await getButton(page, t('jobs.filters.title')).click();
+  const sheet = getSheet(page, t('jobs.filters.title'));
+
+  await sheet.getByRole('checkbox', { name: t('jobs.budgetTypes.hourly') }).click();
+  await sheet.getByRole('checkbox', { name: t('common.currencySymbols.EGP') }).click();
+  await getInput(sheet, t('jobs.fields.budgetMin')).fill('٣٠٠');
+  await getButton(sheet, t('jobs.filters.apply')).click();
+
+  await expect(getCard(page, 'لتطوير نظام مخازن')).toBeVisible();
+  await expect(getCard(page, t('common.currencySymbols.EGP'))).toHaveCount(1);
+});
+
+test('scrolling reaches jobs beyond the first page', async ({ openApp }) => {
+  const page = await openApp(null, '/jobs');
+  await page.getByRole('button', { name: JOB_TITLE }).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await getCard(page, 'تصميم عرض تقديمي للمستثمرين').count()).toBe(1);
+  }).toPass({ intervals: [150], timeout: 60_000 });
+});
+
+test('the feed opens from the cache when the server is unreachable', async ({ openApp }) => {
+  const job = await postJob(await registerUser('employer'), { title: createUniqueTitle() });
+  const page = await openApp(null, '/jobs');
+  await page.waitForFunction((id) => localStorage.getItem('query-cache')?.includes(id), job.id);
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+
+  await expect(getCard(page, job.title)).toBeVisible();
+});
