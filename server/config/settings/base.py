@@ -81,6 +81,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
 }
+# JIT compilation costs more than any query here runs. A search's index scan needs the memory.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c work_mem=16MB")
 
 REDIS_URL = env.str("REDIS_URL")
 # Deployments with different databases can share one Redis server.

@@ -33,7 +33,7 @@ class JobFilters:
     @property
     def can_be_sparse(self) -> bool:
         """Whether a filter is set that no index serves in the feed's order."""
-        return bool(self.search or self.currency or self.employer_id)
+        return bool(build_search_query(self.search) or self.currency or self.employer_id)
 
 
 def check_budget_order(values: dict[str, Any]) -> None:

@@ -90,7 +90,7 @@ class Job(BaseModel):
             ),
             # Every search would scan the pending list that fastupdate keeps.
             GinIndex(
-                fields=["search_document"],
+                fields=["search_document", "category"],
                 condition=IS_OPEN,
                 fastupdate=False,
                 name="job_feed_search",

@@ -1,29 +1,33 @@
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import F, Q, Subquery
+from django.db.models import Case, F, Q, Subquery, When
 
 from mithaq.core.pagination import KeysetPagination
 from mithaq.jobs.models import IS_OPEN, Job
 
-RECENT_JOB_COUNT = 3000
+RECENT_JOB_COUNT = 2000
+FEED_DATES = Job.objects.filter(IS_OPEN).order_by("-published_at").values("published_at")
 
 
 class SparseFeedPagination(KeysetPagination):
-    """Pages the feed under filters that may match nearly every job or nearly none.
+    """Pages the feed under a `condition` that may match nearly every job or nearly none.
 
     Frequent matches are found fastest by reading jobs newest first, and rare ones through the
-    search or budget index. PostgreSQL takes filters to be independent, so for "python" among
-    design jobs it expects frequent matches and reads the whole feed. This class bounds that read.
+    search or budget index. PostgreSQL takes words and filters to be independent, so it often picks
+    the wrong one of the two. This class tries the first on recent jobs, then uses the second.
     """
 
+    def __init__(self, condition: Q) -> None:
+        self.condition = condition
+
     def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
-        matches = queryset.filter(after_cursor)
-        dates = Job.objects.filter(IS_OPEN, after_cursor).order_by("-published_at")
-        window_start = dates.values("published_at")[RECENT_JOB_COUNT - 1 : RECENT_JOB_COUNT]
-        rows = list(matches.filter(published_at__gte=Subquery(window_start))[:row_count])
+        jobs = queryset.filter(after_cursor)
+        window_start = FEED_DATES.filter(after_cursor)[RECENT_JOB_COUNT - 1 : RECENT_JOB_COUNT]
+        unindexed_condition = Case(When(self.condition, then=True), default=False)
+        recent_matches = jobs.filter(unindexed_condition, published_at__gte=Subquery(window_start))
+        rows = list(recent_matches[:row_count])
         if len(rows) == row_count:
             return rows
-        # The same order, as an expression that the feed's date indexes cannot serve.
         unindexed_date = F("published_at") + timedelta(0)
-        return list(matches.order_by(unindexed_date.desc(), "-id")[:row_count])
+        return list(jobs.filter(self.condition).order_by(unindexed_date.desc(), "-id")[:row_count])

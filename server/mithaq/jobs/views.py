@@ -58,8 +58,10 @@ class JobListView(GenericAPIView):
     def get(self, request: Request) -> Response:
         filters = JobFilters(**validate_input(JobFiltersSerializer, request.query_params))
         jobs = selectors.get_feed_jobs(get_optional_user(request))
-        paginator = SparseFeedPagination() if filters.can_be_sparse else KeysetPagination()
-        return create_card_page(request, jobs.filter(build_job_condition(filters)), paginator)
+        condition = build_job_condition(filters)
+        if filters.can_be_sparse:
+            return create_card_page(request, jobs, SparseFeedPagination(condition))
+        return create_card_page(request, jobs.filter(condition), KeysetPagination())
 
     @extend_schema(request=JobInputSerializer, responses={201: JobSerializer})
     def post(self, request: Request) -> Response:

@@ -7,6 +7,7 @@ import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
+from django.contrib.postgres.operations import BtreeGinExtension
 from django.db import migrations, models
 
 import mithaq.core.search
@@ -21,6 +22,8 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        # Lets the search index also hold the category.
+        BtreeGinExtension(),
         migrations.CreateModel(
             name="Category",
             fields=[
@@ -149,7 +152,7 @@ class Migration(migrations.Migration):
                     django.contrib.postgres.indexes.GinIndex(
                         condition=models.Q(("status", "open")),
                         fastupdate=False,
-                        fields=["search_document"],
+                        fields=["search_document", "category"],
                         name="job_feed_search",
                     ),
                 ],

@@ -188,3 +188,9 @@ def test_card_holds_amounts_as_decimal_strings(guest_client):
     [card] = guest_client.get("/jobs").json()["results"]
 
     assert (card["budget_min"], card["budget_max"]) == ("500.00", "800.50")
+
+
+def test_search_without_a_word_lists_every_job(guest_client):
+    job = JobFactory()
+
+    assert get_feed_ids(guest_client, search="؟") == get_ids(job)
