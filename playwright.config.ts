@@ -40,7 +40,7 @@ export default defineConfig({
     timezoneId: 'Asia/Riyadh',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import type { WaitingItem } from '@/repositories/dashboard-repository';
 import { openAppLink } from '@/utils/app-links';
+
+const COLLAPSED_ITEM_COUNT = 3;
 
 const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone'>> = {
   review_submission: { icon: 'document-text-outline', tone: 'warning' },
@@ -18,6 +22,8 @@ const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone
 
 export function WaitingList({ items }: { items: WaitingItem[] }) {
   const { t } = useTranslation();
+  const expansion = useDisclosure();
+  const shownItems = expansion.isOpen ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
 
   function describeItem({ subject, person_name, count }: WaitingItem): string {
     const proposalCount = count > 0 ? t('home.waiting.proposalCount', { count }) : '';
@@ -27,7 +33,7 @@ export function WaitingList({ items }: { items: WaitingItem[] }) {
   return (
     <Section title={t('home.waiting.title')}>
       <RowGroup>
-        {items.map((item, index) => (
+        {shownItems.map((item, index) => (
           <ListRow
             key={index}
             {...APPEARANCES[item.kind]}
@@ -42,6 +48,14 @@ export function WaitingList({ items }: { items: WaitingItem[] }) {
             tone="success"
             title={t('home.waiting.empty')}
             subtitle={t('home.waiting.emptyNote')}
+          />
+        )}
+        {shownItems.length < items.length && (
+          <Button
+            variant="plain"
+            isCompact
+            label={t('home.waiting.showAll', { total: items.length })}
+            onPress={expansion.open}
           />
         )}
       </RowGroup>

@@ -15,6 +15,7 @@ export const home = {
   },
   waiting: {
     title: 'بانتظارك',
+    showAll: 'عرض الكل ({{total}})',
     empty: 'لا شيء ينتظرك الآن',
     emptyNote: 'سننبّهك حين يحتاج أمرٌ إلى ردّك.',
     proposalCount_zero: 'لا عروض',

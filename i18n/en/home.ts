@@ -18,6 +18,7 @@ export const home: EnglishStrings<typeof arabic> = {
   },
   waiting: {
     title: 'Waiting for you',
+    showAll: 'Show all ({{total}})',
     empty: 'Nothing is waiting for you',
     emptyNote: 'We will tell you when something needs your answer.',
     proposalCount_one: '1 proposal',
