@@ -5,6 +5,7 @@ import {
   useOfflineGuard,
   type ContractActionProps,
 } from '@/components/contracts/use-milestone-actions';
+import { InviteSheet } from '@/components/proposals/invite-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
@@ -18,6 +19,7 @@ export function ContractMenu({ contract, actions }: ContractActionProps) {
   const { t } = useTranslation();
   const guardOffline = useOfflineGuard();
   const endSheet = useDisclosure();
+  const inviteSheet = useDisclosure();
   const { id, currency, totals, allowed_actions: allowedActions } = contract;
   const milestone = contract.milestones.find(
     (item) => item.id === contract.next_step?.milestone_id,
@@ -43,6 +45,15 @@ export function ContractMenu({ contract, actions }: ContractActionProps) {
       }),
     );
   }
+  if (contract.role === 'employer' && contract.status === 'completed') {
+    items.push(
+      guardOffline({
+        title: t('contracts.actions.rehire'),
+        icon: 'person-add-outline',
+        onPress: inviteSheet.open,
+      }),
+    );
+  }
   items.push({
     title: t('contracts.actions.viewJob'),
     icon: 'document-text-outline',
@@ -58,6 +69,11 @@ export function ContractMenu({ contract, actions }: ContractActionProps) {
   return (
     <>
       <Stack.Screen options={{ headerRight: () => <OverflowMenu items={items} /> }} />
+      <InviteSheet
+        isOpen={inviteSheet.isOpen}
+        onClose={inviteSheet.close}
+        freelancer={contract.freelancer}
+      />
       <ConfirmSheet
         isOpen={endSheet.isOpen}
         onClose={endSheet.close}

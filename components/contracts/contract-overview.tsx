@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { OpenChatAction } from '@/components/chat/open-chat-button';
 import { AmendmentCard } from '@/components/contracts/amendment-card';
 import { ContractTitle, OtherParty } from '@/components/contracts/contract-heading';
 import { ContractTotals } from '@/components/contracts/contract-totals';
@@ -19,6 +20,7 @@ export function ContractOverview({ contract, actions }: ContractActionProps) {
         <ContractTitle contract={contract} />
         <Row>
           <OtherParty contract={contract} size="sm" />
+          <OpenChatAction proposalId={contract.proposal_id} />
         </Row>
         <ContractTotals contract={contract} />
       </Card>

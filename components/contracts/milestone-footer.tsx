@@ -12,7 +12,8 @@ export function MilestoneFooter({ contract, actions }: ContractActionProps) {
   const { t } = useTranslation();
 
   function findMilestone(name: MilestoneActionName) {
-    return contract.milestones.find((milestone) => milestone.allowed_actions.includes(name));
+    const candidates = contract.milestones.filter((item) => item.allowed_actions.includes(name));
+    return candidates.find(({ id }) => id === contract.next_step?.milestone_id) ?? candidates[0];
   }
 
   const milestoneToReview = findMilestone('approve');

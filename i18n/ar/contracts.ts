@@ -75,6 +75,7 @@ export const contracts = {
     drop: 'حذف المرحلة',
     add_milestone: 'اقتراح مرحلة جديدة',
     end: 'إنهاء العقد',
+    rehire: 'دعوة المستقل إلى مشروع آخر',
     viewJob: 'عرض المشروع',
     goBack: 'تراجع',
   },

@@ -75,6 +75,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
     drop: 'Remove milestone',
     add_milestone: 'Propose a new milestone',
     end: 'End contract',
+    rehire: 'Invite to another job',
     viewJob: 'View job',
     goBack: 'Go back',
   },

@@ -14,13 +14,14 @@ from django.utils import timezone
 from PIL import Image
 
 from dev.seed.jobs import SAMPLE_JOBS, build_content, get_job
-from dev.seed.payments import fund_milestone, hire_and_fund
+from dev.seed.payments import fund_milestone, hire_and_fund, use_seed_gateway
 from dev.seed.people import get_person
 from mithaq.contracts.models import Contract
 from mithaq.contracts.services import amendments, delivery, settlement
 from mithaq.core.business_time import get_business_date
 from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.release import approve_milestone, auto_release_milestone
+from mithaq.escrow.tasks.payments import send_due_refunds
 from mithaq.files.services import store_file
 from mithaq.jobs.models import Job, JobStatus
 from mithaq.jobs.services import create_job
@@ -110,6 +111,8 @@ def apply_event(key: str, seq: int, event: dict[str, Any]) -> None:
             )
         case "refund":
             refund_milestone(user=freelancer, milestone_id=milestone.id)
+            with use_seed_gateway:
+                send_due_refunds()
         case "drop":
             settlement.drop_milestone(user=employer, milestone_id=milestone.id)
         case action:

@@ -183,7 +183,6 @@ class ContractDetailSerializer(ContractSummarySerializer):
     milestones = MilestoneSerializer(many=True)
     amendments = AmendmentSerializer(many=True, help_text="The open ones.")
     auto_release_days = serializers.SerializerMethodField()
-    holding_days = serializers.SerializerMethodField()
     allowed_actions = serializers.SerializerMethodField()
 
     class Meta(ContractSummarySerializer.Meta):
@@ -194,15 +193,11 @@ class ContractDetailSerializer(ContractSummarySerializer):
             "milestones",
             "amendments",
             "auto_release_days",
-            "holding_days",
             "allowed_actions",
         ]
 
     def get_auto_release_days(self, contract: Contract) -> int:
         return settings.AUTO_RELEASE_PERIOD.days
-
-    def get_holding_days(self, contract: Contract) -> int:
-        return settings.HOLDING_PERIOD.days
 
     @extend_schema_field(describe_actions(rules.ContractAction.choices))
     def get_allowed_actions(self, contract: Contract) -> list[rules.ContractAction]:
