@@ -43,11 +43,14 @@ test('acceptance check 7: approved work is 270 pending, then available after 3 d
   await expect(getText(employerPage, 'دُفعت في')).toBeVisible();
 
   await freelancerPage.goto('/wallet');
+  const availableBalance = freelancerPage
+    .getByTestId('available-balance')
+    .filter({ visible: true });
   await expect(freelancerPage.getByTestId('pending-balance')).toContainText('270');
-  await expect(freelancerPage.getByTestId('available-balance')).not.toContainText('270');
+  await expect(availableBalance).not.toContainText('270');
   await advanceClock(3 * DAY);
   await freelancerPage.reload();
-  await expect(freelancerPage.getByTestId('available-balance')).toContainText('270');
+  await expect(availableBalance).toContainText('270');
   expect(await getBalance(freelancer)).toMatchObject({ available: '270.00', pending: '0.00' });
 });
 

@@ -3749,9 +3749,6 @@ components:
         auto_release_days:
           type: integer
           readOnly: true
-        holding_days:
-          type: integer
-          readOnly: true
         allowed_actions:
           type: array
           items:
@@ -3766,7 +3763,6 @@ components:
       - employer
       - ended_at
       - freelancer
-      - holding_days
       - hourly_rate
       - id
       - job_id
