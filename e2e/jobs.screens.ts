@@ -52,7 +52,7 @@ test('job form', async ({ openApp, capture, t, locale }) => {
 
   await getButton(page, t('jobs.actions.post')).click();
   await getInput(page, t('jobs.fields.title')).fill(JOB_TITLE);
-  await selectOption(page, t('jobs.fields.category'), locale === 'ar' ? 'تصميم' : 'Design');
+  await selectOption(page, t('jobs.fields.category'), locale === 'ar' ? 'الجرافيكي' : 'Graphic');
   await page.getByRole('checkbox', { name: 'Illustrator' }).click();
   await getInput(page, t('jobs.fields.description')).fill(JOB_DESCRIPTION);
   await capture(page, 'job-form');

@@ -59,8 +59,9 @@ export function getOwnJobCountsQuery() {
   });
 }
 
-export function createJob(body: JobInput) {
-  return writeResources(CHANGED_RESOURCES, unwrapReply(api.POST('/jobs', { body })));
+export function createJob(body: JobInput, idempotencyKey: string) {
+  const params = { header: { 'Idempotency-Key': idempotencyKey } };
+  return writeResources(CHANGED_RESOURCES, unwrapReply(api.POST('/jobs', { params, body })));
 }
 
 export function updateJob(jobId: string, body: JobInput) {

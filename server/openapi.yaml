@@ -1462,6 +1462,11 @@ paths:
                 $ref: '#/components/schemas/ErrorReply'
     post:
       operationId: jobs_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - jobs
       requestBody:

@@ -57,9 +57,7 @@ function JobHeading({ job }: { job: Job }) {
           {category ? `${category.label} · ${age}` : age}
         </Text>
       </Row>
-      {job.status !== 'open' && (
-        <Notice tone="primary" message={t(`jobs.detail.notices.${job.status}`)} />
-      )}
+      {job.status !== 'open' && <Notice message={t(`jobs.detail.notices.${job.status}`)} />}
     </Column>
   );
 }
@@ -74,10 +72,14 @@ function JobTerms({ job }: { job: Job }) {
         </Text>
         <JobBudget job={job} variant="title" />
       </Column>
-      <Divider />
-      <SummaryRow label={t('jobs.detail.proposals')}>
-        {t('jobs.proposalCount', { count: job.proposal_count })}
-      </SummaryRow>
+      {job.status !== 'draft' && (
+        <>
+          <Divider />
+          <SummaryRow label={t('jobs.detail.proposals')}>
+            {t('jobs.proposalCount', { count: job.proposal_count })}
+          </SummaryRow>
+        </>
+      )}
       {job.deadline !== null && (
         <SummaryRow label={t('jobs.fields.deadline')}>{formatDate(job.deadline)}</SummaryRow>
       )}

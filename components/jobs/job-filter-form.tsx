@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/button';
 import { Chip, type Option } from '@/components/ui/choices';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Form, SubmitButton, useFormField } from '@/components/ui/form';
-import { Row } from '@/components/ui/layout';
+import { Divider, Row } from '@/components/ui/layout';
 import { useOptionalUser } from '@/hooks/use-session';
 import { getCurrencySymbol, type Currency } from '@/i18n/money';
 import type { JobFilters } from '@/repositories/job-repository';
@@ -92,6 +92,7 @@ export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
           label: t(`jobs.filters.periods.${name}`),
         }))}
       />
+      <Divider />
       <SubmitButton label={t('jobs.filters.apply')} requiresNetwork={false} />
       <Button
         label={t('jobs.filters.reset')}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { invalidateResources } from '@/api/query-client';
 import { OwnJobCard } from '@/components/jobs/own-job-card';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipBar } from '@/components/ui/choices';
@@ -59,6 +60,7 @@ function OwnJobList({ status }: { status: JobStatus }) {
   return (
     <PagedList
       query={query}
+      onRefresh={() => invalidateResources(['jobs'])}
       renderItem={(job) => <OwnJobCard job={job} />}
       empty={
         <StateMessage

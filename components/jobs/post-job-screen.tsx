@@ -1,16 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { JobForm } from '@/components/jobs/job-form';
-import { createBlankValues, createValuesFromJob } from '@/components/jobs/job-form-values';
+import {
+  createBlankValues,
+  createValuesFromJob,
+  type JobFormValues,
+} from '@/components/jobs/job-form-values';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createJob, getJobQuery, type Job } from '@/repositories/job-repository';
 
-type PostJobScreenProps = {
+type SaveProps = { onSaved: (job: Job) => void };
+
+type PostJobScreenProps = SaveProps & {
   /** A closed or filled job whose content the new one starts from. */
   repostedJobId?: string;
-  onSaved: (job: Job) => void;
 };
 
 export function PostJobScreen({ repostedJobId, onSaved }: PostJobScreenProps) {
@@ -20,27 +26,27 @@ export function PostJobScreen({ repostedJobId, onSaved }: PostJobScreenProps) {
       {repostedJobId ? (
         <RepostForm jobId={repostedJobId} onSaved={onSaved} />
       ) : (
-        <JobForm
-          initialValues={createBlankValues(currency)}
-          saveJob={createJob}
-          onSaved={onSaved}
-        />
+        <NewJobForm initialValues={createBlankValues(currency)} onSaved={onSaved} />
       )}
     </Screen>
   );
 }
 
-function RepostForm({ jobId, onSaved }: { jobId: string; onSaved: (job: Job) => void }) {
+function RepostForm({ jobId, onSaved }: SaveProps & { jobId: string }) {
   const query = useQuery(getJobQuery(jobId));
   return (
     <QueryView query={query}>
       {(job) => (
-        <JobForm
+        <NewJobForm
           initialValues={{ ...createValuesFromJob(job), deadline: '' }}
-          saveJob={createJob}
           onSaved={onSaved}
         />
       )}
     </QueryView>
   );
+}
+
+function NewJobForm(props: SaveProps & { initialValues: JobFormValues }) {
+  const sendWithKey = useIdempotencyKey();
+  return <JobForm {...props} saveJob={(input) => sendWithKey((key) => createJob(input, key))} />;
 }

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
 export type SelectFieldProps<Value extends string> = FieldProps & {
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { description?: string })[];
   value: Value | '';
   onChange: (value: Value) => void;
 };
@@ -43,6 +43,7 @@ export function SelectField<Value extends string>({
               key={option.value}
               variant="row"
               title={option.label}
+              description={option.description}
               isSelected={option.value === value}
               onPress={() => selectOption(option)}
             />

@@ -35,8 +35,8 @@ export const jobs = {
     description: 'وصف المشروع',
     budgetType: 'نوع الميزانية',
     currency: 'العملة',
-    budgetMin: 'الحد الأدنى',
-    budgetMax: 'الحد الأعلى',
+    budgetMin: 'أقل مبلغ',
+    budgetMax: 'أعلى مبلغ',
     deadline: 'موعد التسليم',
     attachments: 'المرفقات',
   },
@@ -48,7 +48,7 @@ export const jobs = {
     postedJobs: 'مشاريع نشرها',
     filledJobs: 'وظّف فيها',
     hireRate: 'معدل التوظيف',
-    escrow: 'يودع صاحب المشروع المبلغ في الضمان قبل أن تبدأ العمل.',
+    escrow: 'يُحفظ المبلغ في الضمان قبل أن تبدأ العمل.',
     signInForAttachments: 'سجّل الدخول لفتح المرفقات',
     notices: {
       draft: 'هذه مسودة لا يراها غيرك. أكملها وانشرها لتصلك العروض.',
@@ -109,7 +109,7 @@ export const jobs = {
   },
   errors: {
     budget_currency_required: 'اختر عملة الميزانية.',
-    budget_range_reversed: 'يجب ألّا يقل عن الحد الأدنى.',
+    budget_range_reversed: 'أدخل مبلغًا لا يقل عن الأول.',
     daily_job_limit: 'بلغت الحد اليومي للمشاريع ({{limit}}). يمكنك النشر غدًا.',
     job_deadline_passed: 'مضى هذا التاريخ. اختر اليوم أو يومًا بعده.',
     job_pricing_locked: 'لا يمكن تغيير نوع الميزانية أو العملة بعد النشر.',

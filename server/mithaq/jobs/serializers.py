@@ -1,10 +1,12 @@
 from typing import Any
+from uuid import UUID
 
 from django.db import models
 from rest_framework import serializers
 
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.core.search import normalize_search_text
+from mithaq.core.validation import validate_input
 from mithaq.jobs.filters import check_budget_order
 from mithaq.jobs.models import (
     MAX_ATTACHMENT_COUNT,
@@ -39,13 +41,7 @@ class JobInputSerializer(serializers.Serializer):
     """Status open also requires title, category_id, description, budget_min and budget_max."""
 
     title = serializers.CharField(required=False, allow_blank=True, max_length=MAX_TITLE_LENGTH)
-    category_id = serializers.PrimaryKeyRelatedField(
-        source="category",
-        queryset=Category.objects.all(),
-        pk_field=serializers.UUIDField(),
-        required=False,
-        allow_null=True,
-    )
+    category_id = serializers.UUIDField(source="category", required=False, allow_null=True)
     skills = serializers.ListField(
         child=serializers.CharField(max_length=MAX_SKILL_LENGTH),
         max_length=MAX_SKILL_COUNT,
@@ -67,6 +63,14 @@ class JobInputSerializer(serializers.Serializer):
     def validate_title(self, title: str) -> str:
         return " ".join(title.split())
 
+    def validate_category_id(self, category_id: UUID | None) -> Category | None:
+        category = Category.objects.filter(id=category_id).first() if category_id else None
+        if category_id and category is None:
+            raise serializers.ValidationError(
+                f"No category has id {category_id}.", "invalid_choice"
+            )
+        return category
+
     def validate_skills(self, skills: list[str]) -> list[str]:
         """Keep the first spelling of each skill."""
         skill_by_key: dict[str, str] = {}
@@ -76,9 +80,7 @@ class JobInputSerializer(serializers.Serializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["status"] == JobInputStatus.OPEN:
-            CompleteJobSerializer(data={**attrs, "category_id": attrs.get("category")}).is_valid(
-                raise_exception=True
-            )
+            validate_input(CompleteJobSerializer, {**attrs, "category_id": attrs.get("category")})
         check_budget_order(attrs)
         return attrs
 

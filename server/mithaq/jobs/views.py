@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.http import FileResponse
 from django.shortcuts import get_object_or_404
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import status
 from rest_framework.generics import GenericAPIView
 from rest_framework.permissions import AllowAny, IsAuthenticatedOrReadOnly
@@ -12,6 +12,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_optional_user, get_user
+from mithaq.core.idempotency import read_idempotency_key, run_once
 from mithaq.core.pagination import KeysetPagination
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
@@ -27,6 +28,8 @@ from mithaq.jobs.serializers import (
     JobInputSerializer,
     OwnJobsQuerySerializer,
 )
+
+OPTIONAL_KEY_HEADER = OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER)
 
 
 def read_job_input(request: Request) -> tuple[services.JobContent, str]:
@@ -63,12 +66,19 @@ class JobListView(GenericAPIView):
             return create_card_page(request, jobs, SparseFeedPagination(condition))
         return create_card_page(request, jobs.filter(condition), KeysetPagination())
 
-    @extend_schema(request=JobInputSerializer, responses={201: JobSerializer})
+    @extend_schema(
+        parameters=[OPTIONAL_KEY_HEADER], request=JobInputSerializer, responses={201: JobSerializer}
+    )
     def post(self, request: Request) -> Response:
         employer = get_user(request)
         content, job_status = read_job_input(request)
-        job = services.create_job(employer=employer, content=content, status=job_status)
-        return Response(get_job_detail(job_id=job.id, viewer=employer), status.HTTP_201_CREATED)
+
+        def create_job() -> UUID:
+            return services.create_job(employer=employer, content=content, status=job_status).id
+
+        has_key = OPTIONAL_KEY_HEADER.name in request.headers
+        job_id = run_once(read_idempotency_key(request), create_job) if has_key else create_job()
+        return Response(get_job_detail(job_id=job_id, viewer=employer), status.HTTP_201_CREATED)
 
 
 class OwnJobListView(GenericAPIView):

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.business_time import get_business_date
-from mithaq.core.tests.support import get_error, run_concurrently
+from mithaq.core.tests.support import create_idempotency_header, get_error, run_concurrently
 from mithaq.files.tests.factories import StoredFileFactory
 from mithaq.jobs.errors import DailyJobLimitError
 from mithaq.jobs.models import Job, JobStatus
@@ -30,6 +30,15 @@ def test_posted_job_is_in_feed_as_open_without_proposals(client, guest_client):
         "open",
         0,
     )
+
+
+def test_retry_with_same_key_posts_one_job(client):
+    body, headers = build_job_body(), create_idempotency_header()
+    first_id = client.post("/jobs", body, headers=headers).json()["id"]
+
+    second_id = client.post("/jobs", body, headers=headers).json()["id"]
+
+    assert (second_id, Job.objects.count()) == (first_id, 1)
 
 
 def test_guest_cannot_post(guest_client):
@@ -66,7 +75,7 @@ def test_repeated_skills_keep_their_first_spelling(client):
         ({"description": "وصف قصير"}, "description", "min_length"),
         ({"description": "ع" * 5001}, "description", "max_length"),
         ({"category_id": None}, "category_id", "null"),
-        ({"category_id": str(uuid4())}, "category_id", "does_not_exist"),
+        ({"category_id": str(uuid4())}, "category_id", "invalid_choice"),
         ({"category_id": "design"}, "category_id", "invalid"),
         ({"skills": [f"skill {index}" for index in range(11)]}, "skills", "max_length"),
         ({"budget_min": None}, "budget_min", "null"),
