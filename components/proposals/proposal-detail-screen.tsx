@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { PaymentSheet } from '@/components/payments';
 import { PushPermissionPrompt } from '@/components/notifications/push-permission';
+import { PaymentSheet } from '@/components/payments';
 import {
   describeBudget,
   describeWeeklyLimit,

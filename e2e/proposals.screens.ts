@@ -1,0 +1,105 @@
+import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
+import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
+import { createHireableProposal } from '@/e2e/support/payments';
+import { addMilestone, fillMilestone } from '@/e2e/support/proposal-form';
+import { COVER_LETTER, MILESTONE_TITLES } from '@/e2e/support/proposals';
+import { expect, test } from '@/e2e/support/test';
+import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
+
+test('fixed proposal form', async ({ openApp, capture, t }) => {
+  const job = await postJob(await registerUser('employer'), {
+    title: 'تصميم هوية بصرية لمحمصة بن',
+  });
+  const page = await openApp(await registerUser('freelancer'), `/jobs/${job.id}/propose`);
+  await getButton(page, t('proposals.form.submit')).click();
+  await capture(page, 'proposal-form-errors');
+
+  await addMilestone(page, t, { title: MILESTONE_TITLES[0], amount: '300', dueInDays: 10 });
+  const sheet = await fillMilestone(page, t, {
+    title: MILESTONE_TITLES[1],
+    amount: '300',
+    dueInDays: 20,
+  });
+  await capture(page, 'proposal-milestone-sheet');
+
+  await getButton(sheet, t('proposals.form.saveMilestone')).click();
+  await sheet.waitFor({ state: 'detached' });
+  await getInput(page, t('proposals.form.coverLetter')).fill(COVER_LETTER);
+  await expect(page.getByTestId('net-amount')).toContainText('540');
+  await capture(page, 'proposal-form');
+});
+
+test('hourly proposal form', async ({ openApp, capture, t }) => {
+  const job = await postJob(await registerUser('employer'), {
+    title: 'مصمم لمنشورات أسبوعية',
+    budget_type: 'hourly',
+    budget_min: '80',
+    budget_max: '120',
+  });
+  const page = await openApp(await registerUser('freelancer'), `/jobs/${job.id}/propose`);
+  await getInput(page, t('proposals.terms.hourlyRate')).fill('100');
+  await getInput(page, t('proposals.terms.weeklyLimit')).fill('10');
+  await expect(page.getByTestId('net-amount')).toContainText('900');
+  await capture(page, 'proposal-form-hourly');
+});
+
+test('sent proposal', async ({ openApp, capture, t }) => {
+  const { freelancer, proposal } = await createHireableProposal();
+  const page = await openApp(freelancer, `/jobs/${proposal.job.id}`);
+  await getButton(page, t('proposals.actions.openOwn')).waitFor();
+  await capture(page, 'proposal-duplicate');
+
+  await getButton(page, t('proposals.actions.openOwn')).click();
+  await getText(page, COVER_LETTER).waitFor();
+  await capture(page, 'proposal-detail');
+
+  await getButton(page, t('proposals.actions.withdraw')).click();
+  await getSheet(page, t('proposals.detail.withdrawTitle')).waitFor();
+  await capture(page, 'proposal-withdraw');
+});
+
+test('received proposals and their comparison', async ({ openApp, capture, t }) => {
+  const employer = await signInUser('employer@mithaq.test');
+  const jobs = await unwrapReply(
+    employer.api.GET('/jobs/mine', { params: { query: { status: 'open' } } }),
+  );
+  const job = jobs.results.find(({ title }) => title === JOB_TITLE);
+  const page = await openApp(employer, `/jobs/${job?.id}/proposals`);
+  await page.getByRole('tab', { name: t('proposals.received.sort.price') }).click();
+  await page.getByTestId('received-proposal').first().waitFor();
+  await capture(page, 'proposals-received');
+
+  await page.getByTestId('received-proposal').first().click();
+  await getText(page, t('proposals.detail.coverLetter')).waitFor();
+  await capture(page, 'proposal-detail-employer');
+
+  await page.goBack();
+  await getButton(page, t('proposals.comparison.start')).click();
+  for (const index of [2, 1, 0]) {
+    await page
+      .getByRole('checkbox', { name: t('proposals.comparison.select') })
+      .nth(index)
+      .click();
+  }
+  await capture(page, 'proposals-selection');
+
+  await getButton(page, t('proposals.comparison.open', { total: 3 })).click();
+  await getText(page, t('proposals.comparison.earliest')).waitFor();
+  await capture(page, 'proposals-comparison');
+});
+
+test('my proposals and invitations', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/proposals');
+  await getText(page, t('proposals.invitations.pending')).waitFor();
+  await capture(page, 'proposals-sent');
+
+  await getText(page, t('proposals.invitations.pending')).click();
+  await getButton(page, t('proposals.invitations.decline')).first().waitFor();
+  await capture(page, 'invitations');
+});
+
+test('no proposals', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('freelancer'), '/proposals');
+  await getText(page, t('proposals.sent.emptyTitle')).waitFor();
+  await capture(page, 'proposals-sent-empty');
+});
