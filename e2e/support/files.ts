@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { readFileSync } from 'node:fs';
 
 import { getButton, getSheet } from '@/e2e/support/controls';
 
@@ -7,6 +8,11 @@ export type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
 export function createPdf(name: string): TestFile {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
+}
+
+/** The app's icon, 1024 pixels a side. */
+export function createPng(name: string): TestFile {
+  return { name, mimeType: 'image/png', buffer: readFileSync('assets/images/icon.png') };
 }
 
 /** Presses `trigger`, by default an attachments field's button, and picks `files` in its sheet. */

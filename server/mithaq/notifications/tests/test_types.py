@@ -45,3 +45,20 @@ def test_languages_have_equal_placeholders(notification_type, part):
     english = get_template(notification_type, part, "en")
 
     assert get_placeholders(arabic) == get_placeholders(english)
+
+
+def normalize_route(route):
+    """Map "/(tabs)/jobs/[id]/index" and "/jobs/{job_id}?a=b" alike to "/jobs/*"."""
+    path = re.sub(r"/\(\w+\)|/index$|\?.*", "", route)
+    return re.sub(r"\[\w+\]|\{\w+\}", "*", path) or "/"
+
+
+@for_each_type
+def test_link_is_a_route_of_the_app(notification_type, settings):
+    routes_directory = settings.BASE_DIR.parent / "app"
+    routes = {
+        normalize_route(f"/{path.relative_to(routes_directory).with_suffix('').as_posix()}")
+        for path in routes_directory.rglob("*.tsx")
+    }
+
+    assert normalize_route(notification_type.link) in routes

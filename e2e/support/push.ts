@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { PushPermission } from '@/adapters/push';
+import { getSentMessages } from '@/e2e/support/dev-server';
+import type { TestUser } from '@/e2e/support/users';
+
+/** Restarts the app on a phone whose system has this answer stored. */
+export async function restartWithPushPermission(page: Page, permission: PushPermission) {
+  await page.evaluate((value) => localStorage.setItem('dev.pushPermission', value), permission);
+  await page.reload();
+}
+
+/** Restarts the app, and waits until the server knows this phone's push token. */
+export async function waitForPushRegistration(page: Page): Promise<void> {
+  await Promise.all([
+    page.waitForResponse((response) => response.url().endsWith('/devices') && response.ok()),
+    page.reload(),
+  ]);
+}
+
+export async function waitForMessage(channel: 'email' | 'push', user: TestUser) {
+  await expect.poll(() => getSentMessages(channel, user.email)).not.toEqual([]);
+  const [message] = await getSentMessages(channel, user.email);
+  if (!message) throw new Error(`No ${channel} was sent to ${user.email}.`);
+  return message;
+}
