@@ -65,5 +65,7 @@ def create_download_response(request: Request, file: StoredFile) -> FileResponse
         content_type="image/webp" if is_thumbnail else file.content_type,
     )
     response["Cache-Control"] = "private, max-age=86400"
+    # A phone's HTTP cache must not answer the next account's request.
+    response["Vary"] = "Authorization"
     response["Content-Security-Policy"] = "sandbox; default-src 'none'"
     return response

@@ -197,6 +197,12 @@ def test_uploads_are_throttled(client, monkeypatch):
     assert upload_file(client, "b.pdf").status_code == 429
 
 
+def test_download_is_cached_per_account(client):
+    attachment = upload_file(client, "a.pdf").json()
+
+    assert "Authorization" in client.get(attachment["url"])["Vary"]
+
+
 def test_guest_cannot_upload(guest_client):
     assert upload_file(guest_client, "a.pdf").status_code == 401
 
