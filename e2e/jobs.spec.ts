@@ -2,21 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import {
-  getButton,
-  getInput,
-  getSheet,
-  getText,
-  pickDate,
-  selectOption,
-} from '@/e2e/support/controls';
+import { getButton, getInput, getSheet, getText, pickDate } from '@/e2e/support/controls';
 import { getFutureDate } from '@/e2e/support/dev-server';
 import { API_URL } from '@/e2e/support/environment';
 import { attachFiles, createPdf } from '@/e2e/support/files';
-import { JOB_DESCRIPTION, JOB_TITLE, postJob } from '@/e2e/support/jobs';
+import { fillJobForm, JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser } from '@/e2e/support/users';
-import { i18n } from '@/i18n';
 
 /** The feed is shared with the other tests. */
 function createUniqueTitle(): string {
@@ -25,15 +17,6 @@ function createUniqueTitle(): string {
 
 function getCard(page: Page, title: string) {
   return page.getByRole('button', { name: title });
-}
-
-async function fillJobForm(page: Page, title: string) {
-  await getInput(page, i18n.t('jobs.fields.title')).fill(title);
-  await selectOption(page, i18n.t('jobs.fields.category'), 'التصميم الجرافيكي');
-  await getInput(page, i18n.t('jobs.fields.skills')).fill('تصميم شعارات، Illustrator');
-  await getInput(page, i18n.t('jobs.fields.description')).fill(JOB_DESCRIPTION);
-  await getInput(page, i18n.t('jobs.fields.budgetMin')).fill('٥٠٠');
-  await getInput(page, i18n.t('jobs.fields.budgetMax')).fill('800');
 }
 
 test('acceptance check 2: a posted job is in the feed, open with no proposals', async ({

@@ -1,4 +1,5 @@
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
+import { createCompletedContract, openInviteSheet } from '@/e2e/support/invitations';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { createHireableProposal } from '@/e2e/support/payments';
 import { addMilestone, fillMilestone } from '@/e2e/support/proposal-form';
@@ -102,4 +103,14 @@ test('no proposals', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('freelancer'), '/proposals');
   await getText(page, t('proposals.sent.emptyTitle')).waitFor();
   await capture(page, 'proposals-sent-empty');
+});
+
+test('invite sheet', async ({ openApp, capture, t }) => {
+  const { employer, path } = await createCompletedContract();
+  await postJob(employer, { title: 'تصميم قائمة المشروبات الشتوية' });
+  await postJob(employer, { title: 'تصميم لوحة الفرع الجديد' });
+  const page = await openApp(employer, path);
+  const sheet = await openInviteSheet(page, t);
+  await getButton(sheet, t('proposals.invite.send')).waitFor();
+  await capture(page, 'invite-sheet');
 });

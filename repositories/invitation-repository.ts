@@ -24,6 +24,7 @@ export function getInvitableJobsQuery(freelancerId: string) {
           params: { query: { freelancer_id: freelancerId, cursor } },
         }),
       ),
+    meta: { dependsOn: ['jobs'] },
   });
 }
 

@@ -36,7 +36,7 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
   }
   return (
     <Screen>
-      <Row align="flex-start" style={styles.header}>
+      <Row gap="md" align="flex-start" style={styles.header}>
         {proposals.map((proposal) => (
           <ColumnHeading key={proposal.id} proposal={proposal} />
         ))}

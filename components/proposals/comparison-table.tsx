@@ -30,7 +30,7 @@ function ComparisonRow({ label, proposals, renderCell, ranking }: ComparisonRowP
       <Text role="heading" variant="label" color="secondary">
         {label}
       </Text>
-      <Row align="flex-start">
+      <Row gap="md" align="flex-start">
         {proposals.map((proposal, index) => (
           <Column key={proposal.id} grows gap="xs" align="center">
             {renderCell(proposal)}

@@ -48,8 +48,7 @@ function isAvailable(job: InvitableJob): boolean {
 
 function InviteContent({ freelancer, onClose }: InviteProps) {
   const { t } = useTranslation();
-  // Posting or closing a job does not invalidate this list, so it is not kept between openings.
-  const query = useInfiniteQuery({ ...getInvitableJobsQuery(freelancer.id), gcTime: 0 });
+  const query = useInfiniteQuery(getInvitableJobsQuery(freelancer.id));
   const { data: jobs } = query;
   const { name } = freelancer;
 

@@ -36,11 +36,6 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const canCompare = (summary?.active_count ?? 0) >= MIN_COMPARED_COUNT;
 
-  function refetchAll() {
-    void refetchSummary();
-    return proposals.refetch();
-  }
-
   function renderControls(proposal: Proposal) {
     if (!selectedIds) {
       return (
@@ -102,7 +97,8 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
         options={{ headerRight: canCompare || selectedIds ? renderCompareToggle : undefined }}
       />
       <PagedList
-        query={{ ...proposals, refetch: refetchAll }}
+        query={proposals}
+        onRefresh={() => Promise.all([refetchSummary(), proposals.refetch()])}
         header={
           summary && <JobProposalsHeader summary={summary} filter={filter} onChange={setFilter} />
         }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OpenChatButton } from '@/components/chat/open-chat-button';
 import { Button, IconAction } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
+import { SIZES } from '@/constants/theme';
 import { sendProposalAction, type Proposal } from '@/repositories/proposal-repository';
 
 type ProposalActionsProps = { proposal: Proposal; onHire: () => void; isCompact?: boolean };
@@ -42,12 +44,12 @@ export function ProposalActions({ proposal, onHire, isCompact }: ProposalActions
         />
       )}
       <OpenChatButton proposalId={proposal.id} isCompact={isCompact} grows />
-      <ShortlistToggle proposal={proposal} />
+      <ShortlistToggle proposal={proposal} isCompact={isCompact} />
     </Row>
   );
 }
 
-function ShortlistToggle({ proposal }: { proposal: Proposal }) {
+function ShortlistToggle({ proposal, isCompact }: Omit<ProposalActionsProps, 'onHire'>) {
   const { t } = useTranslation();
   const action = proposal.is_shortlisted ? 'unshortlist' : 'shortlist';
   const toggle = useAction(async () => {
@@ -57,11 +59,15 @@ function ShortlistToggle({ proposal }: { proposal: Proposal }) {
 
   if (!proposal.allowed_actions.includes(action)) return null;
   return (
-    <IconAction
-      icon={proposal.is_shortlisted ? 'bookmark' : 'bookmark-outline'}
-      label={t(`proposals.actions.${action}`)}
-      isDisabled={toggle.isPending}
-      onPress={toggle.mutate}
-    />
+    <Column justify="center" style={!isCompact && styles.besideFullButton}>
+      <IconAction
+        icon={proposal.is_shortlisted ? 'bookmark' : 'bookmark-outline'}
+        label={t(`proposals.actions.${action}`)}
+        isDisabled={toggle.isPending}
+        onPress={toggle.mutate}
+      />
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ besideFullButton: { minHeight: SIZES.button } });

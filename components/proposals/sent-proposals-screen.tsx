@@ -23,14 +23,15 @@ export function SentProposalsScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<Proposal['status']>();
   const proposals = useInfiniteQuery(getSentProposalsQuery(status));
-  const { data: invitations } = useInfiniteQuery(getInvitationsQuery());
+  const { data: invitations, hasNextPage: hasMoreInvitations } =
+    useInfiniteQuery(getInvitationsQuery());
 
   const header = invitations?.length ? (
     <RowGroup>
       <ListRow
         icon="mail-unread-outline"
         title={t('proposals.invitations.pending')}
-        trailing={String(invitations.length)}
+        trailing={`${invitations.length}${hasMoreInvitations ? '+' : ''}`}
         onPress={() => router.push('/invitations')}
       />
     </RowGroup>

@@ -1,5 +1,9 @@
+import type { Page } from '@playwright/test';
+
 import type { Schemas } from '@/api/types';
+import { getInput, selectOption } from '@/e2e/support/controls';
 import { guestApi, unwrapReply, type TestUser } from '@/e2e/support/users';
+import { i18n } from '@/i18n';
 
 export const JOB_TITLE = 'تصميم هوية بصرية لمقهى مختص';
 export const JOB_DESCRIPTION =
@@ -21,4 +25,13 @@ export async function postJob(employer: TestUser, overrides: Schemas['JobInputRe
     ...overrides,
   };
   return unwrapReply(employer.api.POST('/jobs', { body }));
+}
+
+export async function fillJobForm(page: Page, title: string) {
+  await getInput(page, i18n.t('jobs.fields.title')).fill(title);
+  await selectOption(page, i18n.t('jobs.fields.category'), 'التصميم الجرافيكي');
+  await getInput(page, i18n.t('jobs.fields.skills')).fill('تصميم شعارات، Illustrator');
+  await getInput(page, i18n.t('jobs.fields.description')).fill(JOB_DESCRIPTION);
+  await getInput(page, i18n.t('jobs.fields.budgetMin')).fill('٥٠٠');
+  await getInput(page, i18n.t('jobs.fields.budgetMax')).fill('800');
 }

@@ -139,7 +139,6 @@ export const proposals = {
     price: 'السعر',
     rating: 'التقييم',
     delivery: 'التسليم النهائي',
-    firstPayment: 'المرحلة الأولى',
     verification: 'توثيق الهوية',
     verified: 'موثّقة',
     unverified: 'غير موثّقة',

@@ -133,7 +133,6 @@ export const proposals: EnglishStrings<typeof arabic> = {
     price: 'Price',
     rating: 'Rating',
     delivery: 'Final delivery',
-    firstPayment: 'First milestone',
     verification: 'Identity',
     verified: 'Verified',
     unverified: 'Not verified',
