@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type {
   ContractActionProps,
@@ -27,12 +28,14 @@ export function MilestoneFooter({ contract, actions }: ContractActionProps) {
             label={t('contracts.actions.approve')}
             onPress={() => actions.startAction('approve', milestoneToReview)}
           />
-          <Button
-            requiresNetwork
-            variant="secondary"
-            label={t('contracts.actions.request_changes')}
-            onPress={() => actions.startAction('request_changes', milestoneToReview)}
-          />
+          <View style={styles.secondaryAction}>
+            <Button
+              requiresNetwork
+              variant="secondary"
+              label={t('contracts.actions.request_changes')}
+              onPress={() => actions.startAction('request_changes', milestoneToReview)}
+            />
+          </View>
         </Row>
       </Footer>
     );
@@ -64,3 +67,8 @@ export function MilestoneFooter({ contract, actions }: ContractActionProps) {
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  // Large text must not squeeze out the main action.
+  secondaryAction: { maxWidth: '50%' },
+});

@@ -48,5 +48,5 @@ it("shows both shares of a ruling and the freelancer's net", () => {
 
   const { caption } = describeMilestone(milestone, createContract());
 
-  expect(caption).toMatch(/180.*للمستقل.*60%.*120.*لصاحب المشروع.*صافي ربحك.*162/);
+  expect(caption).toMatch(/180.*للمستقل.*60%.*120.*لصاحب المشروع\nصافي ربحك.*162/);
 });

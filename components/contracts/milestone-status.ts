@@ -57,10 +57,10 @@ function describeSettlement(milestone: Milestone, contract: Contract, settledAt:
   const { t } = i18n;
   const { currency } = contract;
   const date = formatDate(settledAt);
-  const parts = [];
+  const lines = [];
 
   if (milestone.split_percent_to_freelancer !== null) {
-    parts.push(
+    lines.push(
       t('contracts.timeline.ruling', {
         date,
         percent: formatPercent(String(milestone.split_percent_to_freelancer / 100)),
@@ -69,18 +69,18 @@ function describeSettlement(milestone: Milestone, contract: Contract, settledAt:
       }),
     );
   } else if (milestone.status === 'refunded') {
-    parts.push(t('contracts.timeline.refunded', { date }));
+    lines.push(t('contracts.timeline.refunded', { date }));
   } else {
-    parts.push(
+    lines.push(
       t(milestone.is_auto_released ? 'contracts.timeline.autoPaid' : 'contracts.timeline.paid', {
         date,
       }),
     );
   }
   if (contract.role === 'freelancer' && milestone.status === 'released') {
-    parts.push(
+    lines.push(
       t('contracts.timeline.net', { amount: formatMoney(milestone.earnings.net, currency) }),
     );
   }
-  return parts.join(' · ');
+  return lines.join('\n');
 }
