@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,14 +31,18 @@ export function UploadRow({ file, onUploaded, onRemove }: UploadRowProps) {
   const styles = useFileRowStyles();
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
-  const reportUpload = useEffectEvent(onUploaded);
+  // A new callback must not restart the upload.
+  const onUploadedRef = useRef(onUploaded);
+  useEffect(() => {
+    onUploadedRef.current = onUploaded;
+  });
 
   useEffect(() => {
     if (failure) return;
     const controller = new AbortController();
     const { signal } = controller;
     uploadFile(file, { onProgress: setProgress, signal }).then(
-      (attachment) => signal.aborted || reportUpload(attachment),
+      (attachment) => signal.aborted || onUploadedRef.current(attachment),
       (error: unknown) => signal.aborted || setFailure({ error }),
     );
     return () => controller.abort();

@@ -12,5 +12,6 @@ style.textContent = `
   input, textarea { outline: none; unicode-bidi: isolate; }
   textarea { field-sizing: content; }
   * { scrollbar-width: none; }
+  div:has(+ input[role='switch']) { background: white !important; }
 `;
 document.head.append(style);

@@ -52,7 +52,9 @@ def format_value(name: str, payload: dict[str, str], locale: str) -> str:
 
 
 def format_money(amount: Decimal, currency: str, locale: str) -> str:
-    number = format_decimal(amount, "#,##0.00", locale=locale, numbering_system="latn")
+    # As in the app, a whole amount shows no fraction.
+    pattern = "#,##0.00" if amount % 1 else "#,##0"
+    number = format_decimal(amount, pattern, locale=locale, numbering_system="latn")
     # CLDR ends an Arabic symbol with a dot and a direction mark, which doubles a full stop.
     arabic_symbol = get_currency_symbol(currency, Locale.ARABIC.value).rstrip(".\u200f")
     unit = arabic_symbol if locale == Locale.ARABIC else currency

@@ -22,6 +22,10 @@ def test_amount_has_latin_digits_and_its_currency(locale, currency, expected):
     assert render_value("net_amount", "1234.5", locale, currency=currency) == expected
 
 
+def test_whole_amount_has_no_fraction():
+    assert render_value("amount", "300.00", "en", currency="SAR") == "300\u00a0SAR"
+
+
 @pytest.mark.parametrize(
     ("locale", "value", "expected"),
     [
