@@ -15,7 +15,12 @@ export async function submitPassport(user: TestUser): Promise<void> {
   const form = new FormData();
   form.append('side', 'front');
   form.append('file', new Blob([new Uint8Array(ID_IMAGE.buffer)]), ID_IMAGE.name);
-  await unwrapReply(user.api.POST('/verification/images', { bodySerializer: () => form, body: { side: 'front', file: ID_IMAGE.name } }));
+  await unwrapReply(
+    user.api.POST('/verification/images', {
+      bodySerializer: () => form,
+      body: { side: 'front', file: ID_IMAGE.name },
+    }),
+  );
   const body = { document_type: 'passport', legal_name: user.name } as const;
   await unwrapReply(user.api.POST('/verification', { body }));
 }

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { VerificationScreen } from '@/components/verification/verification-screen';
+import { apiServer, http } from '@/dev/testing/api-server';
+import { renderScreen } from '@/dev/testing/render';
+import { i18n } from '@/i18n';
+import type { VerificationState } from '@/repositories/verification-repository';
+
+function renderVerification(overrides: Partial<VerificationState> = {}) {
+  const state: VerificationState = {
+    status: 'none',
+    latest: null,
+    requirements: [
+      { document_type: 'national_id', sides: ['front', 'back'] },
+      { document_type: 'passport', sides: ['front'] },
+    ],
+    ...overrides,
+  };
+  apiServer.use(http.get('/verification', ({ response }) => response(200).json(state)));
+  renderScreen(<VerificationScreen />);
+}
+
+it.each([
+  ['national_id', 2],
+  ['passport', 1],
+] as const)('asks for each missing side of a %s', async (documentType, expectedCount) => {
+  renderVerification();
+
+  fireEvent.press(await screen.findByText(i18n.t(`verification.documentTypes.${documentType}`)));
+  fireEvent.press(screen.getByRole('button', { name: i18n.t('verification.submit') }));
+
+  const errors = await screen.findAllByText(i18n.t('verification.imageRequired'));
+  expect(errors).toHaveLength(expectedCount);
+});
+
+it('shows the reason of a rejection above a new form', async () => {
+  const latest = {
+    document_type: 'passport',
+    legal_name: 'سلمى عادل محمود',
+    rejection_reason: 'الجواز منتهٍ',
+    created_at: '2027-01-10T09:00:00Z',
+  } as const;
+
+  renderVerification({ status: 'rejected', latest });
+
+  expect(await screen.findByText(latest.rejection_reason)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(latest.legal_name)).toBeOnTheScreen();
+});
+
+it.each(['pending', 'verified'] as const)('offers no form while %s', async (status) => {
+  renderVerification({ status });
+
+  await screen.findByText(i18n.t(`verification.${status}Title`));
+
+  expect(screen.queryByText(i18n.t('verification.submit'))).toBeNull();
+});

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { NewPayoutMethodScreen } from '@/components/wallet/new-payout-method-screen';
+import { PayoutMethodsScreen } from '@/components/wallet/payout-methods-screen';
+import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { renderScreen } from '@/dev/testing/render';
+import { createPayoutMethod } from '@/dev/testing/wallet';
+import { i18n } from '@/i18n';
+
+function renderMethod(method = createPayoutMethod()) {
+  apiServer.use(http.get('/payout-methods', ({ response }) => response(200).json([method])));
+  renderScreen(<PayoutMethodsScreen />);
+}
+
+it('shows why a method was rejected', async () => {
+  renderMethod(createPayoutMethod({ status: 'rejected', rejection_reason: 'الاسم مختلف' }));
+
+  expect(await screen.findByText('الاسم مختلف')).toBeOnTheScreen();
+});
+
+it('explains why a method in use cannot be removed', async () => {
+  apiServer.use(
+    http.delete('/payout-methods/{method_id}', () =>
+      createErrorResponse(409, 'payout_method_in_use'),
+    ),
+  );
+  renderMethod();
+
+  fireEvent.press(await screen.findByRole('button', { name: /إزالة/ }));
+  fireEvent.press(await screen.findByRole('button', { name: i18n.t('payoutMethods.remove') }));
+
+  const message = i18n.t('payoutMethods.errors.payout_method_in_use');
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('reports a mistyped IBAN before asking for the password', async () => {
+  apiServer.use(
+    http.get('/payout-methods/ewallets', ({ response }) => response(200).json([])),
+    http.post('/payout-methods/check', () =>
+      createErrorResponse(400, 'iban_checksum', { attr: 'number' }),
+    ),
+  );
+  renderScreen(<NewPayoutMethodScreen />);
+
+  const input = await screen.findByLabelText(i18n.t('payoutMethods.numbers.iban'));
+  fireEvent.changeText(input, 'SA0380000000608010167518');
+  fireEvent.press(screen.getByRole('button', { name: i18n.t('payoutMethods.submit') }));
+
+  expect(await screen.findByText(i18n.t('payoutMethods.errors.iban_checksum'))).toBeOnTheScreen();
+  expect(screen.queryByText(i18n.t('auth.identity.title'))).toBeNull();
+});
