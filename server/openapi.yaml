@@ -5796,12 +5796,7 @@ components:
           $ref: '#/components/schemas/CaseQueue'
         open_count:
           type: integer
-        oldest_created_at:
-          type: string
-          format: date-time
-          nullable: true
       required:
-      - oldest_created_at
       - open_count
       - queue
     ReadMark:

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Min, QuerySet
+from django.db.models import Count, QuerySet
 from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import User
@@ -24,15 +24,9 @@ def list_open_cases(*, agent: User, queue: CaseQueue) -> QuerySet[Case]:
 
 
 def summarize_queues(agent: User) -> list[dict[str, Any]]:
-    return [
-        {
-            "queue": queue,
-            **list_open_cases(agent=agent, queue=queue).aggregate(
-                open_count=Count("id"), oldest_created_at=Min("created_at")
-            ),
-        }
-        for queue in CaseQueue
-    ]
+    open_cases = list_visible_cases(agent).filter(closed_at=None)
+    counts = dict(open_cases.values_list("queue").annotate(Count("id")))
+    return [{"queue": queue, "open_count": counts.get(queue, 0)} for queue in CaseQueue]
 
 
 def get_case(*, agent: User, case_id: UUID) -> Case:

@@ -15,7 +15,6 @@ MAX_HISTORY_LENGTH = 50
 class QueueSummarySerializer(serializers.Serializer):
     queue = serializers.ChoiceField(CaseQueue.choices)
     open_count = serializers.IntegerField()
-    oldest_created_at = serializers.DateTimeField(allow_null=True)
 
 
 class CaseQuerySerializer(serializers.Serializer):
