@@ -20,7 +20,7 @@ export function OwnJobCard({ job }: { job: JobSummary }) {
       <Column gap="xs">
         <Row align="flex-start">
           <Column grows>
-            <UserText variant="heading" numberOfLines={2}>
+            <UserText variant="heading" align="start" numberOfLines={2}>
               {job.title || t('jobs.untitled')}
             </UserText>
           </Column>
