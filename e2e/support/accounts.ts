@@ -1,0 +1,22 @@
+import { expect, type Page } from '@playwright/test';
+import { randomInt } from 'node:crypto';
+
+import { getInput } from '@/e2e/support/controls';
+import { getSentMessages } from '@/e2e/support/dev-server';
+import { i18n } from '@/i18n';
+
+export function createPhoneNumber() {
+  const subscriberNumber = `55${randomInt(1_000_000, 9_999_999)}`;
+  return { local: `0${subscriberNumber}`, international: `+966${subscriberNumber}` };
+}
+
+/** Waits for the first message to `recipient`, and returns its six-digit code. */
+export async function waitForCode(channel: 'email' | 'sms', recipient: string): Promise<string> {
+  await expect.poll(() => getSentMessages(channel, recipient)).not.toEqual([]);
+  const [message] = await getSentMessages(channel, recipient);
+  return message?.body.match(/\d{6}/)?.[0] ?? '';
+}
+
+export async function enterCode(page: Page, code: string): Promise<void> {
+  await getInput(page, i18n.t('auth.fields.code')).fill(code);
+}
