@@ -65,7 +65,7 @@ type StepProps = { checkout: Checkout };
 export function CheckoutSteps(props: StepProps & { failureReason?: Payment['failure_reason'] }) {
   const { checkout, failureReason } = props;
   const { t } = useTranslation();
-  const { values, isSubmitting, setFieldValue } = useFormikContext<CheckoutValues>();
+  const { values, setFieldValue } = useFormikContext<CheckoutValues>();
   const isReadyToPay = values.step === 'card' || values.method === 'applepay';
 
   return (
@@ -75,7 +75,7 @@ export function CheckoutSteps(props: StepProps & { failureReason?: Payment['fail
       ) : (
         <MethodStep checkout={checkout} />
       )}
-      {failureReason && !isSubmitting && (
+      {failureReason && (
         <Notice
           tone="danger"
           title={t('payments.failureTitle')}

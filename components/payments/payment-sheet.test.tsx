@@ -154,6 +154,18 @@ describe('card payment', () => {
     expect(screen.getByLabelText(t('payments.card.expiry'))).toHaveDisplayValue('12/39');
   });
 
+  it('drops an earlier decline when the next outcome is unknown', async () => {
+    serveHire(DECLINED, HttpResponse.error());
+    renderHire();
+    await payByCard();
+    await screen.findByText(t('payments.failures.declined'));
+
+    await pressButton(t('payments.actions.hire'));
+
+    await screen.findByText(t('common.errors.network_unreachable'));
+    expect(screen.queryByText(t('payments.failures.declined'))).toBeNull();
+  });
+
   it.each([
     ['a lost reply', HttpResponse.error(), 'common.errors.network_unreachable', 1],
     ['a decline', DECLINED, 'payments.failures.declined', 2],

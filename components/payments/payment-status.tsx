@@ -10,6 +10,7 @@ import { Money } from '@/components/ui/money';
 import { Notice } from '@/components/ui/notice';
 import { StateMessage } from '@/components/ui/state-message';
 import { useAction } from '@/components/ui/toast';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useColors } from '@/hooks/use-theme';
 import { formatMoney } from '@/i18n/money';
 import { cancelPayment, type Payment } from '@/repositories/payment-repository';
@@ -19,6 +20,7 @@ type PaymentPendingProps = { payment: Payment; onOpenPage: (url: string) => void
 export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isOnline = useIsOnline();
   const cancellation = useAction(() => cancelPayment(payment.id));
   const amount = formatMoney(payment.total, payment.currency, { showsCents: true });
 
@@ -31,7 +33,15 @@ export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
           title={t('payments.confirming.title')}
           message={t('payments.confirming.body', { amount })}
         />
-        <ActivityIndicator aria-label={t('common.states.loading')} color={colors.primary} />
+        {isOnline ? (
+          <ActivityIndicator aria-label={t('common.states.loading')} color={colors.primary} />
+        ) : (
+          <Notice
+            tone="neutral"
+            icon="cloud-offline-outline"
+            message={t('payments.confirming.offline')}
+          />
+        )}
         <Notice icon="notifications-outline" message={t('payments.confirming.note')} />
       </>
     );

@@ -24,8 +24,12 @@ export function usePaymentFlow(target: PaymentTarget, isActive: boolean) {
 
   // A payment that an earlier checkout or a lost reply left in flight is resumed, not repeated.
   const [trackedPayment, setTrackedPayment] = useState<Payment | null>(null);
+  const [resumedPaymentId, setResumedPaymentId] = useState<string | null>(null);
   const paymentInFlight = checkoutQuery.data?.payment_in_flight;
-  if (paymentInFlight && !trackedPayment) setTrackedPayment(paymentInFlight);
+  if (paymentInFlight && paymentInFlight.id !== resumedPaymentId) {
+    setResumedPaymentId(paymentInFlight.id);
+    setTrackedPayment(paymentInFlight);
+  }
   const { data: payment } = useQuery({
     ...getPaymentStatusQuery(trackedPayment),
     subscribed: isActive,
@@ -35,13 +39,15 @@ export function usePaymentFlow(target: PaymentTarget, isActive: boolean) {
     mutationFn: (order: PaymentOrder) => sendWithKey((key) => createPayment(target, order, key)),
     // The variables hold the card, so they leave the cache with the sheet.
     gcTime: 0,
+    onMutate: () => setTrackedPayment(null),
     onSuccess: (createdPayment) => {
       setTrackedPayment(createdPayment);
       if (createdPayment.action_url) pageOpening.mutate(createdPayment.action_url);
     },
     onError: (error) => {
+      if (isRetryableError(error)) return;
       void checkoutQuery.refetch();
-      if (!isRetryableError(error)) void invalidatePaymentResources();
+      void invalidatePaymentResources();
     },
   });
 

@@ -53,6 +53,7 @@ export const payments: EnglishStrings<typeof arabic> = {
   confirming: {
     title: 'Confirming your payment',
     body: 'We’re waiting for your bank’s answer on {{amount}}. There’s no need to pay again.',
+    offline: 'You’re offline. The result will show once you reconnect.',
     note: 'You can close this. We’ll notify you of the result.',
   },
   success: {

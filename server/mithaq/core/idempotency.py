@@ -25,12 +25,12 @@ class IdempotencyKey:
     request_digest: str = ""
 
 
-def read_idempotency_key(request: Request) -> IdempotencyKey:
+def read_idempotency_key(request: Request, *, redacted_body: object = None) -> IdempotencyKey:
+    """`redacted_body` replaces a body that must not be stored even as a digest."""
     value = request.headers.get("Idempotency-Key", "")
     if not 0 < len(value) <= MAX_KEY_LENGTH:
         raise IdempotencyKeyRequiredError(limit=MAX_KEY_LENGTH)
-    # The digest is keyed because a body can hold a card number.
-    content = json.dumps([request.path, request.data], sort_keys=True)
+    content = json.dumps([request.path, redacted_body or request.data], sort_keys=True)
     digest = salted_hmac("idempotency", content, algorithm="sha256").hexdigest()
     return IdempotencyKey(user_id=UUID(str(request.user.pk)), value=value, request_digest=digest)
 

@@ -4,6 +4,7 @@ import pytest
 from django.db import connection
 
 from dev.fake_gateway.cards import FakeCard, create_card
+from mithaq.core.models import IdempotencyRecord
 from mithaq.core.tests.support import get_error
 from mithaq.escrow.cards import parse_card_expiry
 from mithaq.escrow.models import Payment
@@ -78,6 +79,15 @@ def test_database_holds_neither_card_number_nor_gateway_reference(employer_clien
         (stored_text,) = cursor.fetchone()
     assert FakeCard.REQUIRES_3D_SECURE not in stored_text
     assert Payment.objects.get().gateway_ref not in stored_text
+
+
+def test_idempotency_digest_does_not_depend_on_security_code(employer_client, proposal):
+    for security_code in ("123", "456"):
+        card = build_card(FakeCard.MADA_DECLINED, security_code=security_code)
+        post_hire(employer_client, proposal, card=card)
+
+    first_digest, second_digest = IdempotencyRecord.objects.values_list("request_digest")
+    assert first_digest == second_digest
 
 
 def test_card_repr_shows_last_four_digits_only():

@@ -137,6 +137,15 @@ def test_repeated_idempotency_key_charges_once(employer_client, proposal):
     assert count_gateway_charges() == 1
 
 
+def test_idempotency_key_reused_with_other_card_is_refused(employer_client, proposal):
+    headers = create_idempotency_header()
+    post_hire(employer_client, proposal, FakeCard.MADA_DECLINED, headers)
+
+    response = post_hire(employer_client, proposal, FakeCard.MADA_APPROVED, headers)
+
+    assert get_error(response)["code"] == "idempotency_key_reused"
+
+
 def test_missing_idempotency_key_is_refused(employer_client, proposal):
     response = post_hire(employer_client, proposal, headers={"Idempotency-Key": ""})
 

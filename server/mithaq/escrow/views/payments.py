@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
-from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key
+from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, IdempotencyKey, read_idempotency_key
 from mithaq.core.validation import validate_input
 from mithaq.escrow.checkout import get_funding_checkout, get_hire_checkout
 from mithaq.escrow.models import Payment
@@ -29,8 +29,14 @@ from mithaq.escrow.serializers import (
     HireTargetSerializer,
     PaymentSerializer,
 )
-from mithaq.escrow.services.payments import fund_contract, hire_freelancer
+from mithaq.escrow.services.payments import PaymentOrder, fund_contract, hire_freelancer
 from mithaq.escrow.services.status_checks import cancel_payment, check_payment_status
+
+
+def read_payment_key(request: Request, order: PaymentOrder) -> IdempotencyKey:
+    """The stored digest covers only the card's last four digits."""
+    last_four = order.card.last_four if order.card else None
+    return read_idempotency_key(request, redacted_body={**request.data, "card": last_four})
 
 
 class HireCheckoutView(APIView):
@@ -50,10 +56,10 @@ class HireView(APIView):
     @sensitive_variables()
     def post(self, request: Request, id: UUID) -> Response:
         """A declined payment is recorded too: the reply's status holds the outcome."""
+        proposal = get_employer_proposal(user=get_user(request), proposal_id=id)
+        data = validate_input(HireSerializer, request.data)
         payment = hire_freelancer(
-            proposal=get_employer_proposal(user=get_user(request), proposal_id=id),
-            key=read_idempotency_key(request),
-            **validate_input(HireSerializer, request.data),
+            proposal=proposal, key=read_payment_key(request, data["order"]), **data
         )
         return Response(PaymentSerializer(payment).data, status=status.HTTP_201_CREATED)
 
@@ -94,7 +100,7 @@ class ContractPaymentsView(ListAPIView):
                 contract=contract, milestone_id=data.get("milestone_id")
             ),
             order=data["order"],
-            key=read_idempotency_key(request),
+            key=read_payment_key(request, data["order"]),
         )
         return Response(PaymentSerializer(payment).data, status=status.HTTP_201_CREATED)
 
