@@ -1,0 +1,50 @@
+import { createChat, getBubbles, getComposer, sendMessage } from '@/e2e/support/chat';
+import { getText } from '@/e2e/support/controls';
+import { attachFiles, createPdf } from '@/e2e/support/files';
+import { test } from '@/e2e/support/test';
+import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
+
+test('chat list and thread', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/messages');
+  await getText(page, 'متجر إلكتروني للعطور').waitFor();
+  await capture(page, 'chat-list');
+
+  await getText(page, 'متجر إلكتروني للعطور').click();
+  await getBubbles(page).first().waitFor();
+  const peerPage = await openApp(await signInUser('omar@mithaq.test'), page.url());
+  await getText(peerPage, t('chat.roles.employer')).waitFor();
+  await getComposer(peerPage, t).fill('بانتظارك');
+  await getText(page, t('chat.typing')).waitFor();
+  await capture(page, 'chat-thread');
+});
+
+test('thread with an image', async ({ openApp, capture }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/messages');
+  await getText(page, 'تصميم قائمة مشروبات ولوحات عرض').click();
+  await getBubbles(page).first().waitFor();
+  await capture(page, 'chat-image');
+});
+
+test('empty, queued and failed', async ({ openApp, capture, t }) => {
+  const { employer, freelancer, chatPath } = await createChat();
+  const page = await openApp(freelancer, chatPath);
+  await getText(page, t('chat.thread.emptyTitle')).waitFor();
+  await capture(page, 'chat-empty');
+
+  await page.context().setOffline(true);
+  await sendMessage(page, t, 'السلام عليكم، هذه نماذج من أعمالي السابقة.');
+  await attachFiles(page, t, [createPdf('نماذج الأعمال.pdf')]);
+  await getComposer(page, t).fill('ويسعدني أن أجيب عن أي سؤال بخصوص المدة أو عدد التعديلات.');
+  await capture(page, 'chat-offline');
+
+  await unwrapReply(employer.api.POST('/blocks', { body: { user_id: freelancer.id } }));
+  await page.context().setOffline(false);
+  await getText(page, t('chat.thread.closed')).waitFor();
+  await capture(page, 'chat-closed');
+});
+
+test('no chats', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('freelancer'), '/messages');
+  await getText(page, t('chat.list.emptyTitle')).waitFor();
+  await capture(page, 'chat-list-empty');
+});
