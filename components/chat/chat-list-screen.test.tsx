@@ -1,0 +1,49 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { clearOutbox, enqueueMessage } from '@/api/outbox';
+import { ChatListScreen } from '@/components/chat/chat-list-screen';
+import { apiServer, http } from '@/dev/testing/api-server';
+import { CHAT_ID, createChat, createMessage } from '@/dev/testing/chat';
+import { getCurrentHref, renderScreen } from '@/dev/testing/render';
+import { i18n } from '@/i18n';
+import type { Chat } from '@/repositories/chat-repository';
+
+const chat = createChat({ last_message: createMessage(1, { text: 'أهلًا' }), unread_count: 3 });
+
+function renderChats(results: Chat[]) {
+  apiServer.use(http.get('/chats', ({ response }) => response(200).json({ next: null, results })));
+  renderScreen(<ChatListScreen />);
+}
+
+afterEach(() => act(clearOutbox));
+
+it("shows a chat's unread count", async () => {
+  renderChats([chat]);
+
+  expect(await screen.findByLabelText(i18n.t('chat.unreadCount', { total: 3 }))).toBeOnTheScreen();
+});
+
+it('opens the thread of a pressed row', async () => {
+  renderChats([chat]);
+
+  fireEvent.press(await screen.findByText('أهلًا'));
+
+  expect(getCurrentHref()).toBe(`/chats/${CHAT_ID}`);
+});
+
+it('previews an unsent message in place of the last one', async () => {
+  enqueueMessage(CHAT_ID, { text: 'سأتصل بك' });
+
+  renderChats([chat]);
+
+  expect(await screen.findByText('سأتصل بك')).toBeOnTheScreen();
+  expect(screen.getByLabelText(i18n.t('chat.status.queued'))).toBeOnTheScreen();
+});
+
+it('leads a freelancer without chats to the job feed', async () => {
+  renderChats([]);
+
+  fireEvent.press(await screen.findByText(i18n.t('chat.list.emptyAction.freelancer')));
+
+  expect(getCurrentHref()).toBe('/jobs');
+});
