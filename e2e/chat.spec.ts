@@ -134,7 +134,9 @@ test('scrolling back loads history beyond the first page', async ({ openApp, t }
   await getText(reader, 'رسالة رقم 55.').waitFor();
 
   await expect(async () => {
-    await reader.getByTestId('message-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await reader
+      .getByTestId('message-list')
+      .evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(getText(reader, 'رسالة رقم 1.')).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 30_000 });
 });

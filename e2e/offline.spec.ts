@@ -87,6 +87,8 @@ test('a second account on the phone finds nothing of the first', async ({ openAp
 
   await expect(getText(page, t('chat.list.emptyTitle'))).toBeVisible();
   const storage = await readDeviceStorage(page);
-  expect([SENT_TEXT, QUEUED_TEXT, employer.id].filter((text) => storage.includes(text))).toEqual([]);
+  expect([SENT_TEXT, QUEUED_TEXT, employer.id].filter((text) => storage.includes(text))).toEqual(
+    [],
+  );
   expect(await getStoredTexts(employer, chatId)).toEqual([SENT_TEXT]);
 });

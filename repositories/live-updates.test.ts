@@ -34,7 +34,10 @@ beforeEach(async () => {
 afterEach(() => stopLiveUpdates());
 
 it('invalidates only the queries of a changed resource', async () => {
-  await getLastSocket().emitFrame({ event: 'resource.changed', data: { resources: ['contracts'] } });
+  await getLastSocket().emitFrame({
+    event: 'resource.changed',
+    data: { resources: ['contracts'] },
+  });
 
   expect(getInvalidatedResources()).toEqual(['contracts']);
 });

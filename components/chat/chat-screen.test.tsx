@@ -71,7 +71,11 @@ it('marks own messages as read up to the peer’s read mark, and as sent after i
 it('shows one separator per day', async () => {
   const yesterday = new Date(Date.now() - 24 * 60 * 60 * 1000).toISOString();
 
-  await renderThread([createMessage(1, { created_at: yesterday }), createMessage(2), createMessage(3)]);
+  await renderThread([
+    createMessage(1, { created_at: yesterday }),
+    createMessage(2),
+    createMessage(3),
+  ]);
 
   expect(screen.getAllByText(i18n.t('common.time.yesterday'))).toHaveLength(1);
   expect(screen.getAllByText(i18n.t('common.time.today'))).toHaveLength(1);
@@ -175,7 +179,11 @@ it('does not re-render the message list on a keystroke', async () => {
 });
 
 it.each([
-  [{ contract_id: 'contract-1', escrow_amount: '3000.00' }, /3,000.* في الضمان/, '/contracts/contract-1'],
+  [
+    { contract_id: 'contract-1', escrow_amount: '3000.00' },
+    /3,000.* في الضمان/,
+    '/contracts/contract-1',
+  ],
   [{}, /تفاصيل العرض/, '/proposals/proposal-1'],
 ])('opens the subject of %j from the bar', async (chat, label, expectedHref) => {
   await renderThread([], chat);

@@ -9,15 +9,16 @@ from mithaq.files.models import StoredFile
 from mithaq.ledger.models import EscrowAccount
 from mithaq.proposals.models import Proposal
 
-
-def build_can_send_condition() -> Q:
-    """A block or a suspension closes a chat, unless its contract is running."""
-    blocks = Block.objects.filter(
-        Q(blocker=OuterRef("user"), blocked=OuterRef("peer"))
-        | Q(blocker=OuterRef("peer"), blocked=OuterRef("user"))
-    )
-    are_unsuspended = Q(user__suspended_at=None, peer__suspended_at=None)
-    return Q(chat__is_contract_running=True) | Q(are_unsuspended, ~Exists(blocks))
+MEMBER_BLOCKS = Block.objects.filter(
+    Q(blocker=OuterRef("user"), blocked=OuterRef("peer"))
+    | Q(blocker=OuterRef("peer"), blocked=OuterRef("user"))
+)
+# A condition on ChatMember: a block or a suspension closes a chat, unless its contract is running.
+CAN_SEND = Q(chat__is_contract_running=True) | Q(
+    ~Exists(MEMBER_BLOCKS),
+    user__suspended_at=None,
+    peer__suspended_at=None,
+)
 
 
 def get_memberships(*, user_id: UUID) -> QuerySet[ChatMember]:
@@ -29,7 +30,7 @@ def get_memberships(*, user_id: UUID) -> QuerySet[ChatMember]:
         .select_related("chat__proposal__job", "peer", "last_message__file")
         .defer("chat__proposal__cover_letter", "chat__proposal__job__description")
         .annotate(
-            can_send=build_can_send_condition(),
+            can_send=CAN_SEND,
             peer_read_seq=Subquery(peers.values("read_seq")),
             escrow_amount=Subquery(escrows.values("balance")),
         )
@@ -53,9 +54,7 @@ def get_party_proposal(*, user: User, proposal_id: UUID) -> Proposal:
 
 def get_reachable_peer_id(*, user_id: UUID, chat_id: UUID) -> UUID | None:
     """The other member's id, or None when the chat is closed or the user is not a member."""
-    members = ChatMember.objects.filter(
-        build_can_send_condition(), user_id=user_id, chat_id=chat_id
-    )
+    members = ChatMember.objects.filter(CAN_SEND, user_id=user_id, chat_id=chat_id)
     return members.values_list("peer_id", flat=True).first()
 
 

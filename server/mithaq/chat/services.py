@@ -155,6 +155,8 @@ def notify_unread_message(member_id: UUID) -> None:
     if member is None:
         return
     due_members.update(push_due_at=None)
+    # An open thread misses `message.new` if the sender's process died right after its commit.
+    publish_change(user_ids=[member.user_id], resources=["chats"])
     message = Message.objects.filter(chat=member.chat_id, sender=member.peer).latest("seq")
     preview = message.text or (message.file.name if message.file else "")
     send_push_only(

@@ -37,6 +37,17 @@ def test_unread_messages_send_one_push_with_the_newest_text(
     assert (push.kwargs["user_id"], push.kwargs["payload"]["preview"]) == (freelancer.id, "الثانية")
 
 
+def test_unread_message_tells_open_sockets_to_refetch(
+    chat, employer, freelancer, notify_after_delay
+):
+    create_message(chat, employer)
+
+    with patch("mithaq.chat.services.publish_change", autospec=True) as publish_change:
+        notify_after_delay()
+
+    publish_change.assert_called_once_with(user_ids=[freelancer.id], resources=["chats"])
+
+
 def test_no_push_is_sent_before_the_delay(chat, employer, send_push):
     create_message(chat, employer)
 
