@@ -80,6 +80,7 @@ test('a second account on the phone finds nothing of the first', async ({ openAp
   await expect(getText(page, t('chat.unsentWarning', { count: 1 }))).toBeVisible();
   await getButton(getSheet(page, signOutLabel), signOutLabel).click();
   await page.context().setOffline(false);
+  await getButton(page, t('auth.signIn.submit')).click();
   await getInput(page, t('auth.fields.email')).fill(secondUser.email);
   await getInput(page, t('auth.fields.password')).fill(TEST_PASSWORD);
   await getButton(page, t('auth.signIn.submit')).click();

@@ -81,7 +81,7 @@ function UploadProgress({ entry }: { entry: OutboxEntry }) {
         label={t('files.uploading', { percent: Math.round(fraction * 100) })}
         segments={[
           { value: fraction, color: 'onFill' },
-          { value: 1 - fraction, color: 'primaryMuted' },
+          { value: 1 - fraction, color: 'fillTrack' },
         ]}
       />
     </View>

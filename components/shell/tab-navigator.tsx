@@ -6,7 +6,7 @@ import { useUnreadMessageCount } from '@/components/chat/use-unread-messages';
 import { renderGuardedRoute } from '@/components/shell/route-guard';
 import { formatBadgeCount } from '@/components/ui/badges';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { FONTS, SIZES, TYPOGRAPHY } from '@/constants/theme';
+import { FONTS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useAppMode, type AppMode } from '@/hooks/use-session';
 import { useColors } from '@/hooks/use-theme';
 import type { common } from '@/i18n/ar/common';
@@ -86,7 +86,7 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...TYPOGRAPHY.label, fontFamily: FONTS.medium },
-        tabBarBadgeStyle: { fontFamily: FONTS.semibold },
+        tabBarBadgeStyle: { fontFamily: FONTS.semibold, end: -SPACING.md },
         tabBarStyle: { height: SIZES.tabBar + insets.bottom, backgroundColor: colors.surface },
       }}
     >

@@ -21,6 +21,8 @@ export async function restartOffline(page: Page, path: string): Promise<void> {
       body: Buffer.from(await response.arrayBuffer()),
     });
   });
+  // Chromium treats a fulfilled page as public, and would refuse its later requests to loopback.
+  await context.grantPermissions(['local-network-access']);
   await context.setOffline(true);
   await page.goto(path);
 }
