@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { OpenChatAction } from '@/components/chat/open-chat-button';
@@ -7,6 +8,7 @@ import { ContractTotals } from '@/components/contracts/contract-totals';
 import { MilestoneTimeline } from '@/components/contracts/milestone-timeline';
 import type { ContractActionProps } from '@/components/contracts/use-milestone-actions';
 import { ContractPayments } from '@/components/payments';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -41,6 +43,17 @@ export function ContractOverview({ contract, actions }: ContractActionProps) {
 
 function ContractNotice({ contract }: { contract: Contract }) {
   const { t } = useTranslation();
+  if (contract.status === 'awaiting_payment') {
+    return (
+      <Notice tone="warning" message={t('contracts.notices.awaitPayment')}>
+        <Button
+          isCompact
+          label={t('contracts.actions.viewProposal')}
+          onPress={() => router.push(`/proposals/${contract.proposal_id}`)}
+        />
+      </Notice>
+    );
+  }
   if (contract.ended_at) {
     const isCompleted = contract.status === 'completed';
     return (

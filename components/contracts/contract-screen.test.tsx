@@ -98,6 +98,14 @@ it('opens the submission form for the funded milestone', async () => {
   expect(getCurrentHref()).toMatch(/^\/contracts\/.+\/submit\?.*milestoneId=milestone-1/);
 });
 
+it('leads from an unpaid contract to its proposal', async () => {
+  renderContract({ role: 'employer', status: 'awaiting_payment' });
+
+  await pressButton('افتح العرض');
+
+  expect(getCurrentHref()).toBe('/proposals/proposal-1');
+});
+
 it('asks for the refund confirmation when a cancellation is accepted', async () => {
   const amendment = createAmendment({
     kind: 'cancel_milestone',

@@ -61,6 +61,7 @@ export const contracts = {
   notices: {
     completed: 'اكتمل العقد في {{date}}.',
     cancelled: 'أُلغي العقد في {{date}}.',
+    awaitPayment: 'يبدأ العقد حين تكتمل دفعته الأولى. أتمم التوظيف من صفحة العرض.',
     awaitFunding: 'لا تبدأ العمل على «{{title}}» قبل تمويلها، فالضمان يحمي المراحل المموّلة وحدها.',
   },
   actions: {
@@ -76,6 +77,7 @@ export const contracts = {
     add_milestone: 'اقتراح مرحلة جديدة',
     end: 'إنهاء العقد',
     rehire: 'دعوة المستقل إلى مشروع آخر',
+    viewProposal: 'افتح العرض',
     viewJob: 'عرض المشروع',
     goBack: 'تراجع',
   },

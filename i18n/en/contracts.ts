@@ -60,6 +60,8 @@ export const contracts: EnglishStrings<typeof arabic> = {
   notices: {
     completed: 'The contract was completed on {{date}}.',
     cancelled: 'The contract was cancelled on {{date}}.',
+    awaitPayment:
+      'The contract starts once its first payment succeeds. Finish hiring from the proposal.',
     awaitFunding:
       'Wait until “{{title}}” is funded before you start. Escrow protects funded milestones only.',
   },
@@ -76,6 +78,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
     add_milestone: 'Propose a new milestone',
     end: 'End contract',
     rehire: 'Invite to another job',
+    viewProposal: 'Open proposal',
     viewJob: 'View job',
     goBack: 'Go back',
   },

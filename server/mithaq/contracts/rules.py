@@ -62,8 +62,13 @@ def get_open_amendments(contract: Contract) -> list[Amendment]:
     return [item for item in contract.amendments.all() if item.status == AmendmentStatus.OPEN]
 
 
+def is_party_of_ongoing_contract(contract: Contract, user_id: UUID) -> bool:
+    """An unpaid contract has no actions: its first payment goes through the proposal."""
+    return user_id in contract.party_ids and contract.status in ONGOING_CONTRACT_STATUSES
+
+
 def get_contract_actions(contract: Contract, user_id: UUID) -> list[ContractAction]:
-    if user_id not in contract.party_ids or contract.type != BudgetType.FIXED:
+    if not is_party_of_ongoing_contract(contract, user_id) or contract.type != BudgetType.FIXED:
         return []
     is_employer = user_id == contract.employer_id
     is_active = contract.status == ContractStatus.ACTIVE
@@ -79,13 +84,9 @@ def get_contract_actions(contract: Contract, user_id: UUID) -> list[ContractActi
 
 def get_milestone_actions(milestone: Milestone, user_id: UUID) -> list[MilestoneAction]:
     contract = milestone.contract
-    if user_id not in contract.party_ids or milestone.is_frozen:
+    if not is_party_of_ongoing_contract(contract, user_id) or milestone.is_frozen:
         return []
     is_employer = user_id == contract.employer_id
-    can_fund = is_employer and milestone == get_fundable_milestone(contract)
-    if contract.status not in ONGOING_CONTRACT_STATUSES:
-        return [MilestoneAction.FUND] if can_fund else []
-
     is_pending = milestone.status == MilestoneStatus.PENDING
     is_submitted = milestone.status == MilestoneStatus.SUBMITTED
     is_in_progress = milestone.status in (MilestoneStatus.FUNDED, MilestoneStatus.CHANGES_REQUESTED)
@@ -95,7 +96,7 @@ def get_milestone_actions(milestone: Milestone, user_id: UUID) -> list[Milestone
         if amendment.milestone_id == milestone.id
     }
     conditions = {
-        MilestoneAction.FUND: can_fund,
+        MilestoneAction.FUND: is_employer and milestone == get_fundable_milestone(contract),
         MilestoneAction.SUBMIT: not is_employer and is_in_progress,
         MilestoneAction.APPROVE: is_employer and is_submitted,
         MilestoneAction.REQUEST_CHANGES: is_employer and is_submitted,

@@ -65,6 +65,14 @@ def test_freelancer_cannot_read_unpaid_contract(db, create_client):
     assert create_client(contract.freelancer).get(f"/contracts/{contract.id}").status_code == 404
 
 
+def test_unpaid_contract_has_no_actions(db, create_client):
+    contract = prepare_contract(proposal=ProposalFactory())
+
+    detail = get_detail(create_client(contract.employer), contract)
+
+    assert detail["allowed_actions"] == detail["milestones"][0]["allowed_actions"] == []
+
+
 def test_list_query_count_is_independent_of_page_size(contract, employer_client):
     for _ in range(3):
         create_funded_contract(job__employer=contract.employer)
