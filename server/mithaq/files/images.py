@@ -1,5 +1,6 @@
 """Checks and converts uploaded images. The content decides the format, never the file name."""
 
+import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -21,8 +22,17 @@ ACCEPTED_FORMATS = (*DISPLAYABLE_FORMATS, "HEIF")
 SIGNATURE_BYTES = 16
 PHOTO_QUALITY = 92
 RESIZED_QUALITY = 82
-# The types that Pillow's and libheif's decoders raise on damaged data.
-DECODER_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
+# The types that Pillow's and libheif's decoders raise on damaged pixels or metadata.
+DECODER_ERRORS = (
+    OSError,
+    SyntaxError,
+    ValueError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    TypeError,
+    struct.error,
+)
 
 # A decoded image takes 4 bytes a pixel, so a process decodes one at a time.
 _decoder_lock = Lock()
@@ -39,8 +49,12 @@ class ProcessedImage:
 def process_image(source: IO[bytes], *, max_side: int) -> ProcessedImage:
     """Return `source` as an upright WebP without metadata, at most `max_side` pixels a side."""
     with open_image(source) as image:
-        image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS)
-        return encode_upright(image, image_format="WEBP", quality=RESIZED_QUALITY)
+        # Image.thumbnail rounds the short side of a thin strip down to 0.
+        scale = min(1, max_side / max(image.size))
+        size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+        image.draft(None, size)
+        reduced_image = image.resize(size, Image.Resampling.LANCZOS)
+        return encode_upright(reduced_image, image_format="WEBP", quality=RESIZED_QUALITY)
 
 
 def sanitize_image(source: IO[bytes]) -> ProcessedImage:
@@ -95,6 +109,9 @@ def has_location(image: Image.Image) -> bool:
 
 def encode_upright(image: Image.Image, *, image_format: str, quality: int) -> ProcessedImage:
     ImageOps.exif_transpose(image, in_place=True)
+    if image.mode == "I;16":
+        # A conversion to 8 bits clips instead of scaling.
+        image = image.point(lambda value: value / 256)
     color_profile = image.info.get("icc_profile")
     mode = "RGBA" if image.has_transparency_data and image_format != "JPEG" else "RGB"
     if image.mode != mode:

@@ -164,6 +164,33 @@ def test_truncated_image_is_refused(client, image_format):
     assert not StoredFile.objects.exists()
 
 
+def test_image_with_damaged_exif_is_refused(client):
+    orientation_as_short, orientation_as_rational = b"\x01\x12\x00\x03", b"\x01\x12\x00\x05"
+    content = create_image_bytes("JPEG", exif=create_exif(orientation=6))
+
+    response = upload_file(
+        client, "a.jpg", content.replace(orientation_as_short, orientation_as_rational)
+    )
+
+    assert get_error(response)["code"] == "invalid_image"
+
+
+def test_thumbnail_of_thin_strip_is_one_pixel_high(client):
+    attachment = upload_file(client, "a.png", create_image_bytes("PNG", (30_000, 10))).json()
+
+    assert download_image(client, attachment["thumbnail_url"]).size == (640, 1)
+
+
+def test_thumbnail_of_16_bit_scan_keeps_its_grey(client):
+    content = BytesIO()
+    Image.new("I;16", (10, 10), 128 * 256).save(content, "PNG")
+
+    attachment = upload_file(client, "scan.png", content.getvalue()).json()
+
+    pixel = download_image(client, attachment["thumbnail_url"]).getpixel((5, 5))
+    assert pixel == pytest.approx((128, 128, 128), abs=4)
+
+
 def test_text_named_as_image_is_refused(client):
     assert get_error(upload_file(client, "a.png", b"<html>"))["code"] == "invalid_image"
 
