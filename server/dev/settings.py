@@ -1,15 +1,19 @@
 import dev.environment  # noqa: F401
 from config.settings.base import *  # noqa: F403
 from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
+from config.settings.console_parts import CONSOLE_APPS, CONSOLE_MIDDLEWARE, CONSOLE_TEMPLATES
 
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev", "dev.fake_gateway"]
+INSTALLED_APPS = [*INSTALLED_APPS, *CONSOLE_APPS, "corsheaders", "dev", "dev.fake_gateway"]
 MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "dev.clock.synchronize_requests",
     *MIDDLEWARE,
+    *CONSOLE_MIDDLEWARE,
 ]
+TEMPLATES = CONSOLE_TEMPLATES
+STATIC_URL = "/static/"
 
 # The end-to-end tests and the benchmarks register hundreds of users from one IP address.
 CODE_LIMITS_PER_IP = {}
@@ -27,5 +31,8 @@ LOGGING = {
     "disable_existing_loggers": False,
     "handlers": {"console": {"class": "logging.StreamHandler"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"dev": {"level": env.str("DEV_LOG_LEVEL", default="INFO")}, "django.request": {"level": "ERROR"}},
+    "loggers": {
+        "dev": {"level": env.str("DEV_LOG_LEVEL", default="INFO")},
+        "django.request": {"level": "ERROR"},
+    },
 }

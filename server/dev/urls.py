@@ -1,3 +1,4 @@
+from django.contrib.staticfiles.views import serve as serve_static_file
 from django.urls import include, path
 
 from config.urls import handler404
@@ -8,6 +9,8 @@ __all__ = ["handler404", "urlpatterns"]
 
 urlpatterns = [
     path("", include("config.urls")),
+    path("", include("console.urls")),
+    path("static/<path:path>", serve_static_file, {"insecure": True}),
     path("dev/outbox", views.render_outbox_page),
     path("dev/outbox.json", views.render_outbox_json),
     path("dev/gateway/<uuid:reference>", handle_action_page),

@@ -48,6 +48,7 @@ AGENTS = (
     Person("agent", "هند العنزي", "SA"),
     Person("agent2", "ماجد السالم", "SA"),
 )
+OPERATOR = Person("operator", "إدارة ميثاق", "SA")
 
 
 def get_email(handle: str) -> str:
@@ -69,7 +70,7 @@ def list_freelancers() -> list[User]:
 def seed_people() -> None:
     # Hashing is slow by design, so all users share one hash.
     password_hash = make_password(TEST_PASSWORD)
-    for index, person in enumerate(EMPLOYERS + FREELANCERS + AGENTS):
+    for index, person in enumerate((*EMPLOYERS, *FREELANCERS, *AGENTS, OPERATOR)):
         user = register_user(
             name=person.name,
             country=person.country,
@@ -82,5 +83,7 @@ def seed_people() -> None:
             password=password_hash,
             active_role=Role.EMPLOYER if person in EMPLOYERS else Role.FREELANCER,
             is_agent=person in AGENTS,
+            is_staff=person == OPERATOR,
+            is_superuser=person == OPERATOR,
             created_at=timezone.now() - timedelta(days=700 - 20 * index),
         )

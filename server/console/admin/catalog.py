@@ -1,0 +1,9 @@
+from django.contrib import admin
+
+from mithaq.jobs.models import Category
+
+
+@admin.register(Category)
+class CategoryAdmin(admin.ModelAdmin):
+    list_display = ["slug", "name_ar", "name_en", "position"]
+    fields = [*list_display, "description_ar", "description_en"]
