@@ -13,6 +13,12 @@ function findEmailSwitch() {
   return screen.findByLabelText(i18n.t('notifications.settings.names.email'));
 }
 
+// toBeChecked does not recognize Android's switch, whose state is in its `on` prop.
+async function isEmailOn(): Promise<boolean> {
+  const { props } = await findEmailSwitch();
+  return props.on ?? props.value;
+}
+
 beforeEach(() => {
   apiServer.use(http.get('/notification-settings', ({ response }) => response(200).json(SETTINGS)));
 });
@@ -30,7 +36,7 @@ it('saves only the channel that changed', async () => {
   fireEvent(await findEmailSwitch(), 'valueChange', false);
 
   await waitFor(() => expect(onPatch).toHaveBeenCalledWith({ email: false }));
-  expect(await findEmailSwitch()).not.toBeChecked();
+  expect(await isEmailOn()).toBe(false);
 });
 
 it('restores the switch when saving fails', async () => {
@@ -40,7 +46,7 @@ it('restores the switch when saving fails', async () => {
   fireEvent(await findEmailSwitch(), 'valueChange', false);
 
   expect(await screen.findByText(i18n.t('common.errors.error'))).toBeOnTheScreen();
-  await waitFor(async () => expect(await findEmailSwitch()).toBeChecked());
+  await waitFor(async () => expect(await isEmailOn()).toBe(true));
 });
 
 it('says why each switch is disabled offline', async () => {
