@@ -6,4 +6,4 @@ from mithaq.jobs.models import Category
 @admin.register(Category)
 class CategoryAdmin(admin.ModelAdmin):
     list_display = ["slug", "name_ar", "name_en", "position"]
-    fields = [*list_display, "description_ar", "description_en"]
+    fields = ["slug", "name_ar", "name_en", "position", "description_ar", "description_en"]
