@@ -7,8 +7,10 @@ from django.db.models import Avg, Case, Count, Exists, OuterRef, Q, QuerySet, Wh
 from django.db.models.functions import Coalesce
 
 from mithaq.accounts.models import User
+from mithaq.accounts.selectors import select_blocked_user_ids
 from mithaq.core.money import round_amount
 from mithaq.jobs.models import Job, JobStatus
+from mithaq.jobs.selectors import get_feed_jobs, get_visible_jobs
 from mithaq.proposals.models import Invitation, InvitationStatus, Proposal, ProposalStatus
 
 
@@ -88,13 +90,20 @@ def summarize_job_proposals(job: Job) -> dict[str, Any]:
     return {**summary, "job": job, "average_price": average_price and round_amount(average_price)}
 
 
-def select_published_jobs() -> QuerySet[Job]:
-    return Job.objects.exclude(status=JobStatus.DRAFT).select_related("employer__employer_profile")
+def select_published_jobs(viewer: User) -> QuerySet[Job]:
+    return (
+        get_visible_jobs(viewer)
+        .exclude(status=JobStatus.DRAFT)
+        .select_related("employer__employer_profile")
+    )
 
 
 def select_pending_invitations(freelancer: User) -> QuerySet[Invitation]:
     return (
-        freelancer.invitations.filter(status=InvitationStatus.PENDING, job__status=JobStatus.OPEN)
+        freelancer.invitations.filter(
+            status=InvitationStatus.PENDING, job__in=get_feed_jobs(freelancer)
+        )
+        .exclude(job__employer__in=select_blocked_user_ids(freelancer.id))
         .select_related("job__employer__employer_profile")
         .order_by(*NEWEST_FIRST)
     )

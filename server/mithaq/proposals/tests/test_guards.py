@@ -5,8 +5,8 @@ from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.tests.support import get_error
 from mithaq.jobs.tests.factories import JobFactory
-from mithaq.proposals.tests.factories import ProposalFactory
-from mithaq.proposals.tests.support import build_fixed_body
+from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
+from mithaq.proposals.tests.support import build_fixed_body, get_result_ids
 
 pytestmark = pytest.mark.django_db
 
@@ -66,3 +66,18 @@ def test_suspended_freelancer_cannot_be_invited(create_client):
     response = create_client(job.employer).post("/invitations", body)
 
     assert get_error(response)["code"] == "invitee_unavailable"
+
+
+def test_job_of_a_suspended_employer_is_not_found(create_client, user):
+    job = JobFactory(employer__suspended_at=timezone.now())
+
+    response = create_client(user).post(f"/jobs/{job.id}/proposals", build_fixed_body())
+
+    assert response.status_code == 404
+
+
+def test_invitations_of_blocked_or_suspended_employers_are_hidden(create_client, user):
+    InvitationFactory(freelancer=user, job__employer__suspended_at=timezone.now())
+    block_user(blocker=user, blocked=InvitationFactory(freelancer=user).job.employer)
+
+    assert get_result_ids(create_client(user).get("/invitations")) == []

@@ -51,7 +51,7 @@ class JobProposalListView(ListAPIView):
 
     @extend_schema(request=ProposalTermsSerializer, responses={201: ProposalSerializer})
     def post(self, request: Request, job_id: UUID) -> Response:
-        job = get_object_or_404(selectors.select_published_jobs(), id=job_id)
+        job = get_object_or_404(selectors.select_published_jobs(get_user(request)), id=job_id)
         proposal = submission.submit_proposal(
             job_id=job.id, freelancer=get_user(request), terms=parse_terms(request)
         )
@@ -62,7 +62,9 @@ class JobProposalsSummaryView(APIView):
     @extend_schema(responses=serializers.JobProposalsSummarySerializer)
     def get(self, request: Request, job_id: UUID) -> Response:
         job = get_object_or_404(
-            selectors.select_published_jobs(), id=job_id, employer=get_user(request)
+            selectors.select_published_jobs(get_user(request)),
+            id=job_id,
+            employer=get_user(request),
         )
         summary = selectors.summarize_job_proposals(job)
         return Response(serializers.JobProposalsSummarySerializer(summary).data)
@@ -71,7 +73,7 @@ class JobProposalsSummaryView(APIView):
 class ProposalEligibilityView(APIView):
     @extend_schema(responses=serializers.ProposalEligibilitySerializer)
     def get(self, request: Request, job_id: UUID) -> Response:
-        job = get_object_or_404(selectors.select_published_jobs(), id=job_id)
+        job = get_object_or_404(selectors.select_published_jobs(get_user(request)), id=job_id)
         eligibility = get_eligibility(job=job, freelancer=get_user(request))
         return Response(serializers.ProposalEligibilitySerializer(eligibility).data)
 

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { ComparisonScreen } from '@/components/proposals/comparison-screen';
+import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { createReceivedProposal } from '@/dev/testing/proposals';
+import { renderScreen } from '@/dev/testing/render';
+
+const PROPOSALS = [
+  createReceivedProposal({ id: 'first' }),
+  createReceivedProposal({
+    id: 'second',
+    price: '700.00',
+    status: 'withdrawn',
+    allowed_actions: [],
+  }),
+];
+
+function renderComparison(proposalIds: string[]) {
+  apiServer.use(
+    http.get('/proposals/{proposal_id}', ({ params, response }) => {
+      const proposal = PROPOSALS.find(({ id }) => id === params.proposal_id);
+      return proposal
+        ? response(200).json(proposal)
+        : response.untyped(createErrorResponse(404, 'not_found'));
+    }),
+  );
+  renderScreen(<ComparisonScreen proposalIds={proposalIds} />);
+}
+
+it('marks the lowest price but not an equal rating', async () => {
+  renderComparison(['first', 'second']);
+
+  await screen.findByText('الأقل');
+
+  expect(screen.queryByText('الأعلى')).toBeNull();
+});
+
+it('offers to hire only a proposal that allows it', async () => {
+  renderComparison(['first', 'second']);
+
+  expect(await screen.findAllByRole('button', { name: 'توظيف' })).toHaveLength(1);
+});
+
+it('shows not found for an unknown proposal', async () => {
+  renderComparison(['first', 'unknown']);
+
+  expect(await screen.findByText('هذه الصفحة غير متاحة')).toBeOnTheScreen();
+});
