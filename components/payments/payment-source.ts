@@ -8,6 +8,6 @@ export function describePaymentSource({ method, card_last_four }: Payment): stri
   if (!card_last_four) return brand;
   const maskedNumber = `••\u00a0${card_last_four}`;
   return method === 'mada'
-    ? `${brand} ${isolateLeftToRight(maskedNumber)}`
-    : isolateLeftToRight(`${brand} ${maskedNumber}`);
+    ? `${brand}\u00a0${isolateLeftToRight(maskedNumber)}`
+    : isolateLeftToRight(`${brand}\u00a0${maskedNumber}`);
 }

@@ -84,8 +84,12 @@ class FakePaymentGateway(PaymentGateway):
         return self.get_payment_status(reference=reference)
 
     def get_payment_status(self, *, reference: str) -> GatewayResult:
+        # A revealed result stays final, also for a process whose clock was not advanced.
+        FakeCharge.objects.filter(id=reference, visible_at__lte=timezone.now()).update(
+            visible_at=None
+        )
         charge = FakeCharge.objects.get(id=reference)
-        if not charge.status or (charge.visible_at and charge.visible_at > timezone.now()):
+        if not charge.status or charge.visible_at:
             return GatewayResult(GatewayStatus.PENDING)
         status = GatewayStatus[charge.status]
         if status == GatewayStatus.REQUIRES_ACTION:
