@@ -1,14 +1,1 @@
-import { Stack } from 'expo-router';
-
-import { RoleScreen } from '@/components/onboarding/role-screen';
-
-export default function RoleRoute() {
-  return (
-    <>
-      <Stack.Screen
-        options={{ headerBackVisible: false, headerLeft: () => null, gestureEnabled: false }}
-      />
-      <RoleScreen />
-    </>
-  );
-}
+export { RoleScreen as default } from '@/components/onboarding/role-screen';

@@ -77,6 +77,23 @@ test('choosing English makes the app left-to-right, with back arrows pointing le
   expect(await isArrowFlipped(getBackButton(page))).toBe(false);
 });
 
+for (const route of ['/sign-in', '/account']) {
+  test(`the reload after a change of direction resumes on ${route}`, async ({ openApp }) => {
+    const page = await openApp(null, '/welcome');
+    await getButton(page, 'ابدأ الآن').waitFor();
+    await page.evaluate(
+      (href) => localStorage.setItem('locale.resumeRoute', JSON.stringify(href)),
+      route,
+    );
+
+    await page.goto('/');
+
+    await expect(getButton(page, 'تسجيل الدخول')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await expect(page).toHaveURL(route);
+  });
+}
+
 test('a guest browses jobs from the welcome screen', async ({ openApp }) => {
   const page = await openApp(null, '/', { isFreshInstall: true });
 
@@ -90,7 +107,7 @@ test('a guest returns to the job after signing in', async ({ openApp, t }) => {
   const [job] = (await unwrapReply(guestApi.GET('/jobs'))).results;
   const page = await openApp(null, `/jobs/${job?.id}`);
 
-  await page.getByRole('button', { name: /عرض/ }).last().click();
+  await getButton(page, t('proposals.actions.signInToPropose')).click();
   await signInByEmail(page, user.email);
 
   await expect(page).toHaveURL(`/jobs/${job?.id}`);

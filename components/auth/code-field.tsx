@@ -34,7 +34,10 @@ export function CodeField({ submitsWhenComplete }: { submitsWhenComplete?: boole
   const [isFocused, setIsFocused] = useState(false);
 
   async function changeCode(text: string) {
-    const code = normalizeTypedText(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = normalizeTypedText(text).replace(/\D/g, '');
+    // Typing after a complete code, which was refused, starts a new one.
+    const isRestart = value.length === CODE_LENGTH && digits.length > CODE_LENGTH;
+    const code = (isRestart ? digits.replace(value, '') : digits).slice(0, CODE_LENGTH);
     if (code === value || isSubmitting) return;
     await setFieldValue('code', code);
     if (submitsWhenComplete && code.length === CODE_LENGTH) await submitForm();

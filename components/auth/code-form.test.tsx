@@ -25,6 +25,18 @@ it.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '123 456', 'رمز الدخول إلى 
   },
 );
 
+it('starts a new code when a digit follows a complete one', async () => {
+  const { input } = renderCodeForm({
+    onSubmit: jest.fn().mockRejectedValue(new ApiError(400, [])),
+  });
+  await userEvent.paste(input, '123456');
+  await screen.findByText(/حدث خطأ/);
+
+  await userEvent.type(input, '7');
+
+  expect(input).toHaveDisplayValue('7');
+});
+
 it('refuses an incomplete code', async () => {
   const { input } = renderCodeForm();
 

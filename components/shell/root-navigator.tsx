@@ -1,10 +1,11 @@
-import { router, Stack, type Href } from 'expo-router';
+import { Stack, type Href } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useFileCacheCleanup } from '@/components/files/use-file-cache-cleanup';
 import { usePushNotifications } from '@/components/notifications/use-push-notifications';
 import { renderGuardedRoute } from '@/components/shell/route-guard';
+import { RouteResumption } from '@/components/shell/route-resumption';
 import { SessionServices } from '@/components/shell/session-services';
 import { FONTS, TYPOGRAPHY } from '@/constants/theme';
 import { useOptionalUser } from '@/hooks/use-session';
@@ -17,9 +18,8 @@ export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
   useFileCacheCleanup();
 
   useEffect(() => {
-    if (resumeRoute) router.navigate(resumeRoute);
     hideSplashScreen();
-  }, [resumeRoute]);
+  }, []);
 
   return (
     <>
@@ -40,6 +40,7 @@ export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
+      {resumeRoute && <RouteResumption route={resumeRoute} />}
       {user && <SessionServices key={user.id} />}
     </>
   );

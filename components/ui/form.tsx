@@ -88,10 +88,11 @@ export function useFormField<Value>(name: string) {
 
 export function FormError() {
   const { t } = useTranslation();
-  const { status, submitCount, isValid, values } = useFormikContext();
+  const { status, submitCount, isValid, values } = useFormikContext<FormikValues>();
   const refusal: Refusal | undefined = status;
   if (refusal?.message) return <Notice tone="danger" message={refusal.message} />;
-  // The field in error can be scrolled out of view.
+  // The field in error can be scrolled out of view, unless it is the only one.
+  if (Object.keys(values).length === 1) return null;
   const hasFieldErrors = (submitCount > 0 && !isValid) || refusal?.submittedValues === values;
   return hasFieldErrors ? <Notice tone="danger" message={t('common.form.reviewFields')} /> : null;
 }
