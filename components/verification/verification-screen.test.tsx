@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { VerificationScreen } from '@/components/verification/verification-screen';
 import { apiServer, http } from '@/dev/testing/api-server';
@@ -26,8 +26,10 @@ it.each([
 ] as const)('asks for each missing side of a %s', async (documentType, expectedCount) => {
   renderVerification();
 
-  fireEvent.press(await screen.findByText(i18n.t(`verification.documentTypes.${documentType}`)));
-  fireEvent.press(screen.getByRole('button', { name: i18n.t('verification.submit') }));
+  await userEvent.press(
+    await screen.findByText(i18n.t(`verification.documentTypes.${documentType}`)),
+  );
+  await userEvent.press(screen.getByRole('button', { name: i18n.t('verification.submit') }));
 
   const errors = await screen.findAllByText(i18n.t('verification.imageRequired'));
   expect(errors).toHaveLength(expectedCount);

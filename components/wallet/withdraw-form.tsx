@@ -8,6 +8,7 @@ import { RowGroup, Section } from '@/components/ui/card';
 import { Choice } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { Text } from '@/components/ui/text';
 import { describeDestination } from '@/components/wallet/destination';
 import {
   WithdrawalConfirmation,
@@ -83,25 +84,30 @@ export function WithdrawForm({ options }: { options: WithdrawalOptions }) {
 function AmountField({ options }: { options: WithdrawalOptions }) {
   const { t } = useTranslation();
   const { onChange } = useFormField<string>('amount');
-  return (
+  const suffix = (
     <>
-      <FormTextField
-        name="amount"
-        kind="amount"
-        label={t('withdrawals.amount')}
-        suffix={getCurrencySymbol(options.currency)}
-        hint={t('withdrawals.limits', {
-          minimum: formatMoney(options.minimum_amount, options.currency),
-          remaining: options.remaining_count,
-        })}
-      />
+      <Text variant="detail" color="secondary">
+        {getCurrencySymbol(options.currency)}
+      </Text>
       <Button
-        variant="secondary"
+        variant="plain"
         isCompact
         label={t('withdrawals.withdrawAll')}
         onPress={() => onChange(options.available_amount)}
       />
     </>
+  );
+  return (
+    <FormTextField
+      name="amount"
+      kind="amount"
+      label={t('withdrawals.amount')}
+      suffix={suffix}
+      hint={t('withdrawals.limits', {
+        minimum: formatMoney(options.minimum_amount, options.currency),
+        remaining: options.remaining_count,
+      })}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { getAdapters } from '@/adapters/registry';
@@ -35,7 +35,7 @@ function renderWithdrawScreen(blockers: WithdrawalOptions['blockers'] = []) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function enterAmount(amount: string) {
@@ -137,7 +137,7 @@ it('retries a lost request with the same idempotency key', async () => {
 it('leads an unverified user to verification', async () => {
   renderWithdrawScreen(['identity_unverified']);
 
-  fireEvent.press(
+  await userEvent.press(
     await screen.findByText(i18n.t('withdrawals.blockers.identity_unverified.title')),
   );
 

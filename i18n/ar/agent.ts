@@ -2,7 +2,7 @@ export const agent = {
   queues: { verification: 'توثيق الهوية', payout_method: 'وسائل السحب' },
   emptyTitle: 'لا طلبات تنتظر',
   emptyBody: 'تظهر الطلبات الجديدة هنا، والأقدم أولًا.',
-  states: { open: 'جديد', mine: 'لديك', taken: 'لدى زميل', closed: 'مغلق' },
+  states: { open: 'بالانتظار', mine: 'لديك', taken: 'لدى زميل', closed: 'مغلق' },
   claim: 'استلام الطلب',
   unclaim: 'إعادة الطلب إلى القائمة',
   claimNotice: 'استلم الطلب لتطّلع على بياناته. يُسجَّل كل اطلاع وقرار باسمك.',

@@ -5,7 +5,7 @@ export const agent: EnglishStrings<typeof arabic> = {
   queues: { verification: 'Verification', payout_method: 'Payout methods' },
   emptyTitle: 'Nothing is waiting',
   emptyBody: 'New cases show here, oldest first.',
-  states: { open: 'New', mine: 'Yours', taken: 'Taken', closed: 'Closed' },
+  states: { open: 'Waiting', mine: 'Yours', taken: 'Taken', closed: 'Closed' },
   claim: 'Take this case',
   unclaim: 'Return to the queue',
   claimNotice: 'Take the case to see its details. Every view and decision is logged in your name.',

@@ -199,3 +199,13 @@ def test_rotation_makes_previous_key_unnecessary(agent_client, case_path, settin
     settings.ENCRYPTION_KEYS = [new_key]
 
     assert agent_client.get(case_path).json() == expected_case
+
+
+def test_rotation_deletes_previous_file(user, case_path, django_capture_on_commit_callbacks):
+    previous_name = user.identity_images.get().content.name
+
+    with django_capture_on_commit_callbacks(execute=True):
+        call_command("rotate_encryption_keys")
+
+    assert not default_storage.exists(previous_name)
+    assert default_storage.exists(user.identity_images.get().content.name)
