@@ -92,7 +92,7 @@ function CaseHistory({ records }: { records: Schemas['AuditRecord'][] }) {
           <ListRow
             key={record.id}
             title={t(`agent.auditActions.${record.action}`)}
-            subtitle={`${record.actor_name} · ${formatDateTime(record.created_at)}`}
+            subtitle={`${formatDateTime(record.created_at)} · ${record.actor_name}`}
           />
         ))}
       </RowGroup>

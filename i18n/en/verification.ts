@@ -14,7 +14,7 @@ export const verification: EnglishStrings<typeof arabic> = {
   documentType: 'Document type',
   documentTypes: {
     national_id: 'National ID',
-    residence_permit: 'Residence permit',
+    residence_permit: 'Resident ID',
     passport: 'Passport',
   },
   legalName: 'Name as on the document',

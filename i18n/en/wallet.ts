@@ -27,7 +27,7 @@ export const wallet: EnglishStrings<typeof arabic> = {
     toBank: 'bank',
     pendingUntil: 'Pending until {{date}}',
     weekOf: 'Week of {{date}}',
-    holdNotice: 'Earnings are held briefly after approval. You can withdraw this on {{date}}.',
+    holdNotice: 'Earnings are held briefly after approval. You can withdraw the net on {{date}}.',
     details: 'Details',
     job: 'Job',
     week: 'Week',

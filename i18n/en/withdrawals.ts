@@ -37,7 +37,7 @@ export const withdrawals: EnglishStrings<typeof arabic> = {
     requested: 'Requested',
     processing: 'In transit',
     paid: 'Transferred',
-    failed: 'Transfer failed',
+    failed: 'Failed',
   },
   steps: {
     title: 'Progress',
