@@ -36,7 +36,7 @@ from mithaq.escrow.services.status_checks import cancel_payment, check_payment_s
 def read_payment_key(request: Request, order: PaymentOrder) -> IdempotencyKey:
     """The stored digest covers only the card's last four digits."""
     last_four = order.card.last_four if order.card else None
-    return read_idempotency_key(request, redacted_body={**request.data, "card": last_four})
+    return read_idempotency_key(request, redacted_body=dict(request.data, card=last_four))
 
 
 class HireCheckoutView(APIView):
