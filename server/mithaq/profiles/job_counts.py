@@ -7,8 +7,9 @@ from django.db.models import F
 from mithaq.profiles.models import EmployerProfile
 
 
-def lock_employer_profile(user_id: UUID) -> None:
-    EmployerProfile.objects.select_for_update().get_or_create(user_id=user_id)
+def lock_employer_profile(user_id: UUID) -> EmployerProfile:
+    profile, _ = EmployerProfile.objects.select_for_update().get_or_create(user_id=user_id)
+    return profile
 
 
 def record_posted_job(*, employer_id: UUID) -> None:

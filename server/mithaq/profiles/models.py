@@ -1,14 +1,36 @@
 from decimal import Decimal
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from django.db.models import Q
 
 from mithaq.accounts.models import User
-from mithaq.core.money import Currency, create_amount_column
+from mithaq.core.models import BaseModel
+from mithaq.core.money import Currency, create_optional_amount_column
+from mithaq.core.search import SearchDocumentField
+from mithaq.files.models import StoredFile
+
+MAX_STARS = 5
+MAX_HEADLINE_LENGTH = 80
+MAX_BIO_LENGTH = 2000
+MAX_SKILL_COUNT = 15
+MAX_SKILL_LENGTH = 40
+MAX_PORTFOLIO_ITEM_COUNT = 24
+MAX_PORTFOLIO_IMAGE_COUNT = 6
+MAX_PORTFOLIO_TITLE_LENGTH = 80
+MAX_PORTFOLIO_DESCRIPTION_LENGTH = 1000
+MAX_LINK_LENGTH = 500
+
+HAS_HEADLINE = ~Q(headline="")
 
 
 def calculate_hire_rate_percent(posted_job_count: int, filled_job_count: int) -> int | None:
     return round(100 * filled_job_count / posted_job_count) if posted_job_count else None
+
+
+def create_empty_distribution() -> list[int]:
+    return [0] * MAX_STARS
 
 
 class RatedProfile(models.Model):
@@ -16,6 +38,10 @@ class RatedProfile(models.Model):
 
     rating_avg = models.DecimalField(max_digits=2, decimal_places=1, default=Decimal("0.0"))
     rating_count = models.PositiveIntegerField(default=0)
+    # The number of reviews with 1, 2, 3, 4 and 5 stars.
+    rating_distribution = ArrayField(
+        models.PositiveIntegerField(), size=MAX_STARS, default=create_empty_distribution
+    )
 
     class Meta:
         abstract = True
@@ -25,11 +51,33 @@ class FreelancerProfile(RatedProfile):
     user = models.OneToOneField(
         User, primary_key=True, on_delete=models.CASCADE, related_name="freelancer_profile"
     )
-    headline = models.CharField(max_length=80, blank=True)
-    bio = models.TextField(max_length=2000, blank=True)
-    skills = ArrayField(models.CharField(max_length=40), size=15, default=list)
-    hourly_rate = create_amount_column(null=True)
+    headline = models.CharField(max_length=MAX_HEADLINE_LENGTH, blank=True)
+    bio = models.TextField(max_length=MAX_BIO_LENGTH, blank=True)
+    skills = ArrayField(
+        models.CharField(max_length=MAX_SKILL_LENGTH), size=MAX_SKILL_COUNT, default=list
+    )
+    hourly_rate = create_optional_amount_column()
     currency = models.CharField(max_length=3, choices=Currency, default=Currency.SAR)
+
+    # `indexing.save_indexed_profile` derives these three for the directory.
+    rank = models.BigIntegerField(default=0)
+    skill_keys = ArrayField(models.TextField(), default=list)
+    search_document = SearchDocumentField(default="")
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["-rank", "-user"], condition=HAS_HEADLINE, name="directory_order"),
+            models.Index(
+                fields=["currency", "hourly_rate"], condition=HAS_HEADLINE, name="directory_rate"
+            ),
+            # Every search would scan the pending list that fastupdate keeps.
+            GinIndex(
+                fields=["search_document", "skill_keys"],
+                condition=HAS_HEADLINE,
+                fastupdate=False,
+                name="directory_search",
+            ),
+        ]
 
 
 class EmployerProfile(RatedProfile):
@@ -42,3 +90,21 @@ class EmployerProfile(RatedProfile):
     @property
     def hire_rate_percent(self) -> int | None:
         return calculate_hire_rate_percent(self.posted_job_count, self.filled_job_count)
+
+
+class Avatar(BaseModel):
+    """A new photo is a new row, so the content at an avatar's URL never changes."""
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="avatar")
+    file = models.ForeignKey(StoredFile, on_delete=models.CASCADE, related_name="+")
+
+
+class PortfolioItem(BaseModel):
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="portfolio_items")
+    title = models.CharField(max_length=MAX_PORTFOLIO_TITLE_LENGTH)
+    description = models.TextField(max_length=MAX_PORTFOLIO_DESCRIPTION_LENGTH, blank=True)
+    link = models.URLField(max_length=MAX_LINK_LENGTH, blank=True)
+    images = models.ManyToManyField(StoredFile, related_name="portfolio_items")
+
+    class Meta:
+        ordering = ["-created_at", "-id"]
