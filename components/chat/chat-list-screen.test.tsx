@@ -40,6 +40,15 @@ it('previews an unsent message in place of the last one', async () => {
   expect(screen.getByLabelText(i18n.t('chat.status.queued'))).toBeOnTheScreen();
 });
 
+it("writes an event's preview in the app's direction, not its title's", async () => {
+  await i18n.changeLanguage('en');
+  const event = { kind: 'submitted', title: 'الشعار', amount: null, currency: 'SAR' } as const;
+
+  renderChats([createChat({ last_message: createMessage(1, { sender_id: null, event }) })]);
+
+  expect(await screen.findByText(/submitted/)).toHaveStyle({ writingDirection: 'ltr' });
+});
+
 it('leads a freelancer without chats to the job feed', async () => {
   renderChats([]);
 

@@ -19,6 +19,7 @@ import { useStore } from '@/hooks/use-store';
 import { formatDay, formatTime } from '@/i18n/dates';
 import type { Chat } from '@/repositories/chat-repository';
 import type { Message } from '@/repositories/message-repository';
+import { detectTextDirection } from '@/utils/bidi';
 
 export function ChatRow({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
@@ -68,36 +69,38 @@ function ChatPreview({ chat }: { chat: Chat }) {
   const entries = useStore(outboxStore).filter((entry) => entry.chatId === chat.id);
   const entry = entries.find(({ failure }) => failure) ?? entries.at(-1);
 
-  function describeMessage({ event, text, attachment }: Message): string {
-    if (event) return describeContractEvent(event, direction);
+  function describeMessage({ text, attachment }: Message): string {
     if (attachment) return attachment.thumbnail_url ? t('chat.thread.image') : attachment.name;
     return text || t('chat.thread.removedContent');
   }
 
   function getPreview() {
     const message = chat.last_message;
-    if (isPeerTyping) return { text: t('chat.typing'), status: null };
+    if (isPeerTyping) return { text: t('chat.typing') };
     if (entry) return { text: entry.file?.name ?? entry.text, status: getEntryStatus(entry) };
+    // An event is the app's own sentence, whatever the language of its milestone's title.
+    if (message?.event) return { text: describeContractEvent(message.event, direction), direction };
     return {
       text: message ? describeMessage(message) : '',
       status: message && getSentStatus(message, chat),
     };
   }
 
-  const { text, status } = getPreview();
+  const preview = getPreview();
+  const { text, status } = preview;
   const idleColor = chat.unread_count > 0 ? 'text' : 'secondary';
   return (
     <Row grows gap="xs">
       {status && <StatusMark status={status} color={status === 'read' ? 'primary' : 'secondary'} />}
-      <UserText
+      <Text
+        direction={preview.direction ?? detectTextDirection(text, direction)}
         variant="detail"
         weight={chat.unread_count > 0 ? 'medium' : 'regular'}
         color={isPeerTyping ? 'primary' : idleColor}
-        align="start"
         numberOfLines={1}
       >
         {text.replace(/\s+/g, ' ')}
-      </UserText>
+      </Text>
     </Row>
   );
 }
