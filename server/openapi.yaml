@@ -966,6 +966,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/reviews:
+    get:
+      operationId: contracts_reviews_retrieve
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractReviews'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: contracts_reviews_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractReviews'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /contracts/{id}/checkout:
     get:
       operationId: contracts_checkout_retrieve
@@ -2876,6 +2935,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /reviews:
+    get:
+      operationId: reviews_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: role
+        schema:
+          enum:
+          - employer
+          - freelancer
+          type: string
+          minLength: 1
+        description: The role in which the user was rated.
+        required: true
+      - in: query
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /socket:
     get:
       operationId: socket_retrieve
@@ -3831,6 +3940,39 @@ components:
       - kind
       - milestone_id
       - milestone_title
+    ContractReviews:
+      type: object
+      properties:
+        job_title:
+          type: string
+        target:
+          $ref: '#/components/schemas/UserSummary'
+        target_role:
+          $ref: '#/components/schemas/Role'
+        closes_at:
+          type: string
+          format: date-time
+          nullable: true
+        written:
+          allOf:
+          - $ref: '#/components/schemas/WrittenReview'
+          nullable: true
+        received:
+          allOf:
+          - $ref: '#/components/schemas/Review'
+          nullable: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewAction'
+      required:
+      - allowed_actions
+      - closes_at
+      - job_title
+      - received
+      - target
+      - target_role
+      - written
     ContractStatus:
       enum:
       - awaiting_payment
@@ -5171,6 +5313,19 @@ components:
       required:
       - next
       - results
+    PaginatedReviewList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+      required:
+      - next
+      - results
     PaginatedWalletEntryList:
       type: object
       properties:
@@ -5868,6 +6023,47 @@ components:
             type: string
       required:
       - resources
+    Review:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        job_title:
+          type: string
+        stars:
+          type: integer
+        comment:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author
+      - comment
+      - created_at
+      - id
+      - job_title
+      - stars
+    ReviewAction:
+      enum:
+      - rate
+      type: string
+    ReviewInputRequest:
+      type: object
+      properties:
+        stars:
+          type: integer
+          maximum: 5
+          minimum: 1
+        comment:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - stars
     Role:
       enum:
       - employer
@@ -6530,11 +6726,42 @@ components:
       - paid
       - failed
       type: string
+    WrittenReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        job_title:
+          type: string
+        stars:
+          type: integer
+        comment:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        is_hidden:
+          type: boolean
+        is_removed:
+          type: boolean
+      required:
+      - author
+      - comment
+      - created_at
+      - id
+      - is_hidden
+      - is_removed
+      - job_title
+      - stars
     ErrorCode:
       type: string
       enum:
       - account_suspended
       - action_not_allowed
+      - already_reviewed
       - ambiguous_amount
       - amendment_date_in_past
       - amendment_date_unchanged
@@ -6631,6 +6858,7 @@ components:
       - proposal_too_many_milestones
       - registration_expired
       - required
+      - review_window_closed
       - self_hire
       - self_invitation
       - terms_not_accepted

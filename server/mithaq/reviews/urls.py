@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.reviews import views
+
+urlpatterns = [
+    path("reviews", views.ReviewListView.as_view()),
+    path("contracts/<uuid:contract_id>/reviews", views.ContractReviewsView.as_view()),
+]
