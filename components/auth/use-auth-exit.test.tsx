@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack, usePathname, type Href } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { useAuthExit } from '@/components/auth/use-auth-exit';
 
@@ -9,12 +9,12 @@ function PathText() {
   return <Text>{usePathname()}</Text>;
 }
 
-function ExitButtons() {
+function ExitLinks() {
   const { exitAuth, openRoleChoice } = useAuthExit();
   return (
     <>
-      <Button title="exit" onPress={exitAuth} />
-      <Button title="role" onPress={openRoleChoice} />
+      <Text onPress={exitAuth}>exit</Text>
+      <Text onPress={openRoleChoice}>role</Text>
     </>
   );
 }
@@ -26,9 +26,9 @@ function renderStack(location: string, ...pushedRoutes: Href[]) {
     '(tabs)/index': PathText,
     'jobs/[id]': PathText,
     welcome: PathText,
-    'sign-in': ExitButtons,
-    register: ExitButtons,
-    role: ExitButtons,
+    'sign-in': ExitLinks,
+    register: ExitLinks,
+    role: ExitLinks,
   };
   render(<ExpoRoot context={getMockContext(routes)} location={location} />);
   pushedRoutes.forEach((route) => act(() => router.push(route)));
@@ -37,7 +37,7 @@ function renderStack(location: string, ...pushedRoutes: Href[]) {
 it('opens Home with nothing to go back to', async () => {
   renderStack('/welcome', '/sign-in');
 
-  await userEvent.press(screen.getByText(/exit/i));
+  await userEvent.press(screen.getByText('exit'));
 
   expect(screen.getByText('/')).toBeVisible();
   expect(router.canGoBack()).toBe(false);
@@ -46,8 +46,8 @@ it('opens Home with nothing to go back to', async () => {
 it('returns a new user to the job after the role choice', async () => {
   renderStack('/', '/jobs/7', '/sign-in', '/register');
 
-  await userEvent.press(screen.getByText(/role/i));
-  await userEvent.press(screen.getByText(/exit/i));
+  await userEvent.press(screen.getByText('role'));
+  await userEvent.press(screen.getByText('exit'));
 
   expect(screen.getByText('/jobs/7')).toBeVisible();
 });
