@@ -608,6 +608,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /avatars/{avatar_id}:
+    get:
+      operationId: avatars_retrieve
+      parameters:
+      - in: path
+        name: avatar_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - avatars
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            image/webp:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /categories:
     get:
       operationId: categories_list
@@ -1234,6 +1262,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /employers/{user_id}:
+    get:
+      operationId: employers_retrieve
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - employers
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployerProfile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /files:
     post:
       operationId: files_create
@@ -1287,6 +1343,114 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /freelancers:
+    get:
+      operationId: freelancers_list
+      parameters:
+      - in: query
+        name: country
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - SAR
+          - AED
+          - EGP
+          - USD
+          type: string
+          minLength: 1
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_verified
+        schema:
+          type: boolean
+        description: False does not filter.
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: rate_max
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: rate_min
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: rating_min
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,1})?$
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: skill
+        schema:
+          type: string
+          maxLength: 40
+      tags:
+      - freelancers
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFreelancerCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /freelancers/{user_id}:
+    get:
+      operationId: freelancers_retrieve
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - freelancers
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FreelancerProfile'
           description: ''
         default:
           description: Error
@@ -1949,6 +2113,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /me/avatar:
+    put:
+      operationId: me_avatar_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvatarInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: me_avatar_destroy
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /me/confirmation-code:
     post:
       operationId: me_confirmation_code_create
@@ -2092,6 +2293,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/profile:
+    put:
+      operationId: me_profile_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FreelancerProfile'
           description: ''
         default:
           description: Error
@@ -2627,6 +2854,128 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /portfolio-items:
+    post:
+      operationId: portfolio_items_create
+      tags:
+      - portfolio-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PortfolioItemInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortfolioItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /portfolio-items/{item_id}:
+    put:
+      operationId: portfolio_items_update
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portfolio-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PortfolioItemInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortfolioItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: portfolio_items_destroy
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portfolio-items
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /portfolio-items/{item_id}/images/{file_id}:
+    get:
+      operationId: portfolio_items_images_retrieve
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - portfolio-items
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /proposals:
     get:
       operationId: proposals_list
@@ -2978,6 +3327,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /skills:
+    get:
+      operationId: skills_list
+      tags:
+      - skills
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CatalogSkill'
           description: ''
         default:
           description: Error
@@ -3493,6 +3864,14 @@ components:
       - actor_name
       - created_at
       - id
+    AvatarInputRequest:
+      type: object
+      properties:
+        file_id:
+          type: string
+          format: uuid
+      required:
+      - file_id
     BudgetType:
       enum:
       - fixed
@@ -3629,6 +4008,19 @@ components:
       - verification
       - payout_method
       type: string
+    CatalogSkill:
+      type: object
+      properties:
+        category_slug:
+          type: string
+        name_ar:
+          type: string
+        name_en:
+          type: string
+      required:
+      - category_slug
+      - name_ar
+      - name_en
     Category:
       type: object
       properties:
@@ -4258,6 +4650,54 @@ components:
       required:
       - code
       - email
+    EmployerProfile:
+      type: object
+      description: What anyone may see of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        country:
+          type: string
+        avatar_url:
+          type: string
+        is_verified:
+          type: boolean
+        member_since:
+          type: string
+          format: date-time
+        rating_avg:
+          type: number
+          format: double
+        rating_count:
+          type: integer
+        rating_distribution:
+          type: array
+          items:
+            type: integer
+          description: The number of reviews with 1 to 5 stars.
+        posted_job_count:
+          type: integer
+        filled_job_count:
+          type: integer
+        hire_rate_percent:
+          type: integer
+          nullable: true
+      required:
+      - avatar_url
+      - country
+      - filled_job_count
+      - hire_rate_percent
+      - id
+      - is_verified
+      - member_since
+      - name
+      - posted_job_count
+      - rating_avg
+      - rating_count
+      - rating_distribution
     EmployerSummary:
       type: object
       description: What anyone may see of a user.
@@ -4365,6 +4805,124 @@ components:
       - client_id
       - code
       - is_retryable
+    FreelancerCard:
+      type: object
+      description: What anyone may see of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        country:
+          type: string
+        avatar_url:
+          type: string
+        is_verified:
+          type: boolean
+        headline:
+          type: string
+          readOnly: true
+        rating_avg:
+          type: number
+          format: double
+          readOnly: true
+        rating_count:
+          type: integer
+          readOnly: true
+        skills:
+          type: array
+          items:
+            type: string
+        hourly_rate:
+          type: string
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        cover_urls:
+          type: array
+          items:
+            type: string
+          description: Thumbnails, relative to the API's address.
+      required:
+      - avatar_url
+      - country
+      - cover_urls
+      - currency
+      - headline
+      - hourly_rate
+      - id
+      - is_verified
+      - name
+      - rating_avg
+      - rating_count
+      - skills
+    FreelancerProfile:
+      type: object
+      description: What anyone may see of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        country:
+          type: string
+        avatar_url:
+          type: string
+        is_verified:
+          type: boolean
+        member_since:
+          type: string
+          format: date-time
+        rating_avg:
+          type: number
+          format: double
+        rating_count:
+          type: integer
+        rating_distribution:
+          type: array
+          items:
+            type: integer
+          description: The number of reviews with 1 to 5 stars.
+        headline:
+          type: string
+        bio:
+          type: string
+        skills:
+          type: array
+          items:
+            type: string
+        hourly_rate:
+          type: string
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        portfolio:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortfolioItem'
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileAction'
+      required:
+      - allowed_actions
+      - avatar_url
+      - bio
+      - country
+      - currency
+      - headline
+      - hourly_rate
+      - id
+      - is_verified
+      - member_since
+      - name
+      - portfolio
+      - rating_avg
+      - rating_count
+      - rating_distribution
+      - skills
     FreelancerSummary:
       type: object
       description: What anyone may see of a user.
@@ -5222,6 +5780,19 @@ components:
       required:
       - next
       - results
+    PaginatedFreelancerCardList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FreelancerCard'
+      required:
+      - next
+      - results
     PaginatedInvitableJobList:
       type: object
       properties:
@@ -5687,6 +6258,82 @@ components:
       - code
       - country
       - phone
+    PortfolioItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        link:
+          type: string
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+      required:
+      - description
+      - id
+      - images
+      - link
+      - title
+    PortfolioItemInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 1000
+        link:
+          type: string
+          maxLength: 500
+        image_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+      required:
+      - image_ids
+      - title
+    ProfileAction:
+      enum:
+      - edit
+      - invite
+      type: string
+    ProfileInputRequest:
+      type: object
+      properties:
+        headline:
+          type: string
+          minLength: 1
+          maxLength: 80
+        bio:
+          type: string
+          maxLength: 2000
+        skills:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 15
+        hourly_rate:
+          type: string
+          nullable: true
+          minLength: 1
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          description: By default, that of the user's country.
+      required:
+      - headline
     Proposal:
       type: object
       properties:
@@ -6817,9 +7464,9 @@ components:
       - invalid_email
       - invalid_iban
       - invalid_image
+      - invalid_link
       - invalid_name
       - invalid_phone
-      - invalid_submission_link
       - invitation_limit_reached
       - invitee_already_proposed
       - invitee_unavailable
@@ -6848,6 +7495,7 @@ components:
       - payout_method_unusable
       - permission_denied
       - phone_taken
+      - portfolio_full
       - proposal_changed
       - proposal_due_date_in_past
       - proposal_due_date_order
@@ -6856,6 +7504,8 @@ components:
       - proposal_milestones_required
       - proposal_not_hireable
       - proposal_too_many_milestones
+      - rate_currency_required
+      - rate_range_reversed
       - registration_expired
       - required
       - review_window_closed

@@ -31,7 +31,7 @@ const SUBMISSION_SCHEMA = object({
   note: createTextRule({ isOptional: true, max: MAX_NOTE_LENGTH }),
   linkText: string()
     .test({
-      message: () => i18n.t('contracts.errors.invalid_submission_link'),
+      message: () => i18n.t('common.errors.invalid_link'),
       test: (text) => splitLinks(text).every((link) => link.includes('.')),
     })
     .test({

@@ -231,7 +231,6 @@ export const contracts = {
   },
   errors: {
     empty_submission: 'أضف ملاحظة أو رابطًا أو ملفًا قبل الإرسال.',
-    invalid_submission_link: 'أحد الروابط ليس عنوان صفحة صحيحًا. انسخه كاملًا والصقه من جديد.',
     amendment_date_in_past: 'هذا الموعد مضى. يلزم اقتراح موعد من اليوم فصاعدًا.',
     amendment_date_unchanged: 'هذا هو الموعد الحالي. اختر موعدًا آخر.',
     contract_milestone_limit: 'بلغ العقد الحد الأقصى لعدد المراحل ({{limit}}).',

@@ -124,6 +124,7 @@ export const common: EnglishStrings<typeof arabic> = {
     invalid_amount: 'Enter an amount above zero, with at most two decimal places.',
     invalid_choice: 'Choose from the list.',
     invalid_cursor: 'The list has changed. Pull down to refresh it.',
+    invalid_link: 'The link is not a valid web address. Copy all of it and paste it again.',
     max_length: 'This is over the limit.',
     max_value: 'This value is too high.',
     min_length: 'This is too short.',

@@ -232,8 +232,6 @@ export const contracts: EnglishStrings<typeof arabic> = {
   },
   errors: {
     empty_submission: 'Add a note, a link or a file before you send.',
-    invalid_submission_link:
-      'One link is not a valid web address. Copy all of it and paste it again.',
     amendment_date_in_past: 'That date has passed. A date from today onward is needed.',
     amendment_date_unchanged: 'That is the current due date. Choose another.',
     contract_milestone_limit: 'The contract has reached its limit of {{limit}} milestones.',

@@ -7,11 +7,6 @@ class EmptySubmissionError(DomainError):
     field = "note"
 
 
-class InvalidSubmissionLinkError(DomainError):
-    code = "invalid_submission_link"
-    message = "Each item of links must be an HTTP or HTTPS URL."
-
-
 class AmendmentDateInPastError(DomainError):
     code = "amendment_date_in_past"
     message = "Parameter due_date is before today."

@@ -71,3 +71,8 @@ class AmbiguousAmountError(DomainError):
 class AmountTooLargeError(DomainError):
     code = "amount_too_large"
     message = "The amount exceeds the limit of {limit}."
+
+
+class InvalidLinkError(DomainError):
+    code = "invalid_link"
+    message = "The link must be an HTTP or HTTPS URL."

@@ -9,7 +9,7 @@ from rest_framework import serializers
 
 from mithaq.core.errors import DomainError
 from mithaq.core.money import Currency
-from mithaq.core.parsing import normalize_typed_text, parse_amount
+from mithaq.core.parsing import normalize_typed_text, parse_amount, parse_link
 
 
 @extend_schema_field(OpenApiTypes.STR)
@@ -32,6 +32,10 @@ class AmountField(ParsedField):
 
     def to_representation(self, value: Any) -> str:
         return f"{value:.2f}"
+
+
+class LinkField(ParsedField):
+    parse = staticmethod(parse_link)
 
 
 class TypedIntegerField(serializers.IntegerField):

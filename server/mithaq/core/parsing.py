@@ -5,8 +5,15 @@ import unicodedata
 from decimal import Decimal
 
 from django.conf import settings
+from django.core.exceptions import ValidationError
+from django.core.validators import URLValidator
 
-from mithaq.core.errors import AmbiguousAmountError, AmountTooLargeError, InvalidAmountError
+from mithaq.core.errors import (
+    AmbiguousAmountError,
+    AmountTooLargeError,
+    InvalidAmountError,
+    InvalidLinkError,
+)
 
 DIGIT_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹", "01234567890123456789")
 SEPARATOR_TRANSLATION = str.maketrans("٫٬،", ". ,")
@@ -14,6 +21,8 @@ SEPARATOR_TRANSLATION = str.maketrans("٫٬،", ". ,")
 DECIMAL_POINT_AMOUNT = re.compile(r"([0-9]*|[1-9][0-9]{0,2}(?:[ ,][0-9]{3})+)(?:\.([0-9]{0,2}))?")
 DECIMAL_COMMA_AMOUNT = re.compile(r"([0-9]+|[1-9][0-9]{0,2}(?:[ .][0-9]{3})+),([0-9]{1,2})")
 AMBIGUOUS_AMOUNT = re.compile(r"[0-9]{1,3}\.[0-9]{3}")
+# A link copied from right-to-left text often carries these at either end.
+DIRECTION_MARKS = "\u061c\u200e\u200f\u202a\u202b\u202c\u2066\u2067\u2068\u2069"
 
 
 def normalize_typed_text(text: str) -> str:
@@ -43,3 +52,15 @@ def parse_amount(text: str) -> Decimal:
     if amount > settings.MAX_AMOUNT:
         raise AmountTooLargeError(limit=settings.MAX_AMOUNT)
     return amount
+
+
+def parse_link(text: str) -> str:
+    """Read a link as people paste it, with HTTPS as the default scheme."""
+    link = text.strip(f"{DIRECTION_MARKS} ")
+    scheme, separator, address = link.partition("://")
+    url = f"{scheme.lower()}://{address}" if separator else f"https://{link}"
+    try:
+        URLValidator(schemes=["http", "https"])(url)
+    except ValidationError as error:
+        raise InvalidLinkError from error
+    return url

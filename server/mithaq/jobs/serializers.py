@@ -5,7 +5,6 @@ from django.db import models
 from rest_framework import serializers
 
 from mithaq.core.fields import AmountField, CurrencyField
-from mithaq.core.search import normalize_search_text
 from mithaq.core.validation import validate_input
 from mithaq.jobs.filters import check_budget_order
 from mithaq.jobs.models import (
@@ -20,6 +19,7 @@ from mithaq.jobs.models import (
     Category,
     JobStatus,
 )
+from mithaq.profiles.skills import remove_duplicate_skills
 
 
 class JobInputStatus(models.TextChoices):
@@ -72,11 +72,7 @@ class JobInputSerializer(serializers.Serializer):
         return category
 
     def validate_skills(self, skills: list[str]) -> list[str]:
-        """Keep the first spelling of each skill."""
-        skill_by_key: dict[str, str] = {}
-        for skill in skills:
-            skill_by_key.setdefault(normalize_search_text(skill), " ".join(skill.split()))
-        return list(skill_by_key.values())
+        return remove_duplicate_skills(skills)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["status"] == JobInputStatus.OPEN:

@@ -1,17 +1,16 @@
 """The columns that the directory searches and sorts by."""
 
+from django.db import transaction
+
 from mithaq.accounts.models import User
-from mithaq.core.search import build_search_document, normalize_search_text
+from mithaq.core.search import build_search_document
 from mithaq.profiles.models import FreelancerProfile
+from mithaq.profiles.skills import get_skill_key, get_skill_names
 
 # Everyone starts with these reviews, so that one of five stars does not outrank fifty of 4.9.
 PRIOR_REVIEW_COUNT = 3
 PRIOR_STARS = 4
 TIE_BREAKER_BITS = 48
-
-
-def get_skill_key(skill: str) -> str:
-    return " ".join(normalize_search_text(skill).split())
 
 
 def count_stars(rating_distribution: list[int]) -> int:
@@ -28,8 +27,9 @@ def calculate_rank(profile: FreelancerProfile) -> int:
 def index_profile(profile: FreelancerProfile) -> None:
     profile.rank = calculate_rank(profile)
     profile.skill_keys = [get_skill_key(skill) for skill in profile.skills]
+    skill_names = [name for skill in profile.skills for name in get_skill_names(skill)]
     profile.search_document = build_search_document(
-        profile.user.name, profile.headline, profile.bio, *profile.skills
+        profile.user.name, profile.headline, profile.bio, *skill_names
     )
 
 
@@ -44,3 +44,9 @@ def save_indexed_profile(profile: FreelancerProfile) -> None:
     """Call it with the lock of `lock_freelancer_profile` held."""
     index_profile(profile)
     profile.save()
+
+
+@transaction.atomic
+def reindex_profile(user: User) -> None:
+    if profile := FreelancerProfile.objects.select_for_update().filter(user_id=user.id).first():
+        save_indexed_profile(profile)

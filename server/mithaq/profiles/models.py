@@ -1,4 +1,5 @@
 from decimal import Decimal
+from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
@@ -9,6 +10,7 @@ from mithaq.accounts.models import User
 from mithaq.core.models import BaseModel
 from mithaq.core.money import Currency, create_optional_amount_column
 from mithaq.core.search import SearchDocumentField
+from mithaq.files.attachments import serialize_attachments
 from mithaq.files.models import StoredFile
 
 MAX_STARS = 5
@@ -23,6 +25,11 @@ MAX_PORTFOLIO_DESCRIPTION_LENGTH = 1000
 MAX_LINK_LENGTH = 500
 
 HAS_HEADLINE = ~Q(headline="")
+
+
+class ProfileAction(models.TextChoices):
+    EDIT = "edit"
+    INVITE = "invite"
 
 
 def calculate_hire_rate_percent(posted_job_count: int, filled_job_count: int) -> int | None:
@@ -63,6 +70,8 @@ class FreelancerProfile(RatedProfile):
     rank = models.BigIntegerField(default=0)
     skill_keys = ArrayField(models.TextField(), default=list)
     search_document = SearchDocumentField(default="")
+    # Thumbnails of the newest portfolio items, so that a list needs no query for them.
+    cover_urls = ArrayField(models.TextField(), default=list)
 
     class Meta:
         indexes = [
@@ -108,3 +117,7 @@ class PortfolioItem(BaseModel):
 
     class Meta:
         ordering = ["-created_at", "-id"]
+
+    def serialize_images(self) -> list[dict[str, Any]]:
+        base_path = f"/portfolio-items/{self.id}/images"
+        return serialize_attachments(self.images.all(), base_path=base_path)

@@ -1,3 +1,18 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.profiles import views
+
+urlpatterns = [
+    path("freelancers", views.DirectoryView.as_view()),
+    path("freelancers/<uuid:user_id>", views.FreelancerView.as_view()),
+    path("employers/<uuid:user_id>", views.EmployerView.as_view()),
+    path("skills", views.SkillListView.as_view()),
+    path("me/profile", views.OwnProfileView.as_view()),
+    path("me/avatar", views.OwnAvatarView.as_view()),
+    path("avatars/<uuid:avatar_id>", views.AvatarView.as_view()),
+    path("portfolio-items", views.PortfolioItemListView.as_view()),
+    path("portfolio-items/<uuid:item_id>", views.PortfolioItemView.as_view()),
+    path(
+        "portfolio-items/<uuid:item_id>/images/<uuid:file_id>", views.PortfolioImageView.as_view()
+    ),
+]

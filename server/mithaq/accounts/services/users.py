@@ -1,3 +1,5 @@
+from collections.abc import Callable
+
 from django.conf import settings
 from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError, transaction
@@ -5,6 +7,9 @@ from django.utils import timezone
 
 from mithaq.accounts.errors import EmailTakenError, PhoneTakenError
 from mithaq.accounts.models import Locale, User
+
+# Apps above this one that keep a copy of the name add a function here when Django starts.
+NAME_CHANGE_HANDLERS: list[Callable[[User], None]] = []
 
 
 def register_user(
@@ -34,9 +39,13 @@ def register_user(
         raise (EmailTakenError if email else PhoneTakenError) from error
 
 
+@transaction.atomic
 def update_user(*, user: User, **changes: object) -> User:
     """Write only the columns in `changes`, since other apps write the remaining ones."""
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save(update_fields=list(changes))
+    if "name" in changes:
+        for handle_name_change in NAME_CHANGE_HANDLERS:
+            handle_name_change(user)
     return user

@@ -79,7 +79,7 @@ def test_link_is_read_as_pasted(milestone, freelancer_client, link, expected_url
 def test_link_that_is_not_a_web_address_is_refused(milestone, freelancer_client, link):
     response = post_submission(freelancer_client, milestone, links=[link])
 
-    assert get_error(response)["code"] == "invalid_submission_link"
+    assert get_error(response)["code"] == "invalid_link"
 
 
 def test_change_request_requires_reason(milestone, employer_client):

@@ -7,7 +7,6 @@ from django.utils import timezone
 from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.tests.support import count_queries, get_error
-from mithaq.jobs import pagination
 from mithaq.jobs.cards import JobCardSerializer
 from mithaq.jobs.models import BudgetType, JobStatus
 from mithaq.jobs.tests.assertions import assert_has_declared_fields
@@ -165,7 +164,7 @@ def test_pages_hold_each_job_once_when_times_are_equal(guest_client):
 def test_search_pages_agree_for_any_size_of_recent_window(
     guest_client, monkeypatch, recent_job_count
 ):
-    monkeypatch.setattr(pagination, "RECENT_JOB_COUNT", recent_job_count)
+    monkeypatch.setattr("mithaq.core.sparse_pagination.WINDOW_ROW_COUNT", recent_job_count)
     skills = ["Python", "Python", "Python", "PHP", "PHP", "Python", "PHP", "PHP", "PHP", "Python"]
     jobs = [create_job_aged(days, skills=[skill]) for days, skill in enumerate(skills)]
 

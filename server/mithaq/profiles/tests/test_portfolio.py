@@ -1,0 +1,96 @@
+from uuid import uuid4
+
+import pytest
+
+from mithaq.accounts.services.standing import suspend_user
+from mithaq.core.tests.support import get_error
+from mithaq.files.tests.factories import StoredFileFactory
+from mithaq.profiles.models import FreelancerProfile
+from mithaq.profiles.tests.factories import add_portfolio_item, upload_image
+
+
+@pytest.fixture
+def client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def values(user):
+    return {"title": "هوية مقهى", "image_ids": [upload_image(user).id]}
+
+
+def test_guest_loads_the_thumbnail_of_a_new_item(client, guest_client, values):
+    [image] = client.post("/portfolio-items", values).json()["images"]
+
+    assert guest_client.get(image["thumbnail_url"])["Content-Type"] == "image/webp"
+
+
+@pytest.mark.parametrize(
+    ("link", "expected_link"), [("behance.net/salma", "https://behance.net/salma"), ("", "")]
+)
+def test_link_is_read_as_people_paste_it(client, values, link, expected_link):
+    response = client.post("/portfolio-items", {**values, "link": link})
+
+    assert response.json()["link"] == expected_link
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("title", ""),
+        ("link", "ftp://example.com/work"),
+        ("image_ids", []),
+        ("image_ids", [str(uuid4()) for _ in range(7)]),
+    ],
+)
+def test_invalid_field_is_named(client, values, field, value):
+    response = client.post("/portfolio-items", {**values, field: value})
+
+    assert get_error(response)["attr"] == field
+
+
+def test_document_is_refused(client, user, values):
+    document = StoredFileFactory(owner=user)
+
+    response = client.post("/portfolio-items", {**values, "image_ids": [document.id]})
+
+    assert get_error(response)["code"] == "invalid_image"
+
+
+def test_full_portfolio_refuses_another_item(client, user, values, monkeypatch):
+    monkeypatch.setattr("mithaq.profiles.services.portfolio.MAX_PORTFOLIO_ITEM_COUNT", 1)
+    add_portfolio_item(user)
+
+    assert get_error(client.post("/portfolio-items", values))["code"] == "portfolio_full"
+
+
+def test_image_removed_from_an_item_is_not_found(client, guest_client, user, values):
+    item = add_portfolio_item(user)
+    [removed_image] = item.serialize_images()
+
+    client.put(f"/portfolio-items/{item.id}", values)
+
+    assert guest_client.get(removed_image["url"]).status_code == 404
+
+
+def test_deletion_removes_the_cover(client, user):
+    item = add_portfolio_item(user)
+
+    client.delete(f"/portfolio-items/{item.id}")
+
+    assert FreelancerProfile.objects.get(user=user).cover_urls == []
+
+
+@pytest.mark.parametrize("method", ["put", "delete"])
+def test_another_users_item_is_not_found(client, stranger, values, method):
+    item = add_portfolio_item(stranger)
+
+    assert getattr(client, method)(f"/portfolio-items/{item.id}", values).status_code == 404
+
+
+def test_suspended_users_image_is_not_found(guest_client, user):
+    [image] = add_portfolio_item(user).serialize_images()
+
+    suspend_user(user=user, reason="محتوى مخالف")
+
+    assert guest_client.get(image["url"]).status_code == 404
