@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.tickets import views
+
+urlpatterns = [
+    path("tickets", views.TicketListView.as_view()),
+    path("tickets/<uuid:ticket_id>", views.TicketView.as_view()),
+    path("tickets/<uuid:ticket_id>/replies", views.TicketReplyView.as_view()),
+    path("tickets/<uuid:ticket_id>/close", views.TicketCloseView.as_view()),
+    path("tickets/<uuid:ticket_id>/files/<uuid:file_id>", views.TicketFileView.as_view()),
+    path("agent/cases/<uuid:case_id>/ticket", views.TicketCaseView.as_view()),
+    path(
+        "agent/cases/<uuid:case_id>/ticket/files/<uuid:file_id>", views.TicketCaseFileView.as_view()
+    ),
+]

@@ -1,0 +1,45 @@
+import type { reviews as arabic } from '@/i18n/ar/reviews';
+import type { EnglishStrings } from '@/i18n/types';
+
+export const reviews: EnglishStrings<typeof arabic> = {
+  title: 'Reviews',
+  rateTitle: 'Rate the contract',
+  rate: 'Write your review',
+  question: 'How was working with {{name}}?',
+  promptNote: 'You can rate until {{date}}.',
+  stars: 'Stars',
+  starsLabel: '{{stars}} out of 5',
+  starNames: { 1: 'Poor', 2: 'Below expectations', 3: 'Good', 4: 'Very good', 5: 'Excellent' },
+  chooseStars: 'Choose a number of stars',
+  comment: 'Your comment',
+  commentPlaceholders: {
+    freelancer: 'Quality, deadlines, communication…',
+    employer: 'A clear brief, quick replies, fair dealing…',
+  },
+  blindNotice: 'Nobody sees your review until you have both rated, or until {{date}}.',
+  submit: 'Send review',
+  confirmTitle: 'Send your review?',
+  confirmBody: 'You cannot edit it later. It will show with your name on the profile of {{name}}.',
+  confirm: 'Confirm and send',
+  sent: 'Thank you for your review',
+  sentToast: 'Review sent',
+  backToContract: 'Back to the contract',
+  written: 'Your review',
+  received: 'Review from {{name}}',
+  hiddenTitle: 'Your review is hidden for now',
+  hiddenBody:
+    'It is published when {{name}} rates you, or on {{date}}. That way neither review sways the other.',
+  removed: 'Your review was removed for breaking Mithaq’s rules. Only you can see it.',
+  closedTitle: 'Rating is not available',
+  closedBody: 'The time to rate ended on {{date}}.',
+  incompleteBody: 'You can rate once the contract is complete.',
+  count_one: '1 review',
+  count_other: '{{count}} reviews',
+  showAll: 'Show all reviews',
+  emptyTitle: 'No reviews yet',
+  emptyBody: 'Reviews show here after contracts are completed.',
+  errors: {
+    already_reviewed: 'You have already rated this contract.',
+    review_window_closed: 'The time to rate this contract has ended.',
+  },
+};

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+
+from mithaq.accounts.models import User
+from mithaq.files.models import StoredFile
+from mithaq.tickets.models import Ticket, TicketAction, TicketStatus
+
+
+def list_tickets(user: User) -> QuerySet[Ticket]:
+    return user.tickets.order_by("-updated_at", "-id")
+
+
+def get_own_ticket(*, user: User, ticket_id: UUID) -> Ticket:
+    return get_object_or_404(Ticket, user=user, id=ticket_id)
+
+
+def get_ticket_file(*, ticket_id: UUID, file_id: UUID) -> StoredFile:
+    files = StoredFile.objects.filter(ticket_messages__ticket_id=ticket_id).distinct()
+    return get_object_or_404(files, id=file_id)
+
+
+def get_allowed_actions(ticket: Ticket) -> list[TicketAction]:
+    actions = []
+    if ticket.messages.count() < settings.MAX_MESSAGES_PER_TICKET:
+        actions.append(TicketAction.REPLY)
+    if ticket.status != TicketStatus.CLOSED:
+        actions.append(TicketAction.CLOSE)
+    return actions

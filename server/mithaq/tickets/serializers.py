@@ -1,0 +1,83 @@
+from typing import Any
+
+from django.conf import settings
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
+from mithaq.tickets.models import (
+    MAX_SUBJECT_LENGTH,
+    Ticket,
+    TicketAction,
+    TicketMessage,
+    TicketOutcome,
+    TicketStatus,
+)
+from mithaq.tickets.selectors import get_allowed_actions
+
+MAX_FILE_COUNT = 5
+
+
+class TicketReplySerializer(serializers.Serializer):
+    body = serializers.CharField(max_length=settings.MAX_MESSAGE_LENGTH)
+    file_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_FILE_COUNT, default=list
+    )
+
+
+class TicketInputSerializer(TicketReplySerializer):
+    subject = serializers.CharField(max_length=MAX_SUBJECT_LENGTH)
+
+
+class TicketAnswerSerializer(TicketReplySerializer):
+    body = serializers.CharField(
+        max_length=settings.MAX_MESSAGE_LENGTH, allow_blank=True, default=""
+    )
+    outcome = serializers.ChoiceField(TicketOutcome.choices)
+    message_count = serializers.IntegerField(help_text="How many messages the agent has read.")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if not attrs["body"] and (attrs["outcome"] == TicketOutcome.ANSWERED or attrs["file_ids"]):
+            raise serializers.ValidationError(
+                {"body": "Outcome answered and file_ids each require a body."}, code="required"
+            )
+        return attrs
+
+
+class TicketMessageSerializer(serializers.Serializer):
+    """Its files download from the context's `file_path`."""
+
+    id = serializers.UUIDField()
+    is_from_agent = serializers.BooleanField()
+    body = serializers.CharField()
+    attachments = serializers.SerializerMethodField()
+    created_at = serializers.DateTimeField()
+
+    @extend_schema_field(AttachmentSerializer(many=True))
+    def get_attachments(self, message: TicketMessage) -> list[dict[str, Any]]:
+        return serialize_attachments(message.files.all(), base_path=self.context["file_path"])
+
+
+class TicketSummarySerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    subject = serializers.CharField()
+    status = serializers.ChoiceField(TicketStatus.choices)
+    created_at = serializers.DateTimeField()
+    updated_at = serializers.DateTimeField()
+
+
+class TicketThreadSerializer(TicketSummarySerializer):
+    messages = serializers.SerializerMethodField()
+
+    @extend_schema_field(TicketMessageSerializer(many=True))
+    def get_messages(self, ticket: Ticket) -> Any:
+        messages = ticket.messages.prefetch_related("files")
+        return TicketMessageSerializer(messages, many=True, context=self.context).data
+
+
+class TicketSerializer(TicketThreadSerializer):
+    allowed_actions = serializers.SerializerMethodField()
+
+    @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(TicketAction.choices)))
+    def get_allowed_actions(self, ticket: Ticket) -> list[TicketAction]:
+        return get_allowed_actions(ticket)
