@@ -25,6 +25,7 @@ paths:
           enum:
           - verification
           - payout_method
+          - ticket
           type: string
           minLength: 1
         required: true
@@ -151,6 +152,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/ticket:
+    get:
+      operationId: agent_cases_ticket_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketThread'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: agent_cases_ticket_create
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketAnswerRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/ticket/files/{file_id}:
+    get:
+      operationId: agent_cases_ticket_files_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -3418,6 +3518,202 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /tickets:
+    get:
+      operationId: tickets_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTicketSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: tickets_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /tickets/{ticket_id}:
+    get:
+      operationId: tickets_retrieve
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /tickets/{ticket_id}/close:
+    post:
+      operationId: tickets_close_create
+      parameters:
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /tickets/{ticket_id}/files/{file_id}:
+    get:
+      operationId: tickets_files_retrieve
+      parameters:
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /tickets/{ticket_id}/replies:
+    post:
+      operationId: tickets_replies_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: ticket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketReplyRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /verification:
     get:
       operationId: verification_retrieve
@@ -4007,6 +4303,7 @@ components:
       enum:
       - verification
       - payout_method
+      - ticket
       type: string
     CatalogSkill:
       type: object
@@ -5897,6 +6194,19 @@ components:
       required:
       - next
       - results
+    PaginatedTicketSummaryList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketSummary'
+      required:
+      - next
+      - results
     PaginatedWalletEntryList:
       type: object
       properties:
@@ -6878,6 +7188,187 @@ components:
       required:
       - reason
       - suspended_at
+    Ticket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        status:
+          $ref: '#/components/schemas/TicketStatus'
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMessage'
+          readOnly: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - created_at
+      - id
+      - messages
+      - status
+      - subject
+      - updated_at
+    TicketAction:
+      enum:
+      - reply
+      - close
+      type: string
+    TicketAnswerRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          default: ''
+          maxLength: 4000
+        file_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        outcome:
+          $ref: '#/components/schemas/TicketOutcome'
+        message_count:
+          type: integer
+          description: How many messages the agent has read.
+      required:
+      - message_count
+      - outcome
+    TicketInputRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        file_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - body
+      - subject
+    TicketMessage:
+      type: object
+      description: Its files download from the context's `file_path`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        is_from_agent:
+          type: boolean
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - attachments
+      - body
+      - created_at
+      - id
+      - is_from_agent
+    TicketOutcome:
+      enum:
+      - answered
+      - closed
+      type: string
+    TicketReplyRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        file_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+      required:
+      - body
+    TicketStatus:
+      enum:
+      - open
+      - answered
+      - closed
+      type: string
+    TicketSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        status:
+          $ref: '#/components/schemas/TicketStatus'
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - status
+      - subject
+      - updated_at
+    TicketThread:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        status:
+          $ref: '#/components/schemas/TicketStatus'
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMessage'
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - messages
+      - status
+      - subject
+      - updated_at
     TokenPair:
       type: object
       properties:
@@ -7108,6 +7599,7 @@ components:
       - fund_milestone
       - answer_invitation
       - compare_proposals
+      - rate_contract
       - verify_identity
       type: string
     Wallet:
@@ -7430,6 +7922,7 @@ components:
       - confirmation_required
       - contract_milestone_limit
       - daily_job_limit
+      - daily_ticket_limit
       - deletion_requested
       - duplicate_invitation
       - duplicate_payout_method
@@ -7513,6 +8006,8 @@ components:
       - self_invitation
       - terms_not_accepted
       - throttled
+      - ticket_changed
+      - ticket_message_limit
       - token_not_valid
       - transfer_recording_forbidden
       - unknown_file

@@ -5,12 +5,11 @@ import { TicketListScreen } from '@/components/tickets/ticket-list-screen';
 
 export default function TicketListRoute() {
   const { t } = useTranslation();
-  
 
   return (
     <>
       <Stack.Screen options={{ title: t('tickets.title') }} />
-      <TicketListScreen  />
+      <TicketListScreen />
     </>
   );
 }

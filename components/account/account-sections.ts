@@ -110,7 +110,7 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
   },
   {
     title: 'account.sections.support',
-    entries: [],
+    entries: [{ title: 'tickets.title', icon: 'headset-outline', href: '/tickets' }],
   },
   {
     entries: [{ Row: SignOutRow }, { Row: SignOutEverywhereRow }],

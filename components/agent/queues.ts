@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { TicketReview } from '@/components/tickets/ticket-review';
 import type { IconName } from '@/components/ui/icon';
 import { VerificationReview } from '@/components/verification/verification-review';
 import { PayoutMethodReview } from '@/components/wallet/payout-method-review';
@@ -14,4 +15,5 @@ type Queue = {
 export const QUEUES: Record<CaseQueue, Queue> = {
   verification: { icon: 'id-card-outline', Review: VerificationReview },
   payout_method: { icon: 'business-outline', Review: PayoutMethodReview },
+  ticket: { icon: 'headset-outline', Review: TicketReview },
 };

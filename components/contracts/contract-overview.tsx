@@ -8,6 +8,7 @@ import { ContractTotals } from '@/components/contracts/contract-totals';
 import { MilestoneTimeline } from '@/components/contracts/milestone-timeline';
 import type { ContractActionProps } from '@/components/contracts/use-milestone-actions';
 import { ContractPayments } from '@/components/payments';
+import { ContractReviews } from '@/components/reviews/contract-reviews';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -27,6 +28,7 @@ export function ContractOverview({ contract, actions }: ContractActionProps) {
         <ContractTotals contract={contract} />
       </Card>
       <ContractNotice contract={contract} />
+      {contract.status === 'completed' && <ContractReviews contractId={contract.id} />}
       {contract.amendments.map((amendment) => (
         <AmendmentCard
           key={amendment.id}

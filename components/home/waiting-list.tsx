@@ -17,6 +17,7 @@ const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone
   fund_milestone: { icon: 'card-outline', tone: 'primary' },
   answer_invitation: { icon: 'mail-open-outline', tone: 'success' },
   compare_proposals: { icon: 'people-outline', tone: 'success' },
+  rate_contract: { icon: 'star-outline', tone: 'warning' },
   verify_identity: { icon: 'id-card-outline', tone: 'primary' },
 };
 

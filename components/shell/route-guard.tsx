@@ -13,6 +13,7 @@ const PUBLIC_ROUTES = new Set([
   'jobs',
   'jobs/[id]/index',
   'freelancers',
+  'reviews',
   'welcome',
   'sign-in',
   'register',

@@ -108,13 +108,18 @@ export function SubmitButton(props: Omit<ButtonProps, 'onPress'>) {
   );
 }
 
-/** Asks before the user leaves the screen of a changed Form. */
-export function DiscardGuard() {
+/**
+ * Asks before the user leaves the screen of a changed Form. A Form that submits to a confirmation
+ * sheet counts as unchanged afterwards, so it passes `hasUnsentDraft`.
+ */
+export function DiscardGuard({ hasUnsentDraft = false }: { hasUnsentDraft?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dirty, isSubmitting } = useFormikContext();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(dirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove((dirty || hasUnsentDraft) && !isSubmitting, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   return (
     <ConfirmSheet

@@ -1,5 +1,5 @@
 export const agent = {
-  queues: { verification: 'توثيق الهوية', payout_method: 'وسائل السحب' },
+  queues: { verification: 'توثيق الهوية', payout_method: 'وسائل السحب', ticket: 'تذاكر الدعم' },
   emptyTitle: 'لا طلبات تنتظر',
   emptyBody: 'تظهر الطلبات الجديدة هنا، والأقدم أولًا.',
   states: { open: 'بالانتظار', mine: 'لديك', taken: 'لدى زميل', closed: 'مغلق' },

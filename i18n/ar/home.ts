@@ -32,6 +32,7 @@ export const home = {
       fund_milestone: 'موّل المرحلة التالية',
       answer_invitation: 'دعوة لتقديم عرض',
       compare_proposals: 'اختر من العروض',
+      rate_contract: 'قيّم تجربتك',
       verify_identity: 'وثّق هويتك لتسحب أرباحك',
     },
   },

@@ -6,7 +6,7 @@ export const reviews = {
   promptNote: 'التقييم متاح حتى {{date}}.',
   stars: 'عدد النجوم',
   starsLabel: '{{stars}} من 5',
-  starNames: { 1: 'سيئة', 2: 'دون المتوقع', 3: 'جيدة', 4: 'جيدة جدًا', 5: 'ممتازة' },
+  starNames: { '1': 'سيئة', '2': 'دون المتوقع', '3': 'جيدة', '4': 'جيدة جدًا', '5': 'ممتازة' },
   chooseStars: 'اختر عدد النجوم',
   comment: 'تعليقك',
   commentPlaceholders: {

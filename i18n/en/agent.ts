@@ -2,7 +2,7 @@ import type { agent as arabic } from '@/i18n/ar/agent';
 import type { EnglishStrings } from '@/i18n/types';
 
 export const agent: EnglishStrings<typeof arabic> = {
-  queues: { verification: 'Verification', payout_method: 'Payout methods' },
+  queues: { verification: 'Verification', payout_method: 'Payout methods', ticket: 'Tickets' },
   emptyTitle: 'Nothing is waiting',
   emptyBody: 'New cases show here, oldest first.',
   states: { open: 'Waiting', mine: 'Yours', taken: 'Taken', closed: 'Closed' },

@@ -31,6 +31,7 @@ export const home: EnglishStrings<typeof arabic> = {
       fund_milestone: 'Fund the next milestone',
       answer_invitation: 'An invitation to propose',
       compare_proposals: 'Choose a proposal',
+      rate_contract: 'Rate your experience',
       verify_identity: 'Verify your identity to withdraw',
     },
   },

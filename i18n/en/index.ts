@@ -12,6 +12,8 @@ export { onboarding } from './onboarding';
 export { payments } from './payments';
 export { payoutMethods } from './payout-methods';
 export { proposals } from './proposals';
+export { reviews } from './reviews';
+export { tickets } from './tickets';
 export { verification } from './verification';
 export { wallet } from './wallet';
 export { withdrawals } from './withdrawals';

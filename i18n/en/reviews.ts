@@ -9,7 +9,13 @@ export const reviews: EnglishStrings<typeof arabic> = {
   promptNote: 'You can rate until {{date}}.',
   stars: 'Stars',
   starsLabel: '{{stars}} out of 5',
-  starNames: { 1: 'Poor', 2: 'Below expectations', 3: 'Good', 4: 'Very good', 5: 'Excellent' },
+  starNames: {
+    '1': 'Poor',
+    '2': 'Below expectations',
+    '3': 'Good',
+    '4': 'Very good',
+    '5': 'Excellent',
+  },
   chooseStars: 'Choose a number of stars',
   comment: 'Your comment',
   commentPlaceholders: {

@@ -8,6 +8,7 @@ from mithaq.core.models import BaseModel, create_append_only_trigger
 class CaseQueue(models.TextChoices):
     VERIFICATION = "verification"
     PAYOUT_METHOD = "payout_method"
+    TICKET = "ticket"
 
 
 class CaseAction(models.TextChoices):

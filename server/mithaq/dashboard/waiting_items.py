@@ -10,6 +10,7 @@ from mithaq.contracts.models import Contract
 from mithaq.contracts.next_step import get_next_step
 from mithaq.jobs.models import JobStatus
 from mithaq.proposals.selectors import select_pending_invitations
+from mithaq.reviews.selectors import list_unrated_contracts
 
 MAX_ITEMS_PER_SOURCE = 10
 
@@ -24,6 +25,7 @@ class WaitingItemKind(models.TextChoices):
     FUND_MILESTONE = "fund_milestone"
     ANSWER_INVITATION = "answer_invitation"
     COMPARE_PROPOSALS = "compare_proposals"
+    RATE_CONTRACT = "rate_contract"
     VERIFY_IDENTITY = "verify_identity"
 
 
@@ -83,6 +85,18 @@ def list_invitation_items(freelancer: User) -> list[WaitingItem]:
     ]
 
 
+def list_rating_items(user: User, role: str) -> list[WaitingItem]:
+    return [
+        WaitingItem(
+            kind=WaitingItemKind.RATE_CONTRACT,
+            link=f"/contracts/{contract.id}/rate",
+            subject=contract.job.title,
+            person_name=(contract.freelancer if role == Role.EMPLOYER else contract.employer).name,
+        )
+        for contract in list_unrated_contracts(user=user, role=role)[:MAX_ITEMS_PER_SOURCE]
+    ]
+
+
 def list_verification_items(freelancer: User) -> list[WaitingItem]:
     """Verification becomes urgent once there is money to withdraw."""
     is_unverified = freelancer.verify_status in (VerifyStatus.NONE, VerifyStatus.REJECTED)
@@ -95,7 +109,7 @@ def list_waiting_items(
     *, user: User, role: str, contracts: Sequence[Contract]
 ) -> list[WaitingItem]:
     """`contracts` are the user's ongoing ones in `role`, from `list_contracts`."""
-    items = list_contract_items(user, contracts)
+    items = list_contract_items(user, contracts) + list_rating_items(user, role)
     if role == Role.EMPLOYER:
         items += list_proposal_items(user)
     else:
