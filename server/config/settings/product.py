@@ -24,6 +24,7 @@ REVIEW_REMINDER_DELAY = timedelta(days=11)
 DISPUTE_REPLY_PERIOD = timedelta(days=5)
 WEEK_QUERY_PERIOD = timedelta(days=7)
 MAX_TIMER_DURATION = timedelta(hours=8)
+DELETION_GRACE_PERIOD = timedelta(days=7)
 UNREAD_MESSAGE_PUSH_DELAY = timedelta(seconds=15)
 
 # Change it with the text of the terms: each user's record holds the version that they accepted.
@@ -35,6 +36,7 @@ MAX_ONE_TIME_CODE_ATTEMPTS = 5
 CODE_LIMITS_PER_ADDRESS = {timedelta(minutes=1): 1, timedelta(hours=1): 5, timedelta(days=1): 10}
 CODE_LIMITS_PER_IP = {timedelta(hours=1): 30, timedelta(days=1): 200}
 PASSWORD_LIMITS_PER_ACCOUNT = {timedelta(minutes=15): 10, timedelta(days=1): 50}
+EXPORT_LIMITS_PER_USER = {timedelta(hours=1): 3, timedelta(days=1): 10}
 SIGN_IN_LIMITS_PER_IP = {timedelta(minutes=15): 100}
 REGISTRATION_LIMITS_PER_IP = {timedelta(hours=1): 60}
 

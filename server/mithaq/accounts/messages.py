@@ -14,6 +14,7 @@ CODE_SUBJECTS = {
     CodePurpose.RESET_PASSWORD: gettext_lazy("Your Mithaq password reset code"),
     CodePurpose.CHANGE_ADDRESS: gettext_lazy("Your Mithaq verification code"),
     CodePurpose.CONFIRM_IDENTITY: gettext_lazy("Your Mithaq confirmation code"),
+    CodePurpose.DELETE_ACCOUNT: gettext_lazy("Your code to delete your Mithaq account"),
 }
 
 
@@ -48,6 +49,10 @@ def send_credentials_notice(address: str, locale: str) -> None:
     with translation.override(locale):
         subject = gettext("The sign-in details of your Mithaq account have changed")
         advice = gettext("If this was not you, contact Mithaq support now.")
+    send_notice(address=address, locale=locale, subject=subject, advice=advice)
+
+
+def send_notice(*, address: str, locale: str, subject: str, advice: str) -> None:
     if is_email_address(address):
         send_branded_email(recipient=address, locale=locale, subject=subject, paragraphs=[advice])
     else:

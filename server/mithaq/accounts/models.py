@@ -5,6 +5,7 @@ from django.contrib.auth.models import PermissionsMixin
 from django.db import models
 from django.utils import timezone
 
+from mithaq.core.erased_texts import ERASED_NAME
 from mithaq.core.models import BaseModel
 from mithaq.core.money import Currency
 
@@ -33,6 +34,7 @@ class CodePurpose(models.TextChoices):
     RESET_PASSWORD = "reset_password"  # noqa: S105
     CHANGE_ADDRESS = "change_address"
     CONFIRM_IDENTITY = "confirm_identity"
+    DELETE_ACCOUNT = "delete_account"
 
 
 class User(BaseModel, AbstractBaseUser, PermissionsMixin):
@@ -50,7 +52,9 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     is_staff = models.BooleanField(default=False)
     suspended_at = models.DateTimeField(null=True, blank=True)
     suspension_reason = models.TextField(blank=True)
+    # Stays set after the deletion, so a guard that reads it also refuses a deleted account.
     deletion_requested_at = models.DateTimeField(null=True, blank=True)
+    deleted_at = models.DateTimeField(null=True, blank=True)
     terms_version = models.CharField(max_length=20, blank=True)
     terms_accepted_at = models.DateTimeField(null=True, blank=True)
 
@@ -62,6 +66,21 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         indexes = [
             models.Index(
                 fields=["id"], condition=models.Q(suspended_at__isnull=False), name="user_suspended"
+            ),
+            models.Index(
+                fields=["deletion_requested_at"],
+                condition=models.Q(deletion_requested_at__isnull=False, deleted_at=None),
+                name="user_deletion_pending",
+            ),
+        ]
+        constraints = [
+            # Refuses the write of a request that was authenticated just before the deletion.
+            models.CheckConstraint(
+                condition=models.Q(deleted_at=None)
+                | models.Q(
+                    name=ERASED_NAME, email=None, phone=None, deletion_requested_at__isnull=False
+                ),
+                name="deleted_user_is_anonymous",
             )
         ]
 

@@ -13,11 +13,12 @@ MEMBER_BLOCKS = Block.objects.filter(
     Q(blocker=OuterRef("user"), blocked=OuterRef("peer"))
     | Q(blocker=OuterRef("peer"), blocked=OuterRef("user"))
 )
-# A condition on ChatMember: a block or a suspension closes a chat, unless its contract is running.
+# On ChatMember: a block, a suspension or a deletion closes a chat, unless its contract is running.
 CAN_SEND = Q(chat__is_contract_running=True) | Q(
     ~Exists(MEMBER_BLOCKS),
     user__suspended_at=None,
     peer__suspended_at=None,
+    peer__deleted_at=None,
 )
 
 

@@ -12,6 +12,7 @@ from django.utils import timezone, translation
 
 from mithaq.accounts.models import Locale
 from mithaq.core.business_time import get_business_date
+from mithaq.core.erased_texts import translate_erased_text
 from mithaq.notifications.registry import NotificationType
 
 ARABIC_LETTER = re.compile(r"[\u0621-\u064a]")
@@ -48,7 +49,7 @@ def format_value(name: str, payload: dict[str, str], locale: str) -> str:
         return format_money(Decimal(value), payload["currency"], locale)
     if value and name.endswith("date"):
         return format_day(datetime.fromisoformat(value), locale)
-    return format_user_text(value, locale)
+    return format_user_text(translate_erased_text(value, locale), locale)
 
 
 def format_money(amount: Decimal, currency: str, locale: str) -> str:
