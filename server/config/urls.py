@@ -1,6 +1,8 @@
 from django.urls import include, path
 
 urlpatterns = [
+    # Patterns are tried in order, so the busiest app comes first.
+    path("", include("mithaq.jobs.urls")),
     path("", include("mithaq.core.urls")),
     path("", include("mithaq.accounts.urls")),
     path("", include("mithaq.notifications.urls")),
@@ -8,7 +10,6 @@ urlpatterns = [
     path("", include("mithaq.audit.urls")),
     path("", include("mithaq.profiles.urls")),
     path("", include("mithaq.verification.urls")),
-    path("", include("mithaq.jobs.urls")),
     path("", include("mithaq.proposals.urls")),
     path("", include("mithaq.chat.urls")),
     path("", include("mithaq.contracts.urls")),

@@ -9,17 +9,15 @@ from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
 from mithaq.core.errors import InvalidCursorError
-from mithaq.core.validation import validate_input
+from mithaq.core.validation import QuerySerializer, validate_input
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 
 
-class PageQuerySerializer(serializers.Serializer):
-    cursor = serializers.CharField(default=None)
-    page_size = serializers.IntegerField(
-        min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_PAGE_SIZE
-    )
+class PageQuerySerializer(QuerySerializer):
+    cursor = serializers.CharField(required=False)
+    page_size = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, required=False)
 
 
 def build_after_filter(ordering: list[str], position: list[str]) -> Q:
@@ -49,11 +47,11 @@ class KeysetPagination(BasePagination):
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list:
         query = validate_input(PageQuerySerializer, request.query_params)
-        page_size = query["page_size"]
+        page_size = query.get("page_size", DEFAULT_PAGE_SIZE)
         ordering = [str(term) for term in queryset.query.order_by]
         signer = signing.Signer(salt=f"cursor:{request.path}:{','.join(ordering)}")
         after_cursor = Q()
-        if query["cursor"]:
+        if "cursor" in query:
             try:
                 position = signer.unsign_object(query["cursor"])
             except signing.BadSignature as error:
@@ -67,7 +65,8 @@ class KeysetPagination(BasePagination):
         return rows[:page_size]
 
     def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
-        return list(queryset.filter(after_cursor)[:row_count])
+        rows = queryset.filter(after_cursor) if after_cursor else queryset
+        return list(rows[:row_count])
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"next": self.next_url, "results": data})
