@@ -35,7 +35,11 @@ const { result } = concurrently(
     },
     {
       name: 'worker',
-      command: `${python} celery --quiet -A config worker --pool threads --concurrency 4`,
+      command: `${python} celery --quiet -A config worker --pool threads --concurrency 4 --queues celery`,
+    },
+    {
+      name: 'bulk',
+      command: `${python} celery --quiet -A config worker --pool threads --concurrency 4 --queues bulk --hostname bulk`,
     },
     { name: 'beat', command: `${python} celery --quiet -A config beat --schedule .celerybeat` },
     { name: 'metro', command: `expo start --dev-client --port 8081 ${expoHost}` },

@@ -2169,6 +2169,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /jobs/recommended:
+    get:
+      operationId: jobs_recommended_list
+      parameters:
+      - in: query
+        name: budget_max
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: budget_min
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: budget_type
+        schema:
+          enum:
+          - fixed
+          - hourly
+          type: string
+          minLength: 1
+      - in: query
+        name: category_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: currency
+        schema:
+          enum:
+          - SAR
+          - AED
+          - EGP
+          - USD
+          type: string
+          minLength: 1
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employer_id
+        schema:
+          type: string
+          format: uuid
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      - in: query
+        name: posted_within_days
+        schema:
+          type: integer
+          maximum: 365
+          minimum: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /me:
     get:
       operationId: me_retrieve
@@ -3428,6 +3510,283 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedReviewList'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved-searches:
+    get:
+      operationId: saved_searches_list
+      tags:
+      - saved-searches
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: saved_searches_create
+      tags:
+      - saved-searches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobFiltersRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved-searches/{search_id}:
+    put:
+      operationId: saved_searches_update
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-searches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SearchAlertsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: saved_searches_destroy
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-searches
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved/freelancers:
+    get:
+      operationId: saved_freelancers_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFreelancerCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved/freelancers/{item_id}:
+    put:
+      operationId: saved_freelancers_update
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: saved_freelancers_destroy
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved/ids:
+    get:
+      operationId: saved_ids_retrieve
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedIds'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved/jobs:
+    get:
+      operationId: saved_jobs_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /saved/jobs/{item_id}:
+    put:
+      operationId: saved_jobs_update
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: saved_jobs_destroy
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -5609,6 +5968,37 @@ components:
       - posted_job_count
       - rating_avg
       - rating_count
+    JobFiltersRequest:
+      type: object
+      description: |-
+        Optional query parameters. The view supplies the default of an absent one.
+
+        DRF copies every declared field for each request, which costs a list more than its SQL does.
+        This class copies only the fields that the request names.
+      properties:
+        search:
+          type: string
+          maxLength: 200
+        category_id:
+          type: string
+          format: uuid
+        employer_id:
+          type: string
+          format: uuid
+        budget_type:
+          $ref: '#/components/schemas/BudgetType'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        budget_min:
+          type: string
+          minLength: 1
+        budget_max:
+          type: string
+          minLength: 1
+        posted_within_days:
+          type: integer
+          maximum: 365
+          minimum: 1
     JobInputRequest:
       type: object
       description: Status open also requires title, category_id, description, budget_min
@@ -7026,6 +7416,75 @@ components:
       - employer
       - freelancer
       type: string
+    SavedIds:
+      type: object
+      properties:
+        jobs:
+          type: array
+          items:
+            type: string
+            format: uuid
+        freelancers:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - freelancers
+      - jobs
+    SavedSearch:
+      type: object
+      properties:
+        sends_alerts:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        search:
+          type: string
+        category_id:
+          type: string
+          format: uuid
+          nullable: true
+        employer_id:
+          type: string
+          format: uuid
+          nullable: true
+        budget_type:
+          allOf:
+          - $ref: '#/components/schemas/BudgetType'
+          nullable: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          nullable: true
+        budget_min:
+          type: string
+          nullable: true
+        budget_max:
+          type: string
+          nullable: true
+        posted_within_days:
+          type: integer
+          nullable: true
+      required:
+      - budget_max
+      - budget_min
+      - budget_type
+      - category_id
+      - currency
+      - employer_id
+      - id
+      - posted_within_days
+      - search
+      - sends_alerts
+    SearchAlertsRequest:
+      type: object
+      properties:
+        sends_alerts:
+          type: boolean
+      required:
+      - sends_alerts
     SentCode:
       type: object
       properties:
@@ -8002,6 +8461,8 @@ components:
       - registration_expired
       - required
       - review_window_closed
+      - saved_item_limit
+      - saved_search_limit
       - self_hire
       - self_invitation
       - terms_not_accepted

@@ -108,6 +108,18 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_TASK_IGNORE_RESULT = True
 # A request does not wait for an unreachable broker: periodic tasks find the work later.
 CELERY_TASK_PUBLISH_RETRY = False
+# With a worker for each queue, job alerts never delay a sign-in code or a payment notice.
+# A worker started without --queues serves both.
+CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("celery", "bulk")}
+CELERY_TASK_ROUTES = {
+    "mithaq.discovery.tasks.*": {"queue": "bulk"},
+    "mithaq.notifications.tasks.*_bulk_notifications": {"queue": "bulk"},
+}
+
+# With these, a phone opens PUBLIC_URL's links in the app instead of the browser.
+APP_IDENTIFIER = env.str("APP_IDENTIFIER", default="app.mithaq")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")
+ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 

@@ -4,6 +4,7 @@ from django.db import transaction
 
 from dev.seed.chats import list_chat_steps
 from dev.seed.contracts import seed_contracts
+from dev.seed.discovery import seed_discovery
 from dev.seed.jobs import seed_jobs
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
@@ -20,5 +21,6 @@ def seed_marketplace() -> None:
     seed_proposals()
     seed_contracts(list_chat_steps())
     seed_wallets()
+    seed_discovery()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()

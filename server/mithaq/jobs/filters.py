@@ -19,6 +19,17 @@ from mithaq.jobs.models import BudgetType
 
 MAX_POSTED_WITHIN_DAYS = 365
 
+# The lookup on Job for each attribute of JobFilters. Budget ranges match when they overlap.
+JOB_LOOKUPS = {
+    "search_query": "search_document__matches",
+    "category_id": "category_id",
+    "employer_id": "employer_id",
+    "budget_type": "budget_type",
+    "currency": "currency",
+    "budget_min": "budget_max__gte",
+    "budget_max": "budget_min__lte",
+}
+
 
 @dataclass(frozen=True, kw_only=True)
 class JobFilters:
@@ -32,9 +43,13 @@ class JobFilters:
     posted_within_days: int | None = None
 
     @property
+    def search_query(self) -> str:
+        return build_search_query(self.search)
+
+    @property
     def can_be_sparse(self) -> bool:
         """Whether a filter is set that no index serves in the feed's order."""
-        return bool(build_search_query(self.search) or self.currency or self.employer_id)
+        return bool(self.search_query or self.currency or self.employer_id)
 
 
 def check_budget_order(values: dict[str, Any]) -> None:
@@ -65,16 +80,7 @@ class JobFiltersSerializer(QuerySerializer):
 
 
 def build_job_condition(filters: JobFilters) -> Q:
-    """A job matches a budget range when its own range overlaps it."""
-    days = filters.posted_within_days
-    lookups = {
-        "search_document__matches": build_search_query(filters.search),
-        "category_id": filters.category_id,
-        "employer_id": filters.employer_id,
-        "budget_type": filters.budget_type,
-        "currency": filters.currency,
-        "budget_max__gte": filters.budget_min,
-        "budget_min__lte": filters.budget_max,
-        "published_at__gte": timezone.now() - timedelta(days=days) if days else None,
-    }
-    return Q(**{lookup: value for lookup, value in lookups.items() if value})
+    values = {lookup: getattr(filters, name) for name, lookup in JOB_LOOKUPS.items()}
+    if days := filters.posted_within_days:
+        values["published_at__gte"] = timezone.now() - timedelta(days=days)
+    return Q(**{lookup: value for lookup, value in values.items() if value})

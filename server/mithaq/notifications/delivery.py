@@ -1,18 +1,19 @@
 """Sends a notification's pending channels. Each channel succeeds or fails by itself."""
 
 import logging
-from collections.abc import Callable
+from collections import defaultdict
+from collections.abc import Callable, Sequence
 from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, prefetch_related_objects
 from django.utils import timezone
 from django.utils.text import Truncator
 
 from mithaq.notifications.devices import unregister_device
 from mithaq.notifications.emails import send_notification_email
-from mithaq.notifications.models import DeliveryState, Device, Notification
+from mithaq.notifications.models import DeliveryState, Notification
 from mithaq.notifications.push import InvalidPushTokenError, PushMessage, get_push_sender
 from mithaq.notifications.registry import NOTIFICATION_TYPES
 from mithaq.notifications.rendering import RenderedNotification, render_notification
@@ -25,37 +26,52 @@ MAX_ATTEMPT_COUNT = 12
 # APNs and FCM refuse a payload over 4 KB.
 MAX_PUSH_BODY_LENGTH = 300
 
+HAS_PENDING_CHANNEL = Q(push_state=DeliveryState.PENDING) | Q(email_state=DeliveryState.PENDING)
+
 
 def deliver_notification(notification_id: UUID) -> None:
-    notification = claim_attempt(notification_id)
-    if notification is None:
-        return
     row = Notification.objects.filter(id=notification_id)
-    if notification.push_state == DeliveryState.PENDING:
-        row.update(push_state=attempt_channel(send_pushes, notification))
-    if notification.email_state == DeliveryState.PENDING:
-        row.update(email_state=attempt_channel(send_email, notification))
-    is_pending = Q(push_state=DeliveryState.PENDING) | Q(email_state=DeliveryState.PENDING)
-    row.exclude(is_pending).update(next_attempt_at=None)
+    for notification in claim_attempts([notification_id]):
+        if notification.push_state == DeliveryState.PENDING:
+            row.update(push_state=attempt_channel(send_pushes, notification))
+        if notification.email_state == DeliveryState.PENDING:
+            row.update(email_state=attempt_channel(send_email, notification))
+        row.exclude(HAS_PENDING_CHANNEL).update(next_attempt_at=None)
+
+
+def deliver_push_batch(notification_ids: Sequence[UUID]) -> None:
+    """For notifications without an email. The query count does not grow with the batch."""
+    notifications = claim_attempts(notification_ids)
+    prefetch_related_objects(notifications, "user__devices")
+    ids_by_state = defaultdict(list)
+    for notification in notifications:
+        ids_by_state[attempt_channel(send_pushes, notification)].append(notification.id)
+    for state, ids in ids_by_state.items():
+        if state != DeliveryState.PENDING:
+            Notification.objects.filter(id__in=ids).update(push_state=state, next_attempt_at=None)
 
 
 @transaction.atomic
-def claim_attempt(notification_id: UUID) -> Notification | None:
+def claim_attempts(notification_ids: Sequence[UUID]) -> list[Notification]:
     """Schedule the retry before sending: it excludes other workers and covers a crash."""
     now = timezone.now()
-    notification = (
+    notifications = list(
         Notification.objects.select_for_update(of=["self"], skip_locked=True)
         .select_related("user")
-        .filter(id=notification_id, next_attempt_at__isnull=False)
+        .filter(id__in=notification_ids, next_attempt_at__isnull=False)
         # A first attempt is due even on a worker whose clock is behind.
         .filter(Q(attempt_count=0) | Q(next_attempt_at__lte=now))
-        .first()
     )
-    if notification is not None:
-        notification.next_attempt_at = now + FIRST_RETRY_DELAY * 2**notification.attempt_count
+    ids_by_attempt_count = defaultdict(list)
+    for notification in notifications:
         notification.attempt_count += 1
-        notification.save(update_fields=["next_attempt_at", "attempt_count"])
-    return notification
+        ids_by_attempt_count[notification.attempt_count].append(notification.id)
+    for attempt_count, ids in ids_by_attempt_count.items():
+        retry_at = now + FIRST_RETRY_DELAY * 2 ** (attempt_count - 1)
+        Notification.objects.filter(id__in=ids).update(
+            attempt_count=attempt_count, next_attempt_at=retry_at
+        )
+    return notifications
 
 
 def attempt_channel(
@@ -94,7 +110,7 @@ def send_pushes(notification: Notification, content: RenderedNotification) -> De
     sender = get_push_sender()
     state = DeliveryState.SKIPPED
     errors = []
-    for device in Device.objects.filter(user_id=notification.user_id):
+    for device in notification.user.devices.all():
         try:
             sender.send_push(token=device.token, platform=device.platform, message=message)
             state = DeliveryState.SENT

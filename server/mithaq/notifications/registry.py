@@ -12,6 +12,7 @@ class NotificationType:
     A payload key that ends in `amount` is formatted as money in the payload's `currency`, and one
     that ends in `date` as a date, both in the recipient's language. `link` is a route of the app.
     A security alert goes out on every channel, whatever the recipient's settings.
+    A bulk type goes to thousands of users at once: never by email, and through the bulk queue.
     """
 
     code: str
@@ -19,6 +20,7 @@ class NotificationType:
     body: StrOrPromise
     link: str
     is_security_alert: bool = False
+    is_bulk: bool = False
 
 
 NOTIFICATION_TYPES: dict[str, NotificationType] = {}
@@ -31,8 +33,14 @@ def register_notification_type(
     body: StrOrPromise,
     link: str,
     is_security_alert: bool = False,
+    is_bulk: bool = False,
 ) -> NotificationType:
     NOTIFICATION_TYPES[code] = NotificationType(
-        code=code, title=title, body=body, link=link, is_security_alert=is_security_alert
+        code=code,
+        title=title,
+        body=body,
+        link=link,
+        is_security_alert=is_security_alert,
+        is_bulk=is_bulk,
     )
     return NOTIFICATION_TYPES[code]

@@ -15,10 +15,13 @@ from mithaq.notifications.selectors import (
     list_notification_settings,
     list_unread_notifications,
 )
-from mithaq.notifications.tasks import deliver_notifications
+from mithaq.notifications.tasks import (
+    deliver_bulk_notifications,
+    deliver_notifications,
+    split_into_batches,
+)
 
 INSERT_BATCH_SIZE = 1000
-DELIVERY_BATCH_SIZE = 100
 
 
 def notify_user(
@@ -50,6 +53,9 @@ def notify_users(
         all_channels = [NotificationSettings(user_id=user_id) for user_id in recipient_ids]
     else:
         all_channels = list_notification_settings(user_ids=recipient_ids)
+    if notification_type.is_bulk:
+        for channels in all_channels:
+            channels.email = False
     create_notifications(all_channels, notification_type, payload, deduplication_key)
 
 
@@ -87,8 +93,9 @@ def create_notifications(
     Notification.objects.bulk_create(notifications, INSERT_BATCH_SIZE, ignore_conflicts=True)
 
     pending_ids = [row.id for row in notifications if row.next_attempt_at]
-    for start in range(0, len(pending_ids), DELIVERY_BATCH_SIZE):
-        enqueue_on_commit(deliver_notifications, pending_ids[start : start + DELIVERY_BATCH_SIZE])
+    task = deliver_bulk_notifications if notification_type.is_bulk else deliver_notifications
+    for batch_ids in split_into_batches(pending_ids):
+        enqueue_on_commit(task, batch_ids)
     publish_list_change([row.user_id for row in notifications if row.is_in_app])
 
 

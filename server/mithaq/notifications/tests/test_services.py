@@ -113,7 +113,7 @@ def test_bulk_query_count_is_independent_of_recipient_count(db):
 
 
 def test_bulk_delivery_reaches_every_batch(db, commit, mailoutbox, monkeypatch):
-    monkeypatch.setattr("mithaq.notifications.services.DELIVERY_BATCH_SIZE", 2)
+    monkeypatch.setattr("mithaq.notifications.tasks.DELIVERY_BATCH_SIZE", 2)
     users = UserFactory.create_batch(5)
 
     with commit():
