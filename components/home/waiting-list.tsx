@@ -11,10 +11,13 @@ const COLLAPSED_ITEM_COUNT = 3;
 
 const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone'>> = {
   review_submission: { icon: 'document-text-outline', tone: 'warning' },
+  review_week: { icon: 'time-outline', tone: 'warning' },
+  answer_query: { icon: 'help-circle-outline', tone: 'warning' },
   answer_amendment: { icon: 'swap-horizontal-outline', tone: 'warning' },
   revise_work: { icon: 'create-outline', tone: 'warning' },
   submit_work: { icon: 'cloud-upload-outline', tone: 'primary' },
   fund_milestone: { icon: 'card-outline', tone: 'primary' },
+  top_up_escrow: { icon: 'card-outline', tone: 'primary' },
   answer_invitation: { icon: 'mail-open-outline', tone: 'success' },
   compare_proposals: { icon: 'people-outline', tone: 'success' },
   rate_contract: { icon: 'star-outline', tone: 'warning' },

@@ -26,6 +26,9 @@ export const home = {
     proposalCount_other: '{{count}} عرض',
     kinds: {
       review_submission: 'راجع العمل المسلَّم',
+      review_week: 'راجع ساعات الأسبوع',
+      answer_query: 'استفسار عن ساعاتك',
+      top_up_escrow: 'اشحن الضمان لهذا الأسبوع',
       answer_amendment: 'طلب تعديل على العقد',
       revise_work: 'تعديلات مطلوبة',
       submit_work: 'مرحلة مموّلة تنتظر تسليمك',

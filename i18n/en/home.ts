@@ -25,6 +25,9 @@ export const home: EnglishStrings<typeof arabic> = {
     proposalCount_other: '{{count}} proposals',
     kinds: {
       review_submission: 'Review the delivered work',
+      review_week: 'Review the week’s hours',
+      answer_query: 'A question about your hours',
+      top_up_escrow: 'Top up escrow for this week',
       answer_amendment: 'A contract change to answer',
       revise_work: 'Changes requested',
       submit_work: 'A funded milestone to deliver',

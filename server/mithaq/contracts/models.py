@@ -79,7 +79,18 @@ class Contract(BaseModel):
         max_length=20, choices=ContractStatus, default=ContractStatus.AWAITING_PAYMENT
     )
     started_at = models.DateTimeField(null=True)
+    # An ended hourly contract keeps an ongoing status until its last week is settled.
     ended_at = models.DateTimeField(null=True)
+
+    # Timesheets is a higher layer, so it records these facts here.
+    paused_by = models.ForeignKey(
+        User, null=True, on_delete=models.PROTECT, related_name="+", db_index=False
+    )
+    # The escrow that weeks before the current one still reserve.
+    ended_weeks_amount = create_amount_column(default=ZERO)
+    hourly_refunded_amount = create_amount_column(default=ZERO)
+    has_week_to_review = models.BooleanField(default=False)
+    has_queried_week = models.BooleanField(default=False)
 
     class Meta:
         indexes = [

@@ -1,12 +1,19 @@
-"""The one thing that a party of a fixed contract should do, or is waiting for."""
+"""The one thing that a party of a contract should do, or is waiting for."""
 
 from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import models
 
-from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract, MilestoneStatus
-from mithaq.contracts.rules import get_open_amendments
+from mithaq.contracts.models import (
+    ONGOING_CONTRACT_STATUSES,
+    Contract,
+    ContractStatus,
+    MilestoneStatus,
+)
+from mithaq.contracts.rules import get_escrow_shortfall, get_open_amendments
+from mithaq.contracts.selectors import get_contract_totals
+from mithaq.jobs.models import BudgetType
 
 
 class NextStepKind(models.TextChoices):
@@ -21,6 +28,14 @@ class NextStepKind(models.TextChoices):
     AWAIT_DELIVERY = "await_delivery"
     FUND_MILESTONE = "fund_milestone"
     AWAIT_FUNDING = "await_funding"
+    REVIEW_WEEK = "review_week"
+    ANSWER_QUERY = "answer_query"
+    TOP_UP_ESCROW = "top_up_escrow"
+    AWAIT_WEEK_RULING = "await_week_ruling"
+    AWAIT_QUERY_ANSWER = "await_query_answer"
+    AWAIT_WEEK_REVIEW = "await_week_review"
+    AWAIT_LAST_PAYOUT = "await_last_payout"
+    AWAIT_TOP_UP = "await_top_up"
 
 
 EMPLOYER_STEPS: dict[str, NextStepKind] = {
@@ -40,6 +55,11 @@ WAITING_STEPS = (
     NextStepKind.AWAIT_REVIEW,
     NextStepKind.AWAIT_DELIVERY,
     NextStepKind.AWAIT_FUNDING,
+    NextStepKind.AWAIT_WEEK_RULING,
+    NextStepKind.AWAIT_QUERY_ANSWER,
+    NextStepKind.AWAIT_WEEK_REVIEW,
+    NextStepKind.AWAIT_LAST_PAYOUT,
+    NextStepKind.AWAIT_TOP_UP,
 )
 
 
@@ -54,9 +74,32 @@ class NextStep:
         return self.kind not in WAITING_STEPS
 
 
+def get_hourly_step(contract: Contract, user_id: UUID) -> NextStep | None:
+    is_employer = user_id == contract.employer_id
+    is_underfunded = (
+        contract.ended_at is None
+        and contract.paused_by_id is None
+        and get_escrow_shortfall(contract, get_contract_totals(contract).in_escrow) > 0
+    )
+    conditions = {
+        NextStepKind.REVIEW_WEEK: is_employer and contract.has_week_to_review,
+        NextStepKind.ANSWER_QUERY: not is_employer and contract.has_queried_week,
+        NextStepKind.TOP_UP_ESCROW: is_employer and is_underfunded,
+        NextStepKind.AWAIT_WEEK_RULING: contract.status == ContractStatus.DISPUTED,
+        NextStepKind.AWAIT_QUERY_ANSWER: contract.has_queried_week,
+        NextStepKind.AWAIT_WEEK_REVIEW: contract.has_week_to_review,
+        NextStepKind.AWAIT_LAST_PAYOUT: contract.ended_at is not None,
+        NextStepKind.AWAIT_TOP_UP: is_underfunded,
+    }
+    return next((NextStep(kind, None, "") for kind, applies in conditions.items() if applies), None)
+
+
 def get_next_step(contract: Contract, user_id: UUID) -> NextStep | None:
+    """`contract` comes from `select_summary_data`."""
     if contract.status not in ONGOING_CONTRACT_STATUSES:
         return None
+    if contract.type == BudgetType.HOURLY:
+        return get_hourly_step(contract, user_id)
     kind_by_status = EMPLOYER_STEPS if user_id == contract.employer_id else FREELANCER_STEPS
     amendment_steps = [
         NextStep(NextStepKind.ANSWER_AMENDMENT, amendment.milestone_id, amendment.title)

@@ -1,5 +1,6 @@
 """Who may do what, and when. Replies list these actions and the services enforce them."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from django.db import models
@@ -15,7 +16,10 @@ from mithaq.contracts.models import (
     MilestoneStatus,
 )
 from mithaq.core.errors import ActionNotAllowedError
+from mithaq.core.money import ZERO
 from mithaq.jobs.models import BudgetType
+from mithaq.ledger.selectors import get_escrow_balance
+from mithaq.proposals.models import Proposal
 
 FUNDABLE_CONTRACT_STATUSES = (
     ContractStatus.AWAITING_PAYMENT,
@@ -28,6 +32,10 @@ class ContractAction(models.TextChoices):
     FUND = "fund"
     ADD_MILESTONE = "add_milestone"
     END = "end"
+    TOP_UP = "top_up"
+    PAUSE = "pause"
+    RESUME = "resume"
+    END_HOURLY = "end_hourly"
 
 
 class MilestoneAction(models.TextChoices):
@@ -67,9 +75,38 @@ def is_party_of_ongoing_contract(contract: Contract, user_id: UUID) -> bool:
     return user_id in contract.party_ids and contract.status in ONGOING_CONTRACT_STATUSES
 
 
-def get_contract_actions(contract: Contract, user_id: UUID) -> list[ContractAction]:
-    if not is_party_of_ongoing_contract(contract, user_id) or contract.type != BudgetType.FIXED:
+def get_weekly_amount(terms: Proposal | Contract) -> Decimal:
+    if terms.hourly_rate is None or terms.weekly_limit_hours is None:
+        raise ValueError(f"{terms!r} has no hourly_rate or weekly_limit_hours.")
+    return Decimal(terms.hourly_rate * terms.weekly_limit_hours)
+
+
+def get_escrow_shortfall(contract: Contract, escrow_balance: Decimal) -> Decimal:
+    """Return what an hourly contract's escrow lacks to cover the current week in full."""
+    required_amount: Decimal = get_weekly_amount(contract) + contract.ended_weeks_amount
+    return max(required_amount - escrow_balance, ZERO)
+
+
+def get_hourly_actions(contract: Contract, user_id: UUID) -> list[ContractAction]:
+    if contract.ended_at is not None:
         return []
+    conditions = {
+        ContractAction.TOP_UP: (
+            user_id == contract.employer_id
+            and get_escrow_shortfall(contract, get_escrow_balance(contract.id)) > 0
+        ),
+        ContractAction.PAUSE: contract.paused_by_id is None,
+        ContractAction.RESUME: contract.paused_by_id == user_id,
+        ContractAction.END_HOURLY: True,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+def get_contract_actions(contract: Contract, user_id: UUID) -> list[ContractAction]:
+    if not is_party_of_ongoing_contract(contract, user_id):
+        return []
+    if contract.type == BudgetType.HOURLY:
+        return get_hourly_actions(contract, user_id)
     is_employer = user_id == contract.employer_id
     is_active = contract.status == ContractStatus.ACTIVE
     open_kinds = {amendment.kind for amendment in get_open_amendments(contract)}

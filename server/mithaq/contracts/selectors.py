@@ -107,5 +107,7 @@ def get_contract_totals(contract: Contract) -> ContractTotals:
         remaining=sum(
             (item.amount for item in milestones if item.status == MilestoneStatus.PENDING), ZERO
         ),
-        refunded=sum((item.refunded_amount for item in milestones), ZERO),
+        refunded=sum(
+            (item.refunded_amount for item in milestones), contract.hourly_refunded_amount
+        ),
     )

@@ -10,7 +10,7 @@ from mithaq.dashboard.waiting_items import WaitingItem, WaitingItemKind, list_wa
 from mithaq.jobs.models import JobStatus
 from mithaq.proposals.models import ProposalStatus
 
-APPROVAL_KINDS = (WaitingItemKind.REVIEW_SUBMISSION,)
+APPROVAL_KINDS = (WaitingItemKind.REVIEW_SUBMISSION, WaitingItemKind.REVIEW_WEEK)
 
 
 @dataclass(frozen=True)

@@ -19,10 +19,13 @@ class WaitingItemKind(models.TextChoices):
     """Declared in priority order. The kinds of a contract's next step keep its names."""
 
     REVIEW_SUBMISSION = "review_submission"
+    REVIEW_WEEK = "review_week"
+    ANSWER_QUERY = "answer_query"
     ANSWER_AMENDMENT = "answer_amendment"
     REVISE_WORK = "revise_work"
     SUBMIT_WORK = "submit_work"
     FUND_MILESTONE = "fund_milestone"
+    TOP_UP_ESCROW = "top_up_escrow"
     ANSWER_INVITATION = "answer_invitation"
     COMPARE_PROPOSALS = "compare_proposals"
     RATE_CONTRACT = "rate_contract"
@@ -48,7 +51,7 @@ def list_contract_items(user: User, contracts: Sequence[Contract]) -> list[Waiti
                 WaitingItem(
                     kind=WaitingItemKind(step.kind.value),
                     link=f"/contracts/{contract.id}",
-                    subject=step.milestone_title,
+                    subject=step.milestone_title or contract.job.title,
                     person_name=person.name,
                 )
             )

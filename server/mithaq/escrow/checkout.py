@@ -8,7 +8,7 @@ from django.conf import settings
 from mithaq.accounts.services.blocks import require_no_block
 from mithaq.accounts.services.standing import require_good_standing
 from mithaq.contracts.models import Contract, ContractStatus, Milestone
-from mithaq.contracts.rules import get_fundable_milestone
+from mithaq.contracts.rules import get_escrow_shortfall, get_fundable_milestone, get_weekly_amount
 from mithaq.core.errors import AmountTooLargeError
 from mithaq.core.money import ZERO, Currency, round_amount
 from mithaq.escrow.errors.payments import (
@@ -57,12 +57,6 @@ class Checkout:
         return self.job.payments.filter(status=PaymentStatus.INITIATED).first()
 
 
-def get_weekly_amount(terms: Proposal | Contract) -> Decimal:
-    if terms.hourly_rate is None or terms.weekly_limit_hours is None:
-        raise ValueError(f"{terms!r} has no hourly_rate or weekly_limit_hours.")
-    return Decimal(terms.hourly_rate * terms.weekly_limit_hours)
-
-
 def accepts_top_up(contract: Contract) -> bool:
     return (
         contract.type == BudgetType.HOURLY
@@ -75,7 +69,7 @@ def get_top_up_amount(contract: Contract) -> Decimal:
     """Return what escrow lacks of the weekly amount, or zero if the contract takes no top-up."""
     if not accepts_top_up(contract):
         return ZERO
-    return max(get_weekly_amount(contract) - get_escrow_balance(contract.id), ZERO)
+    return get_escrow_shortfall(contract, get_escrow_balance(contract.id))
 
 
 def check_hireable(*, proposal: Proposal, proposal_version: int) -> None:

@@ -70,6 +70,26 @@ class Migration(migrations.Migration):
                 ("started_at", models.DateTimeField(null=True)),
                 ("ended_at", models.DateTimeField(null=True)),
                 (
+                    "ended_weeks_amount",
+                    models.DecimalField(decimal_places=2, default=Decimal("0.00"), max_digits=16),
+                ),
+                (
+                    "hourly_refunded_amount",
+                    models.DecimalField(decimal_places=2, default=Decimal("0.00"), max_digits=16),
+                ),
+                ("has_week_to_review", models.BooleanField(default=False)),
+                ("has_queried_week", models.BooleanField(default=False)),
+                (
+                    "paused_by",
+                    models.ForeignKey(
+                        db_index=False,
+                        null=True,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+                (
                     "employer",
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.PROTECT,

@@ -1,0 +1,116 @@
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from mithaq.accounts.models import User
+from mithaq.contracts.models import Contract
+from mithaq.contracts.selectors import get_party_contracts
+from mithaq.core.business_time import get_day_start
+from mithaq.escrow.checkout import get_top_up_amount
+from mithaq.jobs.models import BudgetType
+from mithaq.timesheets.capacity import get_capacity
+from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week
+from mithaq.timesheets.periods import get_week_start
+from mithaq.timesheets.rules import TimesheetAction, get_timesheet_actions
+
+
+@dataclass(frozen=True)
+class Timesheet:
+    current_week: Week
+    entries: list[TimeEntry]
+    unpaid_weeks: list[Week]
+    timer: Timer | None
+    limit_minutes: int
+    cap_minutes: int
+    remaining_minutes: int
+    reserved_amount: Decimal
+    unreserved_amount: Decimal
+    top_up_amount: Decimal
+    last_payout_date: date | None
+    earliest_entry_start: datetime
+    server_time: datetime
+    allowed_actions: list[TimesheetAction]
+
+
+def get_hourly_contract(*, user: User, contract_id: UUID) -> Contract:
+    contracts = get_party_contracts(user=user).filter(started_at__isnull=False)
+    return get_object_or_404(contracts, id=contract_id, type=BudgetType.HOURLY)
+
+
+def get_party_week(*, user: User, week_id: UUID) -> Week:
+    weeks = Week.objects.select_related("contract__job")
+    return get_object_or_404(weeks, id=week_id, contract__in=get_party_contracts(user=user))
+
+
+def get_party_entry(*, user: User, entry_id: UUID) -> TimeEntry:
+    contracts = get_party_contracts(user=user)
+    return get_object_or_404(TimeEntry, id=entry_id, week__contract__in=contracts)
+
+
+def get_running_timer(*, user: User) -> Timer | None:
+    return Timer.objects.select_related("contract__job").filter(freelancer=user).first()
+
+
+def get_contract_timer(contract: Contract) -> Timer | None:
+    return Timer.objects.filter(contract=contract).first()
+
+
+def list_previous_weeks(contract: Contract) -> QuerySet[Week]:
+    weeks = contract.weeks.filter(start_date__lt=get_week_start(), minutes__gt=0)
+    return weeks.order_by("-start_date")
+
+
+def list_week_entries(*, week_id: UUID) -> QuerySet[TimeEntry]:
+    return TimeEntry.objects.filter(week_id=week_id).order_by("start")
+
+
+def list_overdue_queried_weeks() -> QuerySet[Week]:
+    """Those whose query has stayed unresolved for WEEK_QUERY_PERIOD."""
+    return Week.objects.filter(
+        settled_at=None,
+        status__in=UNDER_QUERY_STATUSES,
+        queried_at__lte=timezone.now() - settings.WEEK_QUERY_PERIOD,
+    )
+
+
+def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
+    """The current week is an unsaved row until its first entry."""
+    week_start = get_week_start()
+    stored_week = contract.weeks.filter(start_date=week_start).first()
+    week = stored_week or Week(contract=contract, start_date=week_start)
+    timer = get_contract_timer(contract)
+    capacity = get_capacity(contract).add_timer(timer)
+    remaining_minutes = 0 if week.is_locked else capacity.get_remaining_minutes(week_start)
+    last_unpaid_start = max(capacity.unpaid_minutes, default=None)
+    return Timesheet(
+        current_week=week,
+        entries=list(stored_week.entries.all()) if stored_week else [],
+        unpaid_weeks=list(list_previous_weeks(contract).filter(settled_at=None)),
+        timer=timer,
+        limit_minutes=capacity.limit_minutes,
+        cap_minutes=week.minutes if week.is_locked else capacity.get_cap_minutes(week_start),
+        remaining_minutes=remaining_minutes,
+        reserved_amount=capacity.reserved_amount,
+        unreserved_amount=capacity.unreserved_amount,
+        top_up_amount=get_top_up_amount(contract),
+        last_payout_date=last_unpaid_start and Week(start_date=last_unpaid_start).payout_date,
+        earliest_entry_start=max(get_day_start(week_start), get_first_entry_start(contract)),
+        server_time=timezone.now(),
+        allowed_actions=get_timesheet_actions(
+            current_week=week,
+            user_id=user.id,
+            remaining_minutes=remaining_minutes,
+            is_timer_running=timer is not None,
+        ),
+    )
+
+
+def get_first_entry_start(contract: Contract) -> datetime:
+    """Manual entries start on a whole minute, so the minute of the hire counts in full."""
+    return (contract.started_at or contract.created_at).replace(second=0, microsecond=0)
