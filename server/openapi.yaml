@@ -1061,6 +1061,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/end-hourly:
+    post:
+      operationId: contracts_end_hourly_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/pause:
+    post:
+      operationId: contracts_pause_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /contracts/{contract_id}/propose-milestone:
     post:
       operationId: contracts_propose_milestone_create
@@ -1088,6 +1139,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/ContractDetail'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/resume:
+    post:
+      operationId: contracts_resume_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1146,6 +1220,157 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ContractReviews'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/start-timer:
+    post:
+      operationId: contracts_start_timer_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartTimerRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/stop-timer:
+    post:
+      operationId: contracts_stop_timer_create
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/time-entries:
+    post:
+      operationId: contracts_time_entries_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ManualEntryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/timesheet:
+    get:
+      operationId: contracts_timesheet_retrieve
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Timesheet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /contracts/{contract_id}/weeks:
+    get:
+      operationId: contracts_weeks_list
+      parameters:
+      - in: path
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWeekSummaryList'
           description: ''
         default:
           description: Error
@@ -4073,6 +4298,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /time-entries/{entry_id}:
+    put:
+      operationId: time_entries_update
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReduceEntryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: time_entries_destroy
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - time-entries
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /timer:
+    get:
+      operationId: timer_retrieve
+      tags:
+      - timer
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimerState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /verification:
     get:
       operationId: verification_retrieve
@@ -4263,6 +4559,125 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /weeks/{week_id}:
+    get:
+      operationId: weeks_retrieve
+      parameters:
+      - in: path
+        name: week_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeekDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /weeks/{week_id}/approve:
+    post:
+      operationId: weeks_approve_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: week_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApproveWeekRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /weeks/{week_id}/query:
+    post:
+      operationId: weeks_query_create
+      parameters:
+      - in: path
+        name: week_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeekTextRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /weeks/{week_id}/reply:
+    post:
+      operationId: weeks_reply_create
+      parameters:
+      - in: path
+        name: week_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeekTextRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -4461,6 +4876,14 @@ components:
       - approved
       - rejected
       type: string
+    ApproveWeekRequest:
+      type: object
+      properties:
+        expected_minutes:
+          type: integer
+          description: The total that the employer saw.
+      required:
+      - expected_minutes
     Attachment:
       type: object
       properties:
@@ -4837,6 +5260,10 @@ components:
       - fund
       - add_milestone
       - end
+      - top_up
+      - pause
+      - resume
+      - end_hourly
       type: string
     ContractDetail:
       type: object
@@ -6087,6 +6514,24 @@ components:
       - ar
       - en
       type: string
+    ManualEntryRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        minutes:
+          type: integer
+          maximum: 3600
+          minimum: 1
+        note:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - minutes
+      - note
+      - start
     Message:
       type: object
       properties:
@@ -6378,6 +6823,14 @@ components:
       - await_delivery
       - fund_milestone
       - await_funding
+      - review_week
+      - answer_query
+      - top_up_escrow
+      - await_week_ruling
+      - await_query_answer
+      - await_week_review
+      - await_last_payout
+      - await_top_up
       type: string
     Notification:
       type: object
@@ -6607,6 +7060,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WalletEntry'
+      required:
+      - next
+      - results
+    PaginatedWeekSummaryList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekSummary'
       required:
       - next
       - results
@@ -7329,6 +7795,19 @@ components:
       - chat_id
       - seq
       - user_id
+    ReduceEntryRequest:
+      type: object
+      properties:
+        minutes:
+          type: integer
+          maximum: 3600
+          minimum: 1
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - minutes
+      - note
     RefreshTokenRequest:
       type: object
       properties:
@@ -7416,6 +7895,33 @@ components:
       - employer
       - freelancer
       type: string
+    RunningTimer:
+      type: object
+      properties:
+        contract_id:
+          type: string
+          format: uuid
+        job_title:
+          type: string
+        note:
+          type: string
+          maxLength: 200
+        started_at:
+          type: string
+          format: date-time
+        unlogged_since:
+          type: string
+          format: date-time
+        stops_at:
+          type: string
+          format: date-time
+      required:
+      - contract_id
+      - job_title
+      - note
+      - started_at
+      - stops_at
+      - unlogged_since
     SavedIds:
       type: object
       properties:
@@ -7577,6 +8083,13 @@ components:
       required:
       - client
       - server
+    StartTimerRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 200
     Submission:
       type: object
       properties:
@@ -7828,6 +8341,91 @@ components:
       - status
       - subject
       - updated_at
+    TimerState:
+      type: object
+      properties:
+        timer:
+          allOf:
+          - $ref: '#/components/schemas/RunningTimer'
+          nullable: true
+        server_time:
+          type: string
+          format: date-time
+          description: Lets the app correct the device's clock.
+      required:
+      - server_time
+      - timer
+    Timesheet:
+      type: object
+      properties:
+        timer:
+          allOf:
+          - $ref: '#/components/schemas/RunningTimer'
+          nullable: true
+        server_time:
+          type: string
+          format: date-time
+          description: Lets the app correct the device's clock.
+        current_week:
+          allOf:
+          - $ref: '#/components/schemas/WeekSummary'
+          description: Its id is usable only once minutes > 0.
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekEntry'
+          description: Of the current week.
+        unpaid_weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekSummary'
+          description: Before the current week.
+        limit_minutes:
+          type: integer
+        cap_minutes:
+          type: integer
+        remaining_minutes:
+          type: integer
+        reserved_amount:
+          type: string
+          description: The unpaid time, with the running timer.
+        unreserved_amount:
+          type: string
+          description: What ending the contract would refund.
+        top_up_amount:
+          type: string
+        last_payout_date:
+          type: string
+          format: date
+          nullable: true
+        earliest_entry_start:
+          type: string
+          format: date-time
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimesheetAction'
+      required:
+      - allowed_actions
+      - cap_minutes
+      - current_week
+      - earliest_entry_start
+      - entries
+      - last_payout_date
+      - limit_minutes
+      - remaining_minutes
+      - reserved_amount
+      - server_time
+      - timer
+      - top_up_amount
+      - unpaid_weeks
+      - unreserved_amount
+    TimesheetAction:
+      enum:
+      - start_timer
+      - stop_timer
+      - add_entry
+      type: string
     TokenPair:
       type: object
       properties:
@@ -8052,10 +8650,13 @@ components:
     WaitingItemKind:
       enum:
       - review_submission
+      - review_week
+      - answer_query
       - answer_amendment
       - revise_work
       - submit_work
       - fund_milestone
+      - top_up_escrow
       - answer_invitation
       - compare_proposals
       - rate_contract
@@ -8240,6 +8841,263 @@ components:
       - withdrawal
       - withdrawal_reversal
       type: string
+    WeekAction:
+      enum:
+      - approve
+      - query
+      - reply
+      - edit_entries
+      - dispute
+      type: string
+    WeekComment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        text:
+          type: string
+          maxLength: 2000
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author
+      - created_at
+      - id
+      - text
+    WeekDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+          description: The viewer's side of the contract.
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+        payout_date:
+          type: string
+          format: date
+          readOnly: true
+        has_ended:
+          type: boolean
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/WeekStatus'
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          type: string
+          description: Gross.
+        net_amount:
+          type: string
+          readOnly: true
+          description: Of released_amount once settled, and of amount before.
+        refunded_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        escalates_at:
+          type: string
+          format: date-time
+          nullable: true
+        dispute_id:
+          type: string
+          format: uuid
+          nullable: true
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekAction'
+          readOnly: true
+        job_title:
+          type: string
+        hourly_rate:
+          type: string
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekEntry'
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekComment'
+      required:
+      - allowed_actions
+      - amount
+      - comments
+      - contract_id
+      - currency
+      - dispute_id
+      - end_date
+      - entries
+      - escalates_at
+      - has_ended
+      - hourly_rate
+      - id
+      - job_title
+      - minutes
+      - net_amount
+      - payout_date
+      - refunded_amount
+      - role
+      - settled_at
+      - start_date
+      - status
+    WeekEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        minutes:
+          type: integer
+          readOnly: true
+        note:
+          type: string
+          maxLength: 200
+        is_manual:
+          type: boolean
+      required:
+      - end
+      - id
+      - is_manual
+      - minutes
+      - note
+      - start
+    WeekStatus:
+      enum:
+      - logged
+      - approved
+      - queried
+      - answered
+      - disputed
+      - settled
+      type: string
+    WeekSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+          description: The viewer's side of the contract.
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          readOnly: true
+        payout_date:
+          type: string
+          format: date
+          readOnly: true
+        has_ended:
+          type: boolean
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/WeekStatus'
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          type: string
+          description: Gross.
+        net_amount:
+          type: string
+          readOnly: true
+          description: Of released_amount once settled, and of amount before.
+        refunded_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        escalates_at:
+          type: string
+          format: date-time
+          nullable: true
+        dispute_id:
+          type: string
+          format: uuid
+          nullable: true
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - amount
+      - contract_id
+      - currency
+      - dispute_id
+      - end_date
+      - escalates_at
+      - has_ended
+      - id
+      - minutes
+      - net_amount
+      - payout_date
+      - refunded_amount
+      - role
+      - settled_at
+      - start_date
+      - status
+    WeekTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
     Withdrawal:
       type: object
       properties:
@@ -8469,12 +9327,20 @@ components:
       - throttled
       - ticket_changed
       - ticket_message_limit
+      - time_entry_before_contract
+      - time_entry_in_future
+      - time_entry_increased
+      - time_entry_overlap
+      - timer_already_running
       - token_not_valid
       - transfer_recording_forbidden
       - unknown_file
       - unsupported_card_brand
       - upgrade_required
       - user_blocked
+      - week_changed
+      - week_closed
+      - weekly_cap_exceeded
       - withdrawal_below_minimum
       - withdrawal_limit
       - wrong_code

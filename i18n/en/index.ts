@@ -14,6 +14,7 @@ export { payoutMethods } from './payout-methods';
 export { proposals } from './proposals';
 export { reviews } from './reviews';
 export { tickets } from './tickets';
+export { timesheets } from './timesheets';
 export { verification } from './verification';
 export { wallet } from './wallet';
 export { withdrawals } from './withdrawals';
