@@ -736,6 +736,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /billing-details:
+    get:
+      operationId: billing_details_retrieve
+      tags:
+      - billing-details
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingDetails'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    put:
+      operationId: billing_details_update
+      tags:
+      - billing-details
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillingDetailsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingDetails'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /categories:
     get:
       operationId: categories_list
@@ -1581,6 +1626,93 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /documents:
+    get:
+      operationId: documents_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDocumentSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /documents/{document_id}:
+    get:
+      operationId: documents_retrieve
+      parameters:
+      - in: path
+        name: document_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /documents/{document_id}/printable:
+    get:
+      operationId: documents_printable_retrieve
+      parameters:
+      - in: path
+        name: document_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
         default:
           description: Error
           content:
@@ -2469,6 +2601,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedJobCardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /legal/acceptance:
+    get:
+      operationId: legal_acceptance_retrieve
+      tags:
+      - legal
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TermsStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: legal_acceptance_create
+      tags:
+      - legal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TermsAcceptanceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TermsStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /legal/pages/{slug}:
+    get:
+      operationId: legal_pages_retrieve
+      parameters:
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - ar
+          - en
+          type: string
+          default: ar
+          minLength: 1
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - legal
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LegalPage'
           description: ''
         default:
           description: Error
@@ -4950,6 +5162,30 @@ components:
           format: uuid
       required:
       - file_id
+    BillingDetails:
+      type: object
+      properties:
+        company_name:
+          type: string
+          maxLength: 120
+        vat_number:
+          type: string
+          maxLength: 60
+      required:
+      - company_name
+      - vat_number
+    BillingDetailsRequest:
+      type: object
+      properties:
+        company_name:
+          type: string
+          maxLength: 120
+        vat_number:
+          type: string
+          maxLength: 60
+      required:
+      - company_name
+      - vat_number
     BudgetType:
       enum:
       - fixed
@@ -5609,6 +5845,107 @@ components:
           pattern: ^[!-~]+$
       required:
       - token
+    DocumentCard:
+      type: object
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        card_last_four:
+          type: string
+      required:
+      - card_last_four
+      - method
+    DocumentDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DocumentKind'
+        number:
+          type: string
+        transacted_at:
+          type: string
+          format: date-time
+        job_title:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        total:
+          type: string
+        issued_at:
+          type: string
+          format: date-time
+        contract_id:
+          type: string
+          format: uuid
+        seller:
+          $ref: '#/components/schemas/DocumentSeller'
+        customer_name:
+          type: string
+        company_name:
+          type: string
+        customer_vat_number:
+          type: string
+        milestone_title:
+          type: string
+        week_start:
+          type: string
+          format: date
+          nullable: true
+        subtotal:
+          type: string
+        gateway_fee:
+          type: string
+        vat_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,4})?$
+        vat_amount:
+          type: string
+        card:
+          allOf:
+          - $ref: '#/components/schemas/DocumentCard'
+          nullable: true
+        is_wallet_refund:
+          type: boolean
+        payment_receipt_number:
+          type: string
+        qr_svg:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - card
+      - company_name
+      - contract_id
+      - currency
+      - customer_name
+      - customer_vat_number
+      - gateway_fee
+      - id
+      - is_wallet_refund
+      - issued_at
+      - job_title
+      - kind
+      - milestone_title
+      - number
+      - payment_receipt_number
+      - qr_svg
+      - seller
+      - subtotal
+      - total
+      - transacted_at
+      - vat_amount
+      - vat_rate
+      - week_start
+    DocumentKind:
+      enum:
+      - payment_receipt
+      - refund_receipt
+      - tax_invoice
+      type: string
     DocumentRequirement:
       type: object
       properties:
@@ -5621,11 +5958,51 @@ components:
       required:
       - document_type
       - sides
+    DocumentSeller:
+      type: object
+      properties:
+        name_ar:
+          type: string
+        name_en:
+          type: string
+        vat_number:
+          type: string
+      required:
+      - name_ar
+      - name_en
+      - vat_number
     DocumentSide:
       enum:
       - front
       - back
       type: string
+    DocumentSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DocumentKind'
+        number:
+          type: string
+        transacted_at:
+          type: string
+          format: date-time
+        job_title:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        total:
+          type: string
+      required:
+      - currency
+      - id
+      - job_title
+      - kind
+      - number
+      - total
+      - transacted_at
     EarningsPreviewRequest:
       type: object
       properties:
@@ -6509,6 +6886,36 @@ components:
       - closed
       - filled
       type: string
+    LegalPage:
+      type: object
+      properties:
+        title:
+          type: string
+        summary:
+          type: string
+        version:
+          type: string
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegalSection'
+      required:
+      - sections
+      - summary
+      - title
+      - version
+    LegalSection:
+      type: object
+      properties:
+        heading:
+          type: string
+        paragraphs:
+          type: array
+          items:
+            type: string
+      required:
+      - heading
+      - paragraphs
     Locale:
       enum:
       - ar
@@ -6917,6 +7324,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ContractSummary'
+      required:
+      - next
+      - results
+    PaginatedDocumentSummaryList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentSummary'
       required:
       - next
       - results
@@ -7468,6 +7888,16 @@ components:
       required:
       - image_ids
       - title
+    PrintableDocument:
+      type: object
+      properties:
+        file_name:
+          type: string
+        html:
+          type: string
+      required:
+      - file_name
+      - html
     ProfileAction:
       enum:
       - edit
@@ -8160,6 +8590,46 @@ components:
       required:
       - reason
       - suspended_at
+    TermsAcceptance:
+      type: object
+      properties:
+        version:
+          type: string
+          maxLength: 20
+        accepted_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - accepted_at
+      - version
+    TermsAcceptanceRequest:
+      type: object
+      properties:
+        version:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - version
+    TermsStatus:
+      type: object
+      properties:
+        current_version:
+          type: string
+          readOnly: true
+        is_accepted:
+          type: boolean
+          readOnly: true
+        acceptances:
+          type: array
+          items:
+            $ref: '#/components/schemas/TermsAcceptance'
+          readOnly: true
+      required:
+      - acceptances
+      - current_version
+      - is_accepted
     Ticket:
       type: object
       properties:
@@ -9277,6 +9747,8 @@ components:
       - invalid_link
       - invalid_name
       - invalid_phone
+      - invalid_saudi_vat_number
+      - invalid_vat_number
       - invitation_limit_reached
       - invitee_already_proposed
       - invitee_unavailable
@@ -9324,6 +9796,7 @@ components:
       - self_hire
       - self_invitation
       - terms_not_accepted
+      - terms_version_outdated
       - throttled
       - ticket_changed
       - ticket_message_limit

@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("mithaq.notifications.urls")),
     path("", include("mithaq.files.urls")),
     path("", include("mithaq.audit.urls")),
+    path("", include("mithaq.legal.urls")),
     path("", include("mithaq.profiles.urls")),
     path("", include("mithaq.verification.urls")),
     path("", include("mithaq.proposals.urls")),

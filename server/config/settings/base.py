@@ -34,6 +34,7 @@ INSTALLED_APPS = [
     "mithaq.notifications",
     "mithaq.files",
     "mithaq.audit",
+    "mithaq.legal",
     "mithaq.profiles",
     "mithaq.verification",
     "mithaq.jobs",
@@ -130,6 +131,16 @@ SMS_SENDER_BACKEND = env.str("SMS_SENDER_BACKEND")
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 # Receives the alert of a failed ledger reconciliation.
 OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
+# Shown on the legal pages, and copied onto each receipt and invoice.
+OPERATOR_DETAILS = {
+    "name_ar": env.str("OPERATOR_NAME_AR"),
+    "name_en": env.str("OPERATOR_NAME_EN"),
+    "address_ar": env.str("OPERATOR_ADDRESS_AR"),
+    "address_en": env.str("OPERATOR_ADDRESS_EN"),
+    "registration_number": env.str("OPERATOR_REGISTRATION_NUMBER"),
+    "vat_number": env.str("OPERATOR_VAT_NUMBER"),
+    "contact_email": env.str("OPERATOR_CONTACT_EMAIL"),
+}
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["mithaq.accounts.authentication.AccessTokenAuthentication"],

@@ -33,7 +33,9 @@ def test_settings_pass_the_deployment_check(module):
     assert result.returncode == 0, result.stderr
 
 
-@pytest.mark.parametrize("name", ["ENCRYPTION_KEYS", "PAYMENT_GATEWAY_BACKEND"])
+@pytest.mark.parametrize(
+    "name", ["ENCRYPTION_KEYS", "PAYMENT_GATEWAY_BACKEND", "OPERATOR_VAT_NUMBER"]
+)
 def test_production_refuses_to_start_without_a_required_variable(name):
     result = run_deployment_check("config.settings.production", **{name: None})
 

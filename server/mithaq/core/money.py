@@ -26,6 +26,11 @@ def round_amount(amount: Decimal) -> Decimal:
     return amount.quantize(MINOR_UNIT, rounding=ROUND_HALF_UP)
 
 
+def format_percent(rate: Decimal) -> str:
+    """Format a rate such as 0.1500 as "15%"."""
+    return f"{(rate * 100).normalize():f}%"
+
+
 @dataclass(frozen=True)
 class CommissionSplit:
     net: Decimal
