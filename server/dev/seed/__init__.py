@@ -9,6 +9,8 @@ from dev.seed.jobs import seed_jobs
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
 from dev.seed.proposals import seed_proposals
+from dev.seed.reviews import seed_reviews
+from dev.seed.tickets import seed_tickets
 from dev.seed.verification import seed_verifications
 from dev.seed.wallet import seed_wallets
 
@@ -22,5 +24,7 @@ def seed_marketplace() -> None:
     seed_contracts(list_chat_steps())
     seed_wallets()
     seed_discovery()
+    seed_reviews()
+    seed_tickets()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()

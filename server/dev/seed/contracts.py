@@ -1,4 +1,4 @@
-"""The sample contracts of contracts.toml. Other seed modules find one by its key."""
+"""The sample contracts of contracts.toml and past_contracts.toml, each found by its key."""
 
 import tomllib
 from collections.abc import Callable, Iterable, Iterator
@@ -28,7 +28,11 @@ from mithaq.jobs.services import create_job
 from mithaq.proposals.services.submission import submit_proposal
 from mithaq.proposals.terms import MilestoneTerms, ProposalTerms
 
-SAMPLE_CONTRACTS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_CONTRACTS = {
+    key: sample
+    for name in ("contracts.toml", "past_contracts.toml")
+    for key, sample in tomllib.loads(Path(__file__).with_name(name).read_text("utf-8")).items()
+}
 
 
 class SeedStep(NamedTuple):
