@@ -1,0 +1,37 @@
+import { getButton, getText } from '@/e2e/support/controls';
+import { createCompletedContract, submitReview } from '@/e2e/support/reviews';
+import { test } from '@/e2e/support/test';
+import { signInUser } from '@/e2e/support/users';
+
+test('rating a contract', async ({ openApp, capture, t }) => {
+  const { employer, freelancer, contractId, path } = await createCompletedContract();
+  const page = await openApp(employer, path);
+  await getButton(page, t('reviews.rate')).waitFor();
+  await capture(page, 'review-prompt');
+
+  await getButton(page, t('reviews.rate')).click();
+  await page.getByRole('radio', { name: t('reviews.starNames.4') }).click();
+  await page
+    .getByRole('textbox', { name: t('reviews.comment') })
+    .fill('فهمت المطلوب من أول مرة وسلّمت قبل الموعد.');
+  await capture(page, 'review-form');
+
+  await getButton(page, t('reviews.submit')).click();
+  await capture(page, 'review-confirm');
+
+  await getButton(page, t('reviews.confirm')).click();
+  await getText(page, t('reviews.hiddenTitle')).waitFor();
+  await capture(page, 'review-hidden');
+
+  await getButton(page, t('reviews.backToContract')).click();
+  await submitReview(freelancer, contractId, 'طلبات واضحة وردود سريعة.');
+  await getText(page, t('reviews.received', { name: freelancer.name })).waitFor();
+  await capture(page, 'review-published');
+});
+
+test("a freelancer's reviews", async ({ openApp, capture }) => {
+  const { id } = await signInUser('freelancer@mithaq.test');
+  const page = await openApp(null, `/reviews?userId=${id}&role=freelancer`);
+  await getText(page, 'ريم القحطاني').waitFor();
+  await capture(page, 'review-list');
+});

@@ -1,0 +1,26 @@
+import { claimCase, signInAgent } from '@/e2e/support/agent';
+import { getButton, getText } from '@/e2e/support/controls';
+import { test } from '@/e2e/support/test';
+import { signInUser } from '@/e2e/support/users';
+
+test("a user's tickets", async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/tickets');
+  await getText(page, t('tickets.statuses.answered')).waitFor();
+  await capture(page, 'tickets-list');
+
+  await getText(page, t('tickets.statuses.answered')).click();
+  await getText(page, t('tickets.support')).waitFor();
+  await capture(page, 'ticket-thread');
+
+  await page.goBack();
+  await getButton(page, t('tickets.open')).click();
+  await capture(page, 'ticket-new');
+});
+
+test("an agent's ticket case", async ({ openApp, capture, t }) => {
+  const agent = await signInAgent();
+  const { params } = await claimCase(agent, 'ticket', await signInUser('dina@mithaq.test'));
+  const page = await openApp(agent, `/agent/cases/${params.path.case_id}`);
+  await getButton(page, t('tickets.sendReply')).waitFor();
+  await capture(page, 'ticket-case');
+});
