@@ -15,7 +15,7 @@ import { Button } from '@/components/ui/button';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import {
@@ -30,49 +30,54 @@ const REPLY_SCHEMA = object({ body: createBodyRule() });
 export function TicketScreen({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
   const query = useQuery(getTicketQuery(ticketId));
+  const sendWithKey = useIdempotencyKey();
+  // It keys the Form, so that a sent reply empties it and an incoming answer does not.
+  const [sentCount, setSentCount] = useState(0);
+
+  async function sendReply(values: MessageValues) {
+    await sendWithKey((key) => replyToTicket(ticketId, createMessageInput(values), key));
+    showSuccessToast(t('tickets.replySent'));
+    setSentCount(sentCount + 1);
+  }
+
   return (
     <Screen>
       <QueryView query={query}>
         {(ticket) => (
-          <ScrollBody onRefresh={query.refetch}>
-            <TicketThread ticket={ticket} userName={t('tickets.you')} />
-            {ticket.allowed_actions.includes('reply') ? (
-              <ReplyForm ticket={ticket} />
-            ) : (
-              <Notice tone="warning" message={t('tickets.full')} />
-            )}
-            {ticket.allowed_actions.includes('close') && <CloseButton ticketId={ticket.id} />}
-          </ScrollBody>
+          <Form
+            key={sentCount}
+            initialValues={EMPTY_MESSAGE}
+            validationSchema={REPLY_SCHEMA}
+            onSubmit={sendReply}
+          >
+            <DiscardGuard />
+            <TicketContent ticket={ticket} onRefresh={query.refetch} />
+          </Form>
         )}
       </QueryView>
     </Screen>
   );
 }
 
-function ReplyForm({ ticket }: { ticket: Ticket }) {
+type TicketContentProps = { ticket: Ticket; onRefresh: () => Promise<unknown> };
+
+function TicketContent({ ticket, onRefresh }: TicketContentProps) {
   const { t } = useTranslation();
-  const sendWithKey = useIdempotencyKey();
-  // It keys the Form, so that a sent reply empties it and an incoming answer does not.
-  const [sentCount, setSentCount] = useState(0);
-
-  async function sendReply(values: MessageValues) {
-    await sendWithKey((key) => replyToTicket(ticket.id, createMessageInput(values), key));
-    showSuccessToast(t('tickets.replySent'));
-    setSentCount(sentCount + 1);
-  }
-
+  const canReply = ticket.allowed_actions.includes('reply');
   return (
-    <Form
-      key={sentCount}
-      initialValues={EMPTY_MESSAGE}
-      validationSchema={REPLY_SCHEMA}
-      onSubmit={sendReply}
-    >
-      <DiscardGuard />
-      <Notice message={t(`tickets.statusNotes.${ticket.status}`)} />
-      <MessageFields label={t('tickets.reply')} />
-      <SubmitButton label={t('tickets.sendReply')} />
-    </Form>
+    <>
+      <ScrollBody onRefresh={onRefresh}>
+        <TicketThread ticket={ticket} userName={t('tickets.you')} />
+        <Notice message={t(canReply ? `tickets.statusNotes.${ticket.status}` : 'tickets.full')} />
+        {canReply && <MessageFields label={t('tickets.reply')} />}
+      </ScrollBody>
+      {ticket.allowed_actions.length > 0 && (
+        <Footer>
+          {canReply && <SubmitButton label={t('tickets.sendReply')} />}
+          {ticket.allowed_actions.includes('close') && <CloseButton ticketId={ticket.id} />}
+        </Footer>
+      )}
+    </>
   );
 }
 
@@ -85,6 +90,7 @@ function CloseButton({ ticketId }: { ticketId: string }) {
   return (
     <Button
       variant="plain"
+      isCompact
       label={t('tickets.close')}
       requiresNetwork
       isLoading={closing.isPending}
