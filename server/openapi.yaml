@@ -26,6 +26,7 @@ paths:
           - verification
           - payout_method
           - ticket
+          - report
           type: string
           minLength: 1
         required: true
@@ -152,6 +153,173 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/report:
+    get:
+      operationId: agent_cases_report_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: agent_cases_report_create
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportDecisionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/report/files/{file_id}:
+    get:
+      operationId: agent_cases_report_files_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/sanctions:
+    get:
+      operationId: agent_cases_sanctions_list
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Sanction'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/sanctions/{sanction_id}/reverse:
+    post:
+      operationId: agent_cases_sanctions_reverse_create
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sanction_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sanction'
           description: ''
         default:
           description: Error
@@ -775,6 +943,114 @@ paths:
               schema:
                 $ref: '#/components/schemas/BillingDetails'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /blocks:
+    get:
+      operationId: blocks_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBlockList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /blocks/{user_id}:
+    get:
+      operationId: blocks_retrieve
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    put:
+      operationId: blocks_update
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: blocks_destroy
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -3903,6 +4179,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /reports:
+    post:
+      operationId: reports_create
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /reviews:
     get:
       operationId: reviews_list
@@ -3946,6 +4244,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /sanctions:
+    get:
+      operationId: sanctions_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - sanctions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSanctionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /sanctions/{sanction_id}:
+    get:
+      operationId: sanctions_retrieve
+      parameters:
+      - in: path
+        name: sanction_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sanctions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sanction'
           description: ''
         default:
           description: Error
@@ -5135,6 +5493,8 @@ components:
       - unclaimed
       - viewed
       - decided
+      - restored
+      - unsuspended
       type: string
     AuditRecord:
       type: object
@@ -5186,6 +5546,31 @@ components:
       required:
       - company_name
       - vat_number
+    Block:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - user
+    BlockState:
+      type: object
+      properties:
+        is_blocked:
+          type: boolean
+        has_running_contract:
+          type: boolean
+      required:
+      - has_running_contract
+      - is_blocked
     BudgetType:
       enum:
       - fixed
@@ -5322,7 +5707,41 @@ components:
       - verification
       - payout_method
       - ticket
+      - report
       type: string
+    CaseReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reporter:
+          $ref: '#/components/schemas/UserSummary'
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        note:
+          type: string
+        title:
+          type: string
+        text:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - attachments
+      - created_at
+      - id
+      - note
+      - reason
+      - reporter
+      - text
+      - title
     CatalogSkill:
       type: object
       properties:
@@ -5397,6 +5816,8 @@ components:
           $ref: '#/components/schemas/Currency'
         can_send:
           type: boolean
+        revision:
+          type: integer
         last_message:
           allOf:
           - $ref: '#/components/schemas/Message'
@@ -5421,6 +5842,7 @@ components:
       - peer_role
       - proposal_id
       - read_seq
+      - revision
       - unread_count
     Checkout:
       type: object
@@ -6629,6 +7051,8 @@ components:
             $ref: '#/components/schemas/Attachment'
         is_owner:
           type: boolean
+        is_removed:
+          type: boolean
         allowed_actions:
           type: array
           items:
@@ -6648,6 +7072,7 @@ components:
       - excerpt
       - id
       - is_owner
+      - is_removed
       - proposal_count
       - published_at
       - skills
@@ -7288,6 +7713,19 @@ components:
           format: uuid
       required:
       - proposal_id
+    PaginatedBlockList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+      required:
+      - next
+      - results
     PaginatedCaseList:
       type: object
       properties:
@@ -7454,6 +7892,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Review'
+      required:
+      - next
+      - results
+    PaginatedSanctionList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sanction'
       required:
       - next
       - results
@@ -8270,6 +8721,79 @@ components:
       - sent_to_card
       - sent_to_wallet
       type: string
+    ReportCase:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReportedKind'
+        report_count:
+          type: integer
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaseReport'
+          readOnly: true
+        earlier_sanction_count:
+          type: integer
+          readOnly: true
+      required:
+      - earlier_sanction_count
+      - kind
+      - report_count
+      - reports
+    ReportDecisionRequest:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/ReportOutcome'
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - outcome
+    ReportInputRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReportedKind'
+        object_id:
+          type: string
+          format: uuid
+          description: For a profile, the user's id.
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - kind
+      - object_id
+      - reason
+    ReportOutcome:
+      enum:
+      - dismissed
+      - taken_down
+      - suspended
+      type: string
+    ReportReason:
+      enum:
+      - fraud
+      - off_platform
+      - abuse
+      - prohibited
+      - impersonation
+      - spam
+      - other
+      type: string
+    ReportedKind:
+      enum:
+      - job
+      - profile
+      - review
+      - message
+      type: string
     ResourceChange:
       type: object
       properties:
@@ -8279,6 +8803,13 @@ components:
             type: string
       required:
       - resources
+    ReversalInputRequest:
+      type: object
+      properties:
+        action:
+          $ref: '#/components/schemas/SanctionReversal'
+      required:
+      - action
     Review:
       type: object
       properties:
@@ -8352,6 +8883,57 @@ components:
       - started_at
       - stops_at
       - unlogged_since
+    Sanction:
+      type: object
+      description: The sanctioned user reads this, so it holds nothing about a reporter
+        or an agent.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ReportedKind'
+        title:
+          type: string
+        text:
+          type: string
+        reason:
+          type: string
+        includes_suspension:
+          type: boolean
+        content_restored_at:
+          type: string
+          format: date-time
+          nullable: true
+        suspension_lifted_at:
+          type: string
+          format: date-time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        reversals:
+          type: array
+          items:
+            $ref: '#/components/schemas/SanctionReversal'
+          readOnly: true
+          description: What an appeal can still reverse.
+      required:
+      - content_restored_at
+      - created_at
+      - id
+      - includes_suspension
+      - kind
+      - reason
+      - reversals
+      - suspension_lifted_at
+      - text
+      - title
+    SanctionReversal:
+      enum:
+      - restore_content
+      - lift_suspension
+      type: string
     SavedIds:
       type: object
       properties:
@@ -9789,12 +10371,14 @@ components:
       - rate_currency_required
       - rate_range_reversed
       - registration_expired
+      - removed_job_repost
       - required
       - review_window_closed
       - saved_item_limit
       - saved_search_limit
       - self_hire
       - self_invitation
+      - self_report
       - terms_not_accepted
       - terms_version_outdated
       - throttled

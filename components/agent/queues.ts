@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ReportReview } from '@/components/moderation/report-review';
 import { TicketReview } from '@/components/tickets/ticket-review';
 import type { IconName } from '@/components/ui/icon';
 import { VerificationReview } from '@/components/verification/verification-review';
@@ -16,4 +17,5 @@ export const QUEUES: Record<CaseQueue, Queue> = {
   verification: { icon: 'id-card-outline', Review: VerificationReview },
   payout_method: { icon: 'business-outline', Review: PayoutMethodReview },
   ticket: { icon: 'headset-outline', Review: TicketReview },
+  report: { icon: 'flag-outline', Review: ReportReview },
 };

@@ -36,6 +36,7 @@ export function createChat(overrides: Partial<Chat> = {}): Chat {
     escrow_amount: null,
     currency: 'SAR',
     can_send: true,
+    revision: 0,
     last_message: null,
     read_seq: 0,
     peer_read_seq: 0,

@@ -33,6 +33,7 @@ export function createJob(overrides: Partial<Job> = {}): Job {
     created_at: '2027-01-01T09:00:00Z',
     published_at: '2027-01-01T09:00:00Z',
     is_owner: false,
+    is_removed: false,
     allowed_actions: [],
     employer: {
       id: 'employer-1',

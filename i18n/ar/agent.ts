@@ -1,5 +1,10 @@
 export const agent = {
-  queues: { verification: 'توثيق الهوية', payout_method: 'وسائل السحب', ticket: 'تذاكر الدعم' },
+  queues: {
+    verification: 'توثيق الهوية',
+    payout_method: 'وسائل السحب',
+    ticket: 'تذاكر الدعم',
+    report: 'البلاغات',
+  },
   emptyTitle: 'لا طلبات تنتظر',
   emptyBody: 'تظهر الطلبات الجديدة هنا، والأقدم أولًا.',
   states: { open: 'بالانتظار', mine: 'لديك', taken: 'لدى زميل', closed: 'مغلق' },
@@ -23,6 +28,8 @@ export const agent = {
     unclaimed: 'إعادة إلى القائمة',
     viewed: 'اطلاع على البيانات',
     decided: 'إصدار القرار',
+    restored: 'إعادة محتوى مُزال',
+    unsuspended: 'رفع إيقاف الحساب',
   },
   errors: {
     case_already_claimed: 'سبقك زميل إلى استلام هذا الطلب.',

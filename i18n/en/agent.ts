@@ -2,7 +2,12 @@ import type { agent as arabic } from '@/i18n/ar/agent';
 import type { EnglishStrings } from '@/i18n/types';
 
 export const agent: EnglishStrings<typeof arabic> = {
-  queues: { verification: 'Verification', payout_method: 'Payout methods', ticket: 'Tickets' },
+  queues: {
+    verification: 'Verification',
+    payout_method: 'Payout methods',
+    ticket: 'Tickets',
+    report: 'Reports',
+  },
   emptyTitle: 'Nothing is waiting',
   emptyBody: 'New cases show here, oldest first.',
   states: { open: 'Waiting', mine: 'Yours', taken: 'Taken', closed: 'Closed' },
@@ -26,6 +31,8 @@ export const agent: EnglishStrings<typeof arabic> = {
     unclaimed: 'Returned it to the queue',
     viewed: 'Viewed the details',
     decided: 'Decided',
+    restored: 'Restored content',
+    unsuspended: 'Lifted a suspension',
   },
   errors: {
     case_already_claimed: 'A colleague has already taken this case.',

@@ -7,6 +7,7 @@ export { contracts } from './contracts';
 export { files } from './files';
 export { home } from './home';
 export { jobs } from './jobs';
+export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { payments } from './payments';

@@ -40,6 +40,7 @@ PASSWORD_LIMITS_PER_ACCOUNT = {timedelta(minutes=15): 10, timedelta(days=1): 50}
 EXPORT_LIMITS_PER_USER = {timedelta(hours=1): 3, timedelta(days=1): 10}
 SIGN_IN_LIMITS_PER_IP = {timedelta(minutes=15): 100}
 REGISTRATION_LIMITS_PER_IP = {timedelta(hours=1): 60}
+REPORT_LIMITS_PER_USER = {timedelta(hours=1): 10, timedelta(days=1): 30}
 
 MIN_WITHDRAWAL_AMOUNT = Decimal("50.00")
 MAX_WITHDRAWALS_PER_DAY = 3

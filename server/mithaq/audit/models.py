@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
 
@@ -9,6 +10,7 @@ class CaseQueue(models.TextChoices):
     VERIFICATION = "verification"
     PAYOUT_METHOD = "payout_method"
     TICKET = "ticket"
+    REPORT = "report"
 
 
 class CaseAction(models.TextChoices):
@@ -27,6 +29,8 @@ class AuditAction(models.TextChoices):
     UNCLAIMED = "unclaimed"
     VIEWED = "viewed"
     DECIDED = "decided"
+    RESTORED = "restored"
+    UNSUSPENDED = "unsuspended"
 
 
 class Case(BaseModel):
@@ -37,6 +41,8 @@ class Case(BaseModel):
     subject_id = models.UUIDField(db_index=True)
     requester = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     counterparty = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
+    # Further users with an interest in the outcome, such as the reporters of an item.
+    other_party_ids = ArrayField(models.UUIDField(), default=list)
     agent = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
     closed_at = models.DateTimeField(null=True)
     outcome = models.CharField(max_length=30, blank=True)

@@ -8,4 +8,4 @@ from mithaq.accounts.request_user import get_optional_user
 class IsAgent(BasePermission):
     def has_permission(self, request: Request, view: APIView) -> bool:
         user = get_optional_user(request)
-        return user is not None and user.is_agent
+        return user is not None and user.is_agent and user.suspended_at is None

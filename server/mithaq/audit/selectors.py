@@ -14,6 +14,7 @@ def list_visible_cases(agent: User) -> QuerySet[Case]:
     return (
         Case.objects.exclude(requester=agent)
         .exclude(counterparty=agent)
+        .exclude(other_party_ids__contains=[agent.id])
         .select_related("requester", "counterparty", "agent")
     )
 

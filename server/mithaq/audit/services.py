@@ -27,6 +27,17 @@ def open_case(
     return case
 
 
+@transaction.atomic
+def add_case_party(*, case: Case, user_id: UUID) -> None:
+    """Keep `user_id` from handling `case`, and end their claim if they hold it."""
+    case = _lock_case(case)
+    case.other_party_ids = list({*case.other_party_ids, user_id})
+    if case.agent and case.agent_id == user_id:
+        record_case_action(case, case.agent, AuditAction.UNCLAIMED)
+        case.agent = None
+    case.save(update_fields=["other_party_ids", "agent"])
+
+
 def cancel_case(*, queue: CaseQueue, subject_id: UUID) -> None:
     """Close the subject's open case, if any, without a decision."""
     open_cases = Case.objects.filter(queue=queue, subject_id=subject_id, closed_at=None)
@@ -44,7 +55,7 @@ def claim_case(*, agent: User, case_id: UUID) -> None:
         raise CaseAlreadyClaimedError
     case.agent = agent
     case.save(update_fields=["agent"])
-    _record_case_action(case, agent, AuditAction.CLAIMED)
+    record_case_action(case, agent, AuditAction.CLAIMED)
 
 
 @transaction.atomic
@@ -53,13 +64,13 @@ def unclaim_case(*, agent: User, case_id: UUID) -> None:
     check_claim(case=case, agent=agent)
     case.agent = None
     case.save(update_fields=["agent"])
-    _record_case_action(case, agent, AuditAction.UNCLAIMED)
+    record_case_action(case, agent, AuditAction.UNCLAIMED)
 
 
 def access_case(*, agent: User, case_id: UUID, queue: CaseQueue) -> Case:
     """Authorize and audit one view of the private data of a case."""
     case = get_claimed_case(agent=agent, case_id=case_id, queue=queue)
-    _record_case_action(case, agent, AuditAction.VIEWED)
+    record_case_action(case, agent, AuditAction.VIEWED)
     return case
 
 
@@ -72,7 +83,7 @@ def decide_case(*, agent: User, case: Case, outcome: str, reason: str = "", **de
     case.outcome = outcome
     case.reason = reason
     case.save(update_fields=["closed_at", "outcome", "reason"])
-    _record_case_action(case, agent, AuditAction.DECIDED, outcome=outcome, **details)
+    record_case_action(case, agent, AuditAction.DECIDED, outcome=outcome, **details)
 
 
 def record_staff_action(
@@ -86,7 +97,7 @@ def _lock_case(case: Case) -> Case:
     return Case.objects.select_for_update(no_key=True).get(id=case.id)
 
 
-def _record_case_action(case: Case, agent: User, action: AuditAction, **details: str) -> None:
+def record_case_action(case: Case, agent: User, action: AuditAction, **details: str) -> None:
     AuditRecord.objects.create(
         actor=agent, action=action, subject_id=case.subject_id, case=case, details=details
     )

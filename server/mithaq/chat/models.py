@@ -29,6 +29,8 @@ class Chat(BaseModel):
     contract_id = models.UUIDField(null=True)
     is_contract_running = models.BooleanField(default=False)
     last_seq = models.PositiveIntegerField(default=0)
+    # Counts changes to stored messages, after which a client's cached history is out of date.
+    revision = models.PositiveIntegerField(default=0)
 
 
 class Message(BaseModel):

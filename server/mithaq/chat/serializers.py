@@ -53,6 +53,7 @@ class ChatSerializer(serializers.Serializer):
     escrow_amount = AmountField(allow_null=True, help_text="Null until the contract is funded.")
     currency = CurrencyField(source="chat.proposal.job.currency")
     can_send = serializers.BooleanField()
+    revision = serializers.IntegerField(source="chat.revision")
     last_message = MessageSerializer(allow_null=True)
     read_seq = serializers.IntegerField()
     peer_read_seq = serializers.IntegerField()

@@ -91,6 +91,17 @@ def send_message(
 
 
 @transaction.atomic
+def replace_message_content(*, message_id: UUID, text: str, file_id: UUID | None) -> None:
+    """With no `text` and no `file_id`, the message shows as removed."""
+    message = Message.objects.get(id=message_id)
+    message.text, message.file_id = text, file_id
+    message.save(update_fields=["text", "file"])
+    Chat.objects.filter(id=message.chat_id).update(revision=F("revision") + 1)
+    user_ids = message.chat.members.values_list("user_id", flat=True)
+    publish_change(user_ids=list(user_ids), resources=["chats"])
+
+
+@transaction.atomic
 def mark_messages_read(*, user_id: UUID, chat_id: UUID, seq: int) -> None:
     """Move the user's read mark forward to `seq`, at most to the chat's last message."""
     chat = lock_chat(chat_id=chat_id, user_id=user_id)

@@ -28,3 +28,9 @@ class DailyJobLimitError(DomainError):
     status_code = 429
     code = "daily_job_limit"
     message = "A user can post at most {limit} jobs a day."
+
+
+class RemovedJobRepostError(DomainError):
+    code = "removed_job_repost"
+    message = "Fields title and description equal those of a job that was taken down."
+    field = "description"

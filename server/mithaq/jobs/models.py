@@ -72,6 +72,8 @@ class Job(BaseModel):
     status = models.CharField(max_length=6, choices=JobStatus)
     proposal_count = models.PositiveIntegerField(default=0)
     published_at = models.DateTimeField(null=True)
+    # Set while an agent's takedown hides the job from everyone but its employer.
+    removed_at = models.DateTimeField(null=True)
     search_document = SearchDocumentField(default="")
 
     class Meta:

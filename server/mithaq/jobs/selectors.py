@@ -18,13 +18,13 @@ HAS_ACTIVE_EMPLOYER = ~Q(employer__in=User.objects.filter(suspended_at__isnull=F
 PUBLIC_FEED = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
 
 
-def get_allowed_actions(*, status: str, is_owner: bool) -> list[JobAction]:
-    return OWNER_ACTIONS[status] if is_owner else []
+def get_allowed_actions(*, status: str, is_owner: bool, is_removed: bool) -> list[JobAction]:
+    return OWNER_ACTIONS[status] if is_owner and not is_removed else []
 
 
 def get_visible_jobs(viewer: User | None) -> QuerySet[Job]:
     """The jobs whose detail `viewer` may open. Closed and filled ones keep their links working."""
-    is_public = ~Q(status=JobStatus.DRAFT) & HAS_ACTIVE_EMPLOYER
+    is_public = ~Q(status=JobStatus.DRAFT) & Q(removed_at=None) & HAS_ACTIVE_EMPLOYER
     return Job.objects.filter(is_public | Q(employer=viewer) if viewer else is_public)
 
 

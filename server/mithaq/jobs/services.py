@@ -15,7 +15,12 @@ from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.core.search import build_search_document
 from mithaq.files.attachments import get_owned_files
-from mithaq.jobs.errors import DailyJobLimitError, JobDeadlinePassedError, JobPricingLockedError
+from mithaq.jobs.errors import (
+    DailyJobLimitError,
+    JobDeadlinePassedError,
+    JobPricingLockedError,
+    RemovedJobRepostError,
+)
 from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import BudgetType, Category, Job, JobAction, JobStatus
 from mithaq.jobs.selectors import get_allowed_actions
@@ -83,6 +88,26 @@ def close_job(*, job_id: UUID, employer: User) -> Job:
     return job
 
 
+@transaction.atomic
+def take_down_job(*, job_id: UUID) -> None:
+    """Hide the job, and close it if it is open. A contract that came of it runs on."""
+    job = lock_job(job_id)
+    job.removed_at = timezone.now()
+    if job.status == JobStatus.OPEN:
+        job.status = JobStatus.CLOSED
+    job.save(update_fields=["removed_at", "status"])
+    publish_job_change(job)
+
+
+@transaction.atomic
+def restore_job(*, job_id: UUID) -> None:
+    """The job stays closed, since its proposals were declined. Its employer can repost it."""
+    job = lock_job(job_id)
+    job.removed_at = None
+    job.save(update_fields=["removed_at"])
+    publish_job_change(job)
+
+
 def mark_job_filled(*, job: Job) -> None:
     """The caller holds `lock_job`."""
     if job.status != JobStatus.OPEN:
@@ -107,7 +132,8 @@ def lock_own_job(*, job_id: UUID, employer: User, action: JobAction) -> Job:
         raise Http404 from error
     if job.employer_id != employer.id:
         raise Http404
-    if action not in get_allowed_actions(status=job.status, is_owner=True):
+    is_removed = job.removed_at is not None
+    if action not in get_allowed_actions(status=job.status, is_owner=True, is_removed=is_removed):
         raise ActionNotAllowedError(action=action, status=job.status)
     return job
 
@@ -122,10 +148,21 @@ def check_daily_limit(job: Job) -> None:
         raise DailyJobLimitError(limit=settings.MAX_JOBS_PER_DAY)
 
 
+def check_not_removed(*, employer_id: UUID, content: JobContent) -> None:
+    """Compares search documents, so that spacing, case or diacritics do not count as a change."""
+    removed_jobs = Job.objects.filter(employer_id=employer_id, removed_at__isnull=False)
+    document = build_search_document(content.title, content.description)
+    for title, description in removed_jobs.values_list("title", "description"):
+        if build_search_document(title, description) == document:
+            raise RemovedJobRepostError
+
+
 def save_content(job: Job, content: JobContent, *, should_publish: bool) -> None:
     is_deadline_new = should_publish or content.deadline != job.deadline
     if is_deadline_new and content.deadline and content.deadline < get_business_date():
         raise JobDeadlinePassedError
+    if should_publish or job.status == JobStatus.OPEN:
+        check_not_removed(employer_id=job.employer_id, content=content)
     attachments = get_owned_files(owner_id=job.employer_id, file_ids=content.attachment_ids)
 
     job.title = content.title

@@ -80,6 +80,15 @@ def take_down_review(*, review_id: UUID) -> None:
         publish_change(user_ids=contract.party_ids, resources=RATING_RESOURCES)
 
 
+@transaction.atomic
+def restore_review(*, review_id: UUID) -> None:
+    review = Review.objects.get(id=review_id)
+    contract = lock_contract(review.contract_id)
+    contract.reviews.filter(id=review_id).update(removed_at=None)
+    _update_rating(review)
+    publish_change(user_ids=contract.party_ids, resources=RATING_RESOURCES)
+
+
 def erase_review_data(*, user_id: UUID) -> None:
     """Erase the comments by and about a deleted account. Stars stay, so no rating changes."""
     Review.objects.filter(Q(author_id=user_id) | Q(target_id=user_id)).update(comment="")

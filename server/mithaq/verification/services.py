@@ -84,6 +84,20 @@ def decide_verification(
 
 
 @transaction.atomic
+def revoke_verification(renamed_user: User) -> None:
+    """The badge vouches for the name that an agent saw, so a new name needs a new verification."""
+    user = lock_user(renamed_user.id)
+    if user.verify_status not in (VerifyStatus.PENDING, VerifyStatus.VERIFIED):
+        return
+    verifications = user.verifications.filter(status=user.verify_status)
+    for verification in verifications:
+        cancel_case(queue=CaseQueue.VERIFICATION, subject_id=verification.id)
+    verifications.update(status=VerifyStatus.NONE)
+    _erase_images(user.identity_images.all())
+    _set_verify_status(renamed_user, VerifyStatus.NONE)
+
+
+@transaction.atomic
 def erase_unsubmitted_images(user_id: UUID) -> None:
     lock_user(user_id)
     _erase_images(list_unsubmitted_images().filter(user_id=user_id))

@@ -8,7 +8,7 @@ from django.utils import timezone
 from mithaq.accounts.errors import EmailTakenError, PhoneTakenError
 from mithaq.accounts.models import Locale, User
 
-# Apps above this one that keep a copy of the name add a function here when Django starts.
+# Apps above this one that depend on the name add a function here when Django starts.
 NAME_CHANGE_HANDLERS: list[Callable[[User], None]] = []
 
 
@@ -42,6 +42,9 @@ def register_user(
 @transaction.atomic
 def update_user(*, user: User, **changes: object) -> User:
     """Write only the columns in `changes`, since other apps write the remaining ones."""
+    # A form sends the name even when only another field changed.
+    if changes.get("name") == user.name:
+        del changes["name"]
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save(update_fields=list(changes))

@@ -7,7 +7,7 @@ from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import User
 from mithaq.accounts.services.users import update_user
 from mithaq.files.images import process_image
-from mithaq.files.models import StoredFile
+from mithaq.files.selectors import list_unlinked_files
 from mithaq.files.services import delete_files, store_file
 from mithaq.profiles.models import Avatar
 from mithaq.profiles.services.images import get_owned_images
@@ -31,5 +31,12 @@ def set_avatar(*, user: User, file_id: UUID) -> None:
 def remove_avatar(*, user: User) -> None:
     lock_user(user.id)
     file_ids = list(Avatar.objects.filter(user=user).values_list("file_id", flat=True))
-    delete_files(files=StoredFile.objects.filter(id__in=file_ids))
+    unlink_avatar(user=user)
+    # A photo that a report holds as evidence stays.
+    delete_files(files=list_unlinked_files().filter(id__in=file_ids))
+
+
+def unlink_avatar(*, user: User) -> None:
+    """Withdraw the photo and keep its file. The caller holds `lock_user`."""
+    Avatar.objects.filter(user=user).delete()
     update_user(user=user, avatar_url="")

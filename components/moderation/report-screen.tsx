@@ -1,0 +1,117 @@
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import type { ReportSubject } from '@/components/moderation/open-report';
+import { RowGroup, Section } from '@/components/ui/card';
+import { Choice } from '@/components/ui/choices';
+import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { FormTextField } from '@/components/ui/form-fields';
+import { Notice } from '@/components/ui/notice';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { navigateBack, NotFoundState, StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import { i18n } from '@/i18n';
+import { createTextRule } from '@/i18n/validation';
+import { submitReport, type ReportInput } from '@/repositories/moderation-repository';
+
+const MAX_NOTE_LENGTH = 500;
+const KINDS: ReportInput['kind'][] = ['job', 'profile', 'review', 'message'];
+const REASONS: ReportInput['reason'][] = [
+  'fraud',
+  'off_platform',
+  'abuse',
+  'prohibited',
+  'impersonation',
+  'spam',
+  'other',
+];
+
+type ReportValues = { reason: ReportInput['reason'] | ''; note: string };
+
+const INITIAL_VALUES: ReportValues = { reason: '', note: '' };
+
+const REPORT_SCHEMA = object({
+  reason: string().required(() => i18n.t('moderation.report.chooseReason')),
+  note: createTextRule({ max: MAX_NOTE_LENGTH, isOptional: true }),
+});
+
+/** The parameters come from a link, so either can be missing or unknown. */
+export function ReportScreen(params: { kind?: string; id?: string }) {
+  const { t } = useTranslation();
+  const kind = KINDS.find((candidate) => candidate === params.kind);
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: kind ? t(`moderation.report.titles.${kind}`) : '' }} />
+      {kind && params.id ? <ReportForm kind={kind} id={params.id} /> : <NotFoundState />}
+    </Screen>
+  );
+}
+
+function ReportForm({ kind, id }: ReportSubject) {
+  const { t } = useTranslation();
+  const [isSent, setIsSent] = useState(false);
+
+  async function sendReport({ reason, note }: ReportValues) {
+    if (reason === '') return;
+    await submitReport({ kind, object_id: id, reason, note });
+    setIsSent(true);
+  }
+
+  if (isSent) {
+    return (
+      <StateMessage
+        icon="shield-checkmark"
+        tone="success"
+        title={t('moderation.report.sentTitle')}
+        message={t('moderation.report.sentBody')}
+        action={{ label: t('moderation.report.done'), onPress: navigateBack }}
+      />
+    );
+  }
+
+  return (
+    <Form initialValues={INITIAL_VALUES} validationSchema={REPORT_SCHEMA} onSubmit={sendReport}>
+      <DiscardGuard />
+      <ScrollBody>
+        <Notice icon="lock-closed-outline" message={t('moderation.report.anonymity')} />
+        <ReasonField />
+        <FormTextField
+          name="note"
+          kind="textArea"
+          label={t('moderation.report.note')}
+          characterLimit={MAX_NOTE_LENGTH}
+        />
+      </ScrollBody>
+      <Footer>
+        <SubmitButton label={t('moderation.report.submit')} />
+      </Footer>
+    </Form>
+  );
+}
+
+function ReasonField() {
+  const { t } = useTranslation();
+  const field = useFormField<ReportValues['reason']>('reason');
+  return (
+    <Section title={t('moderation.report.question')}>
+      {field.error ? (
+        <Text variant="caption" color="danger">
+          {field.error}
+        </Text>
+      ) : null}
+      <RowGroup>
+        {REASONS.map((reason) => (
+          <Choice
+            key={reason}
+            variant="row"
+            title={t(`moderation.reasons.${reason}`)}
+            isSelected={reason === field.value}
+            onPress={() => field.onChange(reason)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
