@@ -54,6 +54,11 @@ export type DeviceAuthentication = {
   authenticateOwner(promptMessage: string): Promise<'confirmed' | 'cancelled' | 'unavailable'>;
 };
 
+export type Printer = {
+  /** Prints `html` to a PDF file called `name`, and opens the system's share sheet for it. */
+  sharePdf(page: { html: string; name: string }): Promise<void>;
+};
+
 export type Adapters = {
   apiUrl: string;
   secretStorage: SecretStorage;
@@ -64,5 +69,6 @@ export type Adapters = {
   crashReporter: CrashReporter;
   deviceAuthentication: DeviceAuthentication;
   files: FileAdapter;
+  printer: Printer;
   push: PushAdapter;
 };

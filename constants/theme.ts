@@ -106,6 +106,7 @@ export const SIZES = {
   brandMark: 108,
   progressBar: 8,
   chart: 96,
+  qrCode: 200,
 };
 
 export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 32 };

@@ -58,7 +58,7 @@ async function pickDocuments({ maxCount, imagesOnly }: PickOptions): Promise<Pic
 }
 
 /** The share sheet shows the name on disk, so each file has a directory of its own. */
-async function createFileUri(name: string): Promise<string> {
+export async function createFileUri(name: string): Promise<string> {
   const directory = `${CACHE_DIRECTORY}${randomUUID()}/`;
   await FileSystem.makeDirectoryAsync(directory, { intermediates: true });
   return directory + encodeURIComponent(name);

@@ -5,6 +5,7 @@ import { files } from '@/adapters/device/files';
 import { layoutDirection } from '@/adapters/device/layout-direction';
 import { network } from '@/adapters/device/network';
 import { paymentBrowser } from '@/adapters/device/payment-browser';
+import { printer } from '@/adapters/device/printer';
 import { push } from '@/adapters/device/push';
 import { secretStorage } from '@/adapters/device/secret-storage';
 import type { Adapters } from '@/adapters/types';
@@ -22,5 +23,6 @@ export const deviceAdapters: Adapters = {
   crashReporter,
   deviceAuthentication,
   files,
+  printer,
   push,
 };

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
@@ -11,6 +12,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { QueryFallback } from '@/components/ui/query-view';
 import { RowsSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
 import { getContractPaymentsQuery, type Payment } from '@/repositories/payment-repository';
@@ -26,6 +28,14 @@ const STATUS_TONES: Record<Payment['status'] | Refund['status'], Tone> = {
   sent_to_card: 'success',
   sent_to_wallet: 'success',
 };
+
+function hasReceipt({ status }: Payment | Refund): boolean {
+  return !['initiated', 'failed', 'pending'].includes(status);
+}
+
+function getReceiptOpener(source: Payment | Refund) {
+  return hasReceipt(source) ? () => router.push(`/documents/${source.id}`) : undefined;
+}
 
 /** A contract's payments, each followed by its refunds. Only the employer can read them. */
 export function ContractPayments({ contractId }: { contractId: string }) {
@@ -47,6 +57,11 @@ export function ContractPayments({ contractId }: { contractId: string }) {
         </RowGroup>
       ) : (
         <QueryFallback query={query} skeleton={<RowsSkeleton count={1} />} />
+      )}
+      {query.data?.some(hasReceipt) && (
+        <Text variant="caption" color="secondary">
+          {t('documents.receiptHint')}
+        </Text>
       )}
       {query.hasNextPage && (
         <Button
@@ -71,6 +86,7 @@ function PaymentRow({ payment }: { payment: Payment }) {
       tone={isFailed ? 'neutral' : 'primary'}
       title={payment.milestone_title || t('payments.history.weekPayment')}
       subtitle={`${formatDate(payment.created_at)} · ${describePaymentSource(payment)}`}
+      onPress={getReceiptOpener(payment)}
       trailing={
         <Column align="flex-end" gap="xs">
           <Money amount={total} currency={currency} color={isFailed ? 'secondary' : 'text'} />
@@ -92,6 +108,7 @@ function RefundRow({ refund, currency }: { refund: Refund; currency: Payment['cu
       tone="success"
       title={t('payments.history.refund')}
       subtitle={formatDate(refund.created_at)}
+      onPress={getReceiptOpener(refund)}
       trailing={
         <Column align="flex-end" gap="xs">
           <Money showsPlusSign color="success" amount={refund.total} currency={currency} />

@@ -3,7 +3,10 @@ import type { Payment } from '@/repositories/payment-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
 
 /** The brand and, for a card, its last four digits. */
-export function describePaymentSource({ method, card_last_four }: Payment): string {
+export function describePaymentSource({
+  method,
+  card_last_four,
+}: Pick<Payment, 'method' | 'card_last_four'>): string {
   const brand = i18n.t(`payments.brands.${method}`);
   if (!card_last_four) return brand;
   const maskedNumber = `••\u00a0${card_last_four}`;

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useLocaleSync } from '@/components/account/use-locale-sync';
+import { TermsUpdateSheet } from '@/components/legal/terms-update-sheet';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { getCurrentUserQuery } from '@/repositories/current-user-repository';
 
@@ -9,5 +10,5 @@ export function SessionServices() {
   useQuery(getCurrentUserQuery());
   useLocaleSync();
   useLiveUpdates();
-  return null;
+  return <TermsUpdateSheet />;
 }

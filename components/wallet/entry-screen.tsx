@@ -38,6 +38,14 @@ export function EntryScreen({ entryId }: { entryId: string }) {
             )}
             {entry.earning && <EarningCard earning={entry.earning} currency={entry.currency} />}
             <EntryDetails entry={entry} />
+            {entry.type === 'commission' && (
+              <Button
+                variant="secondary"
+                icon="receipt-outline"
+                label={t('documents.openInvoice')}
+                onPress={() => router.push(`/documents/${entry.id}`)}
+              />
+            )}
             {entry.contract_id && (
               <Button
                 variant="secondary"

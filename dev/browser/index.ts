@@ -3,6 +3,7 @@ import { DatePicker } from '@/dev/browser/date-picker';
 import { files } from '@/dev/browser/files';
 import { layoutDirection } from '@/dev/browser/layout-direction';
 import { paymentBrowser } from '@/dev/browser/payment-browser';
+import { printer } from '@/dev/browser/printer';
 import { push } from '@/dev/browser/push';
 
 export const browserAdapters: Adapters = {
@@ -21,6 +22,7 @@ export const browserAdapters: Adapters = {
   },
   paymentBrowser,
   files,
+  printer,
   push,
   network: {
     subscribe(listener) {

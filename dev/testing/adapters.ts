@@ -25,6 +25,7 @@ export function createTestAdapters(): Adapters {
     deviceAuthentication: { authenticateOwner: jest.fn().mockResolvedValue('confirmed') },
     paymentBrowser: { supportsApplePay: true, openPage: jest.fn(), closePage: jest.fn() },
     files: createTestFileAdapter(),
+    printer: { sharePdf: jest.fn() },
     push: createTestPushAdapter(),
     network: { subscribe: () => () => undefined },
     crashReporter: { start: jest.fn(), reportError: jest.fn() },

@@ -5,7 +5,9 @@ from django.db import transaction
 from dev.seed.chats import list_chat_steps
 from dev.seed.contracts import seed_contracts
 from dev.seed.discovery import seed_discovery
+from dev.seed.documents import seed_documents
 from dev.seed.jobs import seed_jobs
+from dev.seed.legal import seed_outdated_acceptance
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
 from dev.seed.proposals import seed_proposals
@@ -26,5 +28,7 @@ def seed_marketplace() -> None:
     seed_discovery()
     seed_reviews()
     seed_tickets()
+    seed_documents()
+    seed_outdated_acceptance()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()

@@ -42,6 +42,7 @@ def render_document(document: Document) -> str:
         "brand_name": BRAND_NAMES.get(document.method),
         "vat_percent": format_percent(document.vat_rate),
         "qr_svg": document.qr_payload and render_qr_svg(document.qr_payload),
+        "time_zone": settings.BUSINESS_TIME_ZONE.key,
         "fonts": {weight: encode_font(style) for weight, style in FONT_STYLES.items()},
     }
     # Django's Arabic formats use a decimal comma.

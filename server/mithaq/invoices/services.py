@@ -11,6 +11,7 @@ from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.contracts.models import Contract
+from mithaq.core.erased_texts import translate_erased_text
 from mithaq.escrow.models import Payment, Refund, RefundStatus
 from mithaq.invoices import selectors
 from mithaq.invoices.billing import get_billing_details
@@ -111,7 +112,10 @@ def _issue_document(**fields: Any) -> Document:
     # Read under the lock, so that issue times rise with the numbers.
     document.created_at = timezone.now()
     document.seller = asdict(operator)
-    document.customer_name = document.owner.name
+    locale = document.owner.locale
+    document.customer_name = translate_erased_text(document.owner.name, locale)
+    document.job_title = translate_erased_text(document.job_title, locale)
+    document.milestone_title = translate_erased_text(document.milestone_title, locale)
     if document.kind == DocumentKind.TAX_INVOICE:
         document.qr_payload = encode_qr_payload(
             seller_name=operator.name_ar,

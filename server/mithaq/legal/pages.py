@@ -62,6 +62,8 @@ def get_placeholder_values() -> dict[str, object]:
         "review_window": format_period(settings.REVIEW_WINDOW),
         "dispute_reply_period": format_period(settings.DISPUTE_REPLY_PERIOD),
         "week_query_period": format_period(settings.WEEK_QUERY_PERIOD),
+        "deletion_grace_period": format_period(settings.DELETION_GRACE_PERIOD),
+        "deletion_url": f"{settings.PUBLIC_URL}/delete-account",
         "min_withdrawal_amount": settings.MIN_WITHDRAWAL_AMOUNT,
         "max_withdrawals_per_day": settings.MAX_WITHDRAWALS_PER_DAY,
         "example_amount": EXAMPLE_AMOUNT,

@@ -7,6 +7,7 @@ from django.db import DatabaseError, transaction
 
 from dev.fake_gateway.cards import FakeCard
 from mithaq.accounts.services.users import update_user
+from mithaq.core.erased_texts import ERASED_TEXT
 from mithaq.core.tests.support import run_concurrently
 from mithaq.escrow.services.refunds import send_refund
 from mithaq.invoices.billing import save_billing_details
@@ -75,6 +76,12 @@ def test_commission_gets_an_invoice_for_the_freelancer_that_includes_vat():
 
     invoice = Document.objects.get(owner=entry.wallet.user)
     assert (invoice.subtotal, invoice.vat_amount) == (Decimal("26.09"), Decimal("3.91"))
+
+
+def test_erased_title_is_issued_in_the_language_of_the_owner():
+    entry = create_commission(job__title=ERASED_TEXT, freelancer__locale="en")
+
+    assert issue_tax_invoice(entry.id).job_title == "Deleted content"
 
 
 def test_qr_payload_states_the_invoice_total_and_vat():

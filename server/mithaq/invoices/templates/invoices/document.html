@@ -28,7 +28,7 @@
     thead th { background: #f3f4f8; }
     .total > * { border: 0; background: #e8f0fe; color: #0a5fd6; font-size: 16px; font-weight: 600; }
     footer { align-items: center; color: #5c6472; font-size: 11.5px; }
-    footer svg { flex: none; width: 160px; height: 160px; }
+    footer svg { flex: none; width: 160px; height: 160px; shape-rendering: crispEdges; }
   </style>
 </head>
 <body>
@@ -116,7 +116,7 @@
       <p>هذا الإيصال يثبت حركة المبلغ، وليس فاتورة ضريبية.</p>
       <p><bdi lang="en">This receipt records a transfer of money. It is not a tax invoice.</bdi></p>
       {% endif %}
-      <p>التوقيت · Time zone <bdi dir="ltr">UTC{{ document.created_at|date:"O" }}</bdi></p>
+      <p>المنطقة الزمنية · <bdi lang="en">Time zone: {{ time_zone }}</bdi></p>
       <p><bdi>{{ document.seller.contact_email }}</bdi></p>
     </div>
     {{ qr_svg|safe }}

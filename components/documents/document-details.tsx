@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { describePaymentSource } from '@/components/payments/payment-source';
+import { Card, Section } from '@/components/ui/card';
+import { Column, Divider } from '@/components/ui/layout';
+import { Text, UserText } from '@/components/ui/text';
+import { getLocale } from '@/i18n';
+import { formatDate, formatDateTime } from '@/i18n/dates';
+import type { DocumentDetail } from '@/repositories/document-repository';
+
+/** A label above its value, which can be a long title. An empty value renders nothing. */
+function Fact({ label, value }: { label: string; value: string | null }) {
+  if (!value) return null;
+  return (
+    <Column>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <UserText align="start">{value}</UserText>
+    </Column>
+  );
+}
+
+export function DocumentDetails({ document }: { document: DocumentDetail }) {
+  const { t } = useTranslation();
+  const { card, week_start } = document;
+  const isRefund = document.kind === 'refund_receipt';
+  return (
+    <Section title={t('documents.details')}>
+      <Card>
+        <Fact label={t('documents.job')} value={document.job_title} />
+        <Fact label={t('documents.milestone')} value={document.milestone_title} />
+        <Fact label={t('documents.week')} value={week_start && formatDate(week_start)} />
+        <Fact
+          label={t(isRefund ? 'documents.refundedTo' : 'documents.paidWith')}
+          value={
+            document.is_wallet_refund ? t('wallet.title') : card && describePaymentSource(card)
+          }
+        />
+        <Fact label={t('documents.originalReceipt')} value={document.payment_receipt_number} />
+        <Fact label={t('documents.issuedAt')} value={formatDateTime(document.issued_at)} />
+      </Card>
+    </Section>
+  );
+}
+
+export function DocumentParties({ document }: { document: DocumentDetail }) {
+  const { t } = useTranslation();
+  const { seller } = document;
+  return (
+    <Card>
+      <Fact label={t('documents.customer')} value={document.customer_name} />
+      <Fact label={t('documents.billing.companyName')} value={document.company_name} />
+      <Fact label={t('documents.vatNumber')} value={document.customer_vat_number} />
+      <Divider />
+      <Fact label={t('documents.seller')} value={seller[`name_${getLocale()}`]} />
+      <Fact label={t('documents.vatNumber')} value={seller.vat_number} />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { DOCUMENT_ICONS } from '@/components/documents/document-icons';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Money } from '@/components/ui/money';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import { formatDate, formatMonth } from '@/i18n/dates';
+import { getDocumentsQuery, type DocumentSummary } from '@/repositories/document-repository';
+
+export function DocumentListScreen() {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery(getDocumentsQuery());
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        layout="rows"
+        getGroupKey={(document) => formatMonth(document.transacted_at)}
+        renderGroupTitle={(document) => (
+          <Text role="heading" variant="detail" weight="semibold" color="secondary">
+            {formatMonth(document.transacted_at)}
+          </Text>
+        )}
+        renderItem={(document) => <DocumentRow document={document} />}
+        empty={
+          <StateMessage
+            icon="receipt-outline"
+            title={t('documents.emptyTitle')}
+            message={t('documents.emptyBody')}
+            action={{
+              label: t('documents.openContracts'),
+              variant: 'secondary',
+              onPress: () => router.dismissTo('/contracts'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function DocumentRow({ document }: { document: DocumentSummary }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...DOCUMENT_ICONS[document.kind]}
+      title={document.job_title}
+      subtitle={`${t(`documents.kinds.${document.kind}`)} · ${formatDate(document.transacted_at)}`}
+      trailing={
+        <Column align="flex-end">
+          <Money showsCents amount={document.total} currency={document.currency} />
+          <Text variant="label" weight="regular" color="secondary">
+            {document.number}
+          </Text>
+        </Column>
+      }
+      onPress={() => router.push(`/documents/${document.id}`)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LegalPageRows } from '@/components/legal/legal-links';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { showSuccessToast } from '@/components/ui/toast';
+import { i18n } from '@/i18n';
+import { acceptTerms, getTermsStatusQuery } from '@/repositories/legal-repository';
+
+export async function confirmTerms(version: string): Promise<void> {
+  await acceptTerms(version);
+  showSuccessToast(i18n.t('legal.update.accepted'));
+}
+
+/** Asks once per launch. It can be postponed, so that new terms never lock up a user's money. */
+export function TermsUpdateSheet() {
+  const { t } = useTranslation();
+  const { data: status } = useQuery(getTermsStatusQuery());
+  const [isPostponed, setIsPostponed] = useState(false);
+  // The sheet would cover the page that one of its rows opens.
+  const isReading = usePathname().startsWith('/legal');
+  if (!status) return null;
+
+  return (
+    <ConfirmSheet
+      isOpen={!status.is_accepted && !isPostponed && !isReading}
+      onClose={() => setIsPostponed(true)}
+      title={t('legal.update.title')}
+      message={t('legal.update.message')}
+      confirmLabel={t('legal.update.accept')}
+      cancelLabel={t('legal.update.later')}
+      onConfirm={() => confirmTerms(status.current_version)}
+    >
+      <LegalPageRows />
+    </ConfirmSheet>
+  );
+}
