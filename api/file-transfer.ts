@@ -8,6 +8,9 @@ import { getApiUrl } from '@/api/transport';
 // A large file on a weak network takes minutes, so only a stalled upload times out.
 export const UPLOAD_STALL_TIMEOUT_MS = 60_000;
 
+// A refused download's body is on disk, so its status alone names the error.
+const DOWNLOAD_ERROR_CODES: Record<number, string> = { 404: 'not_found', 429: 'throttled' };
+
 export type UploadOptions = {
   /** Receives the share of the body that was sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -83,5 +86,5 @@ export async function downloadFile(path: string, name: string): Promise<string> 
       .catch(() => Promise.reject(createTransportError('network_unreachable'))),
   );
   if (status === 200) return uri;
-  throw new ApiError(status, [createErrorDetail(status === 404 ? 'not_found' : 'error')]);
+  throw new ApiError(status, [createErrorDetail(DOWNLOAD_ERROR_CODES[status] ?? 'error')]);
 }

@@ -1,4 +1,5 @@
 import { getAdapters } from '@/adapters/registry';
+import { translateErasedTexts } from '@/api/erased-texts';
 import { ApiError, createErrorDetail, createTransportError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 
@@ -42,6 +43,7 @@ export async function unwrapReply<Data>(pendingReply: Promise<Reply<Data>>): Pro
   // A proxy's error page has no `errors`.
   if (!response.ok)
     throw new ApiError(response.status, error?.errors ?? [createErrorDetail('error')]);
+  translateErasedTexts(data);
   // `data` is undefined only for a reply without a body, whose `Data` is undefined too.
   return data as Data;
 }

@@ -3065,6 +3065,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /me/deletion:
+    get:
+      operationId: me_deletion_retrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: me_deletion_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdentityConfirmationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    delete:
+      operationId: me_deletion_destroy
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /me/email/request:
     post:
       operationId: me_email_request_create
@@ -3110,6 +3173,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/export:
+    get:
+      operationId: me_export_retrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
           description: ''
         default:
           description: Error
@@ -6239,6 +6323,60 @@ components:
       - pending_approval_count
       - sent_proposal_count
       - waiting_items
+    DeletionBlocker:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/DeletionBlockerKind'
+        link:
+          type: string
+          description: A route of the app.
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          type: string
+          nullable: true
+        job_title:
+          type: string
+        clears_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amount
+      - clears_at
+      - currency
+      - job_title
+      - kind
+      - link
+    DeletionBlockerKind:
+      enum:
+      - contract
+      - dispute
+      - payment
+      - refund
+      - withdrawal
+      - hold
+      - balance
+      type: string
+    DeletionStatus:
+      type: object
+      properties:
+        grace_period_days:
+          type: integer
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The end of the grace period. Null without a request.
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionBlocker'
+      required:
+      - blockers
+      - due_at
+      - grace_period_days
     DevicePlatform:
       enum:
       - ios

@@ -113,6 +113,13 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
     entries: [{ title: 'tickets.title', icon: 'headset-outline', href: '/tickets' }],
   },
   {
+    title: 'privacy.title',
+    entries: [
+      { title: 'privacy.export.title', icon: 'download-outline', href: '/settings/my-data' },
+      { title: 'privacy.deletion.title', icon: 'trash-outline', href: '/settings/delete-account' },
+    ],
+  },
+  {
     entries: [{ Row: SignOutRow }, { Row: SignOutEverywhereRow }],
   },
 ];

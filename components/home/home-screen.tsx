@@ -7,6 +7,7 @@ import { EmployerOverview } from '@/components/home/employer-overview';
 import { FreelancerOverview } from '@/components/home/freelancer-overview';
 import { GettingStarted } from '@/components/home/getting-started';
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { DeletionNotice } from '@/components/privacy/deletion-notice';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar } from '@/components/ui/person';
 import { QueryView } from '@/components/ui/query-view';
@@ -55,6 +56,7 @@ export function HomeScreen() {
         {(dashboard) => (
           <ScrollBody onRefresh={() => invalidateResources(['dashboard', 'wallet'])}>
             <SuspensionNotice />
+            <DeletionNotice />
             {dashboard.has_started ? (
               <Overview dashboard={dashboard} />
             ) : (

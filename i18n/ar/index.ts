@@ -14,6 +14,7 @@ export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { payments } from './payments';
 export { payoutMethods } from './payout-methods';
+export { privacy } from './privacy';
 export { proposals } from './proposals';
 export { reviews } from './reviews';
 export { tickets } from './tickets';

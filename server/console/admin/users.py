@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.contrib import admin
 from django.forms import ModelForm
 from django.http import HttpRequest
@@ -26,3 +28,6 @@ class UserAdmin(ExistingRowsAdmin):
             subject_id=obj.id,
             is_agent=str(obj.is_agent),
         )
+
+    def log_change(self, request: HttpRequest, obj: User, message: Any) -> Any:
+        """The audit record replaces Django's entry, which would keep a deleted user's email."""

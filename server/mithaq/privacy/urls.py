@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from mithaq.privacy.deletion_page import handle_deletion_page
+from mithaq.privacy.views import DeletionView, ExportView
+
+urlpatterns = [
+    path("me/deletion", DeletionView.as_view()),
+    path("me/export", ExportView.as_view()),
+    path("delete-account", handle_deletion_page),
+]

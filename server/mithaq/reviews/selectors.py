@@ -35,10 +35,11 @@ def list_profile_reviews(*, user_id: UUID, role: str) -> QuerySet[Review]:
 
 
 def get_window_end(contract: Contract) -> datetime | None:
-    """Only a completed contract has a review window."""
+    """Only a completed contract has a review window. The deletion of a party ends it."""
     if contract.status != ContractStatus.COMPLETED or contract.ended_at is None:
         return None
-    return contract.ended_at + settings.REVIEW_WINDOW
+    deletion_times = filter(None, [contract.employer.deleted_at, contract.freelancer.deleted_at])
+    return min([contract.ended_at + settings.REVIEW_WINDOW, *deletion_times])
 
 
 def get_target_role(contract: Contract, author_id: UUID) -> Role:
@@ -63,7 +64,10 @@ def get_contract_reviews(*, user: User, contract: Contract) -> ContractReviews:
 
 def list_open_window_contracts() -> QuerySet[Contract]:
     return Contract.objects.filter(
-        status=ContractStatus.COMPLETED, ended_at__gt=timezone.now() - settings.REVIEW_WINDOW
+        status=ContractStatus.COMPLETED,
+        ended_at__gt=timezone.now() - settings.REVIEW_WINDOW,
+        employer__deleted_at=None,
+        freelancer__deleted_at=None,
     )
 
 

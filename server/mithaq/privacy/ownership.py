@@ -1,0 +1,12 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db.models import Model, Q, QuerySet
+
+CONTRACT_PARTIES = ("contract__employer", "contract__freelancer")
+
+
+def select_owned_rows(model: type[Model], *, owners: Sequence[str], user_id: UUID) -> QuerySet:
+    """The rows of `model` in which one of the lookups in `owners` leads to the user."""
+    is_owned = Q(*((owner, user_id) for owner in owners), _connector=Q.OR)
+    return model._default_manager.filter(is_owned)
