@@ -107,6 +107,7 @@ export const SIZES = {
   progressBar: 8,
   chart: 96,
   qrCode: 200,
+  profileBanner: 84,
 };
 
 export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 32 };

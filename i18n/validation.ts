@@ -1,7 +1,7 @@
 // Messages are functions, so that they follow the language at the time of validation.
-import { string, type StringSchema } from 'yup';
+import { array, string, type StringSchema } from 'yup';
 
-import { MAX_AMOUNT } from '@/constants/limits';
+import { MAX_AMOUNT, MAX_SKILL_LENGTH } from '@/constants/limits';
 import { i18n } from '@/i18n';
 import { isAmbiguousAmount, parseAmount, parseInteger } from '@/utils/typed-input';
 
@@ -21,6 +21,15 @@ export function createTextRule(options: RuleOptions & { min?: number; max: numbe
       test: (text) => !text || text.length >= min,
     })
     .max(max, () => i18n.t('common.validation.maxLength', { limit: max }));
+}
+
+export function createSkillsRule(maxCount: number) {
+  return array(string().defined())
+    .max(maxCount, () => i18n.t('common.validation.tooManySkills', { limit: maxCount }))
+    .test({
+      message: () => i18n.t('common.validation.skillTooLong', { limit: MAX_SKILL_LENGTH }),
+      test: (skills = []) => skills.every((skill) => skill.length <= MAX_SKILL_LENGTH),
+    });
 }
 
 function describeAmountProblem(text: string): string | null {

@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import type { User } from '@/api/session';
 import { LanguageRow } from '@/components/account/language-row';
 import { SignOutEverywhereRow, SignOutRow } from '@/components/account/sign-out-rows';
+import { OwnProfileRow } from '@/components/profiles/own-profile-row';
 import type { IconName } from '@/components/ui/icon';
 import type { AppMode } from '@/hooks/use-session';
 import { i18n } from '@/i18n';
@@ -35,6 +36,7 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
   {
     title: 'account.sections.work',
     entries: [
+      { Row: OwnProfileRow, modes: ['freelancer', 'employer'] },
       {
         title: 'proposals.sent.title',
         icon: 'paper-plane-outline',

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { isSocketReadyStore } from '@/api/socket';
 import { useIsPeerTyping } from '@/components/chat/use-is-peer-typing';
+import { ProfileLink } from '@/components/profiles/profile-link';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
@@ -29,22 +30,24 @@ export function ChatHeader({ chat }: { chat: Chat }) {
   }
 
   return (
-    <Row style={{ maxWidth }}>
-      <Avatar person={chat.peer} size="sm" />
-      <Column style={styles.shrinks}>
-        <PersonName person={chat.peer} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
-        <Text
-          aria-live="polite"
-          variant="label"
-          weight="regular"
-          color={isPeerTyping ? 'primary' : 'secondary'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
-          {getSubtitle()}
-        </Text>
-      </Column>
-    </Row>
+    <ProfileLink userId={chat.peer.id} userRole={chat.peer_role}>
+      <Row style={{ maxWidth }}>
+        <Avatar person={chat.peer} size="sm" />
+        <Column style={styles.shrinks}>
+          <PersonName person={chat.peer} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
+          <Text
+            aria-live="polite"
+            variant="label"
+            weight="regular"
+            color={isPeerTyping ? 'primary' : 'secondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {getSubtitle()}
+          </Text>
+        </Column>
+      </Row>
+    </ProfileLink>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { ProfileLink } from '@/components/profiles/profile-link';
 import { StatusPill } from '@/components/ui/badges';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
@@ -34,8 +35,25 @@ export function ContractTitle({ contract }: { contract: ContractSummary }) {
   );
 }
 
+function getOtherRole(contract: ContractSummary): Schemas['Role'] {
+  return contract.role === 'employer' ? 'freelancer' : 'employer';
+}
+
+export function OtherPartyLink({ contract }: { contract: ContractSummary }) {
+  const role = getOtherRole(contract);
+  return (
+    <Column grows>
+      <ProfileLink userId={contract[role].id} userRole={role}>
+        <Row>
+          <OtherParty contract={contract} size="sm" />
+        </Row>
+      </ProfileLink>
+    </Column>
+  );
+}
+
 export function OtherParty({ contract, size }: { contract: ContractSummary; size: 'xs' | 'sm' }) {
-  const person = contract.role === 'employer' ? contract.freelancer : contract.employer;
+  const person = contract[getOtherRole(contract)];
   return (
     <Row grows>
       <Avatar person={person} size={size} />

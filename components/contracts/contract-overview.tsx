@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OpenChatAction } from '@/components/chat/open-chat-button';
 import { AmendmentCard } from '@/components/contracts/amendment-card';
-import { ContractTitle, OtherParty } from '@/components/contracts/contract-heading';
+import { ContractTitle, OtherPartyLink } from '@/components/contracts/contract-heading';
 import { ContractTotals } from '@/components/contracts/contract-totals';
 import { MilestoneTimeline } from '@/components/contracts/milestone-timeline';
 import type { ContractActionProps } from '@/components/contracts/use-milestone-actions';
@@ -22,7 +22,7 @@ export function ContractOverview({ contract, actions }: ContractActionProps) {
       <Card gap="sm">
         <ContractTitle contract={contract} />
         <Row>
-          <OtherParty contract={contract} size="sm" />
+          <OtherPartyLink contract={contract} />
           <OpenChatAction proposalId={contract.proposal_id} />
         </Row>
         <ContractTotals contract={contract} />

@@ -5,7 +5,7 @@ import type { FileSource, PickedFile } from '@/adapters/files';
 import { getAdapters } from '@/adapters/registry';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { IconName } from '@/components/ui/icon';
-import { MenuSheet } from '@/components/ui/overflow-menu';
+import { MenuSheet, type MenuItem } from '@/components/ui/overflow-menu';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import { useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -21,10 +21,21 @@ type FilePickerSheetProps = SheetControlProps & {
   onPick: (files: PickedFile[]) => void;
   maxCount?: number;
   imagesOnly?: boolean;
+  title?: string;
+  /** Listed after the sources. */
+  extraItems?: MenuItem[];
 };
 
 export function FilePickerSheet(props: FilePickerSheetProps) {
-  const { isOpen, onClose, onPick, maxCount = 1, imagesOnly = false } = props;
+  const {
+    isOpen,
+    onClose,
+    onPick,
+    maxCount = 1,
+    imagesOnly = false,
+    title,
+    extraItems = [],
+  } = props;
   const { t } = useTranslation();
   const deniedSheet = useDisclosure();
   const picking = useAction(async (source: FileSource) => {
@@ -38,12 +49,15 @@ export function FilePickerSheet(props: FilePickerSheetProps) {
       <MenuSheet
         isOpen={isOpen}
         onClose={onClose}
-        title={t(imagesOnly ? 'files.addImage' : 'files.addFile')}
-        items={SOURCES.map(({ source, icon }) => ({
-          icon,
-          title: t(`files.sources.${source}`),
-          onPress: () => picking.mutate(source),
-        }))}
+        title={title ?? t(imagesOnly ? 'files.addImage' : 'files.addFile')}
+        items={[
+          ...SOURCES.map(({ source, icon }) => ({
+            icon,
+            title: t(`files.sources.${source}`),
+            onPress: () => picking.mutate(source),
+          })),
+          ...extraItems,
+        ]}
       />
       <ConfirmSheet
         isOpen={deniedSheet.isOpen}

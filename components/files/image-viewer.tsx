@@ -18,24 +18,31 @@ import { shareRemoteFile, type Attachment } from '@/repositories/file-repository
 
 type ViewedImage = Pick<Attachment, 'url' | 'name' | 'content_type' | 'thumbnail_url'>;
 
-type ImageViewerProps = { image: ViewedImage | null; onClose: () => void };
+type ImageViewerProps = {
+  image: ViewedImage | null;
+  /** By default the file's name. */
+  title?: string;
+  onClose: () => void;
+};
 
 /** Shows `image` full screen, or nothing while it is null. */
-export function ImageViewer({ image, onClose }: ImageViewerProps) {
+export function ImageViewer({ image, title, onClose }: ImageViewerProps) {
   if (!image) return null;
   return (
     <Modal
       animationType="fade"
       statusBarTranslucent
-      aria-label={image.name}
+      aria-label={title ?? image.name}
       onRequestClose={onClose}
     >
-      <ViewerContent image={image} onClose={onClose} />
+      <ViewerContent image={image} title={title ?? image.name} onClose={onClose} />
     </Modal>
   );
 }
 
-function ViewerContent({ image, onClose }: { image: ViewedImage; onClose: () => void }) {
+type ViewerContentProps = { image: ViewedImage; title: string; onClose: () => void };
+
+function ViewerContent({ image, title, onClose }: ViewerContentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -59,7 +66,7 @@ function ViewerContent({ image, onClose }: { image: ViewedImage; onClose: () => 
         />
         <Column grows>
           <Text color="onFill" weight="medium" align="center" numberOfLines={1}>
-            {image.name}
+            {title}
           </Text>
         </Column>
         {sharing.isPending ? (
@@ -84,7 +91,7 @@ function ViewerContent({ image, onClose }: { image: ViewedImage; onClose: () => 
           <AuthenticatedImage
             key={path}
             path={path}
-            label={path === image.url ? image.name : undefined}
+            label={path === image.url ? title : undefined}
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />

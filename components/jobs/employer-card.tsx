@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { openProfile } from '@/components/profiles/profile-link';
 import { Card, Section } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Icon } from '@/components/ui/icon';
 import { Column, Divider, Row } from '@/components/ui/layout';
 import { Avatar, PersonName, Rating } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
@@ -11,7 +14,7 @@ export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] })
   const { t } = useTranslation();
   return (
     <Section title={t('jobs.detail.employer')}>
-      <Card>
+      <Card onPress={() => openProfile(employer.id, 'employer')}>
         <Row gap="md">
           <Avatar person={employer} />
           <Column grows>
@@ -21,6 +24,7 @@ export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] })
             </Text>
           </Column>
           <Rating average={employer.rating_avg} count={employer.rating_count} />
+          <Icon name="chevron-forward" color="outline" />
         </Row>
         <Divider />
         <Row align="flex-start">
@@ -30,18 +34,5 @@ export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] })
         </Row>
       </Card>
     </Section>
-  );
-}
-
-function Figure({ label, value }: { label: string; value: string }) {
-  return (
-    <Column accessible grows>
-      <Text variant="heading" align="center" direction="ltr">
-        {value}
-      </Text>
-      <Text variant="caption" color="secondary" align="center">
-        {label}
-      </Text>
-    </Column>
   );
 }

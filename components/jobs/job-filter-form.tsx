@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import type { Schemas } from '@/api/types';
+import { BUDGET_TYPES } from '@/components/jobs/budget-fields';
 import {
-  BUDGET_TYPES,
-  BudgetRangeFields,
-  createBudgetRules,
-  CURRENCIES,
-  formatBudgetInput,
-} from '@/components/jobs/budget-fields';
-import { Button } from '@/components/ui/button';
-import { Chip, type Option } from '@/components/ui/choices';
-import { FieldFrame } from '@/components/ui/field-frame';
-import { Form, SubmitButton, useFormField } from '@/components/ui/form';
-import { Divider, Row } from '@/components/ui/layout';
-import { useOptionalUser } from '@/hooks/use-session';
-import { getCurrencySymbol, type Currency } from '@/i18n/money';
+  BUDGET_FILTER_SCHEMA,
+  BudgetFilterFields,
+  createBudgetFilterValues,
+  parseBudgetFilter,
+  useDefaultCurrency,
+  type BudgetFilterValues,
+} from '@/components/jobs/budget-filter';
+import { FilterActions, FilterChips } from '@/components/ui/filters';
+import { Form } from '@/components/ui/form';
+import type { Currency } from '@/i18n/money';
 import type { JobFilters } from '@/repositories/job-repository';
-import { parseAmount } from '@/utils/typed-input';
 
 const PERIODS = [
   { name: 'day', dayCount: 1 },
@@ -25,34 +21,23 @@ const PERIODS = [
   { name: 'month', dayCount: 30 },
 ] as const;
 
-const FILTER_SCHEMA = object(createBudgetRules({ isOptional: true }));
-
-type FilterValues = {
+type FilterValues = BudgetFilterValues & {
   budget_type: Schemas['BudgetType'] | '';
-  currency: Currency | '';
-  budget_min: string;
-  budget_max: string;
   posted_within_days: string;
 };
 
 function createFilterValues(filters: JobFilters): FilterValues {
   return {
     budget_type: filters.budget_type ?? '',
-    currency: filters.currency ?? '',
-    budget_min: formatBudgetInput(filters.budget_min),
-    budget_max: formatBudgetInput(filters.budget_max),
+    ...createBudgetFilterValues(filters),
     posted_within_days: String(filters.posted_within_days ?? ''),
   };
 }
 
 function createFilters(values: FilterValues, defaultCurrency: Currency): JobFilters {
-  const min = parseAmount(values.budget_min) ?? undefined;
-  const max = parseAmount(values.budget_max) ?? undefined;
   return {
     budget_type: values.budget_type || undefined,
-    currency: values.currency || (min || max ? defaultCurrency : undefined),
-    budget_min: min,
-    budget_max: max,
+    ...parseBudgetFilter(values, defaultCurrency),
     posted_within_days: Number(values.posted_within_days) || undefined,
   };
 }
@@ -61,7 +46,7 @@ type JobFilterFormProps = { filters: JobFilters; onApply: (changes: JobFilters) 
 
 export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
   const { t } = useTranslation();
-  const defaultCurrency = useOptionalUser()?.default_currency ?? 'SAR';
+  const defaultCurrency = useDefaultCurrency();
 
   function applyValues(values: FilterValues) {
     onApply(createFilters(values, defaultCurrency));
@@ -70,7 +55,7 @@ export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
   return (
     <Form
       initialValues={createFilterValues(filters)}
-      validationSchema={FILTER_SCHEMA}
+      validationSchema={BUDGET_FILTER_SCHEMA}
       onSubmit={applyValues}
     >
       <FilterChips
@@ -78,12 +63,7 @@ export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
         label={t('jobs.fields.budgetType')}
         options={BUDGET_TYPES.map((value) => ({ value, label: t(`jobs.budgetTypes.${value}`) }))}
       />
-      <FilterChips
-        name="currency"
-        label={t('jobs.fields.currency')}
-        options={CURRENCIES.map((value) => ({ value, label: getCurrencySymbol(value) }))}
-      />
-      <FilterRangeFields defaultCurrency={defaultCurrency} />
+      <BudgetFilterFields label={t('jobs.fields.currency')} />
       <FilterChips
         name="posted_within_days"
         label={t('jobs.filters.posted')}
@@ -92,40 +72,10 @@ export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
           label: t(`jobs.filters.periods.${name}`),
         }))}
       />
-      <Divider />
-      <SubmitButton label={t('jobs.filters.apply')} requiresNetwork={false} />
-      <Button
-        label={t('jobs.filters.reset')}
-        variant="plain"
-        isCompact
-        onPress={() => applyValues(createFilterValues({}))}
+      <FilterActions
+        applyLabel={t('jobs.filters.apply')}
+        onReset={() => applyValues(createFilterValues({}))}
       />
     </Form>
-  );
-}
-
-function FilterRangeFields({ defaultCurrency }: { defaultCurrency: Currency }) {
-  const currency = useFormField<FilterValues['currency']>('currency').value;
-  return <BudgetRangeFields currency={currency || defaultCurrency} />;
-}
-
-type FilterChipsProps = { name: keyof FilterValues; label: string; options: Option<string>[] };
-
-function FilterChips({ name, label, options }: FilterChipsProps) {
-  const { t } = useTranslation();
-  const field = useFormField<string>(name);
-  return (
-    <FieldFrame label={label}>
-      <Row wraps>
-        {[{ value: '', label: t('jobs.filters.any') }, ...options].map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            isSelected={option.value === field.value}
-            onPress={() => field.onChange(option.value)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
   );
 }

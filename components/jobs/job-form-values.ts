@@ -1,10 +1,9 @@
-import { array, object, string } from 'yup';
+import { object } from 'yup';
 
 import type { Schemas } from '@/api/types';
 import { createBudgetRules, formatBudgetInput } from '@/components/jobs/budget-fields';
-import { i18n } from '@/i18n';
 import type { Currency } from '@/i18n/money';
-import { createRequiredRule, createTextRule } from '@/i18n/validation';
+import { createRequiredRule, createSkillsRule, createTextRule } from '@/i18n/validation';
 import type { Job, JobInput } from '@/repositories/job-repository';
 import { parseAmount } from '@/utils/typed-input';
 
@@ -12,8 +11,6 @@ export const TITLE_LENGTH = { min: 10, max: 100 };
 export const DESCRIPTION_LENGTH = { min: 50, max: 5000 };
 export const MAX_SKILL_COUNT = 10;
 export const MAX_ATTACHMENT_COUNT = 5;
-
-const MAX_SKILL_LENGTH = 40;
 
 export type JobFormValues = {
   title: string;
@@ -38,12 +35,7 @@ function createJobSchema(isDraft: boolean) {
     title: createLengthRule(TITLE_LENGTH),
     description: createLengthRule(DESCRIPTION_LENGTH),
     category_id: createRequiredRule(presence),
-    skills: array(string().defined())
-      .max(MAX_SKILL_COUNT, () => i18n.t('jobs.form.tooManySkills', { limit: MAX_SKILL_COUNT }))
-      .test({
-        message: () => i18n.t('jobs.form.skillTooLong', { limit: MAX_SKILL_LENGTH }),
-        test: (skills = []) => skills.every((skill) => skill.length <= MAX_SKILL_LENGTH),
-      }),
+    skills: createSkillsRule(MAX_SKILL_COUNT),
     ...createBudgetRules(presence),
   });
 }

@@ -85,7 +85,7 @@ it('refuses an eleventh skill', async () => {
 
   pressButton(i18n.t('jobs.form.saveDraft'));
 
-  const message = i18n.t('jobs.form.tooManySkills', { limit: 10 });
+  const message = i18n.t('common.validation.tooManySkills', { limit: 10 });
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 

@@ -13,8 +13,8 @@ import {
   TITLE_LENGTH,
   type JobFormValues,
 } from '@/components/jobs/job-form-values';
-import { SKILL_SUGGESTIONS } from '@/components/jobs/skill-suggestions';
 import { useCategoryOptions } from '@/components/jobs/use-category-options';
+import { useSkillSuggestions } from '@/components/profiles/use-skill-suggestions';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard, Form, FormError, SubmitButton } from '@/components/ui/form';
 import {
@@ -28,7 +28,6 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, ScrollBody } from '@/components/ui/screen';
 import { showSuccessToast } from '@/components/ui/toast';
-import { useLocale } from '@/hooks/use-locale';
 import { getCategoriesQuery, type Job, type JobInput } from '@/repositories/job-repository';
 
 type JobFormProps = {
@@ -95,11 +94,13 @@ export function JobForm({ initialValues, isPublished = false, saveJob, onSaved }
 
 function CategoryAndSkillFields() {
   const { t } = useTranslation();
-  const locale = useLocale();
   const categories = useCategoryOptions();
   const { values } = useFormikContext<JobFormValues>();
   const category = categories.find(({ value }) => value === values.category_id);
-  const offersSkills = category !== undefined && values.skills.length < MAX_SKILL_COUNT;
+  const suggestions = useSkillSuggestions({
+    chosenSkills: values.skills,
+    categorySlug: category?.slug,
+  });
   return (
     <>
       <FormSelectField name="category_id" label={t('jobs.fields.category')} options={categories} />
@@ -107,7 +108,7 @@ function CategoryAndSkillFields() {
         name="skills"
         label={t('jobs.fields.skills')}
         placeholder={t('jobs.form.skillsPlaceholder')}
-        suggestions={offersSkills ? SKILL_SUGGESTIONS[category.slug]?.[locale] : undefined}
+        suggestions={values.skills.length < MAX_SKILL_COUNT ? suggestions : undefined}
         isOptional
       />
     </>

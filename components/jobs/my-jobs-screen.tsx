@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateResources } from '@/api/query-client';
 import { OwnJobCard } from '@/components/jobs/own-job-card';
+import { Directory } from '@/components/profiles/directory-screen';
 import { Button } from '@/components/ui/button';
-import { Chip, ChipBar } from '@/components/ui/choices';
+import { Chip, ChipBar, SegmentedControl } from '@/components/ui/choices';
 import { PagedList } from '@/components/ui/paged-list';
 import { TabScreen, Toolbar } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -16,6 +17,7 @@ import {
   type JobStatus,
 } from '@/repositories/job-repository';
 
+const SECTIONS = ['myJobs', 'freelancers'] as const;
 const STATUSES: readonly JobStatus[] = ['open', 'draft', 'filled', 'closed'];
 
 function openJobForm() {
@@ -23,6 +25,26 @@ function openJobForm() {
 }
 
 export function MyJobsScreen() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('myJobs');
+  return (
+    <TabScreen
+      title={t(`common.tabs.${section}`)}
+      action={<Button label={t('jobs.form.newTitle')} icon="add" isCompact onPress={openJobForm} />}
+    >
+      <Toolbar>
+        <SegmentedControl
+          options={SECTIONS.map((value) => ({ value, label: t(`jobs.mine.sections.${value}`) }))}
+          value={section}
+          onChange={setSection}
+        />
+      </Toolbar>
+      {section === 'myJobs' ? <OwnJobs /> : <Directory />}
+    </TabScreen>
+  );
+}
+
+function OwnJobs() {
   const { t } = useTranslation();
   const [selectedStatus, setSelectedStatus] = useState<JobStatus>('open');
   const { data: counts } = useQuery(getOwnJobCountsQuery());
@@ -33,10 +55,7 @@ export function MyJobsScreen() {
   }
 
   return (
-    <TabScreen
-      title={t('common.tabs.myJobs')}
-      action={<Button label={t('jobs.form.newTitle')} icon="add" isCompact onPress={openJobForm} />}
-    >
+    <>
       <Toolbar>
         <ChipBar>
           {STATUSES.map((status) => (
@@ -50,7 +69,7 @@ export function MyJobsScreen() {
         </ChipBar>
       </Toolbar>
       <OwnJobList key={selectedStatus} status={selectedStatus} />
-    </TabScreen>
+    </>
   );
 }
 

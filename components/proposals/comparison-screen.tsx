@@ -1,9 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PaymentSheet } from '@/components/payments';
+import { ProfileLink } from '@/components/profiles/profile-link';
 import { ComparisonTable } from '@/components/proposals/comparison-table';
 import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
 import { useHireSheet } from '@/components/proposals/use-hire-sheet';
@@ -14,7 +14,6 @@ import { QueryFallback } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { NotFoundState } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { getProposalQuery, type Proposal } from '@/repositories/proposal-repository';
 
@@ -71,12 +70,12 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
 
 function ColumnHeading({ proposal }: { proposal: Proposal }) {
   return (
-    <Touchable onPress={() => router.push(`/proposals/${proposal.id}`)} style={styles.heading}>
+    <ProfileLink userId={proposal.freelancer.id} userRole="freelancer" style={styles.heading}>
       <Avatar person={proposal.freelancer} />
       <Text variant="detail" weight="semibold" align="center" numberOfLines={2}>
         {proposal.freelancer.name}
       </Text>
-    </Touchable>
+    </ProfileLink>
   );
 }
 

@@ -1,3 +1,4 @@
+import { ProfileLink } from '@/components/profiles/profile-link';
 import { joinDetails } from '@/components/proposals/descriptions';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName, Rating } from '@/components/ui/person';
@@ -7,15 +8,17 @@ import type { Proposal } from '@/repositories/proposal-repository';
 
 export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freelancer'] }) {
   return (
-    <Row gap="md">
-      <Avatar person={freelancer} />
-      <Column grows>
-        <PersonName person={freelancer} />
-        <Text variant="caption" color="secondary" numberOfLines={1}>
-          {joinDetails(freelancer.headline, getCountryName(freelancer.country))}
-        </Text>
-      </Column>
-      <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
-    </Row>
+    <ProfileLink userId={freelancer.id} userRole="freelancer">
+      <Row gap="md">
+        <Avatar person={freelancer} />
+        <Column grows>
+          <PersonName person={freelancer} />
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {joinDetails(freelancer.headline, getCountryName(freelancer.country))}
+          </Text>
+        </Column>
+        <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
+      </Row>
+    </ProfileLink>
   );
 }

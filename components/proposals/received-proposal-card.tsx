@@ -21,12 +21,12 @@ export function ReceivedProposalCard({
   const isDecided = proposal.status !== 'submitted';
   return (
     <Card>
+      <FreelancerHeading freelancer={proposal.freelancer} />
       <Touchable
         testID="received-proposal"
         onPress={() => router.push(`/proposals/${proposal.id}`)}
       >
         <Column gap="sm">
-          <FreelancerHeading freelancer={proposal.freelancer} />
           {(isDecided || proposal.is_invited) && (
             <Row>
               {isDecided && <ProposalStatusPill proposal={proposal} />}

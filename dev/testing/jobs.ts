@@ -51,8 +51,20 @@ export function createJob(overrides: Partial<Job> = {}): Job {
   };
 }
 
+const SKILLS: Schemas['CatalogSkill'][] = [
+  { category_slug: 'writing', name_ar: 'ترجمة', name_en: 'Translation' },
+  { category_slug: 'design', name_ar: 'تصميم شعارات', name_en: 'Logo design' },
+  { category_slug: 'design', name_ar: 'هوية بصرية', name_en: 'Branding' },
+  { category_slug: 'design', name_ar: 'Figma', name_en: 'Figma' },
+  { category_slug: 'design', name_ar: 'Illustrator', name_en: 'Illustrator' },
+];
+
+/** Serves the categories and their suggested skills. */
 export function serveCategories(): void {
-  apiServer.use(http.get('/categories', ({ response }) => response(200).json([DESIGN_CATEGORY])));
+  apiServer.use(
+    http.get('/categories', ({ response }) => response(200).json([DESIGN_CATEGORY])),
+    http.get('/skills', ({ response }) => response(200).json(SKILLS)),
+  );
 }
 
 export function serveJob(job: Job): void {

@@ -52,6 +52,7 @@ export const common = {
     discard: 'خروج دون حفظ',
     keepEditing: 'متابعة التعديل',
   },
+  filters: { any: 'الكل', reset: 'إعادة الضبط', active: '{{title}}، المفعّل منها {{total}}' },
   validation: {
     required: 'هذا الحقل مطلوب.',
     minLength_zero: 'اكتب نصًا.',
@@ -61,6 +62,8 @@ export const common = {
     minLength_many: 'اكتب {{count}} حرفًا على الأقل.',
     minLength_other: 'اكتب {{count}} حرف على الأقل.',
     maxLength: 'تجاوزت الحد الأقصى لعدد الأحرف ({{limit}}).',
+    tooManySkills: 'تجاوزت الحد الأقصى لعدد المهارات ({{limit}}).',
+    skillTooLong: 'اختصر اسم المهارة إلى {{limit}} حرفًا.',
     integerRange: 'أدخل عددًا صحيحًا من {{min}} إلى {{max}}.',
   },
   person: {

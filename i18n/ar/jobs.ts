@@ -21,12 +21,9 @@ export const jobs = {
   },
   filters: {
     title: 'تصفية المشاريع',
-    activeLabel: 'تصفية المشاريع، المفعّل منها {{total}}',
-    any: 'الكل',
     posted: 'تاريخ النشر',
     periods: { day: 'آخر 24 ساعة', week: 'آخر أسبوع', month: 'آخر شهر' },
     apply: 'عرض المشاريع',
-    reset: 'إعادة الضبط',
   },
   fields: {
     title: 'عنوان المشروع',
@@ -77,8 +74,6 @@ export const jobs = {
     titlePlaceholder: 'مثال: تصميم هوية بصرية لمقهى',
     descriptionPlaceholder: 'ما الذي تريد إنجازه؟ وماذا تتوقع أن تستلم؟',
     skillsPlaceholder: 'اكتب مهارة ثم أضفها',
-    tooManySkills: 'اختر {{limit}} مهارات على الأكثر.',
-    skillTooLong: 'اختصر اسم المهارة إلى {{limit}} حرفًا.',
     budgetHints: {
       fixed: 'ميزانية المشروع كاملًا، وتدفعها على مراحل.',
       hourly: 'سعر الساعة الواحدة، وتدفع أسبوعيًا عن الساعات المعتمدة.',
@@ -93,6 +88,7 @@ export const jobs = {
     changesSaved: 'حُفظت التعديلات',
   },
   mine: {
+    sections: { myJobs: 'المشاريع', freelancers: 'دليل المستقلين' },
     tabs: { open: 'المفتوحة', draft: 'المسودات', filled: 'تم التوظيف', closed: 'المغلقة' },
     emptyTitles: {
       open: 'لا مشاريع مفتوحة',

@@ -55,11 +55,14 @@ export const common: EnglishStrings<typeof arabic> = {
     discard: 'Leave without saving',
     keepEditing: 'Keep editing',
   },
+  filters: { any: 'All', reset: 'Reset', active: '{{title}}, {{total}} active' },
   validation: {
     required: 'This field is required.',
     minLength_one: 'Write at least one character.',
     minLength_other: 'Write at least {{count}} characters.',
     maxLength: 'Use {{limit}} characters or fewer.',
+    tooManySkills: 'Choose at most {{limit}} skills.',
+    skillTooLong: 'Shorten each skill to {{limit}} characters.',
     integerRange: 'Enter a whole number from {{min}} to {{max}}.',
   },
   person: {

@@ -15,6 +15,7 @@ export { onboarding } from './onboarding';
 export { payments } from './payments';
 export { payoutMethods } from './payout-methods';
 export { privacy } from './privacy';
+export { profiles } from './profiles';
 export { proposals } from './proposals';
 export { reviews } from './reviews';
 export { tickets } from './tickets';

@@ -22,12 +22,9 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
   },
   filters: {
     title: 'Filter jobs',
-    activeLabel: 'Filter jobs, {{total}} active',
-    any: 'Any',
     posted: 'Posted',
     periods: { day: 'Last 24 hours', week: 'Last week', month: 'Last month' },
     apply: 'Show jobs',
-    reset: 'Reset',
   },
   fields: {
     title: 'Job title',
@@ -78,8 +75,6 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
     titlePlaceholder: 'e.g. Brand identity for a café',
     descriptionPlaceholder: 'What needs doing, and what do you expect to receive?',
     skillsPlaceholder: 'Type a skill, then add it',
-    tooManySkills: 'Choose at most {{limit}} skills.',
-    skillTooLong: 'Shorten each skill to {{limit}} characters.',
     budgetHints: {
       fixed: 'For the whole job, paid by milestone.',
       hourly: 'Per hour. You pay weekly for approved hours.',
@@ -94,6 +89,7 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
     changesSaved: 'Changes saved',
   },
   mine: {
+    sections: { myJobs: 'Jobs', freelancers: 'Find freelancers' },
     tabs: { open: 'Open', draft: 'Drafts', filled: 'Filled', closed: 'Closed' },
     emptyTitles: {
       open: 'No open jobs',

@@ -10,9 +10,10 @@ from mithaq.profiles.models import (
     ProfileAction,
 )
 
-IS_PUBLIC_USER = Q(suspended_at=None, deletion_requested_at=None)
-HAS_PUBLIC_USER = Q(user__suspended_at=None, user__deletion_requested_at=None)
-PUBLIC_DIRECTORY = FreelancerProfile.objects.filter(HAS_HEADLINE, HAS_PUBLIC_USER).order_by(
+IS_PUBLIC_USER = Q(suspended_at=None, deleted_at=None)
+# The request time stays set once the deletion has run.
+HAS_AVAILABLE_USER = Q(user__suspended_at=None, user__deletion_requested_at=None)
+PUBLIC_DIRECTORY = FreelancerProfile.objects.filter(HAS_HEADLINE, HAS_AVAILABLE_USER).order_by(
     "-rank", "-user_id"
 )
 
@@ -46,6 +47,7 @@ def get_allowed_actions(*, freelancer: User, viewer: User | None) -> list[Profil
     """A guest is offered the invitation, which then asks them to sign in."""
     if viewer == freelancer:
         return [ProfileAction.EDIT]
-    if viewer and is_blocked_between(viewer.id, freelancer.id):
+    is_blocked = viewer is not None and is_blocked_between(viewer.id, freelancer.id)
+    if is_blocked or freelancer.deletion_requested_at:
         return []
     return [ProfileAction.INVITE]

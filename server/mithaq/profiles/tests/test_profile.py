@@ -72,7 +72,7 @@ def test_profile_holds_no_email(guest_client, resource):
 
 
 @pytest.mark.parametrize("resource", ["freelancers", "employers"])
-@pytest.mark.parametrize("column", ["suspended_at", "deletion_requested_at"])
+@pytest.mark.parametrize("column", ["suspended_at", "deleted_at"])
 def test_suspended_or_deleted_profile_is_not_found(guest_client, resource, column):
     freelancer = create_freelancer(user_fields={column: timezone.now()})
 
@@ -87,6 +87,12 @@ def test_suspended_owner_can_edit(create_client):
 
 def test_other_user_can_invite(create_client, user):
     assert get_profile(create_client(user), create_freelancer())["allowed_actions"] == ["invite"]
+
+
+def test_user_awaiting_deletion_cannot_be_invited(create_client, user):
+    freelancer = create_freelancer(user_fields={"deletion_requested_at": timezone.now()})
+
+    assert get_profile(create_client(user), freelancer)["allowed_actions"] == []
 
 
 def test_blocked_user_cannot_invite(create_client, user):

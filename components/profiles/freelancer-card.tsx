@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PortfolioImage } from '@/components/profiles/portfolio-image';
+import { openProfile } from '@/components/profiles/profile-link';
+import { TagList } from '@/components/ui/badges';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, Divider, Row } from '@/components/ui/layout';
+import { Money } from '@/components/ui/money';
+import { Avatar, PersonName, Rating } from '@/components/ui/person';
+import { Text, UserText } from '@/components/ui/text';
+import { getCountryName } from '@/i18n/countries';
+import type { FreelancerSummary } from '@/repositories/profile-repository';
+
+const MAX_SHOWN_SKILL_COUNT = 3;
+const COVER_COUNT = 3;
+
+type FreelancerCardProps = { freelancer: FreelancerSummary };
+
+export const FreelancerCard = memo(function FreelancerCard({ freelancer }: FreelancerCardProps) {
+  const { t } = useTranslation();
+  const { hourly_rate: rate, currency } = freelancer;
+  return (
+    <Card onPress={() => openProfile(freelancer.id, 'freelancer')}>
+      <Row gap="md">
+        <Avatar person={freelancer} />
+        <Column grows>
+          <Row justify="space-between">
+            <PersonName person={freelancer} />
+            <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
+          </Row>
+          <UserText variant="detail" color="secondary" align="start" numberOfLines={2}>
+            {freelancer.headline}
+          </UserText>
+        </Column>
+      </Row>
+      <Covers urls={freelancer.cover_urls} />
+      <TagList tags={freelancer.skills.slice(0, MAX_SHOWN_SKILL_COUNT)} />
+      <Divider />
+      <Row justify="space-between" wraps>
+        <Row gap="xs">
+          <Icon name="location-outline" size="sm" color="secondary" />
+          <Text variant="caption" color="secondary">
+            {getCountryName(freelancer.country)}
+          </Text>
+        </Row>
+        {rate !== null && (
+          <Row gap="xs" align="baseline">
+            <Money amount={rate} currency={currency} color="primary" />
+            <Text variant="caption" color="secondary">
+              {t('profiles.figures.perHour')}
+            </Text>
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+function Covers({ urls }: { urls: string[] }) {
+  if (urls.length === 0) return null;
+  // Empty columns keep one or two covers at the size of three.
+  const columns = Array.from({ length: COVER_COUNT }, (_, index) => urls[index]);
+  return (
+    <Row>
+      {columns.map((url, index) => (
+        <Column key={index} grows>
+          {url ? <PortfolioImage path={url} /> : null}
+        </Column>
+      ))}
+    </Row>
+  );
+}

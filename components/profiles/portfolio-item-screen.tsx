@@ -1,0 +1,134 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { ImageViewer } from '@/components/files/image-viewer';
+import { COVER_ASPECT_RATIO, PortfolioImage } from '@/components/profiles/portfolio-image';
+import { PortfolioItemView } from '@/components/profiles/portfolio-item-view';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Avatar, PersonName } from '@/components/ui/person';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { navigateBack } from '@/components/ui/state-message';
+import { UserText } from '@/components/ui/text';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/touchable';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import type { Attachment } from '@/repositories/file-repository';
+import { deletePortfolioItem, type PortfolioItem } from '@/repositories/profile-repository';
+import { isolateLeftToRight } from '@/utils/bidi';
+
+// Beyond these an image is cropped in the list; the viewer shows all of it.
+const ASPECT_RATIO_RANGE = { min: 2 / 3, max: 3 };
+
+export function PortfolioItemScreen(props: { userId: string; itemId: string }) {
+  return (
+    <Screen>
+      <PortfolioItemView {...props}>
+        {(item, profile) => (
+          <>
+            <ScrollBody>
+              <Column gap="sm">
+                <UserText role="heading" variant="title">
+                  {item.title}
+                </UserText>
+                <Row>
+                  <Avatar person={profile} size="xs" />
+                  <PersonName person={profile} variant="detail" weight="medium" color="secondary" />
+                </Row>
+                {item.description ? <UserText selectable>{item.description}</UserText> : null}
+              </Column>
+              {item.link ? <LinkRow link={item.link} /> : null}
+              <Gallery item={item} />
+            </ScrollBody>
+            {profile.allowed_actions.includes('edit') && <OwnerFooter itemId={item.id} />}
+          </>
+        )}
+      </PortfolioItemView>
+    </Screen>
+  );
+}
+
+function LinkRow({ link }: { link: string }) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="open-outline"
+        title={t('profiles.portfolio.openLink')}
+        subtitle={isolateLeftToRight(link)}
+        onPress={() => Linking.openURL(link).catch(showErrorToast)}
+      />
+    </RowGroup>
+  );
+}
+
+function getAspectRatio({ width, height }: Attachment): number {
+  const ratio = width && height ? width / height : COVER_ASPECT_RATIO;
+  return Math.min(Math.max(ratio, ASPECT_RATIO_RANGE.min), ASPECT_RATIO_RANGE.max);
+}
+
+function Gallery({ item }: { item: PortfolioItem }) {
+  const { t } = useTranslation();
+  const [viewedImage, setViewedImage] = useState<Attachment | null>(null);
+  const total = item.images.length;
+  return (
+    <Column gap="md">
+      {item.images.map((image, index) => (
+        <Touchable
+          key={image.id}
+          aria-label={t('profiles.portfolio.viewImage', { number: index + 1, total })}
+          onPress={() => setViewedImage(image)}
+        >
+          <PortfolioImage
+            path={image.thumbnail_url ?? image.url}
+            aspectRatio={getAspectRatio(image)}
+          />
+        </Touchable>
+      ))}
+      <ImageViewer image={viewedImage} title={item.title} onClose={() => setViewedImage(null)} />
+    </Column>
+  );
+}
+
+function OwnerFooter({ itemId }: { itemId: string }) {
+  const { t } = useTranslation();
+  const deletionSheet = useDisclosure();
+
+  async function deleteItem() {
+    await deletePortfolioItem(itemId);
+    showSuccessToast(t('profiles.portfolio.deleted'));
+    navigateBack();
+  }
+
+  return (
+    <Footer>
+      <Row>
+        <Button
+          label={t('common.actions.edit')}
+          grows
+          onPress={() => router.push(`/profile/portfolio/${itemId}`)}
+        />
+        <Button
+          label={t('profiles.portfolio.delete')}
+          variant="danger"
+          grows
+          onPress={deletionSheet.open}
+        />
+      </Row>
+      <ConfirmSheet
+        isOpen={deletionSheet.isOpen}
+        onClose={deletionSheet.close}
+        title={t('profiles.portfolio.deleteTitle')}
+        message={t('profiles.portfolio.deleteBody')}
+        confirmLabel={t('profiles.portfolio.confirmDelete')}
+        isDestructive
+        onConfirm={deleteItem}
+      />
+    </Footer>
+  );
+}

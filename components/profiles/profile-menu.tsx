@@ -1,0 +1,26 @@
+import { router, Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { OverflowMenu, type MenuItem } from '@/components/ui/overflow-menu';
+import { useOptionalUser } from '@/hooks/use-session';
+import type { Profile } from '@/repositories/profile-repository';
+
+type ProfileMenuProps = { profile: Profile; role: Schemas['Role'] };
+
+/** Puts the overflow menu of either kind of profile in the screen's header. */
+export function ProfileMenu({ profile, role }: ProfileMenuProps) {
+  const { t } = useTranslation();
+  const isOwn = useOptionalUser()?.id === profile.id;
+  const items: MenuItem[] = [];
+
+  if (isOwn && role === 'freelancer') {
+    items.push({
+      title: t('profiles.portfolio.add'),
+      icon: 'images-outline',
+      onPress: () => router.push('/profile/portfolio/new'),
+    });
+  }
+
+  return <Stack.Screen options={{ headerRight: () => <OverflowMenu items={items} /> }} />;
+}
