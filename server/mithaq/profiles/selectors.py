@@ -12,8 +12,8 @@ from mithaq.profiles.models import (
 
 IS_PUBLIC_USER = Q(suspended_at=None, deleted_at=None)
 # The request time stays set once the deletion has run.
-HAS_AVAILABLE_USER = Q(user__suspended_at=None, user__deletion_requested_at=None)
-PUBLIC_DIRECTORY = FreelancerProfile.objects.filter(HAS_HEADLINE, HAS_AVAILABLE_USER).order_by(
+HAS_PUBLIC_USER = Q(user__suspended_at=None, user__deletion_requested_at=None)
+PUBLIC_DIRECTORY = FreelancerProfile.objects.filter(HAS_HEADLINE, HAS_PUBLIC_USER).order_by(
     "-rank", "-user_id"
 )
 
