@@ -38,7 +38,7 @@ SCENES = {
     "dashboard": screen_scenes.draw_dashboard,
     "video": screen_scenes.draw_video,
 }
-PETAL_COUNTS = (6, 8, 12, 5, 10)
+PETAL_COUNTS = (8, 12, 7, 10, 9)
 
 
 def store_canvas(owner: User, name: str, canvas: Canvas) -> UUID:
