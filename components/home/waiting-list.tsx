@@ -21,6 +21,7 @@ const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone
   answer_invitation: { icon: 'mail-open-outline', tone: 'success' },
   compare_proposals: { icon: 'people-outline', tone: 'success' },
   rate_contract: { icon: 'star-outline', tone: 'warning' },
+  complete_profile: { icon: 'person-circle-outline', tone: 'primary' },
   verify_identity: { icon: 'id-card-outline', tone: 'primary' },
 };
 

@@ -36,6 +36,7 @@ export const home = {
       answer_invitation: 'دعوة لتقديم عرض',
       compare_proposals: 'اختر من العروض',
       rate_contract: 'قيّم تجربتك',
+      complete_profile: 'أكمل ملفك ليجدك أصحاب المشاريع',
       verify_identity: 'وثّق هويتك لتسحب أرباحك',
     },
   },

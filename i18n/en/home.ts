@@ -35,6 +35,7 @@ export const home: EnglishStrings<typeof arabic> = {
       answer_invitation: 'An invitation to propose',
       compare_proposals: 'Choose a proposal',
       rate_contract: 'Rate your experience',
+      complete_profile: 'Complete your profile so employers find you',
       verify_identity: 'Verify your identity to withdraw',
     },
   },

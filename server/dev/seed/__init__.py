@@ -10,6 +10,7 @@ from dev.seed.jobs import seed_jobs
 from dev.seed.legal import seed_outdated_acceptance
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
+from dev.seed.profiles import seed_profiles
 from dev.seed.proposals import seed_proposals
 from dev.seed.reviews import seed_reviews
 from dev.seed.tickets import seed_tickets
@@ -20,6 +21,7 @@ from dev.seed.wallet import seed_wallets
 @transaction.atomic
 def seed_marketplace() -> None:
     seed_people()
+    seed_profiles()
     seed_verifications()
     seed_jobs()
     seed_proposals()

@@ -9,6 +9,7 @@ from mithaq.accounts.models import Role, User, VerifyStatus
 from mithaq.contracts.models import Contract
 from mithaq.contracts.next_step import get_next_step
 from mithaq.jobs.models import JobStatus
+from mithaq.profiles.selectors import get_freelancer_profile
 from mithaq.proposals.selectors import select_pending_invitations
 from mithaq.reviews.selectors import list_unrated_contracts
 
@@ -30,6 +31,7 @@ class WaitingItemKind(models.TextChoices):
     COMPARE_PROPOSALS = "compare_proposals"
     RATE_CONTRACT = "rate_contract"
     VERIFY_IDENTITY = "verify_identity"
+    COMPLETE_PROFILE = "complete_profile"
 
 
 @dataclass(frozen=True)
@@ -108,6 +110,13 @@ def list_verification_items(freelancer: User) -> list[WaitingItem]:
     return []
 
 
+def list_profile_items(freelancer: User) -> list[WaitingItem]:
+    """The directory lists only profiles with a headline."""
+    if get_freelancer_profile(freelancer).headline:
+        return []
+    return [WaitingItem(kind=WaitingItemKind.COMPLETE_PROFILE, link="/profile/edit")]
+
+
 def list_waiting_items(
     *, user: User, role: str, contracts: Sequence[Contract]
 ) -> list[WaitingItem]:
@@ -117,4 +126,5 @@ def list_waiting_items(
         items += list_proposal_items(user)
     else:
         items += list_invitation_items(user) + list_verification_items(user)
+        items += list_profile_items(user)
     return sorted(items, key=lambda item: WaitingItemKind.values.index(item.kind))

@@ -5,7 +5,13 @@ from mithaq.contracts.tests.builders import create_funded_milestone, create_subm
 from mithaq.core.tests.support import count_queries
 from mithaq.dashboard.waiting_items import WaitingItemKind
 from mithaq.escrow.services.release import approve_milestone
+from mithaq.profiles.tests.factories import create_freelancer
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
+
+
+@pytest.fixture
+def user(db):
+    return create_freelancer()
 
 
 @pytest.fixture
@@ -51,6 +57,12 @@ def test_unverified_freelancer_with_earnings_is_asked_to_verify(get_dashboard, u
     approve_milestone(user=milestone.contract.employer, milestone_id=milestone.id)
 
     assert list_kinds(get_dashboard(user, "freelancer")) == ["verify_identity"]
+
+
+def test_freelancer_without_a_headline_is_asked_to_complete_the_profile(get_dashboard):
+    freelancer = create_freelancer(headline="")
+
+    assert list_kinds(get_dashboard(freelancer, "freelancer")) == ["complete_profile"]
 
 
 def test_escrow_is_summed_per_currency(get_dashboard, user):

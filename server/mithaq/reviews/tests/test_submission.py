@@ -81,7 +81,8 @@ def test_second_review_reveals_the_first(contract, freelancer_client, path):
 def test_home_prompts_until_the_party_has_rated(contract, freelancer_client):
     def list_links():
         overview = freelancer_client.get("/dashboard", {"role": "freelancer"}).json()
-        return [item["link"] for item in overview["waiting_items"]]
+        items = overview["waiting_items"]
+        return [item["link"] for item in items if item["kind"] == "rate_contract"]
 
     assert list_links() == [f"/contracts/{contract.id}/rate"]
     rate_employer(contract)
