@@ -16,8 +16,8 @@ test('directory and freelancer profile', async ({ openApp, capture, t }) => {
   await getText(page, 'سلمى الحربي').click();
   await getButton(page, t('profiles.freelancer.invite')).waitFor();
   await capture(page, 'profiles-freelancer');
-  await getButton(page, 'ملصقات مهرجان الورد').scrollIntoViewIfNeeded();
-  await capture(page, 'profiles-freelancer-portfolio');
+  await getText(page, t('reviews.title')).scrollIntoViewIfNeeded();
+  await capture(page, 'profiles-freelancer-about');
 
   await getButton(page, 'هوية محمصة «سَمرة»').click();
   await capture(page, 'profiles-portfolio-item');

@@ -9851,6 +9851,7 @@ components:
       - compare_proposals
       - rate_contract
       - verify_identity
+      - complete_profile
       type: string
     Wallet:
       type: object

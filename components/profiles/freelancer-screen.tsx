@@ -21,7 +21,7 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { useAppMode } from '@/hooks/use-session';
 import { getFreelancerQuery, type FreelancerProfile } from '@/repositories/profile-repository';
 
-// A longer bio would push the portfolio far below the first screen.
+// A longer bio would push the reviews far below the first screen.
 const MAX_UNCOLLAPSED_BIO_LENGTH = 320;
 const COLLAPSED_BIO_LINE_COUNT = 5;
 
@@ -38,8 +38,8 @@ export function FreelancerScreen({ userId }: { userId: string }) {
             <ScrollBody onRefresh={() => invalidateResources(['freelancers', 'reviews'])}>
               <FreelancerHeader profile={profile} />
               <MissingDetailsNotice profile={profile} />
-              <AboutSection profile={profile} />
               <PortfolioSection profile={profile} />
+              <AboutSection profile={profile} />
               <ProfileReviews userId={userId} role="freelancer" rating={profile} />
             </ScrollBody>
             <FreelancerFooter profile={profile} />
@@ -70,9 +70,9 @@ function MissingDetailsNotice({ profile }: ProfileProps) {
   const { t } = useTranslation();
   if (profile.headline) return null;
   return profile.allowed_actions.includes('edit') ? (
-    <Notice tone="warning" message={t('profiles.freelancer.unlisted')} />
+    <Notice tone="warning" icon="eye-off-outline" message={t('profiles.freelancer.unlisted')} />
   ) : (
-    <Notice tone="neutral" message={t('profiles.freelancer.noDetails')} />
+    <Notice tone="neutral" icon="person-outline" message={t('profiles.freelancer.noDetails')} />
   );
 }
 

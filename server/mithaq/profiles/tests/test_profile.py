@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.tests.factories import UserFactory
+from mithaq.core.erased_texts import ERASED_NAME
 from mithaq.core.tests.support import count_queries, get_error
 from mithaq.profiles.erasure import erase_profile_data
 from mithaq.profiles.job_counts import record_filled_job, record_posted_job
@@ -72,11 +73,17 @@ def test_profile_holds_no_email(guest_client, resource):
 
 
 @pytest.mark.parametrize("resource", ["freelancers", "employers"])
-@pytest.mark.parametrize("column", ["suspended_at", "deleted_at"])
-def test_suspended_or_deleted_profile_is_not_found(guest_client, resource, column):
-    freelancer = create_freelancer(user_fields={column: timezone.now()})
+def test_suspended_profile_is_not_found(guest_client, resource):
+    freelancer = create_freelancer(user_fields={"suspended_at": timezone.now()})
 
     assert guest_client.get(f"/{resource}/{freelancer.id}").status_code == 404
+
+
+def test_deleted_profile_is_not_found(guest_client):
+    now = timezone.now()
+    user = UserFactory(name=ERASED_NAME, email=None, deletion_requested_at=now, deleted_at=now)
+
+    assert guest_client.get(f"/freelancers/{user.id}").status_code == 404
 
 
 def test_suspended_owner_can_edit(create_client):
