@@ -17,7 +17,7 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { i18n } from '@/i18n';
 import { createTextRule } from '@/i18n/validation';
 
-const MAX_REASON_LENGTH = 500;
+const DEFAULT_MAX_REASON_LENGTH = 500;
 
 export type DecisionOption<Outcome extends string> = {
   outcome: Outcome;
@@ -29,25 +29,29 @@ export type DecisionOption<Outcome extends string> = {
   reasonSuggestions?: string[];
   /** Further controls, shown while this option is selected. */
   controls?: ReactNode;
+  /** The amounts that the option moves, shown below its controls and in the confirmation. */
+  preview?: ReactNode;
 };
 
 type DecisionFormProps<Outcome extends string> = {
   options: DecisionOption<Outcome>[];
+  maxReasonLength?: number;
+  reasonHint?: string;
   onDecide: (decision: { outcome: Outcome; reason: string }) => Promise<unknown>;
 };
 
-function createSchema(options: DecisionOption<string>[]) {
+function createSchema(options: DecisionOption<string>[], maxReasonLength: number) {
   return object({
     outcome: string().required(() => i18n.t('agent.chooseOutcome')),
     reason: string().when('outcome', {
       is: (outcome: string) => options.find((option) => option.outcome === outcome)?.requiresReason,
-      then: () => createTextRule({ max: MAX_REASON_LENGTH }),
+      then: () => createTextRule({ max: maxReasonLength }),
     }),
   });
 }
 
 export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Outcome>) {
-  const { options, onDecide } = props;
+  const { options, maxReasonLength = DEFAULT_MAX_REASON_LENGTH, reasonHint, onDecide } = props;
   const { t } = useTranslation();
   const confirmation = useDisclosure();
   const [draft, setDraft] = useState<DecisionOption<Outcome> & { reason: string }>();
@@ -67,10 +71,10 @@ export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Ou
   return (
     <Form
       initialValues={{ outcome: '', reason: '' }}
-      validationSchema={createSchema(options)}
+      validationSchema={createSchema(options, maxReasonLength)}
       onSubmit={reviewDecision}
     >
-      <DecisionFields options={options} />
+      <DecisionFields {...{ options, maxReasonLength, reasonHint }} />
       <SubmitButton label={t('agent.submitDecision')} />
       {draft && (
         <ConfirmSheet
@@ -84,6 +88,7 @@ export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Ou
           <RowGroup>
             <ListRow icon={draft.icon} title={draft.title} subtitle={draft.description} />
           </RowGroup>
+          {draft.preview}
           {draft.reason ? (
             <Card variant="inset">
               <UserText variant="detail">{draft.reason}</UserText>
@@ -95,7 +100,9 @@ export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Ou
   );
 }
 
-function DecisionFields({ options }: { options: DecisionOption<string>[] }) {
+type DecisionFieldsProps = Omit<DecisionFormProps<string>, 'onDecide'>;
+
+function DecisionFields({ options, maxReasonLength, reasonHint }: DecisionFieldsProps) {
   const { t } = useTranslation();
   const outcomeField = useFormField<string>('outcome');
   const reasonField = useFormField<string>('reason');
@@ -122,14 +129,15 @@ function DecisionFields({ options }: { options: DecisionOption<string>[] }) {
         ) : null}
       </Section>
       {selectedOption?.controls}
+      {selectedOption?.preview}
       {selectedOption?.requiresReason && (
         <>
           <FormTextField
             name="reason"
             kind="textArea"
             label={t('agent.reason')}
-            hint={t('agent.reasonHint')}
-            characterLimit={MAX_REASON_LENGTH}
+            hint={reasonHint ?? t('agent.reasonHint')}
+            characterLimit={maxReasonLength}
           />
           <Row wraps>
             {selectedOption.reasonSuggestions?.map((suggestion) => (

@@ -6,6 +6,7 @@ import { MilestoneTerms } from '@/components/contracts/milestone-terms';
 import { SubmissionDetails, SubmissionHistorySheet } from '@/components/contracts/submissions';
 import { TimelineMarker } from '@/components/contracts/timeline-marker';
 import type { ContractActionProps } from '@/components/contracts/use-milestone-actions';
+import { DisputeLink } from '@/components/disputes/dispute-link';
 import { StatusPill } from '@/components/ui/badges';
 import { Card, Section } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -86,6 +87,7 @@ function TimelineItem({
             </Touchable>
           )}
         </Row>
+        {milestone.dispute_id && <DisputeLink disputeId={milestone.dispute_id} />}
       </Column>
       <MenuSheet
         isOpen={menu.isOpen}

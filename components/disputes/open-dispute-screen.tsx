@@ -16,7 +16,7 @@ import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { StateMessage } from '@/components/ui/state-message';
+import { navigateBack, StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -55,6 +55,7 @@ export function OpenDisputeScreen({ subject }: { subject: DisputeSubject }) {
               icon="scale-outline"
               title={t('disputes.open.unavailableTitle')}
               message={t('disputes.open.unavailableBody')}
+ action={{ label: t('common.actions.back'), variant: 'secondary', onPress: navigateBack }}
             />
           )
         }

@@ -6,6 +6,7 @@ import { Money } from '@/components/ui/money';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { formatPercent, type Currency } from '@/i18n/money';
 import type { Settlement } from '@/repositories/dispute-repository';
+import { negateAmount } from '@/utils/amounts';
 
 export function formatShare(percent: number): string {
   return formatPercent(String(percent / 100));
@@ -35,7 +36,7 @@ export function SettlementSummary({ settlement, currency }: SettlementSummaryPro
             <Money {...format} weight="regular" amount={settlement.released_amount} />
           </SummaryRow>
           <SummaryRow label={t('disputes.settlement.commission')}>
-            <Money {...format} weight="regular" amount={`-${settlement.commission}`} />
+            <Money {...format} weight="regular" amount={negateAmount(settlement.commission)} />
           </SummaryRow>
           <Divider />
         </>

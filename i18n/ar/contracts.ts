@@ -80,6 +80,7 @@ export const contracts = {
     fundNext: 'تمويل المرحلة التالية',
     move_due_date: 'اقتراح موعد جديد',
     request_cancellation: 'طلب إلغاء المرحلة',
+    dispute: 'فتح نزاع',
     refund: 'إلغاء المرحلة وإعادة مبلغها',
     drop: 'حذف المرحلة',
     add_milestone: 'اقتراح مرحلة جديدة',

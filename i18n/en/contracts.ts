@@ -81,6 +81,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
     fundNext: 'Fund next milestone',
     move_due_date: 'Propose a new date',
     request_cancellation: 'Ask to cancel milestone',
+    dispute: 'Open a dispute',
     refund: 'Cancel and refund milestone',
     drop: 'Remove milestone',
     add_milestone: 'Propose a new milestone',

@@ -173,7 +173,7 @@ def test_home_lists_an_unanswered_dispute(dispute, freelancer_client, has_replie
     if has_replied:
         reply_to_dispute(dispute)
 
-    response = freelancer_client.get("/dashboard/freelancer")
+    response = freelancer_client.get("/dashboard", {"role": "freelancer"})
 
     links = [item["link"] for item in response.json()["waiting_items"]]
     assert links.count(f"/disputes/{dispute.id}") == expected_count
