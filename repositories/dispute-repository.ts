@@ -15,24 +15,24 @@ export type Dispute = Schemas['Dispute'];
 export type DisputeTerms = Schemas['DisputeTerms'];
 export type Settlement = Schemas['DisputeSettlement'];
 export type CaseFile = Schemas['CaseFile'];
-export type DisputeSubject = { kind: 'milestone'; id: string };
+export type DisputeSubject = { kind: 'milestone' | 'week'; id: string };
 
-const CHANGED_RESOURCES = ['disputes', 'contracts', 'dashboard'];
+const CHANGED_RESOURCES = ['disputes', 'contracts', 'weeks', 'timer', 'dashboard'];
 
 export function getDisputeTermsQuery({ kind, id }: DisputeSubject) {
   return queryOptions({
-    queryKey: ['milestones', id, 'dispute', kind],
+    // Not under a resource that opening refetches: the form must stay until it navigates away.
+    queryKey: ['dispute-terms', kind, id],
     queryFn: () =>
       unwrapReply(
-        api.GET('/milestones/{milestone_id}/dispute', { params: { path: { milestone_id: id } } }),
+kind === 'week' ? api.GET('/weeks/{week_id}/dispute', { params: { path: { week_id: id } } }) : api.GET('/milestones/{milestone_id}/dispute', { params: { path: { milestone_id: id } } }),
       ),
     gcTime: 0,
   });
 }
 
-export function openDispute({ id }: DisputeSubject, body: Schemas['OpenDisputeRequest']) {
-  const params = { path: { milestone_id: id } };
-  const reply = api.POST('/milestones/{milestone_id}/dispute', { params, body });
+export function openDispute({ kind, id }: DisputeSubject, body: Schemas['OpenDisputeRequest']) {
+  const reply = kind === 'week' ? api.POST('/weeks/{week_id}/dispute', { params: { path: { week_id: id } }, body }) : api.POST('/milestones/{milestone_id}/dispute', { params: { path: { milestone_id: id } }, body });
   return writeResources(CHANGED_RESOURCES, unwrapReply(reply));
 }
 

@@ -14,6 +14,7 @@ const PATH = '/agent/cases/{case_id}/dispute';
 function renderReview(allowed_actions: Dispute['allowed_actions'] = ['add_message', 'rule']) {
   const caseFile: CaseFile = {
     ...createDispute({ allowed_actions }),
+    week: null,
     previews: Array.from({ length: 101 }, (_, percent) => createSettlement(percent)),
     contract: {
       started_at: null,

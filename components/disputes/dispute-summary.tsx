@@ -67,7 +67,7 @@ export function DisputeSummary({ dispute, children }: PropsWithChildren<{ disput
       </Column>
       <Divider />
       <SummaryRow label={t('disputes.reason')}>
-        {t(`disputes.reasons.${dispute.reason}.title`)}
+        {t(dispute.is_escalated ? 'disputes.escalated' : `disputes.reasons.${dispute.reason}.title`)}
       </SummaryRow>
       {children}
     </Card>

@@ -28,6 +28,7 @@ export function createDispute(overrides: Partial<Dispute> = {}): Dispute {
     amount: '300.00',
     currency: 'SAR',
     reason: 'quality',
+    is_escalated: false,
     status: 'open',
     created_at: '2027-01-10T09:00:00Z',
     reply_due_at: '2027-01-15T09:00:00Z',

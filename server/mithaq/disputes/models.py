@@ -7,6 +7,7 @@ from mithaq.contracts.models import Contract, Milestone
 from mithaq.core.models import BaseModel
 from mithaq.core.money import create_amount_column
 from mithaq.files.models import StoredFile
+from mithaq.timesheets.models import Week
 
 MAX_MESSAGE_LENGTH = 3000
 MAX_RULING_LENGTH = 2000
@@ -38,6 +39,9 @@ class Dispute(BaseModel):
     milestone = models.OneToOneField(
         Milestone, null=True, on_delete=models.PROTECT, related_name="+"
     )
+    week = models.OneToOneField(Week, null=True, on_delete=models.PROTECT, related_name="+")
+    # Opened in the employer's name, because the week's query stayed unresolved.
+    is_escalated = models.BooleanField(default=False)
     opened_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     respondent = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     reason = models.CharField(max_length=20, choices=DisputeReason)
@@ -60,6 +64,10 @@ class Dispute(BaseModel):
             )
         ]
         constraints = [
+            models.CheckConstraint(
+                condition=Q(milestone__isnull=False, week=None) | Q(milestone=None, week__isnull=False),
+                name="dispute_has_one_subject",
+            ),
             models.CheckConstraint(
                 condition=~Q(opened_by=F("respondent")), name="dispute_parties_differ"
             ),

@@ -17,7 +17,7 @@ def get_party_dispute(*, user: User, dispute_id: UUID) -> Dispute:
 def get_dispute_detail(dispute_id: UUID) -> Dispute:
     """Load what DisputeSerializer reads. The caller has authorized the viewer."""
     disputes = Dispute.objects.select_related(
-        "contract__job", "contract__employer", "contract__freelancer", "milestone"
+        "contract__job", "contract__employer", "contract__freelancer", "milestone", "week"
     )
     return disputes.prefetch_related("messages__files").get(id=dispute_id)
 
@@ -26,6 +26,7 @@ def get_case_file(dispute_id: UUID) -> Dispute:
     """Load what CaseFileSerializer reads. The caller has authorized the agent."""
     dispute = get_dispute_detail(dispute_id)
     prefetch_related_objects([dispute.contract], "milestones__submissions__files", "amendments")
+    prefetch_related_objects([dispute], "week__entries", "week__comments__author")
     return dispute
 
 

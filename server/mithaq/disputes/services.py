@@ -21,12 +21,14 @@ from mithaq.disputes.errors import (
     DisputeReplyPendingError,
     DisputeResolvedError,
 )
-from mithaq.disputes.models import Dispute, DisputeStatus
+from mithaq.disputes.models import Dispute, DisputeReason, DisputeStatus
 from mithaq.disputes.settlement import compute_settlement
 from mithaq.escrow.services.endings import settle_frozen_milestone
 from mithaq.files.attachments import get_owned_files
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.registry import NotificationType
+from mithaq.timesheets.locks import lock_week
+from mithaq.timesheets.services.disputes import freeze_week, settle_frozen_week
 
 
 @transaction.atomic
@@ -40,6 +42,36 @@ def open_milestone_dispute(
     dispute.amount = milestone.amount
     _start_dispute(dispute, description, file_ids)
     return dispute
+
+
+@transaction.atomic
+def open_week_dispute(
+    *, user: User, week_id: UUID, reason: str, description: str, file_ids: Sequence[UUID] = ()
+) -> Dispute:
+    dispute = Dispute(opened_by=user, reason=reason)
+    week = freeze_week(user=user, week_id=week_id, dispute_id=dispute.id)
+    dispute.week = week
+    dispute.contract = week.contract
+    dispute.amount = week.amount
+    _start_dispute(dispute, description, file_ids)
+    return dispute
+
+
+@transaction.atomic
+def escalate_query(week_id: UUID) -> None:
+    """Open a dispute if, under the lock, the week's query is still unresolved and overdue."""
+    week = lock_week(week_id)
+    if not week.is_query_overdue:
+        return
+    dispute = open_week_dispute(
+        user=week.contract.employer,
+        week_id=week.id,
+        reason=DisputeReason.OTHER,
+        description=week.query_reason,
+    )
+    dispute.is_escalated = True
+    dispute.save(update_fields=["is_escalated"])
+    _announce_change(dispute, notification_types.DISPUTE_ESCALATED, [dispute.opened_by_id])
 
 
 @transaction.atomic
@@ -147,6 +179,8 @@ def _settle_subject(dispute: Dispute, percent_to_freelancer: int) -> None:
         settle_frozen_milestone(
             milestone_id=dispute.milestone_id, percent_to_freelancer=percent_to_freelancer
         )
+    if dispute.week_id:
+        settle_frozen_week(week_id=dispute.week_id, percent_to_freelancer=percent_to_freelancer)
 
 
 def _announce_change(

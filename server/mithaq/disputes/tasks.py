@@ -5,7 +5,13 @@ from django.utils import timezone
 
 from mithaq.core.background import process_each, schedule_task
 from mithaq.disputes.selectors import list_unanswered_disputes
-from mithaq.disputes.services import send_reply_reminder
+from mithaq.disputes.services import escalate_query, send_reply_reminder
+from mithaq.timesheets.selectors import list_overdue_queried_weeks
+
+
+@schedule_task(interval=timedelta(minutes=15))
+def escalate_overdue_queries() -> None:
+    process_each(list_overdue_queried_weeks().values_list("id", flat=True), escalate_query)
 
 
 @schedule_task(interval=timedelta(minutes=15))

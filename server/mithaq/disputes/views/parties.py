@@ -19,6 +19,8 @@ from mithaq.disputes.rules import get_suggested_reasons
 from mithaq.disputes.serializers.disputes import DisputeSerializer, DisputeTermsSerializer
 from mithaq.disputes.serializers.inputs import DisputeStatementSerializer, OpenDisputeSerializer
 from mithaq.files.attachments import create_download_response, document_download
+from mithaq.timesheets.rules import WeekAction, get_week_actions
+from mithaq.timesheets.selectors import get_party_week
 
 
 def render_dispute(
@@ -58,6 +60,28 @@ class MilestoneDisputeView(APIView):
         milestone = get_party_milestone(user=user, milestone_id=milestone_id)
         data = validate_input(OpenDisputeSerializer, request.data)
         dispute = services.open_milestone_dispute(user=user, milestone_id=milestone.id, **data)
+        return render_dispute(request, dispute.id, status.HTTP_201_CREATED)
+
+
+class WeekDisputeView(APIView):
+    @extend_schema(responses=DisputeTermsSerializer)
+    def get(self, request: Request, week_id: UUID) -> Response:
+        user = get_user(request)
+        week = get_party_week(user=user, week_id=week_id)
+        return render_terms(
+            request,
+            week.contract,
+            week_start=week.start_date,
+            amount=week.amount,
+            can_open=WeekAction.DISPUTE in get_week_actions(week, user.id),
+        )
+
+    @extend_schema(request=OpenDisputeSerializer, responses={201: DisputeSerializer})
+    def post(self, request: Request, week_id: UUID) -> Response:
+        user = get_user(request)
+        week = get_party_week(user=user, week_id=week_id)
+        data = validate_input(OpenDisputeSerializer, request.data)
+        dispute = services.open_week_dispute(user=user, week_id=week.id, **data)
         return render_dispute(request, dispute.id, status.HTTP_201_CREATED)
 
 
