@@ -35,8 +35,8 @@ function MessageItem(props: { message: Schemas['DisputeMessage']; dispute: Dispu
       title={party?.name ?? t('disputes.supportTeam')}
       caption={`${t(`disputes.roles.${author_role}`)} · ${formatDateTime(created_at)}`}
     >
-      <UserText variant="detail" selectable color={text ? 'text' : 'secondary'}>
-        {text || t('disputes.timeline.removed')}
+      <UserText variant="detail" selectable>
+        {text}
       </UserText>
       {files.length > 0 && <AttachmentList attachments={files} />}
     </TimelineItem>

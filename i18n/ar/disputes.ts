@@ -47,7 +47,6 @@ export const disputes = {
     replied: 'قدّم الطرفان إفادتيهما',
     expired: 'انتهت المهلة دون ردّ',
     resolved: 'صدر القرار وأُغلق النزاع',
-    removed: 'حُذفت هذه الإفادة',
   },
   open: {
     title: 'فتح نزاع',

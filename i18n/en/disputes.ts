@@ -51,7 +51,6 @@ export const disputes: EnglishStrings<typeof arabic> = {
     replied: 'Both sides gave their statements',
     expired: 'The deadline passed without a reply',
     resolved: 'Decided and closed',
-    removed: 'This statement was removed',
   },
   open: {
     title: 'Open a dispute',

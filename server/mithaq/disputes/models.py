@@ -97,7 +97,7 @@ class DisputeMessage(BaseModel):
 
     dispute = models.ForeignKey(Dispute, on_delete=models.PROTECT, related_name="messages")
     author = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
-    text = models.TextField(max_length=MAX_MESSAGE_LENGTH, blank=True)
+    text = models.TextField(max_length=MAX_MESSAGE_LENGTH)
     files = models.ManyToManyField(StoredFile, related_name="dispute_messages")
 
     class Meta:

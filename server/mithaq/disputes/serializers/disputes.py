@@ -53,7 +53,7 @@ class DisputeSettlementSerializer(serializers.Serializer):
 class DisputeMessageSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     author_role = serializers.SerializerMethodField(help_text="An agent is never named.")
-    text = serializers.CharField(allow_blank=True)
+    text = serializers.CharField()
     files = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
 
