@@ -25,14 +25,24 @@ export function getDisputeTermsQuery({ kind, id }: DisputeSubject) {
     queryKey: ['dispute-terms', kind, id],
     queryFn: () =>
       unwrapReply(
-kind === 'week' ? api.GET('/weeks/{week_id}/dispute', { params: { path: { week_id: id } } }) : api.GET('/milestones/{milestone_id}/dispute', { params: { path: { milestone_id: id } } }),
+        kind === 'week'
+          ? api.GET('/weeks/{week_id}/dispute', { params: { path: { week_id: id } } })
+          : api.GET('/milestones/{milestone_id}/dispute', {
+              params: { path: { milestone_id: id } },
+            }),
       ),
     gcTime: 0,
   });
 }
 
 export function openDispute({ kind, id }: DisputeSubject, body: Schemas['OpenDisputeRequest']) {
-  const reply = kind === 'week' ? api.POST('/weeks/{week_id}/dispute', { params: { path: { week_id: id } }, body }) : api.POST('/milestones/{milestone_id}/dispute', { params: { path: { milestone_id: id } }, body });
+  const reply =
+    kind === 'week'
+      ? api.POST('/weeks/{week_id}/dispute', { params: { path: { week_id: id } }, body })
+      : api.POST('/milestones/{milestone_id}/dispute', {
+          params: { path: { milestone_id: id } },
+          body,
+        });
   return writeResources(CHANGED_RESOURCES, unwrapReply(reply));
 }
 

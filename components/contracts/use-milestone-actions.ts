@@ -37,7 +37,12 @@ const MILESTONE_ACTIONS = [
   },
   { name: 'refund', icon: 'arrow-undo-outline', tone: 'danger' },
   { name: 'drop', icon: 'trash-outline', tone: 'danger' },
-  { name: 'dispute', icon: 'scale-outline', tone: 'danger', pathname: '/contracts/[id]/dispute-milestone' },
+  {
+    name: 'dispute',
+    icon: 'scale-outline',
+    tone: 'danger',
+    pathname: '/contracts/[id]/dispute-milestone',
+  },
 ] as const;
 
 export type MilestoneActionName = (typeof MILESTONE_ACTIONS)[number]['name'];

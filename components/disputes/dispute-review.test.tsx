@@ -88,7 +88,10 @@ it.each([
   await pressButton(i18n.t('agent.confirmTitle'));
 
   await screen.findByText(i18n.t('agent.decided'));
-  expect(onPost).toHaveBeenCalledWith({ percent_to_freelancer: percent, ruling: 'حسب الأدلة' }, true);
+  expect(onPost).toHaveBeenCalledWith(
+    { percent_to_freelancer: percent, ruling: 'حسب الأدلة' },
+    true,
+  );
 });
 
 it('sends a message to both parties', async () => {

@@ -56,7 +56,9 @@ it('offers no statement after the ruling', async () => {
 
 it('keeps the text of a refused statement', async () => {
   apiServer.use(
-    http.post('/disputes/{dispute_id}/messages', () => createErrorResponse(409, 'dispute_resolved')),
+    http.post('/disputes/{dispute_id}/messages', () =>
+      createErrorResponse(409, 'dispute_resolved'),
+    ),
   );
   renderDispute({}, StatementScreen);
   fireEvent.changeText(await screen.findByLabelText(i18n.t('disputes.statement.text')), 'ردّي');

@@ -67,7 +67,9 @@ export function DisputeSummary({ dispute, children }: PropsWithChildren<{ disput
       </Column>
       <Divider />
       <SummaryRow label={t('disputes.reason')}>
-        {t(dispute.is_escalated ? 'disputes.escalated' : `disputes.reasons.${dispute.reason}.title`)}
+        {t(
+          dispute.is_escalated ? 'disputes.escalated' : `disputes.reasons.${dispute.reason}.title`,
+        )}
       </SummaryRow>
       {children}
     </Card>

@@ -31,7 +31,9 @@ function MessageItem(props: { message: Schemas['DisputeMessage']; dispute: Dispu
   const party = author_role === 'agent' ? null : props.dispute[author_role];
   return (
     <TimelineItem
-      marker={party ? <Avatar person={party} size="sm" /> : <Marker icon="headset" tone="primary" />}
+      marker={
+        party ? <Avatar person={party} size="sm" /> : <Marker icon="headset" tone="primary" />
+      }
       title={party?.name ?? t('disputes.supportTeam')}
       caption={`${t(`disputes.roles.${author_role}`)} · ${formatDateTime(created_at)}`}
     >

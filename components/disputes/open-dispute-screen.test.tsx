@@ -61,7 +61,11 @@ it('opens the dispute once confirmed', async () => {
   await pressButton(i18n.t('disputes.open.confirm'));
 
   await waitFor(() => expect(getCurrentHref()).toBe('/disputes/dispute-1'));
-  expect(onOpen).toHaveBeenCalledWith({ reason: 'quality', description: 'العمل ناقص', file_ids: [] });
+  expect(onOpen).toHaveBeenCalledWith({
+    reason: 'quality',
+    description: 'العمل ناقص',
+    file_ids: [],
+  });
 });
 
 it('explains a subject that cannot be disputed', async () => {

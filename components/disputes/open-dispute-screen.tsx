@@ -55,7 +55,11 @@ export function OpenDisputeScreen({ subject }: { subject: DisputeSubject }) {
               icon="scale-outline"
               title={t('disputes.open.unavailableTitle')}
               message={t('disputes.open.unavailableBody')}
- action={{ label: t('common.actions.back'), variant: 'secondary', onPress: navigateBack }}
+              action={{
+                label: t('common.actions.back'),
+                variant: 'secondary',
+                onPress: navigateBack,
+              }}
             />
           )
         }

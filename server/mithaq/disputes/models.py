@@ -65,7 +65,8 @@ class Dispute(BaseModel):
         ]
         constraints = [
             models.CheckConstraint(
-                condition=Q(milestone__isnull=False, week=None) | Q(milestone=None, week__isnull=False),
+                condition=Q(milestone__isnull=False, week=None)
+                | Q(milestone=None, week__isnull=False),
                 name="dispute_has_one_subject",
             ),
             models.CheckConstraint(

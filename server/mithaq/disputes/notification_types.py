@@ -19,7 +19,9 @@ DISPUTE_ESCALATED = register_notification_type(
 DISPUTE_REPLY_REMINDER = register_notification_type(
     code="dispute_reply_reminder",
     title=_("Your time to reply ends soon"),
-    body=_("Reply to the dispute in “{job_title}” by {reply_date}, or it may be decided without you."),
+    body=_(
+        "Reply to the dispute in “{job_title}” by {reply_date}, or it may be decided without you."
+    ),
     link=DISPUTE_LINK,
 )
 DISPUTE_STATEMENT_ADDED = register_notification_type(

@@ -43,7 +43,10 @@ def test_only_one_of_two_agents_rules(dispute):
     case = Case.objects.get()
 
     results = run_concurrently(
-        *(partial(claim_and_rule, UserFactory(is_agent=True), case, percent) for percent in (0, 100))
+        *(
+            partial(claim_and_rule, UserFactory(is_agent=True), case, percent)
+            for percent in (0, 100)
+        )
     )
 
     refusals = (CaseAlreadyClaimedError, CaseClosedError)

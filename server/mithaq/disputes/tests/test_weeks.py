@@ -80,7 +80,7 @@ def test_escalation_notifies_both_parties(overdue_week):
 
 
 def test_week_approved_after_selection_does_not_escalate(overdue_week):
-    approve_week(user=overdue_week.contract.employer, week_id=overdue_week.id)
+    approve_week(user=overdue_week.contract.employer, week_id=overdue_week.id, expected_minutes=360)
 
     escalate_query(overdue_week.id)
 
