@@ -13,7 +13,7 @@ from mithaq.disputes.models import Dispute
 from mithaq.disputes.serializers.disputes import DisputeSerializer, DisputeSettlementSerializer
 from mithaq.disputes.settlement import compute_settlement
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
-from mithaq.timesheets.serializers import WeekCommentSerializer, WeekEntrySerializer
+from mithaq.timesheets.serializers import WeekDetailSerializer
 
 
 class CaseSubmissionSerializer(SubmissionSerializer):
@@ -44,15 +44,9 @@ class CaseContractSerializer(serializers.ModelSerializer):
         ]
 
 
-class CaseWeekSerializer(serializers.Serializer):
-    minutes = serializers.IntegerField()
-    entries = WeekEntrySerializer(many=True)
-    comments = WeekCommentSerializer(many=True)
-
-
 class CaseFileSerializer(DisputeSerializer):
     contract = CaseContractSerializer()
-    week = CaseWeekSerializer(allow_null=True)
+    week = WeekDetailSerializer(allow_null=True)
     previews = serializers.SerializerMethodField(
         help_text="The settlement of every possible ruling, indexed by percent_to_freelancer."
     )
