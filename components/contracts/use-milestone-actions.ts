@@ -39,7 +39,7 @@ const MILESTONE_ACTIONS = [
   { name: 'drop', icon: 'trash-outline', tone: 'danger' },
   {
     name: 'dispute',
-    icon: 'scale-outline',
+    icon: 'shield-half-outline',
     tone: 'danger',
     pathname: '/contracts/[id]/dispute-milestone',
   },

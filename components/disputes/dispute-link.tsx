@@ -9,7 +9,7 @@ export function DisputeLink({ disputeId }: { disputeId: string }) {
     <Button
       isCompact
       variant="secondary"
-      icon="scale-outline"
+      icon="shield-half-outline"
       label={t('disputes.view')}
       onPress={() => router.push({ pathname: '/disputes/[id]', params: { id: disputeId } })}
     />

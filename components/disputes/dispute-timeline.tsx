@@ -72,7 +72,7 @@ function StatusItem({ dispute }: { dispute: Dispute }) {
   return (
     <TimelineItem
       isLast
-      marker={<Marker icon="scale-outline" tone="primary" />}
+      marker={<Marker icon="shield-half-outline" tone="primary" />}
       title={t('disputes.timeline.awaitingRuling')}
       caption={t(dispute.replied_at ? 'disputes.timeline.replied' : 'disputes.timeline.expired')}
     />

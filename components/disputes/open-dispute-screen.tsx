@@ -52,7 +52,7 @@ export function OpenDisputeScreen({ subject }: { subject: DisputeSubject }) {
             <OpeningForm subject={subject} terms={terms} />
           ) : (
             <StateMessage
-              icon="scale-outline"
+              icon="shield-half-outline"
               title={t('disputes.open.unavailableTitle')}
               message={t('disputes.open.unavailableBody')}
               action={{
