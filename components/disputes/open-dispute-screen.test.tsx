@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { OpenDisputeScreen } from '@/components/disputes/open-dispute-screen';
 import { apiServer, http } from '@/dev/testing/api-server';
@@ -57,8 +57,9 @@ it('states the consequence before it sends anything', async () => {
 it('opens the dispute once confirmed', async () => {
   const onOpen = renderForm();
   await submitCompleteForm();
+  const confirmButton = await screen.findByText(i18n.t('disputes.open.confirm'));
 
-  await pressButton(i18n.t('disputes.open.confirm'));
+  await act(async () => fireEvent.press(confirmButton));
 
   await waitFor(() => expect(getCurrentHref()).toBe('/disputes/dispute-1'));
   expect(onOpen).toHaveBeenCalledWith({
