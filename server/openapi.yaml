@@ -25,6 +25,7 @@ paths:
           enum:
           - verification
           - payout_method
+          - dispute
           - ticket
           - report
           type: string
@@ -95,6 +96,178 @@ paths:
               schema:
                 $ref: '#/components/schemas/CaseDetail'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/dispute:
+    get:
+      operationId: agent_cases_dispute_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CaseFile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: agent_cases_dispute_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeDecisionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CaseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/dispute/chat:
+    get:
+      operationId: agent_cases_dispute_chat_list
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCaseChatMessageList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/dispute/files/{file_id}:
+    get:
+      operationId: agent_cases_dispute_files_retrieve
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - agent
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /agent/cases/{case_id}/dispute/messages:
+    post:
+      operationId: agent_cases_dispute_messages_create
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeAgentMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1908,6 +2081,106 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /disputes/{dispute_id}:
+    get:
+      operationId: disputes_retrieve
+      parameters:
+      - in: path
+        name: dispute_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - disputes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /disputes/{dispute_id}/files/{file_id}:
+    get:
+      operationId: disputes_files_retrieve
+      parameters:
+      - in: path
+        name: dispute_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: file_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: variant
+        schema:
+          type: string
+          enum:
+          - thumbnail
+      tags:
+      - disputes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /disputes/{dispute_id}/messages:
+    post:
+      operationId: disputes_messages_create
+      parameters:
+      - in: path
+        name: dispute_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - disputes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeStatementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /documents:
     get:
       operationId: documents_list
@@ -3330,6 +3603,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ContractDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /milestones/{milestone_id}/dispute:
+    get:
+      operationId: milestones_dispute_retrieve
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DisputeTerms'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: milestones_dispute_create
+      parameters:
+      - in: path
+        name: milestone_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - milestones
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenDisputeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
           description: ''
         default:
           description: Error
@@ -5280,6 +5612,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /weeks/{week_id}/dispute:
+    get:
+      operationId: weeks_dispute_retrieve
+      parameters:
+      - in: path
+        name: week_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DisputeTerms'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+    post:
+      operationId: weeks_dispute_create
+      parameters:
+      - in: path
+        name: week_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenDisputeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /weeks/{week_id}/query:
     post:
       operationId: weeks_query_create
@@ -5734,6 +6125,86 @@ components:
       - unclaim
       - decide
       type: string
+    CaseChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        chat_id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+        sender_id:
+          type: string
+          format: uuid
+          nullable: true
+        client_id:
+          type: string
+          format: uuid
+          nullable: true
+        text:
+          type: string
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+          readOnly: true
+        event:
+          allOf:
+          - $ref: '#/components/schemas/ContractEvent'
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - attachment
+      - chat_id
+      - client_id
+      - created_at
+      - event
+      - id
+      - sender_id
+      - seq
+      - text
+    CaseContract:
+      type: object
+      properties:
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        commission_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,4})?$
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        weekly_limit_hours:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        job_description:
+          type: string
+        cover_letter:
+          type: string
+        milestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaseMilestone'
+      required:
+      - commission_rate
+      - cover_letter
+      - hourly_rate
+      - job_description
+      - milestones
+      - started_at
+      - weekly_limit_hours
     CaseDetail:
       type: object
       description: What every agent may see of a case, before claiming it.
@@ -5786,10 +6257,222 @@ components:
       - queue
       - requester
       - subject_id
+    CaseFile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contract_id:
+          type: string
+          format: uuid
+        job_title:
+          type: string
+        employer:
+          $ref: '#/components/schemas/UserSummary'
+        freelancer:
+          $ref: '#/components/schemas/UserSummary'
+        respondent_id:
+          type: string
+          format: uuid
+        milestone_id:
+          type: string
+          format: uuid
+          nullable: true
+        milestone_title:
+          type: string
+          nullable: true
+        week_start:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        reason:
+          $ref: '#/components/schemas/DisputeReason'
+        is_escalated:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/DisputeStatus'
+        created_at:
+          type: string
+          format: date-time
+        reply_due_at:
+          type: string
+          format: date-time
+        replied_at:
+          type: string
+          format: date-time
+          nullable: true
+        resolved_at:
+          type: string
+          format: date-time
+          nullable: true
+        ruling:
+          type: string
+        settlement:
+          allOf:
+          - $ref: '#/components/schemas/DisputeSettlement'
+          nullable: true
+          readOnly: true
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeMessage'
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeAction'
+          readOnly: true
+        contract:
+          $ref: '#/components/schemas/CaseContract'
+        week:
+          allOf:
+          - $ref: '#/components/schemas/WeekDetail'
+          nullable: true
+        previews:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeSettlement'
+          readOnly: true
+          description: The settlement of every possible ruling, indexed by percent_to_freelancer.
+      required:
+      - allowed_actions
+      - amount
+      - contract
+      - contract_id
+      - created_at
+      - currency
+      - employer
+      - freelancer
+      - id
+      - is_escalated
+      - job_title
+      - messages
+      - milestone_id
+      - milestone_title
+      - previews
+      - reason
+      - replied_at
+      - reply_due_at
+      - resolved_at
+      - respondent_id
+      - ruling
+      - settlement
+      - status
+      - week
+      - week_start
+    CaseMilestone:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        seq:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        title:
+          type: string
+          maxLength: 100
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        earnings:
+          allOf:
+          - $ref: '#/components/schemas/MilestoneEarnings'
+          readOnly: true
+          description: Of released_amount once settled, and of amount before.
+        due_date:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/MilestoneStatus'
+        is_overdue:
+          type: boolean
+          readOnly: true
+        is_frozen:
+          type: boolean
+          readOnly: true
+        funded_at:
+          type: string
+          format: date-time
+          nullable: true
+        submitted_at:
+          type: string
+          format: date-time
+          nullable: true
+        approved_at:
+          type: string
+          format: date-time
+          nullable: true
+        auto_release_at:
+          type: string
+          format: date-time
+          nullable: true
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_auto_released:
+          type: boolean
+        released_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        refunded_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        dispute_id:
+          type: string
+          format: uuid
+          nullable: true
+        split_percent_to_freelancer:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        submissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaseSubmission'
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/MilestoneAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - amount
+      - approved_at
+      - auto_release_at
+      - dispute_id
+      - due_date
+      - earnings
+      - funded_at
+      - id
+      - is_auto_released
+      - is_frozen
+      - is_overdue
+      - refunded_amount
+      - released_amount
+      - seq
+      - settled_at
+      - split_percent_to_freelancer
+      - status
+      - submissions
+      - submitted_at
+      - title
     CaseQueue:
       enum:
       - verification
       - payout_method
+      - dispute
       - ticket
       - report
       type: string
@@ -5826,6 +6509,46 @@ components:
       - reporter
       - text
       - title
+    CaseSubmission:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        note:
+          type: string
+          maxLength: 3000
+        links:
+          type: array
+          items:
+            type: string
+            format: uri
+            maxLength: 500
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        change_reason:
+          type: string
+          maxLength: 2000
+        changes_requested_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - change_reason
+      - changes_requested_at
+      - created_at
+      - files
+      - id
+      - links
+      - note
     CatalogSkill:
       type: object
       properties:
@@ -6405,6 +7128,256 @@ components:
           pattern: ^[!-~]+$
       required:
       - token
+    Dispute:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contract_id:
+          type: string
+          format: uuid
+        job_title:
+          type: string
+        employer:
+          $ref: '#/components/schemas/UserSummary'
+        freelancer:
+          $ref: '#/components/schemas/UserSummary'
+        respondent_id:
+          type: string
+          format: uuid
+        milestone_id:
+          type: string
+          format: uuid
+          nullable: true
+        milestone_title:
+          type: string
+          nullable: true
+        week_start:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        reason:
+          $ref: '#/components/schemas/DisputeReason'
+        is_escalated:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/DisputeStatus'
+        created_at:
+          type: string
+          format: date-time
+        reply_due_at:
+          type: string
+          format: date-time
+        replied_at:
+          type: string
+          format: date-time
+          nullable: true
+        resolved_at:
+          type: string
+          format: date-time
+          nullable: true
+        ruling:
+          type: string
+        settlement:
+          allOf:
+          - $ref: '#/components/schemas/DisputeSettlement'
+          nullable: true
+          readOnly: true
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeMessage'
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeAction'
+          readOnly: true
+      required:
+      - allowed_actions
+      - amount
+      - contract_id
+      - created_at
+      - currency
+      - employer
+      - freelancer
+      - id
+      - is_escalated
+      - job_title
+      - messages
+      - milestone_id
+      - milestone_title
+      - reason
+      - replied_at
+      - reply_due_at
+      - resolved_at
+      - respondent_id
+      - ruling
+      - settlement
+      - status
+      - week_start
+    DisputeAction:
+      enum:
+      - reply
+      - add_message
+      - rule
+      type: string
+    DisputeAgentMessageRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 3000
+      required:
+      - text
+    DisputeDecisionRequest:
+      type: object
+      properties:
+        percent_to_freelancer:
+          type: integer
+          maximum: 100
+          minimum: 0
+          description: 100 releases, 0 refunds, any other value splits.
+        ruling:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - percent_to_freelancer
+      - ruling
+    DisputeMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_role:
+          allOf:
+          - $ref: '#/components/schemas/DisputeRole'
+          readOnly: true
+          description: An agent is never named.
+        text:
+          type: string
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author_role
+      - created_at
+      - files
+      - id
+      - text
+    DisputeOutcome:
+      enum:
+      - release
+      - refund
+      - split
+      type: string
+    DisputeReason:
+      enum:
+      - quality
+      - non_delivery
+      - non_payment
+      - other
+      type: string
+    DisputeRole:
+      enum:
+      - employer
+      - freelancer
+      - agent
+      type: string
+    DisputeSettlement:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/DisputeOutcome'
+        percent_to_freelancer:
+          type: integer
+        released_amount:
+          type: string
+          description: The freelancer's share before commission.
+        commission:
+          type: string
+        net_amount:
+          type: string
+        refunded_amount:
+          type: string
+      required:
+      - commission
+      - net_amount
+      - outcome
+      - percent_to_freelancer
+      - refunded_amount
+      - released_amount
+    DisputeStatementRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 3000
+        file_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - text
+    DisputeStatus:
+      enum:
+      - open
+      - in_review
+      - resolved
+      type: string
+    DisputeTerms:
+      type: object
+      description: What opening a dispute would freeze.
+      properties:
+        job_title:
+          type: string
+        proposal_id:
+          type: string
+          format: uuid
+        currency:
+          $ref: '#/components/schemas/Currency'
+        milestone_title:
+          type: string
+          nullable: true
+        week_start:
+          type: string
+          format: date
+          nullable: true
+        amount:
+          type: string
+        reply_days:
+          type: integer
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeReason'
+        can_open:
+          type: boolean
+      required:
+      - amount
+      - can_open
+      - currency
+      - job_title
+      - milestone_title
+      - proposal_id
+      - reasons
+      - reply_days
+      - week_start
     DocumentCard:
       type: object
       properties:
@@ -7851,6 +8824,24 @@ components:
           format: uuid
       required:
       - proposal_id
+    OpenDisputeRequest:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/DisputeReason'
+        description:
+          type: string
+          minLength: 1
+          maxLength: 3000
+        file_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - description
+      - reason
     PaginatedBlockList:
       type: object
       properties:
@@ -7861,6 +8852,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Block'
+      required:
+      - next
+      - results
+    PaginatedCaseChatMessageList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaseChatMessage'
       required:
       - next
       - results
@@ -9839,6 +10843,7 @@ components:
       - subject
     WaitingItemKind:
       enum:
+      - answer_dispute
       - review_submission
       - review_week
       - answer_query
@@ -10432,6 +11437,9 @@ components:
       - daily_job_limit
       - daily_ticket_limit
       - deletion_requested
+      - dispute_message_limit
+      - dispute_reply_pending
+      - dispute_resolved
       - duplicate_invitation
       - duplicate_payout_method
       - duplicate_proposal

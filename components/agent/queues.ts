@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { ReportReview } from '@/components/moderation/report-review';
 import { TicketReview } from '@/components/tickets/ticket-review';
+import { DisputeReview } from '@/components/disputes/dispute-review';
 import type { IconName } from '@/components/ui/icon';
 import { VerificationReview } from '@/components/verification/verification-review';
 import { PayoutMethodReview } from '@/components/wallet/payout-method-review';
@@ -16,6 +17,7 @@ type Queue = {
 export const QUEUES: Record<CaseQueue, Queue> = {
   verification: { icon: 'id-card-outline', Review: VerificationReview },
   payout_method: { icon: 'business-outline', Review: PayoutMethodReview },
+  dispute: { icon: 'shield-half-outline', Review: DisputeReview },
   ticket: { icon: 'headset-outline', Review: TicketReview },
   report: { icon: 'flag-outline', Review: ReportReview },
 };

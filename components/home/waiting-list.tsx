@@ -10,6 +10,7 @@ import { openAppLink } from '@/utils/app-links';
 const COLLAPSED_ITEM_COUNT = 3;
 
 const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone'>> = {
+  answer_dispute: { icon: 'shield-half-outline', tone: 'danger' },
   review_submission: { icon: 'document-text-outline', tone: 'warning' },
   review_week: { icon: 'time-outline', tone: 'warning' },
   answer_query: { icon: 'help-circle-outline', tone: 'warning' },

@@ -2,6 +2,7 @@ export const agent = {
   queues: {
     verification: 'توثيق الهوية',
     payout_method: 'وسائل السحب',
+    dispute: 'النزاعات',
     ticket: 'تذاكر الدعم',
     report: 'البلاغات',
   },

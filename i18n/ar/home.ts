@@ -25,6 +25,7 @@ export const home = {
     proposalCount_many: '{{count}} عرضًا',
     proposalCount_other: '{{count}} عرض',
     kinds: {
+      answer_dispute: 'نزاع ينتظر ردّك',
       review_submission: 'راجع العمل المسلَّم',
       review_week: 'راجع ساعات الأسبوع',
       answer_query: 'استفسار عن ساعاتك',

@@ -5,6 +5,7 @@ export const agent: EnglishStrings<typeof arabic> = {
   queues: {
     verification: 'Verification',
     payout_method: 'Payout methods',
+    dispute: 'Disputes',
     ticket: 'Tickets',
     report: 'Reports',
   },

@@ -24,6 +24,7 @@ export const home: EnglishStrings<typeof arabic> = {
     proposalCount_one: '1 proposal',
     proposalCount_other: '{{count}} proposals',
     kinds: {
+      answer_dispute: 'A dispute awaits your reply',
       review_submission: 'Review the delivered work',
       review_week: 'Review the week’s hours',
       answer_query: 'A question about your hours',

@@ -5,6 +5,7 @@ export { chat } from './chat';
 export { common } from './common';
 export { contracts } from './contracts';
 export { documents } from './documents';
+export { disputes } from './disputes';
 export { files } from './files';
 export { home } from './home';
 export { jobs } from './jobs';

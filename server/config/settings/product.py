@@ -22,6 +22,8 @@ PAYMENT_EXPIRY = timedelta(minutes=30)
 REVIEW_WINDOW = timedelta(days=14)
 REVIEW_REMINDER_DELAY = timedelta(days=11)
 DISPUTE_REPLY_PERIOD = timedelta(days=5)
+DISPUTE_REMINDER_LEAD_TIME = timedelta(days=1)
+MAX_DISPUTE_MESSAGES_PER_AUTHOR = 30
 WEEK_REVIEW_PERIOD = timedelta(days=1)
 WEEK_QUERY_PERIOD = timedelta(days=7)
 MAX_TIMER_DURATION = timedelta(hours=8)

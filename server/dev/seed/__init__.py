@@ -5,6 +5,7 @@ from django.db import transaction
 from dev.seed.chats import list_chat_steps
 from dev.seed.contracts import seed_contracts
 from dev.seed.discovery import seed_discovery
+from dev.seed.disputes import list_dispute_steps
 from dev.seed.documents import seed_documents
 from dev.seed.jobs import seed_jobs
 from dev.seed.legal import seed_outdated_acceptance
@@ -25,7 +26,7 @@ def seed_marketplace() -> None:
     seed_verifications()
     seed_jobs()
     seed_proposals()
-    seed_contracts(list_chat_steps())
+    seed_contracts([*list_chat_steps(), *list_dispute_steps()])
     seed_wallets()
     seed_discovery()
     seed_reviews()

@@ -9,6 +9,7 @@ from mithaq.core.models import BaseModel, create_append_only_trigger
 class CaseQueue(models.TextChoices):
     VERIFICATION = "verification"
     PAYOUT_METHOD = "payout_method"
+    DISPUTE = "dispute"
     TICKET = "ticket"
     REPORT = "report"
 

@@ -50,10 +50,7 @@ def get_party_amendment(*, user: User, amendment_id: UUID) -> Amendment:
 
 
 def get_submission_file(*, user: User, submission_id: UUID, file_id: UUID) -> StoredFile:
-    """The parties may download it, and so may an agent once the milestone is disputed."""
     is_entitled = Q(submissions__milestone__contract__in=get_party_contracts(user=user))
-    if user.is_agent:
-        is_entitled |= Q(submissions__milestone__dispute_id__isnull=False)
     return get_object_or_404(StoredFile, is_entitled, id=file_id, submissions=submission_id)
 
 

@@ -8,6 +8,7 @@ from django.db import models
 from mithaq.accounts.models import Role, User, VerifyStatus
 from mithaq.contracts.models import Contract
 from mithaq.contracts.next_step import get_next_step
+from mithaq.disputes.selectors import list_disputes_to_answer
 from mithaq.jobs.models import JobStatus
 from mithaq.profiles.selectors import get_freelancer_profile
 from mithaq.proposals.selectors import select_pending_invitations
@@ -19,6 +20,7 @@ MAX_ITEMS_PER_SOURCE = 10
 class WaitingItemKind(models.TextChoices):
     """Declared in priority order. The kinds of a contract's next step keep its names."""
 
+    ANSWER_DISPUTE = "answer_dispute"
     REVIEW_SUBMISSION = "review_submission"
     REVIEW_WEEK = "review_week"
     ANSWER_QUERY = "answer_query"
@@ -58,6 +60,21 @@ def list_contract_items(user: User, contracts: Sequence[Contract]) -> list[Waiti
                 )
             )
     return items
+
+
+def list_dispute_items(user: User, role: str) -> list[WaitingItem]:
+    disputes = list_disputes_to_answer(user=user, role=role).values_list(
+        "id", "contract__job__title", "opened_by__name"
+    )
+    return [
+        WaitingItem(
+            kind=WaitingItemKind.ANSWER_DISPUTE,
+            link=f"/disputes/{dispute_id}",
+            subject=title,
+            person_name=opener_name,
+        )
+        for dispute_id, title, opener_name in disputes[:MAX_ITEMS_PER_SOURCE]
+    ]
 
 
 def list_proposal_items(employer: User) -> list[WaitingItem]:
@@ -122,6 +139,7 @@ def list_waiting_items(
 ) -> list[WaitingItem]:
     """`contracts` are the user's ongoing ones in `role`, from `list_contracts`."""
     items = list_contract_items(user, contracts) + list_rating_items(user, role)
+    items += list_dispute_items(user, role)
     if role == Role.EMPLOYER:
         items += list_proposal_items(user)
     else:
