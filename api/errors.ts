@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
+import { describeMinutes } from '@/i18n/durations';
 import { formatMoney, isCurrency } from '@/i18n/money';
 
 export type ErrorDetail = Schemas['ErrorDetail'];
@@ -44,6 +45,7 @@ export function isRetryableError(error: unknown): boolean {
 
 function formatParameter(name: string, value: unknown, currency: unknown): unknown {
   if (name.endsWith('amount') && isCurrency(currency)) return formatMoney(String(value), currency);
+  if (name.endsWith('_minutes')) return describeMinutes(Number(value));
   return name.endsWith('date') ? formatDate(String(value)) : value;
 }
 

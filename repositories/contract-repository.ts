@@ -13,6 +13,11 @@ export type Amendment = Schemas['Amendment'];
 
 const CHANGED_RESOURCES = ['contracts', 'dashboard', 'wallet'];
 
+/** An hourly contract has `ended_at` earlier, while its last week awaits payment. */
+export function isContractClosed({ status }: ContractSummary): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
 export function getContractsQuery(filters: {
   role: Schemas['Role'];
   status: Schemas['ContractStatus'][];

@@ -14,8 +14,10 @@ import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { endContract } from '@/repositories/contract-repository';
 
+type ContractMenuProps = ContractActionProps & { hourlyItems: MenuItem[] };
+
 /** The header's menu: the current milestone's actions, then those of the whole contract. */
-export function ContractMenu({ contract, actions }: ContractActionProps) {
+export function ContractMenu({ contract, actions, hourlyItems }: ContractMenuProps) {
   const { t } = useTranslation();
   const guardOffline = useOfflineGuard();
   const endSheet = useDisclosure();
@@ -26,6 +28,7 @@ export function ContractMenu({ contract, actions }: ContractActionProps) {
   );
 
   const items: MenuItem[] = milestone ? actions.getMenuItems(milestone, milestone.title) : [];
+  items.push(...hourlyItems);
   if (allowedActions.includes('add_milestone')) {
     items.push(
       guardOffline({

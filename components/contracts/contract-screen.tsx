@@ -7,6 +7,9 @@ import { ContractOverview } from '@/components/contracts/contract-overview';
 import { MilestoneFooter } from '@/components/contracts/milestone-footer';
 import { MilestoneSheets } from '@/components/contracts/milestone-sheets';
 import { useMilestoneActions } from '@/components/contracts/use-milestone-actions';
+import { ContractTabs, useContractTab } from '@/components/timesheets/contract-tabs';
+import { HourlySheets, useHourlyActions } from '@/components/timesheets/hourly-actions';
+import { TimesheetTab } from '@/components/timesheets/timesheet-tab';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { CardsSkeleton } from '@/components/ui/skeleton';
@@ -18,7 +21,7 @@ export function ContractScreen({ contractId }: { contractId: string }) {
 
   return (
     <Screen>
-      <Stack.Screen options={{ title: t('contracts.title') }} />
+      <Stack.Screen options={{ title: query.data?.type === 'hourly' ? query.data.title : t('contracts.title') }} />
       <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
         {(contract) => <ContractContent contract={contract} onRefresh={query.refetch} />}
       </QueryView>
@@ -30,15 +33,19 @@ type ContractContentProps = { contract: Contract; onRefresh: () => Promise<unkno
 
 function ContractContent({ contract, onRefresh }: ContractContentProps) {
   const actions = useMilestoneActions(contract.id);
+  const hourlyActions = useHourlyActions(contract);
+  const tab = useContractTab(contract);
 
   return (
     <>
-      <ContractMenu contract={contract} actions={actions} />
-      <ScrollBody onRefresh={onRefresh}>
+      <ContractMenu contract={contract} actions={actions} hourlyItems={hourlyActions.menuItems} />
+      {tab && <ContractTabs value={tab} />}
+      {tab === 'timesheet' ? <TimesheetTab contract={contract} actions={hourlyActions} /> : <ScrollBody onRefresh={onRefresh}>
         <ContractOverview contract={contract} actions={actions} />
-      </ScrollBody>
+      </ScrollBody>}
       <MilestoneFooter contract={contract} actions={actions} />
       {actions.sheet && <MilestoneSheets contract={contract} {...actions.sheet} />}
+      {tab && <HourlySheets contract={contract} actions={hourlyActions} />}
     </>
   );
 }

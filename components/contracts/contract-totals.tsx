@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import type { ContractSummary } from '@/repositories/contract-repository';
+import { isContractClosed, type ContractSummary } from '@/repositories/contract-repository';
 import { isZeroAmount } from '@/utils/amounts';
 
 const PARTS = [
@@ -21,7 +21,7 @@ export function ContractTotals({ contract }: { contract: ContractSummary }) {
   const { totals, currency } = contract;
   const isShown = {
     paid: true,
-    in_escrow: contract.ended_at === null,
+    in_escrow: !isContractClosed(contract),
     remaining: contract.ended_at === null && contract.type === 'fixed',
     refunded: !isZeroAmount(totals.refunded),
   };

@@ -7,9 +7,13 @@ import { usePushNotifications } from '@/components/notifications/use-push-notifi
 import { renderGuardedRoute } from '@/components/shell/route-guard';
 import { RouteResumption } from '@/components/shell/route-resumption';
 import { SessionServices } from '@/components/shell/session-services';
+import { RunningTimerBar } from '@/components/timesheets/running-timer-bar';
+import { ScreenBannerContext } from '@/components/ui/screen';
 import { FONTS, TYPOGRAPHY } from '@/constants/theme';
 import { useOptionalUser } from '@/hooks/use-session';
 import { useColors } from '@/hooks/use-theme';
+
+const SCREEN_BANNER = <RunningTimerBar />;
 
 export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
   const colors = useColors();
@@ -22,7 +26,7 @@ export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
   }, []);
 
   return (
-    <>
+    <ScreenBannerContext value={SCREEN_BANNER}>
       <Stack
         screenLayout={renderGuardedRoute}
         screenOptions={{
@@ -42,6 +46,6 @@ export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
       </Stack>
       {resumeRoute && <RouteResumption route={resumeRoute} />}
       {user && <SessionServices key={user.id} />}
-    </>
+    </ScreenBannerContext>
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -11,6 +11,9 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { createStylesHook } from '@/hooks/use-theme';
+
+/** A bar that every screen shows above its content. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
 
 function OfflineBanner() {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function Screen({ children }: PropsWithChildren) {
   return (
     <View style={styles.screen}>
       <OfflineBanner />
+      {use(ScreenBannerContext)}
       {children}
     </View>
   );
@@ -50,6 +54,7 @@ export function TabScreen({ title, action, children }: TabScreenProps) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <OfflineBanner />
+      {use(ScreenBannerContext)}
       <Row style={styles.tabHeader}>
         <Column grows>
           {typeof title === 'string' ? (

@@ -18,6 +18,11 @@ export const timesheets = {
     logged: '{{logged}} من {{cap}}',
     remaining: 'المتبقي {{time}}',
   },
+  duration: {
+    hours_zero: '{{count}} ساعة', hours_one: 'ساعة', hours_two: 'ساعتين', hours_few: '{{count}} ساعات', hours_many: '{{count}} ساعة', hours_other: '{{count}} ساعة',
+    minutes_zero: '{{count}} دقيقة', minutes_one: 'دقيقة', minutes_two: 'دقيقتين', minutes_few: '{{count}} دقائق', minutes_many: '{{count}} دقيقة', minutes_other: '{{count}} دقيقة',
+    both: '{{hours}} و{{minutes}}',
+  },
   thisWeek: 'هذا الأسبوع',
   entries: {
     title: 'الوقت المسجّل',
@@ -114,7 +119,6 @@ export const timesheets = {
     },
     day: 'اليوم',
     startTime: 'وقت البدء',
-    duration: 'المدة',
     hours: 'الساعات',
     minutes: 'الدقائق',
     note: 'وصف العمل',
@@ -150,7 +154,7 @@ export const timesheets = {
   reserved: 'مستحق للساعات المسجّلة',
   lastPayout: 'موعد الدفع',
   errors: {
-    weekly_cap_exceeded: 'هذا الوقت يتجاوز حد الأسبوع. المتبقي لك {{remaining_minutes}} فقط.',
+    weekly_cap_exceeded: 'هذا الوقت يتجاوز حد الأسبوع. لم يبقَ لك سوى {{remaining_minutes}}.',
     time_entry_overlap: 'يتداخل هذا الوقت مع وقت سجّلته في هذا العقد أو غيره. غيّر وقت البدء.',
     time_entry_in_future: 'لم ينتهِ هذا الوقت بعد. اختر وقت بدء أبكر أو مدة أقصر.',
     time_entry_before_contract: 'هذا الوقت يسبق بداية العقد.',

@@ -21,6 +21,9 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     logged: '{{logged}} of {{cap}}',
     remaining: '{{time}} left',
   },
+  duration: {
+    hours_one: '1 hour', hours_other: '{{count}} hours', minutes_one: '1 minute', minutes_other: '{{count}} minutes', both: '{{hours}} {{minutes}}',
+  },
   thisWeek: 'This week',
   entries: {
     title: 'Logged time',
@@ -120,7 +123,6 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     },
     day: 'Day',
     startTime: 'Start time',
-    duration: 'Duration',
     hours: 'Hours',
     minutes: 'Minutes',
     note: 'What you worked on',

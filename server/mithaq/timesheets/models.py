@@ -101,8 +101,12 @@ class Week(BaseModel):
         return get_business_date(self.pays_at)
 
     @property
+    def is_review_period_over(self) -> bool:
+        return timezone.now() >= self.pays_at
+
+    @property
     def is_payout_due(self) -> bool:
-        return self.status in PAYABLE_STATUSES and timezone.now() >= self.pays_at
+        return self.status in PAYABLE_STATUSES and self.is_review_period_over
 
     @property
     def is_locked(self) -> bool:

@@ -49,6 +49,7 @@ class WeekSummarySerializer(serializers.ModelSerializer):
             "end_date",
             "payout_date",
             "has_ended",
+            "is_review_period_over",
             "status",
             "minutes",
             "currency",

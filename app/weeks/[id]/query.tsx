@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { WeekCommentScreen } from '@/components/timesheets/week-comment-screen';
+
+export default function QueryWeekRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <WeekCommentScreen weekId={id} kind="query" />;
+}

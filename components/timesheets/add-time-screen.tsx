@@ -1,0 +1,73 @@
+import { useQuery } from '@tanstack/react-query';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { MAX_NOTE_LENGTH, countMinutes, EntryFields } from '@/components/timesheets/entry-fields';
+import { TimesheetForm } from '@/components/timesheets/timesheet-form';
+import { FormDateField } from '@/components/ui/form-fields';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
+import { formatIsoDate } from '@/i18n/dates';
+import { formatMinutes } from '@/i18n/durations';
+import { createRequiredRule, createTextRule } from '@/i18n/validation';
+import { addManualEntry, getTimesheetQuery, type Timesheet } from '@/repositories/timesheet-repository';
+
+const ENTRY_SCHEMA = object({
+  ...DURATION_RULES,
+  day: createRequiredRule(),
+  time: createRequiredRule(),
+  note: createTextRule({ max: MAX_NOTE_LENGTH }),
+});
+
+export function AddTimeScreen({ contractId }: { contractId: string }) {
+  const { t } = useTranslation();
+  const query = useQuery(getTimesheetQuery(contractId));
+
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: t('timesheets.form.add.title') }} />
+      <QueryView query={query}>{(timesheet) => <AddTimeForm timesheet={timesheet} />}</QueryView>
+    </Screen>
+  );
+}
+
+function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
+  const { t } = useTranslation();
+  const sendWithKey = useIdempotencyKey();
+  const today = parseISO(timesheet.server_time);
+  const initialValues = { day: formatIsoDate(today), time: '', hours: '', extraMinutes: '', note: '' };
+
+  function submitEntry(values: typeof initialValues) {
+    const body = {
+      // The day and time are in the phone's time zone, like every time that the app shows.
+      start: parseISO(`${values.day}T${values.time}`).toISOString(),
+      minutes: countMinutes(values),
+      note: values.note,
+    };
+    return sendWithKey((key) => addManualEntry(timesheet.current_week.contract_id, body, key));
+  }
+
+  return (
+    <TimesheetForm
+      strings={t('timesheets.form.add', { returnObjects: true })}
+      initialValues={initialValues}
+      validationSchema={ENTRY_SCHEMA}
+      onSubmit={submitEntry}
+    >
+      <FormDateField
+        name="day"
+        label={t('timesheets.form.day')}
+        minimumDate={startOfDay(parseISO(timesheet.earliest_entry_start))}
+        maximumDate={today}
+      />
+      <FormDateField name="time" mode="time" label={t('timesheets.form.startTime')} />
+      <EntryFields />
+      <Notice message={t('timesheets.form.remaining', { time: formatMinutes(timesheet.remaining_minutes) })} />
+    </TimesheetForm>
+  );
+}

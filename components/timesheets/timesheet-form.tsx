@@ -1,0 +1,34 @@
+import type { FormikValues } from 'formik';
+import type { PropsWithChildren } from 'react';
+import type { Schema } from 'yup';
+
+import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
+import { Footer, ScrollBody } from '@/components/ui/screen';
+import { navigateBack } from '@/components/ui/state-message';
+import { showSuccessToast } from '@/components/ui/toast';
+
+type TimesheetFormProps<Values> = PropsWithChildren<{
+  strings: { action: string; success: string };
+  initialValues: Values;
+  validationSchema: Schema;
+  onSubmit: (values: Values) => Promise<unknown>;
+}>;
+
+/** The body and footer of a form screen. It goes back after a successful submit. */
+export function TimesheetForm<Values extends FormikValues>({ strings, onSubmit, children, ...formProps }: TimesheetFormProps<Values>) {
+  async function submitValues(values: Values) {
+    await onSubmit(values);
+    showSuccessToast(strings.success);
+    navigateBack();
+  }
+
+  return (
+    <Form {...formProps} onSubmit={submitValues}>
+      <DiscardGuard />
+      <ScrollBody>{children}</ScrollBody>
+      <Footer>
+        <SubmitButton label={strings.action} />
+      </Footer>
+    </Form>
+  );
+}

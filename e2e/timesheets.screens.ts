@@ -1,0 +1,62 @@
+import { getButton, getInput, getText } from '@/e2e/support/controls';
+import { test } from '@/e2e/support/test';
+import { fillManualEntry } from '@/e2e/support/timesheets';
+import { signInUser } from '@/e2e/support/users';
+
+const DESIGN_CONTRACT = 'مصمم لمهام أسبوعية متنوعة';
+
+test("freelancer's timesheet", async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/contracts');
+  await getText(page, DESIGN_CONTRACT).click();
+  await getInput(page, t('timesheets.timer.note')).fill('قائمة رمضان');
+  await capture(page, 'timesheet-idle');
+
+  await getButton(page, t('timesheets.timer.start')).click();
+  await getButton(page, t('timesheets.timer.stop')).waitFor();
+  await capture(page, 'timesheet-running');
+
+  await getButton(page, t('timesheets.entries.add')).click();
+  await fillManualEntry(page, t, '٢');
+  await capture(page, 'timesheet-add-time');
+
+  await page.goto('/');
+  await page.getByRole('timer').waitFor();
+  await capture(page, 'timesheet-timer-bar');
+
+  await page.getByRole('timer').click();
+  await getButton(page, t('timesheets.timer.stop')).click();
+  await getText(page, t('timesheets.weeks.previous')).click();
+  await getText(page, t('timesheets.week.statuses.settled')).waitFor();
+  await capture(page, 'timesheet-previous-weeks');
+
+  await getText(page, t('timesheets.week.statuses.settled')).click();
+  await getText(page, t('timesheets.week.net')).waitFor();
+  await capture(page, 'timesheet-paid-week');
+});
+
+test("employer's review", async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
+  await getText(page, 'صيانة تطبيق الولاء للمقهى').click();
+  await getText(page, t('timesheets.weeks.unpaid')).waitFor();
+  await capture(page, 'timesheet-employer');
+
+  await getButton(page, t('common.actions.more')).click();
+  await getButton(page, t('timesheets.end.action')).click();
+  await getText(page, t('timesheets.reserved')).waitFor();
+  await capture(page, 'timesheet-end');
+  await getButton(page, t('contracts.actions.goBack')).click();
+
+  await getText(page, t('timesheets.week.statuses.answered')).click();
+  await getText(page, t('timesheets.entries.title')).waitFor();
+  await capture(page, 'timesheet-queried-week');
+
+  await getButton(page, t('timesheets.approve.action')).click();
+  await capture(page, 'timesheet-approve');
+});
+
+test('paused contract', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('reem@mithaq.test'), '/contracts');
+  await getText(page, 'إدارة رسائل متجر عطور على إنستغرام').click();
+  await getButton(page, t('timesheets.resume.action')).waitFor();
+  await capture(page, 'timesheet-paused');
+});
