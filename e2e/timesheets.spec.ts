@@ -9,7 +9,10 @@ import { formatMoney } from '@/i18n/money';
 
 const MONDAY_MORNING = DAY + 9 * HOUR;
 
-test('acceptance check 9: 1 h on top of 9.5 of 10 is refused with 0.5 h remaining', async ({ openApp, t }) => {
+test('acceptance check 9: 1 h on top of 9.5 of 10 is refused with 0.5 h remaining', async ({
+  openApp,
+  t,
+}) => {
   const { freelancer, path } = await createMidweekContract(570);
   const page = await openApp(freelancer, path);
   await getButton(page, t('timesheets.entries.add')).click();
@@ -17,12 +20,18 @@ test('acceptance check 9: 1 h on top of 9.5 of 10 is refused with 0.5 h remainin
 
   await getButton(page, t('timesheets.form.add.action')).click();
 
-  const message = t('timesheets.errors.weekly_cap_exceeded', { remaining_minutes: describeMinutes(30) });
+  const message = t('timesheets.errors.weekly_cap_exceeded', {
+    remaining_minutes: describeMinutes(30),
+  });
   await expect(getText(page, message)).toBeVisible();
   await expect(getInput(page, t('timesheets.form.hours'))).toHaveValue('١');
 });
 
-test('an hourly contract runs from hire to Monday payout to ending', async ({ openApp, advanceClock, t }) => {
+test('an hourly contract runs from hire to Monday payout to ending', async ({
+  openApp,
+  advanceClock,
+  t,
+}) => {
   test.slow();
   const { employer, freelancer, path } = await createMidweekContract(300);
   const freelancerPage = await openApp(freelancer, path);
@@ -36,7 +45,9 @@ test('an hourly contract runs from hire to Monday payout to ending', async ({ op
     await freelancerPage.goto('/wallet');
     await freelancerPage.getByRole('timer').filter({ hasText: '01:00:' }).click();
     await getButton(freelancerPage, t('timesheets.timer.stop')).click();
-    await expect(getText(freelancerPage, t('timesheets.progress.remaining', { time: formatMinutes(240) }))).toBeVisible();
+    await expect(
+      getText(freelancerPage, t('timesheets.progress.remaining', { time: formatMinutes(240) })),
+    ).toBeVisible();
   });
 
   await test.step('the employer queries, the freelancer replies and the employer approves', async () => {

@@ -44,7 +44,9 @@ export function getPreviousWeeksQuery(contractId: string) {
   return createPagedQuery({
     queryKey: ['contracts', 'weeks', contractId],
     fetchPage: (cursor) =>
-      unwrapReply(api.GET('/contracts/{contract_id}/weeks', { params: { path, query: { cursor } } })),
+      unwrapReply(
+        api.GET('/contracts/{contract_id}/weeks', { params: { path, query: { cursor } } }),
+      ),
     meta: { isPersisted: true },
   });
 }
@@ -72,8 +74,15 @@ export function stopTimer(contractId: string) {
   return writeTimesheet(api.POST('/contracts/{contract_id}/stop-timer', { params }));
 }
 
-export function addManualEntry(contractId: string, body: Schemas['ManualEntryRequest'], idempotencyKey: string) {
-  const params = { path: { contract_id: contractId }, header: { 'Idempotency-Key': idempotencyKey } };
+export function addManualEntry(
+  contractId: string,
+  body: Schemas['ManualEntryRequest'],
+  idempotencyKey: string,
+) {
+  const params = {
+    path: { contract_id: contractId },
+    header: { 'Idempotency-Key': idempotencyKey },
+  };
   return writeTimesheet(api.POST('/contracts/{contract_id}/time-entries', { params, body }));
 }
 
@@ -93,7 +102,11 @@ export function approveWeek(week: WeekSummary, idempotencyKey: string) {
   return writeTimesheet(api.POST('/weeks/{week_id}/approve', { params, body }));
 }
 
-export function commentOnWeek(weekId: string, kind: 'query' | 'reply', body: Schemas['WeekTextRequest']) {
+export function commentOnWeek(
+  weekId: string,
+  kind: 'query' | 'reply',
+  body: Schemas['WeekTextRequest'],
+) {
   const params = { path: { week_id: weekId } };
   return writeTimesheet(api.POST(`/weeks/{week_id}/${kind}`, { params, body }));
 }
@@ -109,6 +122,9 @@ export function resumeContract(contractId: string) {
 }
 
 export function endHourlyContract(contractId: string, idempotencyKey: string) {
-  const params = { path: { contract_id: contractId }, header: { 'Idempotency-Key': idempotencyKey } };
+  const params = {
+    path: { contract_id: contractId },
+    header: { 'Idempotency-Key': idempotencyKey },
+  };
   return writeTimesheet(api.POST('/contracts/{contract_id}/end-hourly', { params }));
 }

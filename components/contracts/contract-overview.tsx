@@ -14,7 +14,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { formatDate } from '@/i18n/dates';
-import type { Contract } from '@/repositories/contract-repository';
+import { isContractClosed, type Contract } from '@/repositories/contract-repository';
 
 export function ContractOverview({ contract, actions }: ContractActionProps) {
   return (
@@ -55,6 +55,9 @@ function ContractNotice({ contract }: { contract: Contract }) {
         />
       </Notice>
     );
+  }
+  if (contract.ended_at && !isContractClosed(contract)) {
+    return <Notice tone="warning" message={t('timesheets.notices.ending')} />;
   }
   if (contract.ended_at) {
     const isCompleted = contract.status === 'completed';

@@ -21,7 +21,9 @@ export function ContractScreen({ contractId }: { contractId: string }) {
 
   return (
     <Screen>
-      <Stack.Screen options={{ title: query.data?.type === 'hourly' ? query.data.title : t('contracts.title') }} />
+      <Stack.Screen
+        options={{ title: query.data?.type === 'hourly' ? query.data.title : t('contracts.title') }}
+      />
       <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
         {(contract) => <ContractContent contract={contract} onRefresh={query.refetch} />}
       </QueryView>
@@ -40,9 +42,13 @@ function ContractContent({ contract, onRefresh }: ContractContentProps) {
     <>
       <ContractMenu contract={contract} actions={actions} hourlyItems={hourlyActions.menuItems} />
       {tab && <ContractTabs value={tab} />}
-      {tab === 'timesheet' ? <TimesheetTab contract={contract} actions={hourlyActions} /> : <ScrollBody onRefresh={onRefresh}>
-        <ContractOverview contract={contract} actions={actions} />
-      </ScrollBody>}
+      {tab === 'timesheet' ? (
+        <TimesheetTab contract={contract} actions={hourlyActions} />
+      ) : (
+        <ScrollBody onRefresh={onRefresh}>
+          <ContractOverview contract={contract} actions={actions} />
+        </ScrollBody>
+      )}
       <MilestoneFooter contract={contract} actions={actions} />
       {actions.sheet && <MilestoneSheets contract={contract} {...actions.sheet} />}
       {tab && <HourlySheets contract={contract} actions={hourlyActions} />}

@@ -5,7 +5,12 @@ import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { MAX_NOTE_LENGTH, countMinutes, EntryFields } from '@/components/timesheets/entry-fields';
+import {
+  countMinutes,
+  DURATION_RULES,
+  EntryFields,
+  MAX_NOTE_LENGTH,
+} from '@/components/timesheets/entry-fields';
 import { TimesheetForm } from '@/components/timesheets/timesheet-form';
 import { FormDateField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
@@ -15,7 +20,11 @@ import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { formatIsoDate } from '@/i18n/dates';
 import { formatMinutes } from '@/i18n/durations';
 import { createRequiredRule, createTextRule } from '@/i18n/validation';
-import { addManualEntry, getTimesheetQuery, type Timesheet } from '@/repositories/timesheet-repository';
+import {
+  addManualEntry,
+  getTimesheetQuery,
+  type Timesheet,
+} from '@/repositories/timesheet-repository';
 
 const ENTRY_SCHEMA = object({
   ...DURATION_RULES,
@@ -40,7 +49,13 @@ function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
   const { t } = useTranslation();
   const sendWithKey = useIdempotencyKey();
   const today = parseISO(timesheet.server_time);
-  const initialValues = { day: formatIsoDate(today), time: '', hours: '', extraMinutes: '', note: '' };
+  const initialValues = {
+    day: formatIsoDate(today),
+    time: '',
+    hours: '',
+    extraMinutes: '',
+    note: '',
+  };
 
   function submitEntry(values: typeof initialValues) {
     const body = {
@@ -67,7 +82,11 @@ function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
       />
       <FormDateField name="time" mode="time" label={t('timesheets.form.startTime')} />
       <EntryFields />
-      <Notice message={t('timesheets.form.remaining', { time: formatMinutes(timesheet.remaining_minutes) })} />
+      <Notice
+        message={t('timesheets.form.remaining', {
+          time: formatMinutes(timesheet.remaining_minutes),
+        })}
+      />
     </TimesheetForm>
   );
 }

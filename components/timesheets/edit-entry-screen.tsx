@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { MAX_NOTE_LENGTH, countMinutes, EntryFields } from '@/components/timesheets/entry-fields';
+import {
+  countMinutes,
+  DURATION_RULES,
+  EntryFields,
+  MAX_NOTE_LENGTH,
+} from '@/components/timesheets/entry-fields';
 import { TimesheetForm } from '@/components/timesheets/timesheet-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -19,7 +24,12 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDateTime } from '@/i18n/dates';
 import { formatMinutes } from '@/i18n/durations';
 import { createTextRule } from '@/i18n/validation';
-import { deleteEntry, getWeekQuery, reduceEntry, type WeekEntry } from '@/repositories/timesheet-repository';
+import {
+  deleteEntry,
+  getWeekQuery,
+  reduceEntry,
+  type WeekEntry,
+} from '@/repositories/timesheet-repository';
 
 const ENTRY_SCHEMA = object({
   ...DURATION_RULES,
@@ -56,10 +66,14 @@ function EditEntryForm({ storedEntry }: { storedEntry: WeekEntry | undefined }) 
         note: entry.note,
       }}
       validationSchema={ENTRY_SCHEMA}
-      onSubmit={(values) => reduceEntry(entry.id, { minutes: countMinutes(values), note: values.note })}
+      onSubmit={(values) =>
+        reduceEntry(entry.id, { minutes: countMinutes(values), note: values.note })
+      }
     >
       <Card>
-        <SummaryRow label={t('timesheets.form.startTime')}>{formatDateTime(entry.start)}</SummaryRow>
+        <SummaryRow label={t('timesheets.form.startTime')}>
+          {formatDateTime(entry.start)}
+        </SummaryRow>
       </Card>
       <EntryFields isNoteOptional />
       <Notice message={t('timesheets.form.reduceOnly')} />
@@ -80,7 +94,13 @@ function DeleteEntryButton({ entry }: { entry: WeekEntry }) {
 
   return (
     <>
-      <Button requiresNetwork variant="danger" icon="trash-outline" label={t('timesheets.delete.action')} onPress={sheet.open} />
+      <Button
+        requiresNetwork
+        variant="danger"
+        icon="trash-outline"
+        label={t('timesheets.delete.action')}
+        onPress={sheet.open}
+      />
       <ConfirmSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}

@@ -30,10 +30,27 @@ export function EntryFields({ isNoteOptional }: { isNoteOptional?: boolean }) {
   return (
     <>
       <Row align="flex-start" gap="md">
-        <FormTextField grows name="hours" kind="integer" label={t('timesheets.form.hours')} placeholder="0" />
-        <FormTextField grows name="extraMinutes" kind="integer" label={t('timesheets.form.minutes')} placeholder="0" />
+        <FormTextField
+          grows
+          name="hours"
+          kind="integer"
+          label={t('timesheets.form.hours')}
+          placeholder="0"
+        />
+        <FormTextField
+          grows
+          name="extraMinutes"
+          kind="integer"
+          label={t('timesheets.form.minutes')}
+          placeholder="0"
+        />
       </Row>
-      <FormTextField name="note" label={t('timesheets.form.note')} isOptional={isNoteOptional} characterLimit={MAX_NOTE_LENGTH} />
+      <FormTextField
+        name="note"
+        label={t('timesheets.form.note')}
+        isOptional={isNoteOptional}
+        characterLimit={MAX_NOTE_LENGTH}
+      />
     </>
   );
 }

@@ -33,7 +33,11 @@ export function EntryList({ week, entries }: EntryListProps) {
           tone={entry.is_manual ? 'warning' : 'primary'}
           title={entry.note || t('timesheets.entries.untitled')}
           subtitle={describeEntry(entry)}
-          trailing={<Text weight="semibold" style={styles.duration}>{formatMinutes(entry.minutes)}</Text>}
+          trailing={
+            <Text weight="semibold" style={styles.duration}>
+              {formatMinutes(entry.minutes)}
+            </Text>
+          }
           onPress={isEditable ? () => openEntry(entry) : undefined}
         />
       ))}

@@ -15,7 +15,12 @@ import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { formatDate } from '@/i18n/dates';
 import type { Contract } from '@/repositories/contract-repository';
-import { endHourlyContract, pauseContract, resumeContract } from '@/repositories/timesheet-repository';
+import {
+  endHourlyContract,
+  getTimesheetQuery,
+  pauseContract,
+  resumeContract,
+} from '@/repositories/timesheet-repository';
 
 type SheetName = 'topUp' | 'pause' | 'end';
 
@@ -35,13 +40,25 @@ export function useHourlyActions(contract: Contract) {
 
   const itemsByAction: Partial<Record<Contract['allowed_actions'][number], MenuItem>> = {
     top_up: { title: t('timesheets.topUp'), icon: 'card-outline', onPress: openTopUp },
-    pause: { title: t('timesheets.pause.action'), icon: 'pause-circle-outline', tone: 'warning', onPress: () => setSheetName('pause') },
+    pause: {
+      title: t('timesheets.pause.action'),
+      icon: 'pause-circle-outline',
+      tone: 'warning',
+      onPress: () => setSheetName('pause'),
+    },
     resume: { title: t('timesheets.resume.action'), icon: 'play-circle-outline', onPress: resume },
-    end_hourly: { title: t('timesheets.end.action'), icon: 'stop-circle-outline', tone: 'danger', onPress: () => setSheetName('end') },
+    end_hourly: {
+      title: t('timesheets.end.action'),
+      icon: 'stop-circle-outline',
+      tone: 'danger',
+      onPress: () => setSheetName('end'),
+    },
   };
 
   return {
-    menuItems: contract.allowed_actions.flatMap((name) => itemsByAction[name] ?? []).map(guardOffline),
+    menuItems: contract.allowed_actions
+      .flatMap((name) => itemsByAction[name] ?? [])
+      .map(guardOffline),
     sheetName,
     closeSheet: () => setSheetName(null),
     openTopUp,
@@ -50,7 +67,13 @@ export function useHourlyActions(contract: Contract) {
   };
 }
 
-export function HourlySheets({ contract, actions }: { contract: Contract; actions: HourlyActions }) {
+export function HourlySheets({
+  contract,
+  actions,
+}: {
+  contract: Contract;
+  actions: HourlyActions;
+}) {
   const { t } = useTranslation();
   const sendWithKey = useIdempotencyKey();
   const { sheetName, closeSheet } = actions;
@@ -66,7 +89,10 @@ export function HourlySheets({ contract, actions }: { contract: Contract; action
 
   return (
     <>
-      <PaymentSheet target={sheetName === 'topUp' ? { contractId: contract.id } : null} onClose={closeSheet} />
+      <PaymentSheet
+        target={sheetName === 'topUp' ? { contractId: contract.id } : null}
+        onClose={closeSheet}
+      />
       {(['pause', 'end'] as const).map((name) => (
         <ConfirmSheet
           key={name}
@@ -79,14 +105,23 @@ export function HourlySheets({ contract, actions }: { contract: Contract; action
           isDestructive={name === 'end'}
           onConfirm={() => confirmAction(name)}
         >
-          <EscrowBreakdown contract={contract} unreservedLabel={t(`timesheets.${name}.unreserved`)} />
+          <EscrowBreakdown
+            contract={contract}
+            unreservedLabel={t(`timesheets.${name}.unreserved`)}
+          />
         </ConfirmSheet>
       ))}
     </>
   );
 }
 
-function EscrowBreakdown({ contract, unreservedLabel }: { contract: Contract; unreservedLabel: string }) {
+function EscrowBreakdown({
+  contract,
+  unreservedLabel,
+}: {
+  contract: Contract;
+  unreservedLabel: string;
+}) {
   const { t } = useTranslation();
   // A running timer changes the amounts, so they are fetched again when the sheet opens.
   const query = useQuery({ ...getTimesheetQuery(contract.id), staleTime: 0 });
@@ -99,7 +134,9 @@ function EscrowBreakdown({ contract, unreservedLabel }: { contract: Contract; un
         <Money amount={timesheet.reserved_amount} currency={contract.currency} />
       </SummaryRow>
       {timesheet.last_payout_date && (
-        <SummaryRow label={t('timesheets.lastPayout')}>{formatDate(timesheet.last_payout_date)}</SummaryRow>
+        <SummaryRow label={t('timesheets.lastPayout')}>
+          {formatDate(timesheet.last_payout_date)}
+        </SummaryRow>
       )}
       <SummaryRow label={unreservedLabel}>
         <Money amount={timesheet.unreserved_amount} currency={contract.currency} />

@@ -20,7 +20,11 @@ export function PreviousWeeksScreen({ contractId }: { contractId: string }) {
         layout="rows"
         renderItem={(week) => <WeekRow week={week} />}
         empty={
-          <StateMessage icon="calendar-outline" title={t('timesheets.weeks.empty')} message={t('timesheets.weeks.emptyNote')} />
+          <StateMessage
+            icon="calendar-outline"
+            title={t('timesheets.weeks.empty')}
+            message={t('timesheets.weeks.emptyNote')}
+          />
         }
       />
     </Screen>

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAppMode } from '@/hooks/use-session';
 import { createStylesHook } from '@/hooks/use-theme';
+import { getTimerQuery } from '@/repositories/timesheet-repository';
 
 const CONTRACT_ROUTE_NAME = 'contracts/[id]/index';
 

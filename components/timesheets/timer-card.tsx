@@ -17,7 +17,13 @@ import { Text, UserText } from '@/components/ui/text';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { describeMinutes, formatMinutes } from '@/i18n/durations';
 import { createTextRule } from '@/i18n/validation';
-import { getTimerQuery, startTimer, stopTimer, type RunningTimer, type Timesheet } from '@/repositories/timesheet-repository';
+import {
+  getTimerQuery,
+  startTimer,
+  stopTimer,
+  type RunningTimer,
+  type Timesheet,
+} from '@/repositories/timesheet-repository';
 
 const NOTE_SCHEMA = object({ note: createTextRule({ max: MAX_NOTE_LENGTH, isOptional: true }) });
 

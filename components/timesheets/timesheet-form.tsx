@@ -15,7 +15,12 @@ type TimesheetFormProps<Values> = PropsWithChildren<{
 }>;
 
 /** The body and footer of a form screen. It goes back after a successful submit. */
-export function TimesheetForm<Values extends FormikValues>({ strings, onSubmit, children, ...formProps }: TimesheetFormProps<Values>) {
+export function TimesheetForm<Values extends FormikValues>({
+  strings,
+  onSubmit,
+  children,
+  ...formProps
+}: TimesheetFormProps<Values>) {
   async function submitValues(values: Values) {
     await onSubmit(values);
     showSuccessToast(strings.success);

@@ -20,7 +20,11 @@ export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNotic
   if (contract.ended_at) return <Notice tone="warning" message={t('timesheets.notices.ending')} />;
   if (allowedActions.includes('resume')) {
     return (
-      <Notice tone="warning" icon="pause-circle-outline" message={t('timesheets.notices.pausedByYou')}>
+      <Notice
+        tone="warning"
+        icon="pause-circle-outline"
+        message={t('timesheets.notices.pausedByYou')}
+      >
         <Button
           isCompact
           requiresNetwork
@@ -32,18 +36,39 @@ export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNotic
     );
   }
   if (!allowedActions.includes('pause')) {
-    return <Notice tone="warning" icon="pause-circle-outline" message={t('timesheets.notices.pausedByOther')} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="pause-circle-outline"
+        message={t('timesheets.notices.pausedByOther')}
+      />
+    );
   }
   if (allowedActions.includes('top_up')) {
     const amount = formatMoney(timesheet.top_up_amount, contract.currency);
     return (
-      <Notice tone="warning" icon="shield-half" message={t('timesheets.notices.topUp', { time, amount })}>
-        <Button isCompact requiresNetwork label={t('timesheets.topUp')} onPress={actions.openTopUp} />
+      <Notice
+        tone="warning"
+        icon="shield-half"
+        message={t('timesheets.notices.topUp', { time, amount })}
+      >
+        <Button
+          isCompact
+          requiresNetwork
+          label={t('timesheets.topUp')}
+          onPress={actions.openTopUp}
+        />
       </Notice>
     );
   }
   if (!isZeroAmount(timesheet.top_up_amount)) {
-    return <Notice tone="warning" icon="shield-half" message={t('timesheets.notices.awaitTopUp', { time })} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="shield-half"
+        message={t('timesheets.notices.awaitTopUp', { time })}
+      />
+    );
   }
   if (timesheet.remaining_minutes > 0) return null;
   return <Notice tone="neutral" message={t('timesheets.notices.capReached')} />;

@@ -18,7 +18,11 @@ import { ScrollBody } from '@/components/ui/screen';
 import { CardsSkeleton } from '@/components/ui/skeleton';
 import { formatDate } from '@/i18n/dates';
 import { isContractClosed, type Contract } from '@/repositories/contract-repository';
-import { getTimesheetQuery, type Timesheet, type WeekSummary } from '@/repositories/timesheet-repository';
+import {
+  getTimesheetQuery,
+  type Timesheet,
+  type WeekSummary,
+} from '@/repositories/timesheet-repository';
 
 type TimesheetTabProps = { contract: Contract; actions: HourlyActions };
 
@@ -36,7 +40,9 @@ export function TimesheetTab({ contract, actions }: TimesheetTabProps) {
               <UnpaidWeeks weeks={timesheet.unpaid_weeks} />
             </>
           )}
-          {(!contract.ended_at || timesheet.entries.length > 0) && <CurrentWeek timesheet={timesheet} />}
+          {(!contract.ended_at || timesheet.entries.length > 0) && (
+            <CurrentWeek timesheet={timesheet} />
+          )}
           <WeekLinks week={timesheet.current_week} />
         </ScrollBody>
       )}

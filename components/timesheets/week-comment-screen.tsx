@@ -32,7 +32,12 @@ export function WeekCommentScreen({ weekId, kind }: { weekId: string; kind: 'que
             onSubmit={(values) => commentOnWeek(weekId, kind, values)}
           >
             {kind === 'query' ? <WeekTotals week={week} /> : <WeekComments week={week} />}
-            <FormTextField name="text" kind="textArea" label={t(`timesheets.${kind}.label`)} characterLimit={MAX_REASON_LENGTH} />
+            <FormTextField
+              name="text"
+              kind="textArea"
+              label={t(`timesheets.${kind}.label`)}
+              characterLimit={MAX_REASON_LENGTH}
+            />
             <Notice message={t(`timesheets.${kind}.notice`)} />
           </TimesheetForm>
         )}

@@ -16,7 +16,9 @@ export function WeekNotice({ week }: { week: WeekSummary }) {
     }
     case 'approved':
     case 'settled':
-      return <Notice tone="success" message={t(`timesheets.week.notices.${week.status}`, { date })} />;
+      return (
+        <Notice tone="success" message={t(`timesheets.week.notices.${week.status}`, { date })} />
+      );
     case 'queried':
     case 'answered':
       return <Notice tone="warning" message={t('timesheets.week.notices.queried', { date })} />;

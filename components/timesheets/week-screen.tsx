@@ -59,7 +59,12 @@ function WeekFooter({ week }: { week: Week }) {
       {actions.includes('approve') && (
         <Footer>
           <Row align="flex-start">
-            <Button grows requiresNetwork label={t('timesheets.approve.action')} onPress={approveSheet.open} />
+            <Button
+              grows
+              requiresNetwork
+              label={t('timesheets.approve.action')}
+              onPress={approveSheet.open}
+            />
             {actions.includes('query') && (
               <View style={styles.secondaryAction}>
                 <Button

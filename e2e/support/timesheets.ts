@@ -4,7 +4,13 @@ import type { TFunction } from 'i18next';
 import { getInput, pickDate } from '@/e2e/support/controls';
 import { advanceServerClock, DAY, getServerTime, HOUR } from '@/e2e/support/dev-server';
 import { createFundedHourlyContract } from '@/e2e/support/payments';
-import { createIdempotencyHeader, registerUser, signInUser, unwrapReply, type TestUser } from '@/e2e/support/users';
+import {
+  createIdempotencyHeader,
+  registerUser,
+  signInUser,
+  unwrapReply,
+  type TestUser,
+} from '@/e2e/support/users';
 
 const WEEK = 7 * DAY;
 const FIRST_SUNDAY = Date.parse('1970-01-04T00:00:00+03:00');
@@ -23,7 +29,10 @@ export function renewSession(user: TestUser): Promise<TestUser> {
 /** 10 hours a week at 100 SAR, hired on a Sunday. It leaves the clock on Wednesday at noon. */
 export async function createMidweekContract(loggedMinutes: number) {
   await advanceServerClock(await getSecondsUntil(12 * HOUR));
-  const [employer, hiredUser] = await Promise.all([registerUser('employer'), registerUser('freelancer')]);
+  const [employer, hiredUser] = await Promise.all([
+    registerUser('employer'),
+    registerUser('freelancer'),
+  ]);
   const contract = await createFundedHourlyContract(employer, hiredUser);
   const start = (await getServerTime()).toISOString();
   await advanceServerClock(3 * DAY);

@@ -22,7 +22,11 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     remaining: '{{time}} left',
   },
   duration: {
-    hours_one: '1 hour', hours_other: '{{count}} hours', minutes_one: '1 minute', minutes_other: '{{count}} minutes', both: '{{hours}} {{minutes}}',
+    hours_one: '1 hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '1 minute',
+    minutes_other: '{{count}} minutes',
+    both: '{{hours}} {{minutes}}',
   },
   thisWeek: 'This week',
   entries: {

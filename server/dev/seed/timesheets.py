@@ -40,7 +40,9 @@ def start_contract(key: str) -> None:
     sample = SAMPLES[key]
     if job_sample := sample.get("job"):
         employer = get_person(job_sample["employer"])
-        job = create_job(employer=employer, content=build_content(job_sample), status=JobStatus.OPEN)
+        job = create_job(
+            employer=employer, content=build_content(job_sample), status=JobStatus.OPEN
+        )
     else:
         job = get_job(key)
     terms = ProposalTerms(
@@ -63,7 +65,11 @@ def apply_event(key: str, event: dict[str, Any], start: datetime) -> None:
             timer.stop_timer(user=freelancer, contract_id=contract.id)
         case "manual":
             entries.add_manual_entry(
-                user=freelancer, contract_id=contract.id, start=start, minutes=event["minutes"], note=text
+                user=freelancer,
+                contract_id=contract.id,
+                start=start,
+                minutes=event["minutes"],
+                note=text,
             )
         case "query":
             review.query_week(user=employer, week_id=contract.weeks.get().id, text=text)
@@ -100,5 +106,7 @@ def list_timesheet_steps() -> Iterator[SeedStep]:
             steps.append(SeedStep(get_age_days(end), partial(apply_event, key, event, start)))
     first_week = min(sample["start_week"] for sample in SAMPLES.values())
     for week in range(first_week + 1, 1):
-        steps += [SeedStep(get_age_days(get_moment(week, day, 0)), advance_timesheets) for day in (0, 1)]
+        steps += [
+            SeedStep(get_age_days(get_moment(week, day, 0)), advance_timesheets) for day in (0, 1)
+        ]
     return (step for step in steps if step.age_days > 0)
