@@ -74,6 +74,7 @@ export type FontWeight = keyof typeof FONTS;
 
 // Tighter line heights clip Arabic dots and hamzas.
 export const TYPOGRAPHY = {
+  timer: { fontSize: 42, lineHeight: 60, fontFamily: FONTS.semibold },
   display: { fontSize: 34, lineHeight: 50, fontFamily: FONTS.semibold },
   largeTitle: { fontSize: 28, lineHeight: 44, fontFamily: FONTS.semibold },
   title: { fontSize: 20, lineHeight: 32, fontFamily: FONTS.semibold },

@@ -10574,8 +10574,6 @@ components:
           items:
             $ref: '#/components/schemas/WeekSummary'
           description: Before the current week.
-        limit_minutes:
-          type: integer
         cap_minutes:
           type: integer
         remaining_minutes:
@@ -10606,7 +10604,6 @@ components:
       - earliest_entry_start
       - entries
       - last_payout_date
-      - limit_minutes
       - remaining_minutes
       - reserved_amount
       - server_time
@@ -11095,6 +11092,9 @@ components:
         has_ended:
           type: boolean
           readOnly: true
+        is_review_period_over:
+          type: boolean
+          readOnly: true
         status:
           $ref: '#/components/schemas/WeekStatus'
         minutes:
@@ -11156,6 +11156,7 @@ components:
       - has_ended
       - hourly_rate
       - id
+      - is_review_period_over
       - job_title
       - minutes
       - net_amount
@@ -11231,6 +11232,9 @@ components:
         has_ended:
           type: boolean
           readOnly: true
+        is_review_period_over:
+          type: boolean
+          readOnly: true
         status:
           $ref: '#/components/schemas/WeekStatus'
         minutes:
@@ -11277,6 +11281,7 @@ components:
       - escalates_at
       - has_ended
       - id
+      - is_review_period_over
       - minutes
       - net_amount
       - payout_date

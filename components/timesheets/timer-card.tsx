@@ -27,6 +27,9 @@ import {
 
 const NOTE_SCHEMA = object({ note: createTextRule({ max: MAX_NOTE_LENGTH, isOptional: true }) });
 
+// Eight digits at a larger scale would not fit a 320-point screen.
+const FIGURE_PROPS = { variant: 'timer', align: 'center', maxFontSizeMultiplier: 1.25 } as const;
+
 type TimerCardProps = { timesheet: Timesheet };
 
 export function TimerCard({ timesheet }: TimerCardProps) {
@@ -42,13 +45,11 @@ export function TimerCard({ timesheet }: TimerCardProps) {
         {timer && <StatusPill label={t('timesheets.timer.running')} tone="success" />}
       </Row>
       {timer ? (
-        <ElapsedTime timer={timer} clockOffsetMs={clockOffsetMs} variant="display" align="center" />
+        <ElapsedTime timer={timer} clockOffsetMs={clockOffsetMs} {...FIGURE_PROPS} />
       ) : (
-        <Text variant="display" align="center">
-          {formatMinutes(week.minutes)}
-        </Text>
+        <Text {...FIGURE_PROPS}>{formatMinutes(week.minutes)}</Text>
       )}
-      <WeekProgress timesheet={timesheet} />
+      {timesheet.cap_minutes > 0 && <WeekProgress timesheet={timesheet} />}
       {actions.includes('start_timer') && <StartTimerForm contractId={week.contract_id} />}
       {timer && actions.includes('stop_timer') && (
         <StopTimerButton timer={timer} clockOffsetMs={clockOffsetMs} />

@@ -15,7 +15,10 @@ type TimesheetNoticeProps = { contract: Contract; timesheet: Timesheet; actions:
 export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNoticeProps) {
   const { t } = useTranslation();
   const allowedActions = contract.allowed_actions;
-  const time = describeMinutes(timesheet.cap_minutes);
+  const coverage =
+    timesheet.cap_minutes === 0
+      ? t('timesheets.notices.coversNothing')
+      : t('timesheets.notices.coversPart', { time: describeMinutes(timesheet.cap_minutes) });
 
   if (contract.ended_at) return <Notice tone="warning" message={t('timesheets.notices.ending')} />;
   if (allowedActions.includes('resume')) {
@@ -50,7 +53,7 @@ export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNotic
       <Notice
         tone="warning"
         icon="shield-half"
-        message={t('timesheets.notices.topUp', { time, amount })}
+        message={`${coverage} ${t('timesheets.notices.topUp', { amount })}`}
       >
         <Button
           isCompact
@@ -66,7 +69,7 @@ export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNotic
       <Notice
         tone="warning"
         icon="shield-half"
-        message={t('timesheets.notices.awaitTopUp', { time })}
+        message={`${coverage} ${t('timesheets.notices.awaitTopUp')}`}
       />
     );
   }

@@ -26,7 +26,9 @@ export function WeekTotals({ week }: { week: Week }) {
         {week.job_title}
       </UserText>
       <Divider />
-      <SummaryRow label={t('timesheets.week.hours')}>{formatMinutes(week.minutes)}</SummaryRow>
+      <SummaryRow label={t('timesheets.week.hours')}>
+        <Text weight="semibold">{formatMinutes(week.minutes)}</Text>
+      </SummaryRow>
       <SummaryRow label={t('contracts.totals.hourlyRate')}>
         <Money amount={week.hourly_rate} currency={currency} />
       </SummaryRow>

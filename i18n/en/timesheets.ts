@@ -46,8 +46,10 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     pausedByOther:
       'The other party paused the contract. No new time can be logged until they resume it.',
     ending: 'Work has ended. The contract completes once the logged hours are paid.',
-    topUp: 'Escrow covers only {{time}} of this week’s hours. Add {{amount}} to cover them all.',
-    awaitTopUp: 'Escrow covers only {{time}} of this week’s hours until the employer tops it up.',
+    coversNothing: 'Escrow covers no time this week.',
+    coversPart: 'Escrow covers only {{time}} this week.',
+    topUp: 'Add {{amount}} to cover the weekly limit.',
+    awaitTopUp: 'The rest opens up once the employer tops it up.',
     capReached: 'This week’s hours are used up. A new week starts on Sunday.',
   },
   topUp: 'Top up escrow',

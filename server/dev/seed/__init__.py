@@ -15,6 +15,7 @@ from dev.seed.profiles import seed_profiles
 from dev.seed.proposals import seed_proposals
 from dev.seed.reviews import seed_reviews
 from dev.seed.tickets import seed_tickets
+from dev.seed.timesheets import list_timesheet_steps
 from dev.seed.verification import seed_verifications
 from dev.seed.wallet import seed_wallets
 
@@ -26,7 +27,7 @@ def seed_marketplace() -> None:
     seed_verifications()
     seed_jobs()
     seed_proposals()
-    seed_contracts([*list_chat_steps(), *list_dispute_steps()])
+    seed_contracts([*list_chat_steps(), *list_dispute_steps(), *list_timesheet_steps()])
     seed_wallets()
     seed_discovery()
     seed_reviews()

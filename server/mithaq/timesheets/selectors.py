@@ -14,7 +14,7 @@ from mithaq.contracts.selectors import get_party_contracts
 from mithaq.core.business_time import get_day_start
 from mithaq.escrow.checkout import get_top_up_amount
 from mithaq.jobs.models import BudgetType
-from mithaq.timesheets.capacity import get_capacity
+from mithaq.timesheets.capacity import Capacity, get_capacity
 from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.rules import TimesheetAction, get_timesheet_actions
@@ -26,7 +26,6 @@ class Timesheet:
     entries: list[TimeEntry]
     unpaid_weeks: list[Week]
     timer: Timer | None
-    limit_minutes: int
     cap_minutes: int
     remaining_minutes: int
     reserved_amount: Decimal
@@ -87,19 +86,17 @@ def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
     timer = get_contract_timer(contract)
     capacity = get_capacity(contract).add_timer(timer)
     remaining_minutes = 0 if week.is_locked else capacity.get_remaining_minutes(week_start)
-    last_unpaid_start = max(capacity.unpaid_minutes, default=None)
     return Timesheet(
         current_week=week,
         entries=list(stored_week.entries.all()) if stored_week else [],
         unpaid_weeks=list(list_previous_weeks(contract).filter(settled_at=None)),
         timer=timer,
-        limit_minutes=capacity.limit_minutes,
         cap_minutes=week.minutes if week.is_locked else capacity.get_cap_minutes(week_start),
         remaining_minutes=remaining_minutes,
         reserved_amount=capacity.reserved_amount,
         unreserved_amount=capacity.unreserved_amount,
         top_up_amount=get_top_up_amount(contract),
-        last_payout_date=last_unpaid_start and Week(start_date=last_unpaid_start).payout_date,
+        last_payout_date=get_last_payout_date(capacity),
         earliest_entry_start=max(get_day_start(week_start), get_first_entry_start(contract)),
         server_time=timezone.now(),
         allowed_actions=get_timesheet_actions(
@@ -109,6 +106,14 @@ def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
             is_timer_running=timer is not None,
         ),
     )
+
+
+def get_last_payout_date(capacity: Capacity) -> date | None:
+    """None if nothing is owed, or if a query or dispute has held the last week past its Monday."""
+    if not capacity.unpaid_minutes:
+        return None
+    week = Week(start_date=max(capacity.unpaid_minutes))
+    return None if week.is_review_period_over else week.payout_date
 
 
 def get_first_entry_start(contract: Contract) -> datetime:

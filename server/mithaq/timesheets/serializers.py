@@ -110,7 +110,6 @@ class TimesheetSerializer(TimerStateSerializer):
     current_week = WeekSummarySerializer(help_text="Its id is usable only once minutes > 0.")
     entries = WeekEntrySerializer(many=True, help_text="Of the current week.")
     unpaid_weeks = WeekSummarySerializer(many=True, help_text="Before the current week.")
-    limit_minutes = serializers.IntegerField()
     cap_minutes = serializers.IntegerField()
     remaining_minutes = serializers.IntegerField()
     reserved_amount = AmountField(help_text="The unpaid time, with the running timer.")

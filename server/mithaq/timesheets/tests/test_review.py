@@ -12,6 +12,7 @@ from mithaq.timesheets.tests.support import (
     approve_week,
     count_notifications,
     fetch_contract,
+    fetch_timesheet,
     get_earnings,
     log_time,
     post_action,
@@ -152,3 +153,11 @@ def test_query_of_emptied_week_never_becomes_overdue(
     move_clock(WEDNESDAY + timedelta(days=7))
 
     assert not list_overdue_queried_weeks().exists()
+
+
+def test_week_held_past_monday_has_no_payout_date(contract, week, employer_client, move_clock):
+    post_query(employer_client, week)
+
+    move_clock(PAYOUT_MONDAY)
+
+    assert fetch_timesheet(employer_client, contract)["last_payout_date"] is None
