@@ -7247,7 +7247,11 @@ components:
           type: string
           minLength: 1
           maxLength: 2000
+        expected_message_count:
+          type: integer
+          description: The number of messages in the case file that the agent read.
       required:
+      - expected_message_count
       - percent_to_freelancer
       - ruling
     DisputeMessage:
@@ -11442,6 +11446,7 @@ components:
       - daily_job_limit
       - daily_ticket_limit
       - deletion_requested
+      - dispute_changed
       - dispute_message_limit
       - dispute_reply_pending
       - dispute_resolved

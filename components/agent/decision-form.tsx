@@ -5,7 +5,7 @@ import { object, string } from 'yup';
 import { Card, RowGroup, Section } from '@/components/ui/card';
 import { Chip, Choice } from '@/components/ui/choices';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -74,6 +74,7 @@ export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Ou
       validationSchema={createSchema(options, maxReasonLength)}
       onSubmit={reviewDecision}
     >
+      <DiscardGuard />
       <DecisionFields {...{ options, maxReasonLength, reasonHint }} />
       <SubmitButton label={t('agent.submitDecision')} />
       {draft && (

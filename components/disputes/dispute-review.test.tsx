@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DisputeReview } from '@/components/disputes/dispute-review';
-import { apiServer, http } from '@/dev/testing/api-server';
+import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
 import { createDispute, createSettlement } from '@/dev/testing/disputes';
 import { renderScreen } from '@/dev/testing/render';
@@ -89,9 +89,26 @@ it.each([
 
   await screen.findByText(i18n.t('agent.decided'));
   expect(onPost).toHaveBeenCalledWith(
-    { percent_to_freelancer: percent, ruling: 'حسب الأدلة' },
+    { percent_to_freelancer: percent, ruling: 'حسب الأدلة', expected_message_count: 1 },
     true,
   );
+});
+
+it('reloads the case file when a statement arrived before the ruling', async () => {
+  renderReview();
+  await selectOutcome('refund');
+  fireEvent.changeText(await screen.findByLabelText(i18n.t('agent.reason')), 'حسب الأدلة');
+  const onReload = jest.fn(() => undefined);
+  apiServer.use(
+    http.get(PATH, onReload),
+    http.post(PATH, () => createErrorResponse(409, 'dispute_changed')),
+  );
+
+  await pressButton(i18n.t('agent.submitDecision'));
+  await pressButton(i18n.t('agent.confirmTitle'));
+
+  await screen.findByText(i18n.t('disputes.errors.dispute_changed'));
+  expect(onReload).toHaveBeenCalledTimes(1);
 });
 
 it('sends a message to both parties', async () => {

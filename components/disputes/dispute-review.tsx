@@ -63,7 +63,7 @@ export function DisputeReview({ agentCase: { id: caseId } }: { agentCase: AgentC
       {tab === 'chat' && <CaseChat caseId={caseId} caseFile={caseFile} />}
       <AgentMessageForm caseId={caseId} onSent={query.refetch} />
       {caseFile.allowed_actions.includes('rule') ? (
-        <RulingForm caseId={caseId} caseFile={caseFile} />
+        <RulingForm caseId={caseId} caseFile={caseFile} onOutdated={query.refetch} />
       ) : (
         <Notice
           tone="warning"

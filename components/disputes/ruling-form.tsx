@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '@/api/errors';
 import { DecisionForm } from '@/components/agent/decision-form';
 import { formatShare, SettlementSummary } from '@/components/disputes/settlement-summary';
 import { IconAction } from '@/components/ui/button';
@@ -19,7 +20,9 @@ const OUTCOMES = [
   { outcome: 'split', icon: 'pie-chart-outline' },
 ] as const;
 
-export function RulingForm({ caseId, caseFile }: { caseId: string; caseFile: CaseFile }) {
+type RulingFormProps = { caseId: string; caseFile: CaseFile; onOutdated: () => Promise<unknown> };
+
+export function RulingForm({ caseId, caseFile, onOutdated }: RulingFormProps) {
   const { t } = useTranslation();
   const sendWithKey = useIdempotencyKey();
   const [splitPercent, setSplitPercent] = useState(SPLIT_PERCENTS.initial);
@@ -44,15 +47,26 @@ export function RulingForm({ caseId, caseFile }: { caseId: string; caseFile: Cas
     };
   });
 
+  async function sendRuling(percent: number, ruling: string) {
+    const body = {
+      percent_to_freelancer: percent,
+      ruling,
+      expected_message_count: caseFile.messages.length,
+    };
+    try {
+      await sendWithKey((key) => resolveDispute(caseId, body, key));
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'dispute_changed') await onOutdated();
+      throw error;
+    }
+  }
+
   return (
     <DecisionForm
       options={options}
       maxReasonLength={MAX_RULING_LENGTH}
       reasonHint={t('disputes.case.rulingHint')}
-      onDecide={({ outcome, reason }) => {
-        const body = { percent_to_freelancer: percents[outcome], ruling: reason };
-        return sendWithKey((key) => resolveDispute(caseId, body, key));
-      }}
+      onDecide={({ outcome, reason }) => sendRuling(percents[outcome], reason)}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { Tone } from '@/constants/theme';
 
 // The server can add a type before the app updates, so the words in its code choose the look.
 const ICONS: [RegExp, IconName][] = [
-  [/dispute/, 'scale-outline'],
+  [/dispute/, 'shield-half-outline'],
   [/ticket/, 'help-buoy-outline'],
   [/review/, 'star-outline'],
   [/identity/, 'id-card-outline'],

@@ -115,6 +115,7 @@ export const disputes = {
   errors: {
     dispute_resolved: 'صدر القرار في هذا النزاع، فلا تُقبل إفادات جديدة.',
     dispute_reply_pending: 'لم يردّ الطرف الآخر بعد، ومهلته لم تنتهِ.',
+    dispute_changed: 'وصلت إفادة جديدة. اقرأها في الإفادات قبل تأكيد القرار.',
     dispute_message_limit: 'بلغت الحد الأقصى لرسائلك في هذا النزاع ({{limit}}).',
   },
 };

@@ -120,6 +120,7 @@ export const disputes: EnglishStrings<typeof arabic> = {
   errors: {
     dispute_resolved: 'This dispute was decided, so it takes no new statements.',
     dispute_reply_pending: 'The other side has not replied, and still has time.',
+    dispute_changed: 'A new statement arrived. Read it under Statements before you rule.',
     dispute_message_limit: 'You reached the limit of {{limit}} messages in this dispute.',
   },
 };

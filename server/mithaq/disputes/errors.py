@@ -11,6 +11,11 @@ class DisputeReplyPendingError(ConflictError):
     message = "A ruling requires the respondent's reply or an expired reply_due_at."
 
 
+class DisputeChangedError(ConflictError):
+    code = "dispute_changed"
+    message = "The dispute has messages beyond expected_message_count."
+
+
 class DisputeMessageLimitError(ConflictError):
     code = "dispute_message_limit"
     message = "An author can add at most {limit} messages to a dispute."

@@ -17,6 +17,7 @@ from mithaq.contracts.services.settlement import freeze_milestone
 from mithaq.core.business_time import get_business_date
 from mithaq.disputes import notification_types
 from mithaq.disputes.errors import (
+    DisputeChangedError,
     DisputeMessageLimitError,
     DisputeReplyPendingError,
     DisputeResolvedError,
@@ -104,14 +105,22 @@ def access_dispute(*, agent: User, case_id: UUID) -> Dispute:
 
 @transaction.atomic
 def resolve_dispute(
-    *, agent: User, case_id: UUID, percent_to_freelancer: int, ruling: str
+    *,
+    agent: User,
+    case_id: UUID,
+    percent_to_freelancer: int,
+    ruling: str,
+    expected_message_count: int | None = None,
 ) -> Dispute:
+    """`expected_message_count` refuses a ruling that ignores an unread statement."""
     case = get_claimed_case(agent=agent, case_id=case_id, queue=CaseQueue.DISPUTE)
     dispute = _lock_dispute(case.subject_id)
     if dispute.status == DisputeStatus.RESOLVED:
         raise CaseClosedError
     if dispute.status == DisputeStatus.OPEN:
         raise DisputeReplyPendingError
+    if expected_message_count not in (None, dispute.messages.count()):
+        raise DisputeChangedError
 
     dispute.resolved_at = timezone.now()
     dispute.percent_to_freelancer = percent_to_freelancer

@@ -30,3 +30,6 @@ class DisputeDecisionSerializer(serializers.Serializer):
         min_value=0, max_value=100, help_text="100 releases, 0 refunds, any other value splits."
     )
     ruling = serializers.CharField(max_length=MAX_RULING_LENGTH)
+    expected_message_count = serializers.IntegerField(
+        help_text="The number of messages in the case file that the agent read."
+    )

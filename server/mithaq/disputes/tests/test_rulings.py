@@ -6,6 +6,7 @@ import pytest
 from mithaq.audit.models import Case
 from mithaq.contracts.tests.builders import get_notified_users
 from mithaq.core.tests.support import create_idempotency_header, get_error
+from mithaq.disputes.models import DisputeMessage
 from mithaq.disputes.notification_types import DISPUTE_RESOLVED
 from mithaq.disputes.tests.builders import RULING, get_totals, reply_to_dispute
 from mithaq.ledger.models import Account
@@ -13,7 +14,12 @@ from mithaq.ledger.selectors import get_account_totals
 
 
 def post_ruling(client, case_path, percent=50, headers=None, **fields):
-    body = {"percent_to_freelancer": percent, "ruling": RULING, **fields}
+    body = {
+        "percent_to_freelancer": percent,
+        "ruling": RULING,
+        "expected_message_count": DisputeMessage.objects.count(),
+        **fields,
+    }
     return client.post(case_path, body, headers=headers or create_idempotency_header())
 
 
@@ -67,6 +73,17 @@ def test_retry_with_the_same_key_pays_once(answered_dispute, case_path, agent_cl
 
     assert [response.status_code for response in responses] == [200, 200]
     assert get_totals() == (0, 135, 15, 150)
+
+
+def test_ruling_that_ignores_an_unread_statement_is_refused(
+    answered_dispute, case_path, agent_client
+):
+    message_count = len(agent_client.get(case_path).json()["messages"])
+    reply_to_dispute(answered_dispute)
+
+    response = post_ruling(agent_client, case_path, expected_message_count=message_count)
+
+    assert get_error(response)["code"] == "dispute_changed"
 
 
 def test_second_ruling_is_refused(answered_dispute, case_path, agent_client):
