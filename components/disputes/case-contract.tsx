@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { MilestoneTerms } from '@/components/contracts/milestone-terms';
 import { SubmissionDetails } from '@/components/contracts/submissions';
+import { EntryList } from '@/components/timesheets/entry-list';
+import { WeekComments } from '@/components/timesheets/week-details';
 import { StatusPill } from '@/components/ui/badges';
 import { Card, Section } from '@/components/ui/card';
 import { Column, Divider } from '@/components/ui/layout';
@@ -10,14 +12,23 @@ import { SummaryRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { Text, UserText } from '@/components/ui/text';
 import { formatDate, formatDateTime } from '@/i18n/dates';
+import { formatMinutes } from '@/i18n/durations';
 import { formatPercent } from '@/i18n/money';
 import type { CaseFile } from '@/repositories/dispute-repository';
 
 export function CaseContract({ caseFile }: { caseFile: CaseFile }) {
   const { t } = useTranslation();
-  const { contract, currency } = caseFile;
+  const { contract, week, currency } = caseFile;
   return (
     <>
+      {week && (
+        <>
+          <Section title={t('disputes.case.timesheet', { duration: formatMinutes(week.minutes) })}>
+            <EntryList week={week} entries={week.entries} />
+          </Section>
+          <WeekComments week={week} />
+        </>
+      )}
       {contract.milestones.map((milestone) => (
         <MilestoneCard key={milestone.id} milestone={milestone} caseFile={caseFile} />
       ))}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import { DecisionForm } from '@/components/agent/decision-form';
 import { formatShare, SettlementSummary } from '@/components/disputes/settlement-summary';
 import { IconAction } from '@/components/ui/button';
@@ -56,7 +56,7 @@ export function RulingForm({ caseId, caseFile, onOutdated }: RulingFormProps) {
     try {
       await sendWithKey((key) => resolveDispute(caseId, body, key));
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'dispute_changed') await onOutdated();
+      if (hasErrorCode(error, 'dispute_changed')) await onOutdated();
       throw error;
     }
   }

@@ -3,6 +3,7 @@ import { router, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { WeekDisputeAction } from '@/components/disputes/week-dispute-action';
 import { EntryList } from '@/components/timesheets/entry-list';
 import { WeekTotals, WeekComments } from '@/components/timesheets/week-details';
 import { WeekNotice } from '@/components/timesheets/week-notice';
@@ -40,6 +41,7 @@ export function WeekScreen({ weekId }: { weekId: string }) {
               <Section title={t('timesheets.entries.title')}>
                 <EntryList week={week} entries={week.entries} />
               </Section>
+              <WeekDisputeAction week={week} />
             </ScrollBody>
             <WeekFooter week={week} />
           </>
