@@ -1,4 +1,5 @@
 from dataclasses import asdict
+from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -51,7 +52,7 @@ def check_item_limit(item_count: int) -> None:
 def save_search(*, user: User, filters: JobFilters) -> SavedSearch:
     """Filters that select the same jobs as an existing search return that search."""
     lock_user(user.id)
-    columns = asdict(filters) | {
+    columns: dict[str, Any] = asdict(filters) | {
         "search_query": filters.search_query,
         "budget_type": filters.budget_type or "",
         "currency": filters.currency or "",

@@ -1,0 +1,66 @@
+import type { discovery as arabic } from '@/i18n/ar/discovery';
+import type { EnglishStrings } from '@/i18n/types';
+
+export const discovery: EnglishStrings<typeof arabic> = {
+  title: 'Saved',
+  share: 'Share link',
+  hireRate: '{{rate}} hire rate',
+  continueToLink: 'Continue',
+  jobs: {
+    segment: 'Jobs',
+    save: 'Save job',
+    remove: 'Remove job from saved',
+    emptyTitle: 'No saved jobs yet',
+    emptyBody: 'Tap the bookmark on a job to come back to it later.',
+    browse: 'Browse jobs',
+  },
+  freelancers: {
+    segment: 'Freelancers',
+    save: 'Save freelancer',
+    remove: 'Remove freelancer from saved',
+    emptyTitle: 'No saved freelancers yet',
+    emptyBody: 'Save people whose work you like, and invite them to your next job.',
+    browse: 'Browse freelancers',
+  },
+  searches: {
+    segment: 'Searches',
+    title: 'Saved search',
+    save: 'Save search and get alerts',
+    saved: 'Search saved',
+    isSaved: 'This search is saved',
+    alerts: 'Alert me to new jobs',
+    alertsOn: 'We alert you when a new job matches',
+    alertsOff: 'Alerts off',
+    allJobs: 'All jobs',
+    budgetFrom: 'From {{limit}}',
+    budgetUpTo: 'Up to {{limit}}',
+    inCurrency: 'Budget in {{symbol}}',
+    period_one: 'Last 24 hours',
+    period_other: 'Last {{count}} days',
+    emptyTitle: 'No saved searches yet',
+    emptyBody: 'Search the jobs and save your search. We alert you when a new job matches.',
+    noJobsTitle: 'No matching jobs right now',
+    noJobsBody: 'Matching jobs appear here as soon as they are posted.',
+    delete: 'Delete search',
+    deleteTitle: 'Delete this search?',
+    deleteBody: 'You will get no more alerts for jobs that match it.',
+    confirmDelete: 'Delete',
+    deleted: 'Search deleted',
+  },
+  forYou: {
+    label: 'For you',
+    addSkills: 'Add your skills',
+    noSkills: {
+      title: 'Tell us what you do well',
+      body: 'Add skills to your profile to see the jobs that ask for them.',
+    },
+    noJobs: {
+      title: 'No jobs ask for your skills right now',
+      body: 'The more skills you add, the more jobs you see.',
+    },
+  },
+  errors: {
+    saved_item_limit: 'You reached the limit of {{limit}} saved items. Remove some and try again.',
+    saved_search_limit: 'You reached the limit of {{limit}} saved searches. Delete one first.',
+  },
+};
