@@ -1,12 +1,14 @@
-import { Stack } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { WelcomeScreen } from '@/components/onboarding/welcome-screen';
+import { isAppRoute } from '@/utils/app-links';
 
 export default function WelcomeRoute() {
+  const { next } = useLocalSearchParams();
   return (
     <>
       <Stack.Screen options={{ headerShown: false }} />
-      <WelcomeScreen />
+      <WelcomeScreen linkedRoute={isAppRoute(next) ? next : undefined} />
     </>
   );
 }

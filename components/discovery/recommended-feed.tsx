@@ -11,13 +11,13 @@ import type { JobFilters } from '@/repositories/job-repository';
 import { getFreelancerQuery } from '@/repositories/profile-repository';
 import { getRecommendedJobsQuery } from '@/repositories/recommendation-repository';
 
-type RecommendedFeedProps = {
+export type FeedProps = {
   filters: JobFilters;
-  /** Shown when the user has skills, so that the filters may be why the list is empty. */
+  /** The empty state of a filtered list; null while no filter is set. */
   noMatch: ReactElement | null;
 };
 
-export function RecommendedFeed({ filters, noMatch }: RecommendedFeedProps) {
+export function RecommendedFeed({ filters, noMatch }: FeedProps) {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getRecommendedJobsQuery(filters));
   const profile = useQuery(getFreelancerQuery(useCurrentUser().id)).data;

@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { JobBudget } from '@/components/jobs/job-labels';
+import { BOOKMARK_INSET, BookmarkFrame } from '@/components/discovery/save-button';
+import { JobBudget, JobStatusPill } from '@/components/jobs/job-labels';
 import { TagList } from '@/components/ui/badges';
 import { Card } from '@/components/ui/card';
 import { Column, Divider, Row } from '@/components/ui/layout';
@@ -12,6 +13,7 @@ import { Text, UserText } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { formatTimeAgo } from '@/i18n/dates';
 import type { JobSummary } from '@/repositories/job-repository';
+import { isolateLeftToRight } from '@/utils/bidi';
 
 const MAX_SHOWN_SKILL_COUNT = 4;
 
@@ -20,14 +22,21 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
   const { t } = useTranslation();
   const { employer } = job;
   const age = formatTimeAgo(job.published_at ?? job.created_at);
+  const hireRate = isolateLeftToRight(`${employer.hire_rate_percent ?? 0}%`);
 
   return (
-    <Card gap="sm" onPress={() => router.push(`/jobs/${job.id}`)}>
+    <BookmarkFrame kind="jobs" itemId={job.id}><Card gap="sm" onPress={() => router.push(`/jobs/${job.id}`)}>
       <Column gap="xs">
-        <UserText variant="heading" numberOfLines={2}>
+        <UserText variant="heading" numberOfLines={2} style={styles.title}>
           {job.title}
         </UserText>
-        <JobBudget job={job} />
+        <Row justify="space-between" gap="xs" wraps>
+          <JobBudget job={job} />
+          {job.status !== 'open' && <JobStatusPill status={job.status} />}
+          <Text variant="caption" color="secondary">
+            {t('discovery.hireRate', { rate: hireRate })}
+          </Text>
+        </Row>
       </Column>
       <UserText variant="detail" color="secondary" numberOfLines={2}>
         {job.excerpt.replace(/\s+/g, ' ')}
@@ -48,11 +57,12 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
           </Text>
         </Row>
       </Column>
-    </Card>
+    </Card></BookmarkFrame>
   );
 });
 
 const styles = StyleSheet.create({
+  title: { marginEnd: BOOKMARK_INSET },
   footer: { marginTop: SPACING.xs },
   employer: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmployerCard } from '@/components/jobs/employer-card';
 import { JobAttachments } from '@/components/jobs/job-attachments';
+import { JobHeaderActions } from '@/components/jobs/job-header-actions';
 import { JobBudget, JobStatusPill } from '@/components/jobs/job-labels';
 import { JobOwnerActions } from '@/components/jobs/job-owner-actions';
 import { useCategoryOptions } from '@/components/jobs/use-category-options';
@@ -26,6 +27,7 @@ export function JobDetailScreen({ jobId }: { jobId: string }) {
       <QueryView query={query}>
         {(job) => (
           <>
+            <JobHeaderActions job={job} />
             <ScrollBody onRefresh={query.refetch}>
               <JobHeading job={job} />
               <JobTerms job={job} />

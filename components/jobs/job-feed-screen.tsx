@@ -1,29 +1,53 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecommendedFeed, type FeedProps } from '@/components/discovery/recommended-feed';
+import { SaveSearchCard } from '@/components/discovery/save-search-card';
 import { JobCard } from '@/components/jobs/job-card';
 import { JobFilterButton } from '@/components/jobs/job-filter-button';
 import { useCategoryOptions } from '@/components/jobs/use-category-options';
+import { IconAction } from '@/components/ui/button';
 import { Chip, ChipBar } from '@/components/ui/choices';
 import { Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { TabScreen, Toolbar } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { StateMessage } from '@/components/ui/state-message';
+import { useAppMode } from '@/hooks/use-session';
 import { getJobFeedQuery, type JobFilters } from '@/repositories/job-repository';
 
 export function JobFeedScreen() {
   const { t } = useTranslation();
   const categories = useCategoryOptions();
   const [filters, setFilters] = useState<JobFilters>({});
+  const [isForYouChosen, setIsForYouChosen] = useState(false);
+  const isFreelancer = useAppMode() === 'freelancer';
+  const isForYou = isFreelancer && isForYouChosen;
+  const Feed = isForYou ? RecommendedFeed : JobFeed;
 
   function changeFilters(changes: JobFilters) {
     setFilters((currentFilters) => ({ ...currentFilters, ...changes }));
   }
 
+  function selectScope(scope: { categoryId?: string; isForYou?: boolean }) {
+    setIsForYouChosen(Boolean(scope.isForYou));
+    changeFilters({ category_id: scope.categoryId });
+  }
+
+  const noMatch = Object.values(filters).some(Boolean) ? (
+    <StateMessage
+      icon="search-outline"
+      tone="neutral"
+      title={t('jobs.feed.noMatchTitle')}
+      message={t('jobs.feed.noMatchBody')}
+      action={{ label: t('jobs.feed.clearFilters'), variant: 'secondary', onPress: () => setFilters({}) }}
+    />
+  ) : null;
+
   return (
-    <TabScreen title={t('common.tabs.jobs')}>
+    <TabScreen title={t('common.tabs.jobs')} action={<IconAction icon="bookmarks-outline" label={t('discovery.title')} onPress={() => router.push('/saved')} />}>
       <Toolbar>
         <Row>
           <SearchField
@@ -34,36 +58,39 @@ export function JobFeedScreen() {
           <JobFilterButton filters={filters} onChange={changeFilters} />
         </Row>
         <ChipBar>
-          {[{ value: undefined, label: t('jobs.feed.allCategories') }, ...categories].map(
-            ({ value, label }) => (
-              <Chip
-                key={label}
-                label={label}
-                isSelected={filters.category_id === value}
-                onPress={() => changeFilters({ category_id: value })}
-              />
-            ),
+          <Chip
+            label={t('jobs.feed.allCategories')}
+            isSelected={!isForYou && !filters.category_id}
+            onPress={() => selectScope({})}
+          />
+          {isFreelancer && (
+            <Chip
+              icon="sparkles-outline"
+              label={t('discovery.forYou.label')}
+              isSelected={isForYou}
+              onPress={() => selectScope({ isForYou: true })}
+            />
           )}
+          {categories.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={filters.category_id === value}
+              onPress={() => selectScope({ categoryId: value })}
+            />
+          ))}
         </ChipBar>
       </Toolbar>
       {/* Other filters make another list, which starts at its top. */}
-      <JobFeed key={JSON.stringify(filters)} filters={filters} onClear={() => setFilters({})} />
+      <Feed key={JSON.stringify(filters)} filters={filters} noMatch={noMatch} />
     </TabScreen>
   );
 }
 
-function JobFeed({ filters, onClear }: { filters: JobFilters; onClear: () => void }) {
+function JobFeed({ filters, noMatch }: FeedProps) {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getJobFeedQuery(filters));
-  const empty = Object.values(filters).some(Boolean) ? (
-    <StateMessage
-      icon="search-outline"
-      tone="neutral"
-      title={t('jobs.feed.noMatchTitle')}
-      message={t('jobs.feed.noMatchBody')}
-      action={{ label: t('jobs.feed.clearFilters'), variant: 'secondary', onPress: onClear }}
-    />
-  ) : (
+  const empty = noMatch ?? (
     <StateMessage
       icon="briefcase-outline"
       title={t('jobs.feed.emptyTitle')}
@@ -71,5 +98,12 @@ function JobFeed({ filters, onClear }: { filters: JobFilters; onClear: () => voi
       action={{ label: t('jobs.feed.refresh'), variant: 'secondary', onPress: query.refetch }}
     />
   );
-  return <PagedList query={query} renderItem={(job) => <JobCard job={job} />} empty={empty} />;
+  return (
+    <PagedList
+      query={query}
+      renderItem={(job) => <JobCard job={job} />}
+      header={noMatch ? <SaveSearchCard filters={filters} /> : undefined}
+      empty={empty}
+    />
+  );
 }

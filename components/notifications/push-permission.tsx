@@ -17,10 +17,10 @@ const DISMISSED_KEY = 'push.isPromptDismissed';
 type Reason = keyof typeof notifications.push.reasons;
 
 /** Shows for as long as the phone blocks pushes, with the way to allow them. */
-export function PushPermissionStatus() {
+export function PushPermissionStatus({ reason = 'general' }: { reason?: Reason }) {
   const { t } = useTranslation();
   const permission = useQuery(getPushPermissionQuery()).data;
-  if (permission === 'undetermined') return <RequestCard reason="general" />;
+  if (permission === 'undetermined') return <RequestCard reason={reason} />;
   if (permission !== 'denied') return null;
   return (
     <Card>

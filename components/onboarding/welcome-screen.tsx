@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,8 @@ import { SPACING } from '@/constants/theme';
 import { chooseLocale, useLocale } from '@/hooks/use-locale';
 import { createStylesHook } from '@/hooks/use-theme';
 
-export function WelcomeScreen() {
+/** `linkedRoute` is the route of the link that started the app for the first time. */
+export function WelcomeScreen({ linkedRoute }: { linkedRoute?: Href }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,14 +37,14 @@ export function WelcomeScreen() {
       </Column>
       {/* A tap only previews the language, so the app reloads once at most: on leaving. */}
       <LanguageChoices onSelect={(choice) => i18n.changeLanguage(choice)} />
-      <Column gap="sm">
+      {linkedRoute ? (<Button label={t('discovery.continueToLink')} onPress={() => chooseLocale(locale, linkedRoute, router.replace)} />) : (<Column gap="sm">
         <Button label={t('onboarding.start')} onPress={() => chooseLocale(locale, '/sign-in')} />
         <Button
           label={t('onboarding.browse')}
           variant="plain"
           onPress={() => chooseLocale(locale, '/').then(exitAuth)}
         />
-      </Column>
+      </Column>)}
     </ScrollView>
   );
 }

@@ -7,10 +7,14 @@ import type { paths } from '@/api/schema';
 
 export const TEST_API_URL = 'http://api.test';
 
-/** The in-memory API. A test adds routes with `apiServer.use(http.get('/jobs', ...))`. */
-export const apiServer = setupServer();
-
 export const http = createOpenApiHttp<paths>({ baseUrl: TEST_API_URL });
+
+/** The in-memory API. A test adds routes with `apiServer.use(http.get('/jobs', ...))`. */
+export const apiServer = setupServer(
+  // Cards and feeds on many screens read these.
+  http.get('/saved/ids', ({ response }) => response(200).json({ jobs: [], freelancers: [] })),
+  http.get('/saved-searches', ({ response }) => response(200).json([])),
+);
 
 export function createErrorResponse(status: number, code: string, detail?: Partial<ErrorDetail>) {
   const errors = [{ code, detail: '', attr: null, params: {}, ...detail }];

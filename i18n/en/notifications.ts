@@ -17,6 +17,7 @@ export const notifications: EnglishStrings<typeof arabic> = {
     reasons: {
       general: 'We tell you the moment a proposal, a delivery or a payment arrives.',
       proposalSent: 'We tell you as soon as the employer writes to you or hires you.',
+      savedSearch: 'Turn on notifications to hear about each job that matches your search.',
       jobPosted: 'We tell you as soon as your job gets a proposal.',
     },
     enable: 'Turn on notifications',

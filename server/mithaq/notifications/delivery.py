@@ -2,18 +2,19 @@
 
 import logging
 from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q, prefetch_related_objects
+from django.db.models import Q
 from django.utils import timezone
 from django.utils.text import Truncator
 
 from mithaq.notifications.devices import unregister_device
 from mithaq.notifications.emails import send_notification_email
-from mithaq.notifications.models import DeliveryState, Notification
+from mithaq.notifications.models import DeliveryState, Device, Notification
 from mithaq.notifications.push import InvalidPushTokenError, PushMessage, get_push_sender
 from mithaq.notifications.registry import NOTIFICATION_TYPES
 from mithaq.notifications.rendering import RenderedNotification, render_notification
@@ -33,7 +34,8 @@ def deliver_notification(notification_id: UUID) -> None:
     row = Notification.objects.filter(id=notification_id)
     for notification in claim_attempts([notification_id]):
         if notification.push_state == DeliveryState.PENDING:
-            row.update(push_state=attempt_channel(send_pushes, notification))
+            devices = Device.objects.filter(user_id=notification.user_id)
+            row.update(push_state=attempt_channel(partial(send_pushes, devices), notification))
         if notification.email_state == DeliveryState.PENDING:
             row.update(email_state=attempt_channel(send_email, notification))
         row.exclude(HAS_PENDING_CHANNEL).update(next_attempt_at=None)
@@ -42,10 +44,13 @@ def deliver_notification(notification_id: UUID) -> None:
 def deliver_push_batch(notification_ids: Sequence[UUID]) -> None:
     """For notifications without an email. The query count does not grow with the batch."""
     notifications = claim_attempts(notification_ids)
-    prefetch_related_objects(notifications, "user__devices")
+    devices_by_user_id = defaultdict(list)
+    for device in Device.objects.filter(user_id__in=[row.user_id for row in notifications]):
+        devices_by_user_id[device.user_id].append(device)
     ids_by_state = defaultdict(list)
     for notification in notifications:
-        ids_by_state[attempt_channel(send_pushes, notification)].append(notification.id)
+        send = partial(send_pushes, devices_by_user_id[notification.user_id])
+        ids_by_state[attempt_channel(send, notification)].append(notification.id)
     for state, ids in ids_by_state.items():
         if state != DeliveryState.PENDING:
             Notification.objects.filter(id__in=ids).update(push_state=state, next_attempt_at=None)
@@ -83,7 +88,7 @@ def attempt_channel(
         )
         return send(notification, content)
     except Exception:
-        logger.exception("%s failed for notification_id=%s", send.__name__, notification.id)
+        logger.exception("Delivery failed for notification_id=%s", notification.id)
         has_retry = notification.attempt_count < MAX_ATTEMPT_COUNT
         return DeliveryState.PENDING if has_retry else DeliveryState.FAILED
 
@@ -96,7 +101,7 @@ def send_email(notification: Notification, content: RenderedNotification) -> Del
     return DeliveryState.SENT
 
 
-def send_pushes(notification: Notification, content: RenderedNotification) -> DeliveryState:
+def send_pushes(devices: Iterable[Device], notification: Notification, content: RenderedNotification) -> DeliveryState:
     message = PushMessage(
         collapse_key=str(notification.id),
         title=content.title,
@@ -110,7 +115,7 @@ def send_pushes(notification: Notification, content: RenderedNotification) -> De
     sender = get_push_sender()
     state = DeliveryState.SKIPPED
     errors = []
-    for device in notification.user.devices.all():
+    for device in devices:
         try:
             sender.send_push(token=device.token, platform=device.platform, message=message)
             state = DeliveryState.SENT
