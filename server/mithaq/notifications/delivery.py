@@ -101,7 +101,9 @@ def send_email(notification: Notification, content: RenderedNotification) -> Del
     return DeliveryState.SENT
 
 
-def send_pushes(devices: Iterable[Device], notification: Notification, content: RenderedNotification) -> DeliveryState:
+def send_pushes(
+    devices: Iterable[Device], notification: Notification, content: RenderedNotification
+) -> DeliveryState:
     message = PushMessage(
         collapse_key=str(notification.id),
         title=content.title,
