@@ -59,6 +59,8 @@ export type Printer = {
   sharePdf(page: { html: string; name: string }): Promise<void>;
 };
 
+export type SharedLink = { title: string; url: string };
+
 export type Adapters = {
   apiUrl: string;
   secretStorage: SecretStorage;
@@ -71,4 +73,6 @@ export type Adapters = {
   files: FileAdapter;
   printer: Printer;
   push: PushAdapter;
+  /** Opens the system share sheet. */
+  shareLink(link: SharedLink): Promise<void>;
 };

@@ -33,7 +33,11 @@ export async function restoreLocale(): Promise<void> {
 }
 
 /** Saves the choice and opens `nextRoute`, after a reload if the phone's direction changes. */
-export async function chooseLocale(locale: Locale, nextRoute: Href, openRoute = router.navigate): Promise<void> {
+export async function chooseLocale(
+  locale: Locale,
+  nextRoute: Href,
+  openRoute = router.navigate,
+): Promise<void> {
   const { layoutDirection } = getAdapters();
   const direction = LOCALE_DIRECTIONS[locale];
   await AsyncStorage.setItem(LOCALE_KEY, locale);

@@ -8,6 +8,7 @@ import { paymentBrowser } from '@/adapters/device/payment-browser';
 import { printer } from '@/adapters/device/printer';
 import { push } from '@/adapters/device/push';
 import { secretStorage } from '@/adapters/device/secret-storage';
+import { shareLink } from '@/adapters/device/share-link';
 import type { Adapters } from '@/adapters/types';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -25,4 +26,5 @@ export const deviceAdapters: Adapters = {
   files,
   printer,
   push,
+  shareLink,
 };

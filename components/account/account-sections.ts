@@ -49,6 +49,12 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
         href: '/invitations',
         modes: ['freelancer'],
       },
+      {
+        title: 'discovery.title',
+        icon: 'bookmarks-outline',
+        href: '/saved',
+        modes: ['freelancer', 'employer'],
+      },
     ],
   },
   {

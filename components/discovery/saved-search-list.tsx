@@ -33,7 +33,10 @@ export function SavedSearchList() {
               icon="notifications-outline"
               title={t('discovery.searches.emptyTitle')}
               message={t('discovery.searches.emptyBody')}
-              action={{ label: t('discovery.jobs.browse'), onPress: () => router.dismissTo('/jobs') }}
+              action={{
+                label: t('discovery.jobs.browse'),
+                onPress: () => router.dismissTo('/jobs'),
+              }}
             />
           )}
         </ScrollBody>

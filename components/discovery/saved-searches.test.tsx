@@ -38,7 +38,9 @@ it('recognizes a saved search in filters as they were typed', async () => {
   serveSavedSearches([createSavedSearch({ currency: 'SAR', budget_min: '500.00' })]);
 
   renderScreen(
-    <SaveSearchCard filters={{ budget_min: '500', currency: 'SAR', search: `${search.search} ` }} />,
+    <SaveSearchCard
+      filters={{ budget_min: '500', currency: 'SAR', search: `${search.search} ` }}
+    />,
   );
 
   expect(await screen.findByText(i18n.t('discovery.searches.isSaved'))).toBeOnTheScreen();

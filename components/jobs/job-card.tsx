@@ -25,39 +25,41 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
   const hireRate = isolateLeftToRight(`${employer.hire_rate_percent ?? 0}%`);
 
   return (
-    <BookmarkFrame kind="jobs" itemId={job.id}><Card gap="sm" onPress={() => router.push(`/jobs/${job.id}`)}>
-      <Column gap="xs">
-        <UserText variant="heading" numberOfLines={2} style={styles.title}>
-          {job.title}
-        </UserText>
-        <Row justify="space-between" gap="xs" wraps>
-          <JobBudget job={job} />
-          {job.status !== 'open' && <JobStatusPill status={job.status} />}
-          <Text variant="caption" color="secondary">
-            {t('discovery.hireRate', { rate: hireRate })}
-          </Text>
-        </Row>
-      </Column>
-      <UserText variant="detail" color="secondary" numberOfLines={2}>
-        {job.excerpt.replace(/\s+/g, ' ')}
-      </UserText>
-      <TagList tags={job.skills.slice(0, MAX_SHOWN_SKILL_COUNT)} />
-      <Column gap="md" style={styles.footer}>
-        <Divider />
-        <Row justify="space-between" gap="xs" wraps>
-          <Row style={styles.employer}>
-            <Avatar person={employer} size="xs" />
-            <PersonName person={employer} variant="caption" weight="regular" color="secondary" />
-            {employer.rating_count > 0 && (
-              <Rating average={employer.rating_avg} count={employer.rating_count} />
-            )}
+    <BookmarkFrame kind="jobs" itemId={job.id}>
+      <Card gap="sm" onPress={() => router.push(`/jobs/${job.id}`)}>
+        <Column gap="xs">
+          <UserText variant="heading" numberOfLines={2} style={styles.title}>
+            {job.title}
+          </UserText>
+          <Row justify="space-between" gap="xs" wraps>
+            <JobBudget job={job} />
+            {job.status !== 'open' && <JobStatusPill status={job.status} />}
+            <Text variant="caption" color="secondary">
+              {t('discovery.hireRate', { rate: hireRate })}
+            </Text>
           </Row>
-          <Text variant="caption" color="secondary">
-            {`${age} · ${t('jobs.proposalCount', { count: job.proposal_count })}`}
-          </Text>
-        </Row>
-      </Column>
-    </Card></BookmarkFrame>
+        </Column>
+        <UserText variant="detail" color="secondary" numberOfLines={2}>
+          {job.excerpt.replace(/\s+/g, ' ')}
+        </UserText>
+        <TagList tags={job.skills.slice(0, MAX_SHOWN_SKILL_COUNT)} />
+        <Column gap="md" style={styles.footer}>
+          <Divider />
+          <Row justify="space-between" gap="xs" wraps>
+            <Row style={styles.employer}>
+              <Avatar person={employer} size="xs" />
+              <PersonName person={employer} variant="caption" weight="regular" color="secondary" />
+              {employer.rating_count > 0 && (
+                <Rating average={employer.rating_avg} count={employer.rating_count} />
+              )}
+            </Row>
+            <Text variant="caption" color="secondary">
+              {`${age} · ${t('jobs.proposalCount', { count: job.proposal_count })}`}
+            </Text>
+          </Row>
+        </Column>
+      </Card>
+    </BookmarkFrame>
   );
 });
 

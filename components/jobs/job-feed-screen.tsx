@@ -42,12 +42,25 @@ export function JobFeedScreen() {
       tone="neutral"
       title={t('jobs.feed.noMatchTitle')}
       message={t('jobs.feed.noMatchBody')}
-      action={{ label: t('jobs.feed.clearFilters'), variant: 'secondary', onPress: () => setFilters({}) }}
+      action={{
+        label: t('jobs.feed.clearFilters'),
+        variant: 'secondary',
+        onPress: () => setFilters({}),
+      }}
     />
   ) : null;
 
   return (
-    <TabScreen title={t('common.tabs.jobs')} action={<IconAction icon="bookmarks-outline" label={t('discovery.title')} onPress={() => router.push('/saved')} />}>
+    <TabScreen
+      title={t('common.tabs.jobs')}
+      action={
+        <IconAction
+          icon="bookmarks-outline"
+          label={t('discovery.title')}
+          onPress={() => router.push('/saved')}
+        />
+      }
+    >
       <Toolbar>
         <Row>
           <SearchField

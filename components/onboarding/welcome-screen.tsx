@@ -37,14 +37,21 @@ export function WelcomeScreen({ linkedRoute }: { linkedRoute?: Href }) {
       </Column>
       {/* A tap only previews the language, so the app reloads once at most: on leaving. */}
       <LanguageChoices onSelect={(choice) => i18n.changeLanguage(choice)} />
-      {linkedRoute ? (<Button label={t('discovery.continueToLink')} onPress={() => chooseLocale(locale, linkedRoute, router.replace)} />) : (<Column gap="sm">
-        <Button label={t('onboarding.start')} onPress={() => chooseLocale(locale, '/sign-in')} />
+      {linkedRoute ? (
         <Button
-          label={t('onboarding.browse')}
-          variant="plain"
-          onPress={() => chooseLocale(locale, '/').then(exitAuth)}
+          label={t('discovery.continueToLink')}
+          onPress={() => chooseLocale(locale, linkedRoute, router.replace)}
         />
-      </Column>)}
+      ) : (
+        <Column gap="sm">
+          <Button label={t('onboarding.start')} onPress={() => chooseLocale(locale, '/sign-in')} />
+          <Button
+            label={t('onboarding.browse')}
+            variant="plain"
+            onPress={() => chooseLocale(locale, '/').then(exitAuth)}
+          />
+        </Column>
+      )}
     </ScrollView>
   );
 }

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { BOOKMARK_INSET, BookmarkFrame } from '@/components/discovery/save-button';
 import { PortfolioImage } from '@/components/profiles/portfolio-image';
 import { openProfile } from '@/components/profiles/profile-link';
 import { TagList } from '@/components/ui/badges';
@@ -22,39 +24,41 @@ export const FreelancerCard = memo(function FreelancerCard({ freelancer }: Freel
   const { t } = useTranslation();
   const { hourly_rate: rate, currency } = freelancer;
   return (
-    <Card onPress={() => openProfile(freelancer.id, 'freelancer')}>
-      <Row gap="md">
-        <Avatar person={freelancer} />
-        <Column grows>
-          <Row justify="space-between">
-            <PersonName person={freelancer} />
-            <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
-          </Row>
-          <UserText variant="detail" color="secondary" align="start" numberOfLines={2}>
-            {freelancer.headline}
-          </UserText>
-        </Column>
-      </Row>
-      <Covers urls={freelancer.cover_urls} />
-      <TagList tags={freelancer.skills.slice(0, MAX_SHOWN_SKILL_COUNT)} />
-      <Divider />
-      <Row justify="space-between" wraps>
-        <Row gap="xs">
-          <Icon name="location-outline" size="sm" color="secondary" />
-          <Text variant="caption" color="secondary">
-            {getCountryName(freelancer.country)}
-          </Text>
+    <BookmarkFrame kind="freelancers" itemId={freelancer.id}>
+      <Card onPress={() => openProfile(freelancer.id, 'freelancer')}>
+        <Row gap="md">
+          <Avatar person={freelancer} />
+          <Column grows>
+            <Row justify="space-between" style={styles.name}>
+              <PersonName person={freelancer} />
+              <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
+            </Row>
+            <UserText variant="detail" color="secondary" align="start" numberOfLines={2}>
+              {freelancer.headline}
+            </UserText>
+          </Column>
         </Row>
-        {rate !== null && (
-          <Row gap="xs" align="baseline">
-            <Money amount={rate} currency={currency} color="primary" />
+        <Covers urls={freelancer.cover_urls} />
+        <TagList tags={freelancer.skills.slice(0, MAX_SHOWN_SKILL_COUNT)} />
+        <Divider />
+        <Row justify="space-between" wraps>
+          <Row gap="xs">
+            <Icon name="location-outline" size="sm" color="secondary" />
             <Text variant="caption" color="secondary">
-              {t('profiles.figures.perHour')}
+              {getCountryName(freelancer.country)}
             </Text>
           </Row>
-        )}
-      </Row>
-    </Card>
+          {rate !== null && (
+            <Row gap="xs" align="baseline">
+              <Money amount={rate} currency={currency} color="primary" />
+              <Text variant="caption" color="secondary">
+                {t('profiles.figures.perHour')}
+              </Text>
+            </Row>
+          )}
+        </Row>
+      </Card>
+    </BookmarkFrame>
   );
 });
 
@@ -72,3 +76,7 @@ function Covers({ urls }: { urls: string[] }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { marginEnd: BOOKMARK_INSET },
+});

@@ -2,6 +2,9 @@ import { router, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { SaveButton } from '@/components/discovery/save-button';
+import { shareItem } from '@/components/discovery/share-item';
+import { Row } from '@/components/ui/layout';
 import { OverflowMenu, type MenuItem } from '@/components/ui/overflow-menu';
 import { useOptionalUser } from '@/hooks/use-session';
 import type { Profile } from '@/repositories/profile-repository';
@@ -12,7 +15,13 @@ type ProfileMenuProps = { profile: Profile; role: Schemas['Role'] };
 export function ProfileMenu({ profile, role }: ProfileMenuProps) {
   const { t } = useTranslation();
   const isOwn = useOptionalUser()?.id === profile.id;
-  const items: MenuItem[] = [];
+  const items: MenuItem[] = [
+    {
+      title: t('discovery.share'),
+      icon: 'share-social-outline',
+      onPress: () => shareItem(profile.name, `/${role}s/${profile.id}`),
+    },
+  ];
 
   if (isOwn && role === 'freelancer') {
     items.push({
@@ -22,5 +31,11 @@ export function ProfileMenu({ profile, role }: ProfileMenuProps) {
     });
   }
 
-  return <Stack.Screen options={{ headerRight: () => <OverflowMenu items={items} /> }} />;
+  const actions = (
+    <Row gap="none">
+      {!isOwn && role === 'freelancer' && <SaveButton kind="freelancers" itemId={profile.id} />}
+      <OverflowMenu items={items} />
+    </Row>
+  );
+  return <Stack.Screen options={{ headerRight: () => actions }} />;
 }

@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
 import { hasChosenLocaleStore } from '@/hooks/use-locale';
 import { useOptionalUser } from '@/hooks/use-session';
@@ -28,10 +28,16 @@ const PUBLIC_ROUTES = new Set([
 
 type RouteGuardProps = { route: { name: string }; children: ReactElement };
 
+/** Passes on the route of the link, if any, that started the app. */
+function WelcomeRedirect() {
+  const [next] = useState(usePathname());
+  return <Redirect href={{ pathname: '/welcome', params: next === '/' ? {} : { next } }} />;
+}
+
 function RouteGuard({ route, children }: RouteGuardProps) {
   const user = useOptionalUser();
   const hasChosenLocale = useStore(hasChosenLocaleStore);
-  if (!hasChosenLocale && route.name !== 'welcome') return <Redirect href="/welcome" />;
+  if (!hasChosenLocale && route.name !== 'welcome') return <WelcomeRedirect />;
   if (!user && !PUBLIC_ROUTES.has(route.name)) return <Redirect href="/sign-in" />;
   return children;
 }

@@ -24,6 +24,10 @@ export const browserAdapters: Adapters = {
   files,
   printer,
   push,
+  shareLink: async ({ url }) => {
+    localStorage.setItem('dev.sharedLink', url);
+    window.prompt('Share this link', url);
+  },
   network: {
     subscribe(listener) {
       const reportState = () => listener(navigator.onLine);

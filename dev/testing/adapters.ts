@@ -27,6 +27,7 @@ export function createTestAdapters(): Adapters {
     files: createTestFileAdapter(),
     printer: { sharePdf: jest.fn() },
     push: createTestPushAdapter(),
+    shareLink: jest.fn().mockResolvedValue(undefined),
     network: { subscribe: () => () => undefined },
     crashReporter: { start: jest.fn(), reportError: jest.fn() },
   };
