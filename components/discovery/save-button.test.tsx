@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { delay } from 'msw';
 
+import { queryClient } from '@/api/query-client';
 import { JobCard } from '@/components/jobs/job-card';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { createJob } from '@/dev/testing/jobs';
@@ -14,12 +14,21 @@ function findBookmark(action: 'save' | 'remove') {
 }
 
 it('shows a job as saved before the server answers', async () => {
-  apiServer.use(http.put('/saved/jobs/{item_id}', () => delay('infinite')));
+  let sendReply = () => {};
+  const pendingReply = new Promise<void>((resolve) => (sendReply = resolve));
+  apiServer.use(
+    http.put('/saved/jobs/{item_id}', async ({ response }) => {
+      await pendingReply;
+      return response(204).empty();
+    }),
+  );
   renderScreen(<JobCard job={job} />);
 
   fireEvent.press(await findBookmark('save'));
 
   expect(await findBookmark('remove')).toBeOnTheScreen();
+  sendReply();
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 });
 
 it('restores the bookmark and says why when the save is refused', async () => {
