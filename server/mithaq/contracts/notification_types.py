@@ -86,7 +86,7 @@ MILESTONE_DROPPED = register_notification_type(
 CONTRACT_COMPLETED = register_notification_type(
     code="contract_completed",
     title=_("The contract is complete"),
-    body=_("All work and payments of “{job_title}” are settled."),
+    body=_("All work and payments of “{job_title}” are settled. You can now rate each other."),
     link=CONTRACT_LINK,
 )
 CONTRACT_CANCELLED = register_notification_type(
