@@ -29,9 +29,16 @@ test('rating a contract', async ({ openApp, capture, t }) => {
   await capture(page, 'review-published');
 });
 
-test("a freelancer's reviews", async ({ openApp, capture }) => {
+test("a freelancer's reviews", async ({ openApp, capture, t }) => {
   const { id } = await signInUser('freelancer@mithaq.test');
-  const page = await openApp(null, `/reviews?userId=${id}&role=freelancer`);
+  const page = await openApp(null, `/freelancers/${id}`);
+  await getButton(page, t('reviews.showAll')).waitFor();
+  await page
+    .getByRole('heading', { name: t('reviews.title') })
+    .evaluate((heading) => heading.scrollIntoView());
+  await capture(page, 'review-distribution');
+
+  await getButton(page, t('reviews.showAll')).click();
   await getText(page, 'ريم القحطاني').waitFor();
   await capture(page, 'review-list');
 });
