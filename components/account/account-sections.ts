@@ -73,6 +73,18 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
         modes: ['freelancer'],
       },
       {
+        title: 'documents.title',
+        icon: 'receipt-outline',
+        href: '/documents',
+        modes: ['freelancer', 'employer'],
+      },
+      {
+        title: 'documents.billing.title',
+        icon: 'business-outline',
+        href: '/settings/billing',
+        modes: ['employer'],
+      },
+      {
         title: 'verification.title',
         icon: 'id-card-outline',
         href: '/settings/verification',
@@ -118,7 +130,10 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
   },
   {
     title: 'account.sections.support',
-    entries: [{ title: 'tickets.title', icon: 'headset-outline', href: '/tickets' }],
+    entries: [
+      { title: 'tickets.title', icon: 'headset-outline', href: '/tickets' },
+      { title: 'legal.title', icon: 'document-text-outline', href: '/legal' },
+    ],
   },
   {
     title: 'privacy.title',

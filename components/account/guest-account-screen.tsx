@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageRow } from '@/components/account/language-row';
+import { LegalPageRows } from '@/components/legal/legal-links';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
@@ -37,6 +38,7 @@ export function GuestAccountScreen() {
         <RowGroup>
           <LanguageRow />
         </RowGroup>
+        <LegalPageRows />
       </ScrollBody>
     </TabScreen>
   );

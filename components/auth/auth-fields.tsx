@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { CALLING_CODES } from '@/components/auth/countries';
+import { ConsentLinks } from '@/components/legal/legal-links';
 import { Checkbox } from '@/components/ui/choices';
 import { useFormField } from '@/components/ui/form';
 import { FormSelectField, FormTextField } from '@/components/ui/form-fields';
@@ -100,6 +101,7 @@ export function TermsField() {
           {error}
         </Text>
       ) : null}
+      <ConsentLinks />
     </Column>
   );
 }

@@ -49,9 +49,18 @@ it('opens the new terms from the update sheet', async () => {
   serveOutdatedAcceptance();
   renderScreen(<TermsUpdateSheet />);
 
-  await pressButton(i18n.t('legal.pages.terms'));
+  await pressButton(i18n.t('legal.update.read'));
 
-  expect(getCurrentHref()).toBe('/legal/terms');
+  expect(getCurrentHref()).toBe('/legal');
+});
+
+it('confirms an acceptance from the update sheet', async () => {
+  serveOutdatedAcceptance();
+  renderScreen(<TermsUpdateSheet />);
+
+  await pressButton(i18n.t('legal.update.accept'));
+
+  expect(await screen.findByText(i18n.t('legal.update.accepted'))).toBeOnTheScreen();
 });
 
 it('stays open with the reason when the accepted version was replaced', async () => {

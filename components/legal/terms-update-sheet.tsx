@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LegalPageRows } from '@/components/legal/legal-links';
+import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showSuccessToast } from '@/components/ui/toast';
 import { i18n } from '@/i18n';
@@ -19,13 +19,16 @@ export function TermsUpdateSheet() {
   const { t } = useTranslation();
   const { data: status } = useQuery(getTermsStatusQuery());
   const [isPostponed, setIsPostponed] = useState(false);
-  // The sheet would cover the page that one of its rows opens.
-  const isReading = usePathname().startsWith('/legal');
   if (!status) return null;
+
+  function openTerms() {
+    setIsPostponed(true);
+    router.navigate('/legal');
+  }
 
   return (
     <ConfirmSheet
-      isOpen={!status.is_accepted && !isPostponed && !isReading}
+      isOpen={!status.is_accepted && !isPostponed}
       onClose={() => setIsPostponed(true)}
       title={t('legal.update.title')}
       message={t('legal.update.message')}
@@ -33,7 +36,12 @@ export function TermsUpdateSheet() {
       cancelLabel={t('legal.update.later')}
       onConfirm={() => confirmTerms(status.current_version)}
     >
-      <LegalPageRows />
+      <Button
+        variant="secondary"
+        icon="document-text-outline"
+        label={t('legal.update.read')}
+        onPress={openTerms}
+      />
     </ConfirmSheet>
   );
 }

@@ -23,6 +23,7 @@ const PUBLIC_ROUTES = new Set([
   'phone-code',
   'phone-registration',
   'reset-password',
+  'legal/[slug]',
   'account',
 ]);
 

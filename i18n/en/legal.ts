@@ -14,6 +14,7 @@ export const legal: EnglishStrings<typeof arabic> = {
   update: {
     title: 'We updated our terms',
     message: "There is a new version of Mithaq's terms and policies. Please read and accept it.",
+    read: 'Read the terms and policies',
     accept: 'Accept the new terms',
     later: 'Later',
     accepted: 'Your acceptance is recorded',
