@@ -9,7 +9,6 @@ from django.db.models import F, Q
 from rest_framework import serializers
 
 from mithaq.accounts.fields import CountryField
-from mithaq.accounts.models import VerifyStatus
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.core.search import build_search_query
 from mithaq.core.sparse_pagination import SparsePagination
@@ -70,10 +69,11 @@ def build_sparse_condition(filters: DirectoryFilters) -> Q:
     )
 
 
-def build_unindexed_condition(filters: DirectoryFilters) -> Q:
+def build_ordered_condition(filters: DirectoryFilters) -> Q:
+    """The filters that are applied while reading an index in the directory's order."""
     return combine_lookups(
-        user__country=filters.country,
-        user__verify_status=VerifyStatus.VERIFIED if filters.is_verified else None,
+        country=filters.country,
+        is_verified=filters.is_verified,
         rating_avg__gte=filters.rating_min,
     )
 

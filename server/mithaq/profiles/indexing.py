@@ -25,6 +25,8 @@ def calculate_rank(profile: FreelancerProfile) -> int:
 
 
 def index_profile(profile: FreelancerProfile) -> None:
+    profile.country = profile.user.country
+    profile.is_verified = profile.user.is_verified
     profile.rank = calculate_rank(profile)
     profile.skill_keys = [get_skill_key(skill) for skill in profile.skills]
     skill_names = [name for skill in profile.skills for name in get_skill_names(skill)]

@@ -66,7 +66,9 @@ class FreelancerProfile(RatedProfile):
     hourly_rate = create_optional_amount_column()
     currency = models.CharField(max_length=3, choices=Currency, default=Currency.SAR)
 
-    # `indexing.save_indexed_profile` derives these three for the directory.
+    # `indexing.save_indexed_profile` derives these five for the directory.
+    country = models.CharField(max_length=2, blank=True)
+    is_verified = models.BooleanField(default=False)
     rank = models.BigIntegerField(default=0)
     skill_keys = ArrayField(models.TextField(), default=list)
     search_document = SearchDocumentField(default="")
@@ -76,6 +78,11 @@ class FreelancerProfile(RatedProfile):
     class Meta:
         indexes = [
             models.Index(fields=["-rank", "-user"], condition=HAS_HEADLINE, name="directory_order"),
+            models.Index(
+                fields=["country", "-rank", "-user"],
+                condition=HAS_HEADLINE,
+                name="directory_country",
+            ),
             models.Index(
                 fields=["currency", "hourly_rate"], condition=HAS_HEADLINE, name="directory_rate"
             ),

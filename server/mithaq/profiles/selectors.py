@@ -11,8 +11,12 @@ from mithaq.profiles.models import (
 )
 
 IS_PUBLIC_USER = Q(suspended_at=None, deleted_at=None)
-# The request time stays set once the deletion has run.
-HAS_PUBLIC_USER = Q(user__suspended_at=None, user__deletion_requested_at=None)
+# These users are few, so listing them costs less than joining every profile to its user.
+# A completed deletion leaves no profile.
+UNAVAILABLE_USER_IDS = User.objects.filter(
+    Q(suspended_at__isnull=False) | Q(deletion_requested_at__isnull=False, deleted_at=None)
+).values("id")
+HAS_PUBLIC_USER = ~Q(user_id__in=UNAVAILABLE_USER_IDS)
 PUBLIC_DIRECTORY = FreelancerProfile.objects.filter(HAS_HEADLINE, HAS_PUBLIC_USER).order_by(
     "-rank", "-user_id"
 )

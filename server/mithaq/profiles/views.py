@@ -44,7 +44,7 @@ class DirectoryView(GenericAPIView):
         query = validate_input(directory.DirectoryFiltersSerializer, request.query_params)
         filters = directory.DirectoryFilters(**query)
         profiles = selectors.get_listed_profiles(get_optional_user(request))
-        profiles = profiles.filter(directory.build_unindexed_condition(filters))
+        profiles = profiles.filter(directory.build_ordered_condition(filters))
         condition = directory.build_sparse_condition(filters)
         paginator = (
             directory.SparseDirectoryPagination(condition) if condition else KeysetPagination()

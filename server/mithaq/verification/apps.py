@@ -6,7 +6,7 @@ class VerificationConfig(AppConfig):
 
     def ready(self) -> None:
         # These modules import models, which are not loaded when this module is.
-        from mithaq.accounts.services.users import NAME_CHANGE_HANDLERS
+        from mithaq.accounts.services.users import CHANGE_HANDLERS
         from mithaq.verification.services import revoke_verification
 
-        NAME_CHANGE_HANDLERS.append(revoke_verification)
+        CHANGE_HANDLERS["name"].append(revoke_verification)

@@ -7,6 +7,7 @@ from django.db.models import QuerySet
 
 from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import User, VerifyStatus
+from mithaq.accounts.services.users import update_user
 from mithaq.audit.models import ApprovalOutcome, CaseQueue
 from mithaq.audit.selectors import get_claimed_case
 from mithaq.audit.services import access_case, cancel_case, decide_case, open_case
@@ -122,8 +123,7 @@ def _lock_unverified_user(user_id: UUID) -> User:
 
 
 def _set_verify_status(user: User, status: VerifyStatus) -> None:
-    user.verify_status = status
-    user.save(update_fields=["verify_status"])
+    update_user(user=user, verify_status=status)
     publish_change(user_ids=[user.id], resources=["verification", "withdrawals", "me"])
 
 

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Callable
 
 from django.conf import settings
@@ -8,8 +9,8 @@ from django.utils import timezone
 from mithaq.accounts.errors import EmailTakenError, PhoneTakenError
 from mithaq.accounts.models import Locale, User
 
-# Apps above this one that depend on the name add a function here when Django starts.
-NAME_CHANGE_HANDLERS: list[Callable[[User], None]] = []
+# By field name. Apps above this one that depend on a field add a function when Django starts.
+CHANGE_HANDLERS: dict[str, list[Callable[[User], None]]] = defaultdict(list)
 
 
 def register_user(
@@ -48,7 +49,7 @@ def update_user(*, user: User, **changes: object) -> User:
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save(update_fields=list(changes))
-    if "name" in changes:
-        for handle_name_change in NAME_CHANGE_HANDLERS:
-            handle_name_change(user)
+    for field_name in changes:
+        for handle_change in CHANGE_HANDLERS[field_name]:
+            handle_change(user)
     return user

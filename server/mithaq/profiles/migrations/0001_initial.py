@@ -134,6 +134,8 @@ class Migration(migrations.Migration):
                         max_length=3,
                     ),
                 ),
+                ("country", models.CharField(blank=True, max_length=2)),
+                ("is_verified", models.BooleanField(default=False)),
                 ("rank", models.BigIntegerField(default=0)),
                 (
                     "skill_keys",
@@ -151,6 +153,11 @@ class Migration(migrations.Migration):
             ],
             options={
                 "indexes": [
+                    models.Index(
+                        condition=models.Q(("headline", ""), _negated=True),
+                        fields=["country", "-rank", "-user"],
+                        name="directory_country",
+                    ),
                     models.Index(
                         condition=models.Q(("headline", ""), _negated=True),
                         fields=["-rank", "-user"],

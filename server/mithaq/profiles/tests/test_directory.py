@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from mithaq.accounts.services.blocks import block_user
+from mithaq.accounts.services.users import update_user
 from mithaq.core.tests.support import count_queries, get_error
 from mithaq.profiles.cards import FreelancerCardSerializer
 from mithaq.profiles.ratings import set_rating
@@ -112,6 +113,21 @@ def test_search_follows_a_changed_name(create_client, search, expected_count):
     client.patch("/me", {"name": "ليلى عادل"})
 
     assert len(list_ids(client, search=search)) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("changes", "parameters"),
+    [
+        ({"country": "KW"}, {"country": "KW"}),
+        ({"verify_status": "verified"}, {"is_verified": True}),
+    ],
+)
+def test_filter_follows_a_changed_account(guest_client, changes, parameters):
+    freelancer = create_freelancer()
+
+    update_user(user=freelancer, **changes)
+
+    assert list_ids(guest_client, **parameters) == [str(freelancer.id)]
 
 
 @pytest.mark.parametrize("column", ["suspended_at", "deletion_requested_at"])
