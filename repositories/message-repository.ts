@@ -69,6 +69,17 @@ export async function loadOlderMessages(chatId: string): Promise<void> {
   queryClient.setQueryData(getHistoryKey(chatId), mergeMessages(messages, results));
 }
 
+/** Restarts the history at a fresh copy of its last page. */
+export async function reloadHistory(chatId: string): Promise<void> {
+  const { results } = await fetchMessages(chatId, {});
+  const firstSeq = results.at(-1)?.seq ?? 0;
+  const messages = mergeMessages(getCachedMessages(chatId), results);
+  queryClient.setQueryData(
+    getHistoryKey(chatId),
+    messages.filter(({ seq }) => seq >= firstSeq),
+  );
+}
+
 /** Adds a message from the socket to a history in the cache, and fetches any that it skipped. */
 export function receiveMessage(message: Message): void {
   const queryKey = getHistoryKey(message.chat_id);

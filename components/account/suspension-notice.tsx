@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SanctionsButton } from '@/components/moderation/sanction-notices';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -15,6 +16,7 @@ export function SuspensionNotice() {
       message={t('account.suspension.reason', { reason: suspension.reason })}
     >
       <Text variant="detail">{t('account.suspension.consequence')}</Text>
+      <SanctionsButton />
     </Notice>
   );
 }

@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChatFooter } from '@/components/chat/chat-footer';
 import { ChatHeader } from '@/components/chat/chat-header';
-import { Composer } from '@/components/chat/composer';
 import { EscrowBar } from '@/components/chat/escrow-bar';
 import {
   MessageList,
@@ -16,9 +16,12 @@ import {
   scrollToLatest,
   type MessageListRef,
 } from '@/components/chat/message-list';
-import { Notice } from '@/components/ui/notice';
+import { openReport } from '@/components/moderation/open-report';
+import { SafetyMenu } from '@/components/moderation/safety-menu';
+import type { MenuItem } from '@/components/ui/overflow-menu';
 import { QueryView } from '@/components/ui/query-view';
-import { Footer, Screen, Toolbar } from '@/components/ui/screen';
+import { Screen, Toolbar } from '@/components/ui/screen';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { getChatQuery, type Chat } from '@/repositories/chat-repository';
 
 export function ChatScreen({ chatId }: { chatId: string }) {
@@ -37,6 +40,18 @@ function ChatThread({ chat }: { chat: Chat }) {
   const listRef: MessageListRef = useRef(null);
   // The view measures itself from below the header. The keyboard covers the home bar's inset.
   const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
+  const reportSelection = useDisclosure();
+  const reportMessageItem: MenuItem = {
+    title: t('moderation.report.titles.message'),
+    icon: 'chatbubble-outline',
+    tone: 'warning',
+    onPress: reportSelection.open,
+  };
+
+  function reportMessage(messageId: string) {
+    reportSelection.close();
+    openReport({ kind: 'message', id: messageId });
+  }
 
   return (
     <KeyboardAvoidingView
@@ -49,19 +64,28 @@ function ChatThread({ chat }: { chat: Chat }) {
           title: chat.peer.name,
           headerTitleAlign: 'left',
           headerTitle: () => <ChatHeader chat={chat} />,
+          headerRight: () => (
+            <SafetyMenu
+              subject={{ kind: 'profile', id: chat.peer.id }}
+              owner={chat.peer}
+              items={[reportMessageItem]}
+            />
+          ),
         }}
       />
       <Toolbar>
         <EscrowBar chat={chat} />
       </Toolbar>
-      <MessageList chat={chat} listRef={listRef} />
-      <Footer>
-        {chat.can_send ? (
-          <Composer chatId={chat.id} onSend={() => scrollToLatest(listRef)} />
-        ) : (
-          <Notice tone="neutral" icon="lock-closed-outline" message={t('chat.thread.closed')} />
-        )}
-      </Footer>
+      <MessageList
+        chat={chat}
+        listRef={listRef}
+        onReport={reportSelection.isOpen ? reportMessage : undefined}
+      />
+      <ChatFooter
+        chat={chat}
+        reportSelection={reportSelection}
+        onSend={() => scrollToLatest(listRef)}
+      />
     </KeyboardAvoidingView>
   );
 }

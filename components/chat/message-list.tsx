@@ -7,6 +7,7 @@ import { outboxStore } from '@/api/outbox';
 import { SentMessage } from '@/components/chat/sent-message';
 import { buildTimeline, getSentStatus, type TimelineItem } from '@/components/chat/timeline';
 import { UnsentMessage } from '@/components/chat/unsent-message';
+import { useHistoryReload } from '@/components/chat/use-history-reload';
 import { useReadMark } from '@/components/chat/use-read-mark';
 import { Button, IconAction } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
@@ -25,6 +26,7 @@ import {
   hasOlderMessages,
   loadOlderMessages,
   trimHistory,
+  type Message,
 } from '@/repositories/message-repository';
 
 export type MessageListRef = RefObject<FlatList<TimelineItem> | null>;
@@ -49,7 +51,18 @@ export function MessagesSkeleton() {
   );
 }
 
-export function MessageList({ chat, listRef }: { chat: Chat; listRef: MessageListRef }) {
+type MessageListProps = {
+  chat: Chat;
+  listRef: MessageListRef;
+  /** While it is given, each of the peer's messages has a flag beside it. */
+  onReport?: (messageId: string) => void;
+};
+
+function isReportable(message: Message, chat: Chat): boolean {
+  return message.sender_id === chat.peer.id && (message.text !== '' || message.attachment !== null);
+}
+
+export function MessageList({ chat, listRef, onReport }: MessageListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const history = useQuery(getHistoryQuery(chat.id));
@@ -63,6 +76,7 @@ export function MessageList({ chat, listRef }: { chat: Chat; listRef: MessageLis
   );
   const canLoadOlder = hasOlderMessages(messages ?? []);
 
+  useHistoryReload(chat);
   useReadMark(chat, getLastContiguousSeq(messages ?? []));
   useEffect(() => () => trimHistory(chat.id), [chat.id]);
 
@@ -88,6 +102,16 @@ export function MessageList({ chat, listRef }: { chat: Chat; listRef: MessageLis
           <UnsentMessage entry={item.entry} />
         ) : (
           <SentMessage message={item.message} status={getSentStatus(item.message, chat)} />
+        )}
+        {onReport && 'message' in item && isReportable(item.message, chat) && (
+          <View style={styles.reportAction}>
+            <IconAction
+              icon="flag-outline"
+              color="danger"
+              label={t('moderation.report.reportMessage')}
+              onPress={() => onReport(item.message.id)}
+            />
+          </View>
         )}
       </View>
     );
@@ -164,6 +188,7 @@ const useStyles = createStylesHook((colors) =>
     placeholder: { padding: SPACING.lg, overflow: 'hidden' },
     item: { paddingVertical: SPACING.xs },
     day: { paddingVertical: SPACING.sm },
+    reportAction: { position: 'absolute', end: SPACING.none, bottom: SPACING.sm },
     scrollAction: {
       position: 'absolute',
       end: SPACING.lg,

@@ -4,6 +4,8 @@ import type { Tone } from '@/constants/theme';
 // The server can add a type before the app updates, so the words in its code choose the look.
 const ICONS: [RegExp, IconName][] = [
   [/dispute/, 'shield-half-outline'],
+  [/^report_/, 'flag-outline'],
+  [/taken_down|restored|suspen/, 'shield-outline'],
   [/ticket/, 'help-buoy-outline'],
   [/review/, 'star-outline'],
   [/identity/, 'id-card-outline'],
@@ -20,10 +22,11 @@ const ICONS: [RegExp, IconName][] = [
 ];
 
 const TONES: [RegExp, Tone][] = [
-  [/failed|rejected/, 'danger'],
+  [/taken_down|suspended|failed|rejected/, 'danger'],
   [/reminder|overdue|changes|cancellation|dispute|queried/, 'warning'],
   [/declined|withdrawn|retracted|dropped|cancelled|closed|filled/, 'neutral'],
   [/funded|topped|released|paid|succeeded|verified|accepted|completed|started/, 'success'],
+  [/restored|lifted|upheld/, 'success'],
 ];
 
 export function getNotificationAppearance(type: string): { name: IconName; tone: Tone } {

@@ -1,12 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { openReport } from '@/components/moderation/open-report';
 import { Stars } from '@/components/reviews/stars';
+import { IconAction } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { Text, UserText } from '@/components/ui/text';
+import { useOptionalUser } from '@/hooks/use-session';
 import { formatDate } from '@/i18n/dates';
 import type { Review } from '@/repositories/review-repository';
 
 export function ReviewCard({ review }: { review: Review }) {
+  const { t } = useTranslation();
+  const isOwn = useOptionalUser()?.id === review.author.id;
   return (
     <Card gap="sm">
       <Row gap="md">
@@ -17,6 +24,14 @@ export function ReviewCard({ review }: { review: Review }) {
             {review.job_title}
           </UserText>
         </Column>
+        {!isOwn && (
+          <IconAction
+            icon="flag-outline"
+            color="outline"
+            label={t('moderation.report.titles.review')}
+            onPress={() => openReport({ kind: 'review', id: review.id })}
+          />
+        )}
       </Row>
       <Row>
         <Stars value={review.stars} />

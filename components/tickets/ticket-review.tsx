@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { hasErrorCode } from '@/api/errors';
+import { AppealReview } from '@/components/moderation/appeal-review';
 import {
   createBodyRule,
   createMessageInput,
@@ -53,6 +54,7 @@ export function TicketReview({ agentCase }: { agentCase: AgentCase }) {
     <Form initialValues={INITIAL_VALUES} validationSchema={ANSWER_SCHEMA} onSubmit={sendAnswer}>
       <DiscardGuard />
       <TicketThread ticket={ticket} userName={agentCase.requester.name} />
+      <AppealReview caseId={agentCase.id} />
       <MessageFields label={t('tickets.reply')} hint={t('tickets.agent.hint')} />
       <AnswerControls />
     </Form>

@@ -7,6 +7,7 @@ import { TicketReview } from '@/components/tickets/ticket-review';
 import { TicketScreen } from '@/components/tickets/ticket-screen';
 import { apiServer, createErrorResponse, createPageResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
+import { serveCaseSanctions } from '@/dev/testing/moderation';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
 import type { AgentCase } from '@/repositories/agent-repository';
@@ -111,6 +112,7 @@ it('keeps a draft when a message arrives', async () => {
 it('shows the agent a message that arrived meanwhile, and keeps the draft', async () => {
   serveTicket();
   apiServer.use(http.post(CASE_PATH, () => createErrorResponse(409, 'ticket_changed')));
+  serveCaseSanctions([]);
   renderScreen(<TicketReview agentCase={AGENT_CASE} />);
   await typeReply();
 
@@ -130,6 +132,7 @@ it('lets the agent close a ticket without a reply', async () => {
       return response(200).json({ ...AGENT_CASE, history: [] });
     }),
   );
+  serveCaseSanctions([]);
   renderScreen(<TicketReview agentCase={AGENT_CASE} />);
 
   fireEvent.press(await screen.findByRole('checkbox'));

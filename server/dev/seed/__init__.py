@@ -9,6 +9,7 @@ from dev.seed.disputes import list_dispute_steps
 from dev.seed.documents import seed_documents
 from dev.seed.jobs import seed_jobs
 from dev.seed.legal import seed_outdated_acceptance
+from dev.seed.moderation import seed_moderation
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
 from dev.seed.profiles import seed_profiles
@@ -32,6 +33,7 @@ def seed_marketplace() -> None:
     seed_discovery()
     seed_reviews()
     seed_tickets()
+    seed_moderation()
     seed_documents()
     seed_outdated_acceptance()
     # Last, since it settles the notifications that the calls above caused.

@@ -14,7 +14,7 @@ class MessageHandler:
         # Contract events and removed messages have neither a text nor a file.
         messages = Message.objects.filter(chat__members__user=viewer).exclude(text="", file=None)
         message = get_object_or_404(messages, id=object_id)
-        sender = message.chat.members.get(user_id=message.sender_id)
+        sender = message.chat.members.get(user__messages=message)
         return Snapshot(
             owner_id=sender.user_id,
             recipient_id=sender.peer_id,

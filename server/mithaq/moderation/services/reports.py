@@ -78,5 +78,5 @@ def decide_report(*, agent: User, case_id: UUID, outcome: ReportOutcome, reason:
         notify_user(
             user_id=reporter_id,
             notification_type=REPORT_DISMISSED if is_dismissed else REPORT_UPHELD,
-            payload={"title": title},
+            payload={"item_id": item.id, "title": title},
         )

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Composer } from '@/components/chat/composer';
+import { ClosedChatNotice } from '@/components/moderation/closed-chat-notice';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Footer } from '@/components/ui/screen';
+import type { Disclosure } from '@/hooks/use-disclosure';
+import type { Chat } from '@/repositories/chat-repository';
+
+type ChatFooterProps = { chat: Chat; reportSelection: Disclosure; onSend: () => void };
+
+export function ChatFooter({ chat, reportSelection, onSend }: ChatFooterProps) {
+  const { t } = useTranslation();
+  return (
+    <Footer>
+      {reportSelection.isOpen && (
+        <>
+          <Notice icon="flag-outline" message={t('moderation.report.selectMessage')} />
+          <Button
+            variant="plain"
+            isCompact
+            label={t('common.actions.cancel')}
+            onPress={reportSelection.close}
+          />
+        </>
+      )}
+      {chat.can_send ? (
+        // Hidden and not unmounted, so that a draft survives.
+        <View style={reportSelection.isOpen && styles.hidden}>
+          <Composer chatId={chat.id} onSend={onSend} />
+        </View>
+      ) : (
+        !reportSelection.isOpen && <ClosedChatNotice peer={chat.peer} />
+      )}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,13 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Chat } from '@/repositories/chat-repository';
+import { reloadHistory } from '@/repositories/message-repository';
+
+/** The cache only ever gains messages, so a chat with a removed or restored one is read anew. */
+export function useHistoryReload({ id, revision }: Chat): void {
+  const { mutate } = useMutation({ mutationFn: reloadHistory, networkMode: 'online' });
+  useEffect(() => {
+    if (revision > 0) mutate(id);
+  }, [id, revision, mutate]);
+}

@@ -1,0 +1,94 @@
+import { signInAgent } from '@/e2e/support/agent';
+import { createChat, sendMessage } from '@/e2e/support/chat';
+import { createActiveContract } from '@/e2e/support/contracts';
+import { getButton, getText } from '@/e2e/support/controls';
+import { postJob } from '@/e2e/support/jobs';
+import {
+  claimCasePath,
+  decideReport,
+  reportJob,
+  SANCTION_REASON,
+  selectMenuItem,
+} from '@/e2e/support/moderation';
+import { test } from '@/e2e/support/test';
+import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
+
+test('report and block from a chat', async ({ openApp, capture, t }) => {
+  const { employer, freelancer, chatPath } = await createChat();
+  const page = await openApp(freelancer, chatPath);
+  await sendMessage(page, t, 'السلام عليكم، يسعدني البدء هذا الأسبوع.');
+  const peerText = 'أرسل رقم حسابك وأحوّل لك مباشرة بعيدًا عن المنصة.';
+  await sendMessage(await openApp(employer, chatPath), t, peerText);
+  await getText(page, peerText).waitFor();
+
+  await getButton(page, t('common.actions.more')).click();
+  await capture(page, 'moderation-menu');
+  await getButton(page, t('moderation.report.titles.message')).click();
+  await capture(page, 'moderation-select-message');
+  await getButton(page, t('moderation.report.reportMessage')).click();
+  await page.getByRole('radio', { name: t('moderation.reasons.off_platform') }).click();
+  await capture(page, 'moderation-report');
+  await getButton(page, t('moderation.report.submit')).click();
+  await getText(page, t('moderation.report.sentTitle')).waitFor();
+  await capture(page, 'moderation-report-sent');
+  await getButton(page, t('moderation.report.done')).click();
+
+  await decideReport(employer, 'taken_down');
+  await selectMenuItem(page, t, t('moderation.block.action'));
+  await getButton(page, t('moderation.block.confirm')).click();
+  await getText(page, t('moderation.closedChat.blocked')).waitFor();
+  await page.reload();
+  await getText(page, t('moderation.closedChat.blocked')).waitFor();
+  await capture(page, 'moderation-closed-chat');
+  await page.goto('/settings/blocked');
+  await getText(page, employer.name).waitFor();
+  await capture(page, 'moderation-blocked');
+});
+
+test('block during a contract', async ({ openApp, capture, t }) => {
+  const { employer, freelancer } = await createActiveContract();
+  const page = await openApp(employer, `/freelancers/${freelancer.id}`);
+  await selectMenuItem(page, t, t('moderation.block.action'));
+  await capture(page, 'moderation-block');
+});
+
+test('suspension and appeal', async ({ openApp, capture, t }) => {
+  const employer = await registerUser('employer');
+  const job = await postJob(employer);
+  await reportJob(job.id);
+  const agent = await signInAgent();
+  const agentPage = await openApp(agent, await claimCasePath(agent, 'report', employer));
+  await getText(agentPage, t('moderation.review.content')).waitFor();
+  await capture(agentPage, 'moderation-case');
+  await decideReport(employer, 'suspended');
+
+  const page = await openApp(employer, `/jobs/${job.id}`);
+  await getText(page, t('moderation.sanctions.removedJob')).waitFor();
+  await capture(page, 'moderation-removed-job');
+  await getButton(page, t('moderation.sanctions.open')).click();
+  await getText(page, SANCTION_REASON).waitFor();
+  await capture(page, 'moderation-decisions');
+  await getText(page, SANCTION_REASON).click();
+  await getButton(page, t('moderation.sanctions.appeal')).waitFor();
+  await capture(page, 'moderation-decision');
+  await page.goto('/account');
+  await getText(page, t('account.suspension.title')).waitFor();
+  await capture(page, 'moderation-suspended');
+
+  const body = { subject: 'اعتراض على إيقاف الحساب', body: 'لم أطلب الدفع خارج المنصة.' };
+  await unwrapReply(employer.api.POST('/tickets', { body }));
+  await agentPage.goto(await claimCasePath(agent, 'ticket', employer));
+  await getButton(
+    agentPage,
+    t('moderation.appeal.actions.restore_content'),
+  ).scrollIntoViewIfNeeded();
+  await capture(agentPage, 'moderation-appeal');
+});
+
+test('renaming a verified account', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/settings/details');
+  await page.getByRole('textbox').first().fill('سلمى محمود');
+  await getButton(page, t('common.actions.save')).click();
+  await getText(page, t('moderation.rename.title')).waitFor();
+  await capture(page, 'moderation-rename');
+});
