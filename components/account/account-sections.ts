@@ -115,6 +115,7 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
         href: '/settings/password',
         isAvailable: (user) => user.email !== null,
       },
+      { title: 'moderation.blocked.title', icon: 'ban-outline', href: '/settings/blocked' },
     ],
   },
   {
@@ -132,6 +133,7 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
     title: 'account.sections.support',
     entries: [
       { title: 'tickets.title', icon: 'headset-outline', href: '/tickets' },
+      { title: 'moderation.sanctions.title', icon: 'shield-outline', href: '/decisions' },
       { title: 'legal.title', icon: 'document-text-outline', href: '/legal' },
     ],
   },

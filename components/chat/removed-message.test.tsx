@@ -4,7 +4,6 @@ import { invalidateResources } from '@/api/query-client';
 import { ChatScreen } from '@/components/chat/chat-screen';
 import { apiServer, http } from '@/dev/testing/api-server';
 import { CHAT_ID, createChat, createMessage, serveHistory } from '@/dev/testing/chat';
-import { serveBlockState } from '@/dev/testing/moderation';
 import { renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
 
@@ -16,7 +15,6 @@ function serveChat(revision: number, text: string) {
 }
 
 it("replaces a cached message when the chat's revision rises", async () => {
-  serveBlockState({ is_blocked: false });
   serveChat(0, 'رسالة مسيئة');
   renderScreen(<ChatScreen chatId={CHAT_ID} />);
   await screen.findByText('رسالة مسيئة');

@@ -7,6 +7,7 @@ import { JobHeaderActions } from '@/components/jobs/job-header-actions';
 import { JobBudget, JobStatusPill } from '@/components/jobs/job-labels';
 import { JobOwnerActions } from '@/components/jobs/job-owner-actions';
 import { useCategoryOptions } from '@/components/jobs/use-category-options';
+import { RemovedJobNotice } from '@/components/moderation/sanction-notices';
 import { PushPermissionPrompt } from '@/components/notifications/push-permission';
 import { JobProposalAction } from '@/components/proposals/job-proposal-action';
 import { TagList } from '@/components/ui/badges';
@@ -59,7 +60,10 @@ function JobHeading({ job }: { job: Job }) {
           {category ? `${category.label} · ${age}` : age}
         </Text>
       </Row>
-      {job.status !== 'open' && <Notice message={t(`jobs.detail.notices.${job.status}`)} />}
+      {job.is_removed && <RemovedJobNotice />}
+      {job.status !== 'open' && !job.is_removed && (
+        <Notice message={t(`jobs.detail.notices.${job.status}`)} />
+      )}
     </Column>
   );
 }

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { SaveButton } from '@/components/discovery/save-button';
 import { shareItem } from '@/components/discovery/share-item';
+import { SafetyMenu } from '@/components/moderation/safety-menu';
 import { Row } from '@/components/ui/layout';
-import { OverflowMenu, type MenuItem } from '@/components/ui/overflow-menu';
+import type { MenuItem } from '@/components/ui/overflow-menu';
 import { useOptionalUser } from '@/hooks/use-session';
 import type { Profile } from '@/repositories/profile-repository';
 
@@ -34,7 +35,7 @@ export function ProfileMenu({ profile, role }: ProfileMenuProps) {
   const actions = (
     <Row gap="none">
       {!isOwn && role === 'freelancer' && <SaveButton kind="freelancers" itemId={profile.id} />}
-      <OverflowMenu items={items} />
+      <SafetyMenu subject={{ kind: 'profile', id: profile.id }} owner={profile} items={items} />
     </Row>
   );
   return <Stack.Screen options={{ headerRight: () => actions }} />;

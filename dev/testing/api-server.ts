@@ -11,9 +11,12 @@ export const http = createOpenApiHttp<paths>({ baseUrl: TEST_API_URL });
 
 /** The in-memory API. A test adds routes with `apiServer.use(http.get('/jobs', ...))`. */
 export const apiServer = setupServer(
-  // Cards and feeds on many screens read these.
+  // Cards, feeds and menus on many screens read these.
   http.get('/saved/ids', ({ response }) => response(200).json({ jobs: [], freelancers: [] })),
   http.get('/saved-searches', ({ response }) => response(200).json([])),
+  http.get('/blocks/{user_id}', ({ response }) =>
+    response(200).json({ is_blocked: false, has_running_contract: false }),
+  ),
 );
 
 export function createErrorResponse(status: number, code: string, detail?: Partial<ErrorDetail>) {
