@@ -2,6 +2,7 @@ import { findCase, signInAgent } from '@/e2e/support/agent';
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
 import {
   createSubmittedContract,
+  createUnpaidWeek,
   fillDisputeForm,
   fillSplitRuling,
   openDisputeForm,
@@ -63,4 +64,23 @@ test('the case file', async ({ openApp, capture, t }) => {
     await control.evaluate((element) => element.scrollIntoView());
     await capture(page, `dispute-case-${tab}`);
   }
+});
+
+test('a disputed week', async ({ openApp, capture, t }) => {
+  const { employer, path } = await createUnpaidWeek();
+  const page = await openApp(employer, path);
+  await getButton(page, t('disputes.open.title')).click();
+  await fillDisputeForm(page, t);
+  await getButton(page, t('disputes.open.confirm')).click();
+  await expect(getText(page, t('disputes.notices.waiting'))).toBeVisible();
+  await page.goBack();
+  await expect(getButton(page, t('disputes.view'))).toBeVisible();
+  await capture(page, 'dispute-week');
+
+  const agent = await signInAgent();
+  const agentCase = await findCase(agent, 'dispute', employer);
+  const agentPage = await openApp(agent, `/agent/cases/${agentCase.id}`);
+  await getButton(agentPage, t('agent.claim')).click();
+  await agentPage.getByText(t('disputes.case.tabs.work'), { exact: true }).click();
+  await capture(agentPage, 'dispute-case-week');
 });

@@ -2,6 +2,7 @@ import { findCase, signInAgent } from '@/e2e/support/agent';
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
 import {
   createSubmittedContract,
+  createUnpaidWeek,
   fillDisputeForm,
   fillSplitRuling,
   openDisputeForm,
@@ -48,4 +49,21 @@ test('acceptance check 10: a 50% split nets the freelancer 135 and refunds 150',
   await expect(employerPage.getByTestId('settlement-refund')).toContainText('150.00');
   await freelancerPage.goto('/wallet');
   await expect(getBalance(freelancerPage, 'pending')).toContainText('135');
+});
+
+test('the timesheet of a disputed week reaches the agent', async ({ openApp, t }) => {
+  const { employer, path } = await createUnpaidWeek();
+  const page = await openApp(employer, path);
+  await getButton(page, t('disputes.open.title')).click();
+  await fillDisputeForm(page, t);
+  await getButton(page, t('disputes.open.confirm')).click();
+  await expect(getText(page, t('disputes.notices.waiting'))).toBeVisible();
+
+  const agent = await signInAgent();
+  const agentCase = await findCase(agent, 'dispute', employer);
+  const agentPage = await openApp(agent, `/agent/cases/${agentCase.id}`);
+  await getButton(agentPage, t('agent.claim')).click();
+  await agentPage.getByText(t('disputes.case.tabs.work'), { exact: true }).click();
+
+  await expect(getText(agentPage, 'ربط الإشعارات')).toBeVisible();
 });

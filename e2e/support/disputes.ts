@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { createActiveContract, submitMilestone } from '@/e2e/support/contracts';
 import { getButton, getInput } from '@/e2e/support/controls';
+import { createMidweekContract, renewSession } from '@/e2e/support/timesheets';
 import { unwrapReply, type TestUser } from '@/e2e/support/users';
 
 export const DESCRIPTION = 'وصلني الشعار دون دليل الألوان، والملفات المصدرية ناقصة.';
@@ -13,6 +14,16 @@ export async function createSubmittedContract() {
   const contract = await createActiveContract();
   await submitMilestone(contract.freelancer, contract.milestoneId);
   return contract;
+}
+
+/** A week of six hours at 100 SAR. */
+export async function createUnpaidWeek() {
+  const { employer, freelancer, contractId } = await createMidweekContract(360);
+  const params = { path: { contract_id: contractId } };
+  const timesheet = await unwrapReply(
+    freelancer.api.GET('/contracts/{contract_id}/timesheet', { params }),
+  );
+  return { employer: await renewSession(employer), path: `/weeks/${timesheet.current_week.id}` };
 }
 
 export function replyToDispute(user: TestUser, disputeId: string) {
