@@ -10,7 +10,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
-import { formatDate, formatMonth } from '@/i18n/dates';
+import { formatDatePattern, formatMonth } from '@/i18n/dates';
 import { getDocumentsQuery, type DocumentSummary } from '@/repositories/document-repository';
 
 export function DocumentListScreen() {
@@ -47,11 +47,12 @@ export function DocumentListScreen() {
 
 function DocumentRow({ document }: { document: DocumentSummary }) {
   const { t } = useTranslation();
+  const day = formatDatePattern(document.transacted_at, 'd MMM');
   return (
     <ListRow
       {...DOCUMENT_ICONS[document.kind]}
       title={document.job_title}
-      subtitle={`${t(`documents.kinds.${document.kind}`)} · ${formatDate(document.transacted_at)}`}
+      subtitle={`${t(`documents.kinds.${document.kind}`)} · ${day}`}
       trailing={
         <Column align="flex-end">
           <Money showsCents amount={document.total} currency={document.currency} />
