@@ -10,6 +10,7 @@ import {
 } from '@/e2e/support/privacy';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser } from '@/e2e/support/users';
+import { getBalance } from '@/e2e/support/wallet';
 
 test('my data', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('freelancer'), '/settings/my-data');
@@ -45,7 +46,7 @@ test('deleted party', async ({ openApp, advanceClock, capture, t }) => {
   await requestDeletion(employer);
   await advanceClock(GRACE_PERIOD);
   const page = await openApp(freelancer, '/wallet');
-  await expect(page.getByTestId('available-balance')).toBeVisible();
+  await expect(getBalance(page, 'available')).toBeVisible();
   await capture(page, 'privacy-deleted-party-wallet');
   await page.goto(path);
   await expect(getText(page, t('privacy.erased.name'))).toBeVisible();

@@ -29,7 +29,7 @@ def render_share_page(request: HttpRequest, title: str = "", description: str = 
 
 @require_safe
 def render_job_page(request: HttpRequest, job_id: UUID) -> HttpResponse:
-    job = get_visible_jobs(None).filter(id=job_id).first()
+    job = get_visible_jobs(None).filter(id=job_id, employer__deleted_at=None).first()
     if job is None:
         return render_share_page(request)
     return render_share_page(request, job.title, job.description)

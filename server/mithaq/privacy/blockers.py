@@ -8,7 +8,8 @@ from django.db import models
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from mithaq.accounts.models import User
-from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract, ContractStatus
+from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
+from mithaq.disputes.models import Dispute
 from mithaq.escrow.models import Payment, Refund, RefundStatus
 from mithaq.ledger.models import EscrowAccount
 from mithaq.wallet.history import list_balances
@@ -46,14 +47,26 @@ def list_contract_blockers(user: User) -> list[DeletionBlocker]:
     )
     return [
         DeletionBlocker(
-            kind=DeletionBlockerKind.DISPUTE
-            if contract.status == ContractStatus.DISPUTED
-            else DeletionBlockerKind.CONTRACT,
+            kind=DeletionBlockerKind.CONTRACT,
             link=f"/contracts/{contract.id}",
             currency=contract.currency,
             job_title=contract.job.title,
         )
         for contract in contracts.select_related("job").order_by("started_at")
+    ]
+
+
+def list_dispute_blockers(user: User) -> list[DeletionBlocker]:
+    disputes = Dispute.objects.filter(contract__in=select_party_contracts(user), resolved_at=None)
+    return [
+        DeletionBlocker(
+            kind=DeletionBlockerKind.DISPUTE,
+            link=f"/disputes/{dispute.id}",
+            currency=dispute.contract.currency,
+            amount=dispute.amount,
+            job_title=dispute.contract.job.title,
+        )
+        for dispute in disputes.select_related("contract__job").order_by("created_at")
     ]
 
 
@@ -122,6 +135,7 @@ def list_wallet_blockers(user: User) -> list[DeletionBlocker]:
 def list_deletion_blockers(user: User) -> list[DeletionBlocker]:
     return [
         *list_contract_blockers(user),
+        *list_dispute_blockers(user),
         *list_gateway_blockers(user),
         *list_withdrawal_blockers(user),
         *list_wallet_blockers(user),

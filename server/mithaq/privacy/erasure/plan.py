@@ -1,6 +1,6 @@
 """What a deletion does to each table. A test fails for a table that this module does not name."""
 
-from django.db.models import Model
+from django.db.models import F, Model
 
 from mithaq.accounts.models import Block, OneTimeCode, Session, User
 from mithaq.accounts.services.sessions import end_all_sessions
@@ -10,6 +10,7 @@ from mithaq.contracts.models import Amendment, Contract, Milestone, Submission
 from mithaq.core.models import IdempotencyRecord
 from mithaq.discovery.models import AlertedJob, SavedFreelancer, SavedJob, SavedSearch
 from mithaq.discovery.services import erase_discovery_data
+from mithaq.disputes.models import Dispute, DisputeMessage
 from mithaq.escrow.models import Payment, Refund
 from mithaq.files.models import StoredFile
 from mithaq.files.services import delete_files
@@ -18,6 +19,8 @@ from mithaq.invoices.models import BillingDetails, Document
 from mithaq.jobs.models import Job
 from mithaq.ledger.models import LedgerEntry, TransactionLabel, Wallet
 from mithaq.legal.models import EarlierAcceptance
+from mithaq.moderation.models import Report, ReportedItem, Sanction
+from mithaq.moderation.services.erasure import erase_moderation_data
 from mithaq.notifications.models import Device, Notification, NotificationSettings
 from mithaq.notifications.services import erase_notification_data
 from mithaq.privacy.erasure import account, copies, documents, open_work
@@ -42,6 +45,10 @@ ERASURE_STEPS = [
     ErasureStep([User], account.anonymize_user),
     ErasureStep([Session], lambda user: end_all_sessions(user=user)),
     ErasureStep([Notification], copies.delete_notifications_about),
+    ErasureStep([Report], copies.erase_report_snapshots),
+    ErasureStep(
+        [ReportedItem, Report, Sanction], lambda user: erase_moderation_data(user_id=user.id)
+    ),
     delete_rows(Block, owners=["blocker", "blocked"]),
     delete_rows(IdempotencyRecord, owners=["user"]),
     ErasureStep(
@@ -71,9 +78,14 @@ ERASURE_STEPS = [
     erase_columns(Submission, owners=["milestone__contract__employer"], texts=["change_reason"]),
     erase_columns(TimeEntry, owners=["freelancer"], texts=["note"]),
     erase_columns(WeekComment, owners=["author"], texts=["text"]),
+    erase_columns(Dispute, owners=CONTRACT_PARTIES, texts=["ruling"]),
+    erase_columns(DisputeMessage, owners=["author"], texts=["text"]),
+    ErasureStep([DisputeMessage], copies.erase_agent_dispute_messages),
     erase_columns(Message, owners=["sender"], text=""),
     erase_columns(ChatMember, owners=["user", "peer"], push_due_at=None),
     ErasureStep([Message], copies.erase_chat_event_titles),
+    # Makes the other member's phone drop its cached history.
+    erase_columns(Chat, owners=["members__user"], revision=F("revision") + 1),
     ErasureStep([TransactionLabel], copies.erase_wallet_labels),
     ErasureStep([Review], lambda user: erase_review_data(user_id=user.id)),
     ErasureStep([Ticket, TicketMessage], lambda user: erase_ticket_data(user_id=user.id)),
@@ -91,7 +103,6 @@ ERASURE_STEPS = [
 RETAINED_MODELS: list[type[Model]] = [
     AlertedJob,
     AuditRecord,
-    Chat,
     Document,
     EarlierAcceptance,
     LedgerEntry,

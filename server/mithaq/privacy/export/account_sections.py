@@ -2,6 +2,7 @@ from mithaq.accounts.models import Block, Session, User
 from mithaq.discovery.models import SavedFreelancer, SavedJob, SavedSearch
 from mithaq.files.models import StoredFile
 from mithaq.legal.models import EarlierAcceptance
+from mithaq.moderation.models import Report, Sanction
 from mithaq.notifications.models import Device, Notification, NotificationSettings
 from mithaq.privacy.export.section import ExportSection
 from mithaq.profiles.models import Avatar, EmployerProfile, FreelancerProfile, PortfolioItem
@@ -61,5 +62,12 @@ ACCOUNT_SECTIONS = [
         ["user"],
         "created_at search category_id employer_id budget_type currency budget_min budget_max "
         "posted_within_days sends_alerts",
+    ),
+    ExportSection("sent_reports", Report, ["reporter"], "created_at item__kind reason note"),
+    ExportSection(
+        "sanctions",
+        Sanction,
+        ["item__owner"],
+        "created_at item__kind item__outcome reason content_restored_at suspension_lifted_at",
     ),
 ]

@@ -13,6 +13,7 @@ from mithaq.audit.models import AuditRecord, Case
 from mithaq.chat.models import Chat
 from mithaq.core.models import IdempotencyRecord
 from mithaq.discovery.models import AlertedJob
+from mithaq.moderation.models import ReportedItem
 from mithaq.privacy.export.account_sections import ACCOUNT_SECTIONS
 from mithaq.privacy.export.money_sections import MONEY_SECTIONS
 from mithaq.privacy.export.work_sections import WORK_SECTIONS
@@ -32,6 +33,7 @@ UNEXPORTED_MODELS: list[type[Model]] = [
     IdempotencyRecord,
     ManualTransfer,
     OneTimeCode,
+    ReportedItem,
     ReviewReminder,
     # Its time and note become a time entry.
     Timer,

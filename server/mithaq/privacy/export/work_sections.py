@@ -2,6 +2,7 @@ from django.db.models import Q
 
 from mithaq.chat.models import ChatMember, Message
 from mithaq.contracts.models import Amendment, Contract, Milestone, Submission
+from mithaq.disputes.models import Dispute, DisputeMessage
 from mithaq.jobs.models import Job
 from mithaq.privacy.export.section import ExportSection
 from mithaq.privacy.ownership import CONTRACT_PARTIES
@@ -103,4 +104,12 @@ WORK_SECTIONS = [
         "time_entries", TimeEntry, ["freelancer"], "created_at week_id start end note is_manual"
     ),
     ExportSection("week_comments", WeekComment, ["author"], "created_at week_id text"),
+    ExportSection(
+        "disputes",
+        Dispute,
+        CONTRACT_PARTIES,
+        "id created_at contract_id opened_by_id reason amount resolved_at percent_to_freelancer "
+        "ruling",
+    ),
+    ExportSection("dispute_messages", DisputeMessage, ["author"], "created_at dispute_id text"),
 ]

@@ -22,6 +22,7 @@ from mithaq.invoices.billing import save_billing_details
 from mithaq.invoices.tasks import issue_due_documents
 from mithaq.jobs.filters import JobFilters
 from mithaq.legal.acceptance import accept_terms
+from mithaq.moderation.services.reports import decide_report, submit_report
 from mithaq.notifications.devices import register_device
 from mithaq.notifications.services import update_notification_settings
 from mithaq.privacy.tests.markers import get_marker, mark_text, upload_file, upload_image
@@ -87,6 +88,24 @@ def add_saved_items(user, other_user):
     save_search(user=user, filters=JobFilters(search=mark_text(user, "search")))
 
 
+def add_reports(reporter, owner, agent):
+    """The message is taken down, the other two reports are dismissed, and the job's stays open."""
+    message = owner.messages.filter(chat__proposal__job__employer=reporter).earliest("created_at")
+    subjects = [
+        ("message", message, "taken_down"),
+        ("review", owner.written_reviews.get(target_role="employer"), "dismissed"),
+        ("profile", owner, "dismissed"),
+        ("job", owner.jobs.get(status="open"), None),
+    ]
+    for kind, subject, outcome in subjects:
+        note = mark_text(reporter, "report")
+        submit_report(reporter=reporter, kind=kind, object_id=subject.id, reason="spam", note=note)
+        if outcome:
+            case = claim_subject_case(agent, owner.reported_items.get(object_id=subject.id))
+            reason = mark_text(owner, "decision")
+            decide_report(agent=agent, case_id=case.id, outcome=outcome, reason=reason)
+
+
 def add_identity_image(user):
     store_identity_image(user_id=user.id, side="front", source=BytesIO(create_image_bytes()))
 
@@ -133,6 +152,8 @@ def create_history(clock):
     issue_due_documents()
     add_saved_items(user, other_user)
     add_saved_items(other_user, user)
+    add_reports(user, other_user, agent)
+    add_reports(other_user, user, agent)
 
     update_user(user=user, verify_status="rejected")
     add_identity_image(user)

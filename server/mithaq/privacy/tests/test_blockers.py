@@ -4,7 +4,8 @@ from dev.backends.payout import TRANSFER_DURATION
 from dev.fake_gateway.cards import FakeCard
 from mithaq.accounts.services.users import update_user
 from mithaq.contracts.services.settlement import end_contract
-from mithaq.contracts.tests.builders import create_funded_milestone, dispute_milestone
+from mithaq.contracts.tests.builders import create_funded_milestone
+from mithaq.disputes.tests.builders import create_dispute
 from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.settlement import abandon_payment
 from mithaq.escrow.tasks.payments import send_due_refunds
@@ -45,7 +46,6 @@ def add_unsettled_withdrawal(user):
 BLOCKER_CASES = [
     ("contract", lambda user: create_funded_contract(freelancer=user)),
     ("contract", lambda user: create_funded_contract(job__employer=user)),
-    ("dispute", lambda user: dispute_milestone(create_funded_milestone(freelancer=user))),
     ("payment", add_abandoned_payment),
     ("refund", add_pending_refund),
     ("withdrawal", add_unsettled_withdrawal),
@@ -70,6 +70,14 @@ def test_blocker_delays_the_deletion(user, run_deletion, kind, add_blocker):
     run_deletion(user)
 
     assert user.deleted_at is None
+
+
+def test_open_dispute_is_listed_after_its_contract(user):
+    dispute = create_dispute(create_funded_milestone(freelancer=user))
+
+    links = [blocker.link for blocker in list_deletion_blockers(user)]
+
+    assert links == [f"/contracts/{dispute.contract_id}", f"/disputes/{dispute.id}"]
 
 
 def test_each_currency_links_to_its_own_withdrawal(user, create_client):

@@ -13,6 +13,7 @@ from mithaq.contracts.models import Contract, ContractStatus
 from mithaq.contracts.services.settlement import end_contract
 from mithaq.contracts.tests.builders import create_submitted_milestone
 from mithaq.core.erased_texts import ERASED_NAME
+from mithaq.disputes.models import Dispute
 from mithaq.escrow.reconciliation import find_discrepancies
 from mithaq.escrow.services.release import approve_milestone
 from mithaq.escrow.tests.builders import pay_hire
@@ -74,6 +75,7 @@ def test_other_party_keeps_what_they_wrote(history, run_deletion):
     assert owned_paths <= list_stored_paths()
     assert find_columns(get_marker(history.other_user)) >= {
         "Amendment.reason",
+        "DisputeMessage.text",
         "FreelancerProfile.bio",
         "Job.description",
         "Message.text",
@@ -96,6 +98,7 @@ def test_other_partys_screens_still_load(history, run_deletion, create_client):
         "/wallet/entries?currency=SAR",
         *(f"/dashboard?role={role}" for role in ("employer", "freelancer")),
         *(f"/contracts?role={role}" for role in ("employer", "freelancer")),
+        *(f"/disputes/{dispute.id}" for dispute in Dispute.objects.all()),
         *(f"/chats/{chat.id}/messages" for chat in Chat.objects.all()),
     ]
     for contract in Contract.objects.all():
@@ -131,6 +134,15 @@ def test_open_job_closes_and_its_proposals_are_declined(user, run_deletion):
 
     proposal.refresh_from_db()
     assert (proposal.job.status, proposal.status) == (JobStatus.CLOSED, ProposalStatus.DECLINED)
+
+
+def test_shared_link_of_an_erased_job_is_unavailable(user, run_deletion, client):
+    path = f"/share/jobs/{ProposalFactory(job__employer=user).job_id}"
+    assert client.get(path).status_code == 200
+
+    run_deletion(user)
+
+    assert client.get(path).status_code == 404
 
 
 def test_submitted_proposal_is_withdrawn(user, run_deletion):

@@ -27,6 +27,7 @@ def test_other_partys_texts_appear_only_in_what_was_addressed_to_the_user(histor
 
     assert {name for name, rows in document.items() if marker in json.dumps(rows)} == {
         "contracts",
+        "disputes",
         "documents",
         "milestones",
         "received_invitations",

@@ -7,6 +7,7 @@ from uuid import uuid4
 from django.conf import settings
 from django.utils import timezone
 
+from mithaq.audit.tests.factories import claim_subject_case
 from mithaq.chat.services import notify_unread_message, open_chat, send_message
 from mithaq.contracts.services.amendments import (
     accept_amendment,
@@ -16,6 +17,12 @@ from mithaq.contracts.services.amendments import (
 from mithaq.contracts.services.delivery import request_changes, submit_work
 from mithaq.contracts.services.settlement import end_contract
 from mithaq.core.business_time import get_business_date
+from mithaq.disputes.services import (
+    add_agent_message,
+    add_statement,
+    open_milestone_dispute,
+    resolve_dispute,
+)
 from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.release import approve_milestone
 from mithaq.escrow.tasks.payments import send_due_refunds
@@ -112,6 +119,23 @@ def deliver_milestone(milestone):
     approve_milestone(user=employer, milestone_id=milestone.id)
 
 
+def add_dispute(milestone, agent):
+    employer, freelancer = milestone.contract.employer, milestone.contract.freelancer
+    dispute = open_milestone_dispute(
+        user=employer,
+        milestone_id=milestone.id,
+        reason="quality",
+        description=mark_text(employer, "complaint"),
+        file_ids=[upload_file(employer)],
+    )
+    reply, file_ids = mark_text(freelancer, "statement"), [upload_file(freelancer)]
+    add_statement(user=freelancer, dispute_id=dispute.id, text=reply, file_ids=file_ids)
+    case_id = claim_subject_case(agent, dispute).id
+    agent_text = f"{employer.name} and {freelancer.name}"
+    add_agent_message(agent=agent, case_id=case_id, text=agent_text)
+    resolve_dispute(agent=agent, case_id=case_id, percent_to_freelancer=50, ruling=agent_text)
+
+
 def add_hourly_contract(employer, freelancer, clock):
     terms = ProposalTerms(
         cover_letter=mark_text(freelancer, "letter"), hourly_rate=Decimal(100), weekly_limit_hours=5
@@ -138,11 +162,13 @@ def add_work_history(*, employer, freelancer, agent, clock):
     proposal = send_proposal(employer, freelancer)
     add_chat(proposal, clock)
     contract = hire_and_fund(proposal)
-    paid_milestone, refunded_milestone, _ = contract.milestones.all()
+    paid_milestone, refunded_milestone, disputed_milestone = contract.milestones.all()
     add_amendments(contract, paid_milestone)
     deliver_milestone(paid_milestone)
     fund_milestone(refunded_milestone)
     refund_milestone(user=freelancer, milestone_id=refunded_milestone.id)
+    fund_milestone(disputed_milestone)
+    add_dispute(disputed_milestone, agent)
     end_contract(user=employer, contract_id=contract.id)
     for author in (employer, freelancer):
         comment = mark_text(author, "review")
