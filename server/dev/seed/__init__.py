@@ -12,6 +12,7 @@ from dev.seed.legal import seed_outdated_acceptance
 from dev.seed.moderation import seed_moderation
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import seed_people
+from dev.seed.privacy import seed_pending_deletion
 from dev.seed.profiles import seed_profiles
 from dev.seed.proposals import seed_proposals
 from dev.seed.reviews import seed_reviews
@@ -36,5 +37,6 @@ def seed_marketplace() -> None:
     seed_moderation()
     seed_documents()
     seed_outdated_acceptance()
+    seed_pending_deletion()
     # Last, since it settles the notifications that the calls above caused.
     seed_notifications()
