@@ -6,11 +6,10 @@ import type { Schema } from 'yup';
 
 import { MilestoneTerms } from '@/components/contracts/milestone-terms';
 import { Card } from '@/components/ui/card';
-import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { QueryView } from '@/components/ui/query-view';
-import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, NotFoundState } from '@/components/ui/state-message';
-import { showSuccessToast } from '@/components/ui/toast';
+import { Screen } from '@/components/ui/screen';
+import { ScreenForm } from '@/components/ui/screen-form';
+import { NotFoundState } from '@/components/ui/state-message';
 import {
   getContractQuery,
   type Contract,
@@ -33,30 +32,19 @@ type FormOptions<Values> = {
 export function ContractFormScreen<Values extends FormikValues>({
   contractId,
   strings,
-  onSubmit,
   children,
   ...formProps
 }: FormOptions<Values> & { children: (contract: Contract) => ReactNode }) {
   const query = useQuery(getContractQuery(contractId));
-
-  async function submitValues(values: Values) {
-    await onSubmit(values);
-    showSuccessToast(strings.success);
-    navigateBack();
-  }
 
   return (
     <Screen>
       <Stack.Screen options={{ title: strings.title }} />
       <QueryView query={query}>
         {(contract) => (
-          <Form {...formProps} onSubmit={submitValues}>
-            <DiscardGuard />
-            <ScrollBody>{children(contract)}</ScrollBody>
-            <Footer>
-              <SubmitButton label={strings.action} />
-            </Footer>
-          </Form>
+          <ScreenForm {...formProps} strings={strings}>
+            {children(contract)}
+          </ScreenForm>
         )}
       </QueryView>
     </Screen>

@@ -11,11 +11,11 @@ import {
   EntryFields,
   MAX_NOTE_LENGTH,
 } from '@/components/timesheets/entry-fields';
-import { TimesheetForm } from '@/components/timesheets/timesheet-form';
 import { FormDateField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { ScreenForm } from '@/components/ui/screen-form';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { formatIsoDate } from '@/i18n/dates';
 import { formatMinutes } from '@/i18n/durations';
@@ -68,7 +68,7 @@ function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
   }
 
   return (
-    <TimesheetForm
+    <ScreenForm
       strings={t('timesheets.form.add', { returnObjects: true })}
       initialValues={initialValues}
       validationSchema={ENTRY_SCHEMA}
@@ -87,6 +87,6 @@ function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
           time: formatMinutes(timesheet.remaining_minutes),
         })}
       />
-    </TimesheetForm>
+    </ScreenForm>
   );
 }

@@ -10,7 +10,6 @@ import {
   EntryFields,
   MAX_NOTE_LENGTH,
 } from '@/components/timesheets/entry-fields';
-import { TimesheetForm } from '@/components/timesheets/timesheet-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -18,6 +17,7 @@ import { SummaryRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { ScreenForm } from '@/components/ui/screen-form';
 import { navigateBack, NotFoundState } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -58,7 +58,7 @@ function EditEntryForm({ storedEntry }: { storedEntry: WeekEntry | undefined }) 
   if (!entry) return <NotFoundState />;
 
   return (
-    <TimesheetForm
+    <ScreenForm
       strings={t('timesheets.form.edit', { returnObjects: true })}
       initialValues={{
         hours: String(Math.floor(entry.minutes / 60)),
@@ -78,7 +78,7 @@ function EditEntryForm({ storedEntry }: { storedEntry: WeekEntry | undefined }) 
       <EntryFields isNoteOptional />
       <Notice message={t('timesheets.form.reduceOnly')} />
       <DeleteEntryButton entry={entry} />
-    </TimesheetForm>
+    </ScreenForm>
   );
 }
 

@@ -8,6 +8,7 @@ import { pressButton } from '@/dev/testing/controls';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { RUNNING_TIMER, serveTimer, serveTimesheet } from '@/dev/testing/timesheets';
 import { i18n } from '@/i18n';
+import * as durations from '@/i18n/durations';
 
 function renderTimesheet(...overrides: Parameters<typeof serveTimesheet>) {
   serveTimesheet(...overrides);
@@ -24,6 +25,17 @@ it("adds the running timer to the week's progress", async () => {
   renderTimesheet({ timer: RUNNING_TIMER });
 
   expect(await screen.findByText(/7:45.* من 10 ساعات/)).toBeVisible();
+});
+
+it('re-renders neither the progress nor the entries on a tick', async () => {
+  renderTimesheet({ timer: RUNNING_TIMER });
+  const firstReading = await screen.findByText(/01:15:4\d/);
+  const firstText = String(firstReading.props.children);
+  const formatMinutes = jest.spyOn(durations, 'formatMinutes');
+
+  await waitFor(() => expect(screen.queryByText(firstText)).toBeNull(), { timeout: 5000 });
+
+  expect(formatMinutes).not.toHaveBeenCalled();
 });
 
 it('stops counting at the deadline of the timer', async () => {

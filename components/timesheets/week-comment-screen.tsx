@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { MAX_REASON_LENGTH } from '@/components/contracts/contract-form';
-import { TimesheetForm } from '@/components/timesheets/timesheet-form';
 import { WeekTotals, WeekComments } from '@/components/timesheets/week-details';
 import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { ScreenForm } from '@/components/ui/screen-form';
 import { createTextRule } from '@/i18n/validation';
 import { commentOnWeek, getWeekQuery } from '@/repositories/timesheet-repository';
 
@@ -25,7 +25,7 @@ export function WeekCommentScreen({ weekId, kind }: { weekId: string; kind: 'que
       <Stack.Screen options={{ title: strings.title }} />
       <QueryView query={query}>
         {(week) => (
-          <TimesheetForm
+          <ScreenForm
             strings={strings}
             initialValues={{ text: '' }}
             validationSchema={COMMENT_SCHEMA}
@@ -39,7 +39,7 @@ export function WeekCommentScreen({ weekId, kind }: { weekId: string; kind: 'que
               characterLimit={MAX_REASON_LENGTH}
             />
             <Notice message={t(`timesheets.${kind}.notice`)} />
-          </TimesheetForm>
+          </ScreenForm>
         )}
       </QueryView>
     </Screen>

@@ -114,7 +114,8 @@ def _log_until(contract: Contract, timer: Timer, end: datetime) -> None:
         if minutes := count_minutes(part_start, part_end):
             record_entry(
                 contract=contract,
-                start=part_start,
+                # Whole minutes, so that a manual entry can start at the displayed end.
+                start=part_start.replace(second=0, microsecond=0),
                 minutes=minutes,
                 note=timer.note,
                 is_manual=False,

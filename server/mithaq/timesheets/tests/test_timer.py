@@ -38,6 +38,18 @@ def test_stopping_logs_whole_minutes(contract, freelancer_client, move_clock):
     assert (entry.minutes, entry.note, entry.is_manual) == (75, "Tracking screen", False)
 
 
+def test_manual_entry_may_start_on_minute_that_timer_ended(contract, freelancer_client, move_clock):
+    move_clock(WEDNESDAY + timedelta(seconds=20))
+    start_contract_timer(contract)
+    move_clock(WEDNESDAY + timedelta(hours=1, seconds=30))
+    freelancer_client.post(f"/contracts/{contract.id}/stop-timer")
+    move_clock(WEDNESDAY + timedelta(hours=2))
+
+    log_time(contract, 30, WEDNESDAY + timedelta(hours=1))
+
+    assert list_week_minutes(contract) == [90]
+
+
 def test_stopping_within_a_minute_logs_nothing(contract, freelancer_client):
     start_contract_timer(contract)
 

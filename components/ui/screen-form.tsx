@@ -7,7 +7,7 @@ import { Footer, ScrollBody } from '@/components/ui/screen';
 import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 
-type TimesheetFormProps<Values> = PropsWithChildren<{
+type ScreenFormProps<Values> = PropsWithChildren<{
   strings: { action: string; success: string };
   initialValues: Values;
   validationSchema: Schema;
@@ -15,12 +15,12 @@ type TimesheetFormProps<Values> = PropsWithChildren<{
 }>;
 
 /** The body and footer of a form screen. It goes back after a successful submit. */
-export function TimesheetForm<Values extends FormikValues>({
+export function ScreenForm<Values extends FormikValues>({
   strings,
   onSubmit,
   children,
   ...formProps
-}: TimesheetFormProps<Values>) {
+}: ScreenFormProps<Values>) {
   async function submitValues(values: Values) {
     await onSubmit(values);
     showSuccessToast(strings.success);
