@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
-import { invalidateResources, writeResources } from '@/api/query-client';
+import { invalidateResources, queryClient, writeResources } from '@/api/query-client';
 import { unwrapReply } from '@/api/transport';
 import type { Schemas } from '@/api/types';
 import type { JobFilters } from '@/repositories/job-repository';
@@ -18,7 +18,9 @@ export function getSavedSearchesQuery() {
   });
 }
 
-export function saveSearch(body: JobFilters) {
+export async function saveSearch(body: JobFilters) {
+  // Invalidation does not restart a first fetch, whose reply would lack this search.
+  await queryClient.cancelQueries(getSavedSearchesQuery());
   return writeResources(RESOURCES, unwrapReply(api.POST('/saved-searches', { body })));
 }
 

@@ -19,7 +19,7 @@ function pressSave() {
 beforeEach(serveCategories);
 
 it('asks for the push permission after a save', async () => {
-  jest.spyOn(getAdapters().push, 'getPermission').mockResolvedValue('undetermined');
+  jest.mocked(getAdapters().push.getPermission).mockResolvedValue('undetermined');
   apiServer.use(
     http.post('/saved-searches', ({ response }) => {
       serveSavedSearches([search]);

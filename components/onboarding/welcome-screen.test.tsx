@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { Href } from 'expo-router';
 import { I18nManager } from 'react-native';
 
 import { layoutDirection } from '@/adapters/device/layout-direction';
@@ -14,10 +15,10 @@ jest.spyOn(I18nManager, 'forceRTL');
 const ARABIC = { choice: 'العربية', startLabel: 'ابدأ الآن', isRtl: true };
 const ENGLISH = { choice: 'English', startLabel: 'Get started', isRtl: false };
 
-function renderOnPhone({ isRtl }: { isRtl: boolean }) {
+function renderOnPhone({ isRtl }: { isRtl: boolean }, linkedRoute?: Href) {
   jest.replaceProperty(I18nManager, 'isRTL', isRtl);
   setAdapters({ ...getAdapters(), layoutDirection: { ...layoutDirection, reloadApp } });
-  renderScreen(<WelcomeScreen />, { user: null });
+  renderScreen(<WelcomeScreen linkedRoute={linkedRoute} />, { user: null });
 }
 
 async function startInLanguage({ choice, startLabel }: typeof ARABIC) {
@@ -26,6 +27,14 @@ async function startInLanguage({ choice, startLabel }: typeof ARABIC) {
 }
 
 beforeEach(() => jest.clearAllMocks());
+
+it('resumes on the route of a link after the reload', async () => {
+  renderOnPhone(ENGLISH, '/jobs/job-1');
+
+  await startInLanguage({ ...ARABIC, startLabel: 'متابعة' });
+
+  expect(await takeResumeRoute()).toBe('/jobs/job-1');
+});
 
 it('preselects Arabic on an English phone', () => {
   renderOnPhone(ENGLISH);
