@@ -5,7 +5,11 @@ import type { Page } from '@playwright/test';
 import { getButton, getText } from '@/e2e/support/controls';
 import { getSentMessages } from '@/e2e/support/dev-server';
 import { postJob } from '@/e2e/support/jobs';
-import { restartWithPushPermission, waitForMessage, waitForPushRegistration } from '@/e2e/support/push';
+import {
+  restartWithPushPermission,
+  waitForMessage,
+  waitForPushRegistration,
+} from '@/e2e/support/push';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, unwrapReply } from '@/e2e/support/users';
 
