@@ -20,7 +20,7 @@ test('saved jobs and searches', async ({ openApp, capture, t }) => {
   await capture(page, 'discovery-search');
 
   await page.getByRole('button', { name: JOB_TITLE }).first().click();
-  await getButton(page, t('discovery.share')).waitFor();
+  await getButton(page, t('common.actions.more')).waitFor();
   await capture(page, 'discovery-job-detail');
   await page.goto(`${API_URL}/share${new URL(page.url()).pathname}`);
   await capture(page, 'discovery-share-page');

@@ -103,7 +103,8 @@ test('"for you" asks for skills, then lists the jobs that need them', async ({ o
 test('a shared link opens the job on a first launch', async ({ openApp, t }) => {
   const job = await postJob(await registerUser('employer'), { title: 'شعار <b>لمقهى</b> مختص' });
   const sender = await openApp(null, `/jobs/${job.id}`);
-  await getButton(sender, t('discovery.share')).click();
+  await getButton(sender, t('common.actions.more')).click();
+  await getText(sender, t('discovery.share')).click();
 
   await sender.goto(await readSharedLink(sender));
   await expect(sender.getByRole('heading', { name: job.title })).toBeVisible();

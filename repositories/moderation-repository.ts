@@ -17,7 +17,15 @@ export type CaseReport = Schemas['CaseReport'];
 export type Sanction = Schemas['Sanction'];
 export type SanctionReversal = Sanction['reversals'][number];
 
-const BLOCK_RESOURCES = ['blocks', 'chats', 'jobs', 'freelancers', 'proposals', 'invitations'];
+const BLOCK_RESOURCES = [
+  'blocks',
+  'chats',
+  'jobs',
+  'saved',
+  'freelancers',
+  'proposals',
+  'invitations',
+];
 
 export function submitReport(body: ReportInput) {
   return unwrapReply(api.POST('/reports', { body }));

@@ -29,7 +29,7 @@ export const FreelancerCard = memo(function FreelancerCard({ freelancer }: Freel
         <Row gap="md">
           <Avatar person={freelancer} />
           <Column grows>
-            <Row justify="space-between" style={styles.name}>
+            <Row justify="space-between" gap="xs" wraps style={styles.name}>
               <PersonName person={freelancer} />
               <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
             </Row>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { SaveButton } from '@/components/discovery/save-button';
-import { shareItem } from '@/components/discovery/share-item';
+import { createShareItem } from '@/components/discovery/share-item';
 import { SafetyMenu } from '@/components/moderation/safety-menu';
 import { Row } from '@/components/ui/layout';
-import type { MenuItem } from '@/components/ui/overflow-menu';
 import { useOptionalUser } from '@/hooks/use-session';
 import type { Profile } from '@/repositories/profile-repository';
 
@@ -16,13 +15,7 @@ type ProfileMenuProps = { profile: Profile; role: Schemas['Role'] };
 export function ProfileMenu({ profile, role }: ProfileMenuProps) {
   const { t } = useTranslation();
   const isOwn = useOptionalUser()?.id === profile.id;
-  const items: MenuItem[] = [
-    {
-      title: t('discovery.share'),
-      icon: 'share-social-outline',
-      onPress: () => shareItem(profile.name, `/${role}s/${profile.id}`),
-    },
-  ];
+  const items = [createShareItem(profile.name, `/${role}s/${profile.id}`)];
 
   if (isOwn && role === 'freelancer') {
     items.push({
