@@ -12,6 +12,7 @@ from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import Job, JobStatus
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.services import notify_user, notify_users
+from mithaq.profiles.job_counts import lock_employer_profile
 from mithaq.proposals import notification_types
 from mithaq.proposals.errors import (
     DuplicateInvitationError,
@@ -27,6 +28,8 @@ from mithaq.proposals.models import Invitation, InvitationStatus
 @transaction.atomic
 def invite_freelancer(*, job_id: UUID, freelancer: User, message: str = "") -> None:
     job = lock_job(job_id)
+    # The daily limit spans jobs, so the job's lock alone does not cover it.
+    lock_employer_profile(job.employer_id)
     check_can_invite(job=job, freelancer=freelancer)
     job.invitations.create(freelancer=freelancer, message=message, status=InvitationStatus.QUEUED)
     send_queued_invitations(job.id)

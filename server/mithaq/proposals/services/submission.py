@@ -5,6 +5,7 @@ from uuid import UUID
 from django.conf import settings
 from django.db import transaction
 
+from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import User
 from mithaq.accounts.services.blocks import require_no_block
 from mithaq.accounts.services.standing import require_good_standing
@@ -21,6 +22,8 @@ from mithaq.proposals.terms import ProposalTerms, validate_terms
 
 @transaction.atomic
 def submit_proposal(*, job_id: UUID, freelancer: User, terms: ProposalTerms) -> Proposal:
+    # The daily limit spans jobs, so the job's lock alone does not cover it.
+    lock_user(freelancer.id)
     job = lock_job(job_id)
     check_can_propose(job=job, freelancer=freelancer)
     proposal = Proposal(job=job, freelancer=freelancer, commission_rate=settings.COMMISSION_RATE)

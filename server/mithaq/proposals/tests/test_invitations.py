@@ -1,10 +1,14 @@
+from functools import partial
+
 import pytest
 
 from mithaq.accounts.tests.factories import UserFactory
-from mithaq.core.tests.support import get_error
+from mithaq.core.tests.support import get_error, run_concurrently
 from mithaq.jobs.models import JobStatus
 from mithaq.jobs.tests.factories import JobFactory
+from mithaq.proposals.errors import InvitationLimitError
 from mithaq.proposals.models import InvitationStatus
+from mithaq.proposals.services.invitations import invite_freelancer
 from mithaq.proposals.tasks import send_invitations_of_published_jobs
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
 from mithaq.proposals.tests.support import build_fixed_body, get_notification_types, get_result_ids
@@ -126,3 +130,15 @@ def test_invitable_jobs_mark_an_existing_invitation(create_client, user, job):
     response = create_client(user).get(f"/invitations/jobs?freelancer_id={freelancer.id}")
 
     assert [row["is_invited"] for row in response.json()["results"]] == [False, True]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_daily_limit_holds_across_concurrent_jobs(user, settings):
+    settings.MAX_INVITATIONS_PER_DAY = 1
+    jobs = JobFactory.create_batch(2, employer=UserFactory())
+
+    results = run_concurrently(
+        *(partial(invite_freelancer, job_id=job.id, freelancer=user) for job in jobs)
+    )
+
+    assert sum(isinstance(result, InvitationLimitError) for result in results) == 1

@@ -9,7 +9,7 @@ from django.utils import timezone
 from mithaq.core.tests.support import get_error, run_concurrently
 from mithaq.jobs.models import BudgetType, JobStatus
 from mithaq.jobs.tests.factories import JobFactory
-from mithaq.proposals.errors import DuplicateProposalError
+from mithaq.proposals.errors import DuplicateProposalError, ProposalLimitError
 from mithaq.proposals.models import Proposal, ProposalStatus
 from mithaq.proposals.services.submission import submit_proposal
 from mithaq.proposals.tests.factories import ProposalFactory
@@ -125,6 +125,16 @@ def test_concurrent_submissions_create_one_proposal(user):
     results = run_concurrently(submit, submit)
 
     assert {type(result) for result in results} == {Proposal, DuplicateProposalError}
+
+
+@pytest.mark.django_db(transaction=True)
+def test_daily_limit_holds_across_concurrent_jobs(user, settings):
+    settings.MAX_PROPOSALS_PER_DAY = 1
+    submit = partial(submit_proposal, freelancer=user, terms=build_terms())
+
+    results = run_concurrently(*(partial(submit, job_id=JobFactory().id) for _ in range(2)))
+
+    assert {type(result) for result in results} == {Proposal, ProposalLimitError}
 
 
 def test_proposal_for_own_job_is_refused(send_proposal, user):
