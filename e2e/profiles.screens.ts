@@ -16,7 +16,7 @@ test('directory and freelancer profile', async ({ openApp, capture, t }) => {
   await getText(page, 'سلمى الحربي').click();
   await getButton(page, t('profiles.freelancer.invite')).waitFor();
   await capture(page, 'profiles-freelancer');
-  await getText(page, t('reviews.title')).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: t('reviews.title') }).scrollIntoViewIfNeeded();
   await capture(page, 'profiles-freelancer-about');
 
   await getButton(page, 'هوية محمصة «سَمرة»').click();
