@@ -11,7 +11,12 @@ import {
   selectMenuItem,
 } from '@/e2e/support/moderation';
 import { test } from '@/e2e/support/test';
-import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
+import {
+  createIdempotencyHeader,
+  registerUser,
+  signInUser,
+  unwrapReply,
+} from '@/e2e/support/users';
 
 test('report and block from a chat', async ({ openApp, capture, t }) => {
   const { employer, freelancer, chatPath } = await createChat();
@@ -76,7 +81,9 @@ test('suspension and appeal', async ({ openApp, capture, t }) => {
   await capture(page, 'moderation-suspended');
 
   const body = { subject: 'اعتراض على إيقاف الحساب', body: 'لم أطلب الدفع خارج المنصة.' };
-  await unwrapReply(employer.api.POST('/tickets', { body }));
+  await unwrapReply(
+    employer.api.POST('/tickets', { params: { header: createIdempotencyHeader() }, body }),
+  );
   await agentPage.goto(await claimCasePath(agent, 'ticket', employer));
   await getButton(
     agentPage,
@@ -91,4 +98,17 @@ test('renaming a verified account', async ({ openApp, capture, t }) => {
   await getButton(page, t('common.actions.save')).click();
   await getText(page, t('moderation.rename.title')).waitFor();
   await capture(page, 'moderation-rename');
+});
+
+test('removed profile', async ({ openApp, capture, t }) => {
+  const [owner, reporter] = await Promise.all([
+    registerUser('freelancer'),
+    registerUser('employer'),
+  ]);
+  const body = { kind: 'profile', object_id: owner.id, reason: 'spam' } as const;
+  await unwrapReply(reporter.api.POST('/reports', { body }));
+  await decideReport(owner, 'taken_down');
+  const page = await openApp(reporter, `/freelancers/${owner.id}`);
+  await getButton(page, t('common.actions.more')).waitFor();
+  await capture(page, 'moderation-removed-profile');
 });

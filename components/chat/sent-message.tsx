@@ -5,6 +5,9 @@ import { Bubble, getBubbleColors } from '@/components/chat/bubble';
 import { ContractEventPill } from '@/components/chat/contract-event';
 import { FileAttachment, ImageAttachment } from '@/components/chat/message-attachment';
 import type { DeliveryStatus } from '@/components/chat/timeline';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import type { Message } from '@/repositories/message-repository';
 
 type SentMessageProps = { message: Message; status: DeliveryStatus | null };
@@ -14,7 +17,19 @@ export const SentMessage = memo(function SentMessage({ message, status }: SentMe
   const { event, text, attachment, created_at: time } = message;
   if (event) return <ContractEventPill event={event} />;
   if (!attachment) {
-    return <Bubble text={text || t('chat.thread.removedContent')} time={time} status={status} />;
+    const color = getBubbleColors(status).secondary;
+    return (
+      <Bubble text={text} time={time} status={status}>
+        {text === '' && (
+          <Row gap="xs">
+            <Icon name="ban-outline" size="sm" color={color} />
+            <Text variant="detail" color={color}>
+              {t('chat.thread.removedContent')}
+            </Text>
+          </Row>
+        )}
+      </Bubble>
+    );
   }
 
   const hasImage = attachment.thumbnail_url !== null;

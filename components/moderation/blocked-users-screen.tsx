@@ -7,6 +7,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Avatar } from '@/components/ui/person';
 import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
+import { formatDate } from '@/i18n/dates';
 import { getBlocksQuery } from '@/repositories/moderation-repository';
 
 export function BlockedUsersScreen() {
@@ -17,11 +18,11 @@ export function BlockedUsersScreen() {
       <PagedList
         query={query}
         layout="rows"
-        renderItem={({ user, created_at: date }) => (
+        renderItem={({ user, created_at }) => (
           <ListRow
             leading={<Avatar person={user} size="sm" />}
             title={user.name}
-            subtitle={t('moderation.blocked.since', { date })}
+            subtitle={t('moderation.blocked.since', { date: formatDate(created_at) })}
             // The list recycles rows, and the key keeps an open sheet from passing to another user.
             trailing={<UnblockButton key={user.id} user={user} isCompact />}
           />

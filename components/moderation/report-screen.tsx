@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import type { ReportSubject } from '@/components/moderation/open-report';
+import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
 import { Choice } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
@@ -61,13 +62,17 @@ function ReportForm({ kind, id }: ReportSubject) {
 
   if (isSent) {
     return (
-      <StateMessage
-        icon="shield-checkmark"
-        tone="success"
-        title={t('moderation.report.sentTitle')}
-        message={t('moderation.report.sentBody')}
-        action={{ label: t('moderation.report.done'), onPress: navigateBack }}
-      />
+      <>
+        <StateMessage
+          icon="shield-checkmark"
+          tone="success"
+          title={t('moderation.report.sentTitle')}
+          message={t('moderation.report.sentBody')}
+        />
+        <Footer>
+          <Button label={t('moderation.report.done')} onPress={navigateBack} />
+        </Footer>
+      </>
     );
   }
 

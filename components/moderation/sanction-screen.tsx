@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { Text, UserText } from '@/components/ui/text';
+import { formatDate } from '@/i18n/dates';
 import { getSanctionQuery, type Sanction } from '@/repositories/moderation-repository';
 
 export function SanctionScreen({ sanctionId }: { sanctionId: string }) {
@@ -54,12 +55,15 @@ function SanctionEffects({ sanction }: { sanction: Sanction }) {
       <Card>
         {isSuspended && <Text variant="detail">{t('moderation.sanctions.suspensionEffect')}</Text>}
         {liftedAt && (
-          <Notice tone="success" message={t('moderation.sanctions.lifted', { date: liftedAt })} />
+          <Notice
+            tone="success"
+            message={t('moderation.sanctions.lifted', { date: formatDate(liftedAt) })}
+          />
         )}
         {restoredAt ? (
           <Notice
             tone="success"
-            message={t('moderation.sanctions.restored', { date: restoredAt })}
+            message={t('moderation.sanctions.restored', { date: formatDate(restoredAt) })}
           />
         ) : (
           <Text variant="detail">{t(`moderation.sanctions.effects.${sanction.kind}`)}</Text>
@@ -74,7 +78,7 @@ function AppealFooter({ sanction }: { sanction: Sanction }) {
   const { t } = useTranslation();
   const subject = t('moderation.sanctions.appealSubject', {
     decision: getSanctionTitle(sanction),
-    date: sanction.created_at,
+    date: formatDate(sanction.created_at),
   });
   return (
     <Footer>

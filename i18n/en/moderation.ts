@@ -89,7 +89,7 @@ export const moderation: EnglishStrings<typeof arabic> = {
     appeal: 'Appeal this decision',
     appealSubject: 'Appeal: {{decision}} ({{date}})',
     open: 'Details and appeal',
-    removedJob: 'Our support team removed this job. Only you can see it.',
+    removedJob: 'Our support team removed this job and hid it from others.',
   },
   review: {
     content: 'The content when reported',
