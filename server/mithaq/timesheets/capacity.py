@@ -1,6 +1,7 @@
 """How much more time a contract accepts, under its weekly limit and its escrow."""
 
 from collections import Counter
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
@@ -10,7 +11,7 @@ from django.conf import settings
 from mithaq.contracts.models import Contract
 from mithaq.core.money import ZERO
 from mithaq.ledger.selectors import get_escrow_balance
-from mithaq.timesheets.models import Timer, TimerLimit, price_minutes
+from mithaq.timesheets.models import Timer, TimerLimit, Week, price_minutes
 from mithaq.timesheets.periods import MINUTE, WEEK, count_minutes, get_week_end, get_week_start
 
 
@@ -63,10 +64,14 @@ def split_at_week_end(start: datetime, end: datetime) -> list[tuple[datetime, da
     return [(start, week_end), (week_end, end)] if end > week_end else [(start, end)]
 
 
-def get_capacity(contract: Contract) -> Capacity:
+def build_capacity(contract: Contract, unsettled_weeks: Iterable[Week]) -> Capacity:
     """Counts the entries only; `add_timer` adds a running timer."""
-    weeks = contract.weeks.filter(settled_at=None).values_list("start_date", "minutes")
-    return Capacity(contract, get_escrow_balance(contract.id), Counter(dict(weeks)))
+    unpaid_minutes = Counter({week.start_date: week.minutes for week in unsettled_weeks})
+    return Capacity(contract, get_escrow_balance(contract.id), unpaid_minutes)
+
+
+def get_capacity(contract: Contract) -> Capacity:
+    return build_capacity(contract, contract.weeks.filter(settled_at=None))
 
 
 def get_timer_deadline(timer: Timer, capacity: Capacity) -> tuple[datetime, TimerLimit]:

@@ -4,17 +4,19 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.contracts.models import Contract
+from mithaq.contracts.rules import get_escrow_shortfall
 from mithaq.contracts.selectors import get_party_contracts
 from mithaq.core.business_time import get_day_start
-from mithaq.escrow.checkout import get_top_up_amount
+from mithaq.core.money import ZERO
+from mithaq.escrow.checkout import accepts_top_up
 from mithaq.jobs.models import BudgetType
-from mithaq.timesheets.capacity import Capacity, get_capacity
+from mithaq.timesheets.capacity import Capacity, build_capacity
 from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.rules import TimesheetAction, get_timesheet_actions
@@ -81,21 +83,25 @@ def list_overdue_queried_weeks() -> QuerySet[Week]:
 def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
     """The current week is an unsaved row until its first entry."""
     week_start = get_week_start()
-    stored_week = contract.weeks.filter(start_date=week_start).first()
+    weeks = contract.weeks.filter(Q(settled_at=None) | Q(start_date=week_start))
+    weeks = weeks.order_by("-start_date")
+    unpaid_weeks = [item for item in weeks if item.settled_at is None and item.minutes]
+    stored_week = next((item for item in weeks if item.start_date == week_start), None)
     week = stored_week or Week(contract=contract, start_date=week_start)
     timer = get_contract_timer(contract)
-    capacity = get_capacity(contract).add_timer(timer)
+    capacity = build_capacity(contract, unpaid_weeks).add_timer(timer)
     remaining_minutes = 0 if week.is_locked else capacity.get_remaining_minutes(week_start)
+    shortfall = get_escrow_shortfall(contract, capacity.escrow_balance)
     return Timesheet(
         current_week=week,
         entries=list(stored_week.entries.all()) if stored_week else [],
-        unpaid_weeks=list(list_previous_weeks(contract).filter(settled_at=None)),
+        unpaid_weeks=[item for item in unpaid_weeks if item.start_date < week_start],
         timer=timer,
         cap_minutes=week.minutes if week.is_locked else capacity.get_cap_minutes(week_start),
         remaining_minutes=remaining_minutes,
         reserved_amount=capacity.reserved_amount,
         unreserved_amount=capacity.unreserved_amount,
-        top_up_amount=get_top_up_amount(contract),
+        top_up_amount=shortfall if accepts_top_up(contract) else ZERO,
         last_payout_date=get_last_payout_date(capacity),
         earliest_entry_start=max(get_day_start(week_start), get_first_entry_start(contract)),
         server_time=timezone.now(),
