@@ -1,4 +1,5 @@
 import { getText } from '@/e2e/support/controls';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -11,6 +12,7 @@ for (const role of ['freelancer', 'employer'] as const) {
     const lastLabel = t(role === 'employer' ? 'home.postJob' : 'home.earnings.title');
     await getText(page, lastLabel).evaluate((element) => element.scrollIntoView());
     await capture(page, `home-${role}-end`);
+    await captureDataStates(page, capture, `home-${role}`);
   });
 
   test(`home of a new ${role}`, async ({ openApp, capture, t }) => {
