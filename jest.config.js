@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'openapi-msw',
   'rettime',
   'until-async',
+  'yaml',
 ];
 
 function createProject(platform) {
