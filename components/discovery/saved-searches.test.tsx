@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { SaveSearchCard } from '@/components/discovery/save-search-card';
@@ -90,8 +91,13 @@ it('keeps alerts on when turning them off fails', async () => {
   );
   renderScreen(<SavedSearchScreen searchId={search.id} />);
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  fireEvent(
+    await screen.findByLabelText(i18n.t('discovery.searches.alerts')),
+    'valueChange',
+    false,
+  );
 
   await screen.findByText(i18n.t('common.errors.error'));
-  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+  // Testing Library does not recognize Android's native switch by its role.
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
 });
