@@ -69,9 +69,14 @@ function FreelancerHeader({ profile }: ProfileProps) {
 function MissingDetailsNotice({ profile }: ProfileProps) {
   const { t } = useTranslation();
   if (profile.headline) return null;
-  return profile.allowed_actions.includes('edit') ? (
-    <Notice tone="warning" icon="eye-off-outline" message={t('profiles.freelancer.unlisted')} />
-  ) : (
+  if (profile.allowed_actions.includes('edit')) {
+    return (
+      <Notice tone="warning" icon="eye-off-outline" message={t('profiles.freelancer.unlisted')} />
+    );
+  }
+  // After a takedown, the bio says that the content was removed.
+  if (profile.bio) return null;
+  return (
     <Notice tone="neutral" icon="person-outline" message={t('profiles.freelancer.noDetails')} />
   );
 }
