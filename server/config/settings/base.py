@@ -88,24 +88,35 @@ DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c work_mem=16
 REDIS_URL = env.str("REDIS_URL")
 # Deployments with different databases can share one Redis server.
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
+REDIS_TIMEOUTS = {"socket_timeout": 2, "socket_connect_timeout": 2}
 
 CACHES: dict[str, Any] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
+        "OPTIONS": REDIS_TIMEOUTS,
     }
 }
 
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}], "prefix": REDIS_KEY_PREFIX},
     }
 }
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    # Connection attempts of a publisher. A worker has its own limit, below.
+    "max_retries": 0,
+    **REDIS_TIMEOUTS,
+}
+# A worker outlasts an outage of any length.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# On Redis a higher number runs later, so periodic tasks go ahead of a backlog.
+CELERY_TASK_DEFAULT_PRIORITY = 3
 CELERY_TASK_IGNORE_RESULT = True
 # A request does not wait for an unreachable broker: periodic tasks find the work later.
 CELERY_TASK_PUBLISH_RETRY = False

@@ -7,14 +7,17 @@ from typing import Any
 from uuid import UUID
 
 from celery import Task, current_app, shared_task
-from django.db import transaction
+
+from mithaq.core.redis_calls import call_redis_on_commit
 
 logger = logging.getLogger(__name__)
+
+HIGHEST_PRIORITY = 0
 
 
 def enqueue_on_commit(task: Task, *args: Any) -> None:
     """An unreachable broker is logged, not raised: a periodic task finds the same work later."""
-    transaction.on_commit(lambda: task.delay(*args), robust=True)
+    call_redis_on_commit(lambda: task.delay(*args))
 
 
 def schedule_task(*, interval: timedelta) -> Callable[[Callable[[], None]], Task]:
@@ -25,7 +28,8 @@ def schedule_task(*, interval: timedelta) -> Callable[[Callable[[], None]], Task
         current_app.conf.beat_schedule[name] = {
             "task": name,
             "schedule": interval,
-            "options": {"expires": interval.total_seconds()},
+            # Behind a backlog longer than `interval`, every run would expire before it started.
+            "options": {"expires": interval.total_seconds(), "priority": HIGHEST_PRIORITY},
         }
         return shared_task(name=name)(function)
 

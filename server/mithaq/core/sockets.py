@@ -7,7 +7,8 @@ from uuid import UUID
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
-from django.db import transaction
+
+from mithaq.core.redis_calls import call_redis_on_commit
 
 
 def get_user_group(user_id: UUID) -> str:
@@ -23,7 +24,7 @@ def send_to_consumers(*, user_ids: Iterable[UUID], message: dict[str, Any]) -> N
         for group in groups:
             await channel_layer.group_send(group, message)
 
-    transaction.on_commit(lambda: async_to_sync(send_to_groups)(), robust=True)
+    call_redis_on_commit(lambda: async_to_sync(send_to_groups)())
 
 
 def reauthenticate_sockets(*, user_id: UUID) -> None:
