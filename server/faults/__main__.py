@@ -18,7 +18,7 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m faults", description=__doc__)
     parser.add_argument("--operations", type=int, default=10_000, help="money operations")
     parser.add_argument("--interval", type=float, default=45, help="seconds between outages")
-    parser.add_argument("--workers", type=int, default=6, help="web processes")
+    parser.add_argument("--workers", type=int, default=3, help="processes per web server")
     parser.add_argument("--port", type=int, default=9410, help="the first of three free ports")
     return parser.parse_args()
 

@@ -17,7 +17,7 @@ from faults.stack import START_TIMEOUT_SECONDS, Stack, run_services, wait_until
 from faults.verification import count_late_successes, count_unsettled, count_violations
 from faults.workload import ClientRecord, run_clients
 
-CLIENT_COUNT = 24
+CLIENT_COUNT = 32
 SETTLEMENT_TIMEOUT_SECONDS = 600
 
 
@@ -62,7 +62,7 @@ def run_experiment(*, stack: Stack, operation_count: int, outage_interval: float
         # Each milestone takes at least two operations.
         engagements = create_engagements(operation_count // (2 * MILESTONE_COUNT) + CLIENT_COUNT)
 
-        with run_services(stack.web, stack.worker, stack.beat):
+        with run_services(*stack.web_servers, stack.worker, stack.beat):
             start_time = time.monotonic()
             record = asyncio.run(
                 run_load(stack, iter(engagements), operation_count, outage_interval)
@@ -73,7 +73,8 @@ def run_experiment(*, stack: Stack, operation_count: int, outage_interval: float
             wait_until(lambda: count_unsettled() == 0, "settlement", SETTLEMENT_TIMEOUT_SECONDS)
             print(f"All settled after {time.monotonic() - start_time - load_seconds:.0f} s more.")
             exited_count = sum(
-                not service.is_running() for service in (stack.web, stack.worker, stack.beat)
+                not service.is_running()
+                for service in (*stack.web_servers, stack.worker, stack.beat)
             )
 
         violations = {**count_violations(record), "Services that exited": exited_count}

@@ -37,7 +37,7 @@ async def cause_outages(stack: Stack, interval_seconds: float) -> None:
         partial(restart_service, stack.redis),
         partial(restart_service, stack.postgresql),
         partial(freeze_service, stack.redis),
-        partial(restart_service, stack.web),
+        partial(restart_service, stack.web_servers[0]),
         partial(restart_service, stack.worker),
     ]
     for cause_outage in itertools.cycle(outages):

@@ -15,6 +15,7 @@ from pathlib import Path
 HOST = "127.0.0.1"
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 START_TIMEOUT_SECONDS = 120
+WEB_SERVER_COUNT = 2
 # PostgreSQL refuses to run as root.
 POSTGRESQL_USER = "postgres" if os.geteuid() == 0 else None
 
@@ -65,7 +66,7 @@ class Stack:
     api_url: str
     postgresql: Service
     redis: Service
-    web: Service
+    web_servers: list[Service]
     worker: Service
     beat: Service
 
@@ -112,6 +113,10 @@ def define_stack(*, directory: Path, first_port: int, web_worker_count: int) -> 
         command = [sys.executable, "-m", *arguments.split()]
         return Service(name=name, command=command, directory=directory)
 
+    web_arguments = (
+        f"gunicorn config.wsgi --bind={HOST}:{api_port} --reuse-port --preload "
+        f"--workers={web_worker_count}"
+    )
     return Stack(
         api_url=f"http://{HOST}:{api_port}",
         postgresql=define_postgresql(directory, postgresql_port),
@@ -121,10 +126,7 @@ def define_stack(*, directory: Path, first_port: int, web_worker_count: int) -> 
             command=["redis-server", "--bind", HOST, "--port", str(redis_port), "--save", ""],
             directory=directory,
         ),
-        web=define_python_service(
-            "web",
-            f"gunicorn config.wsgi --bind={HOST}:{api_port} --workers={web_worker_count} --preload",
-        ),
+        web_servers=[define_python_service("web", web_arguments) for _ in range(WEB_SERVER_COUNT)],
         worker=define_python_service("worker", "celery -A config worker --concurrency=2"),
         beat=define_python_service("beat", "celery -A config beat"),
     )

@@ -81,6 +81,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # The pool's retry delay doubles until this time; after it, the next request connects anew.
+    "reconnect_timeout": 5,
 }
 # JIT compilation costs more than any query here runs. A search's index scan needs the memory.
 DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c work_mem=16MB")
