@@ -52,6 +52,17 @@ def send_credentials_notice(address: str, locale: str) -> None:
     send_notice(address=address, locale=locale, subject=subject, advice=advice)
 
 
+@shared_task(autoretry_for=(OSError,), retry_backoff=True)
+def send_phone_removal_notice(email: str, locale: str) -> None:
+    with translation.override(locale):
+        subject = gettext("The mobile number was removed from your Mithaq account")
+        advice = gettext(
+            "It was added before this email address was confirmed. "
+            "If the number is yours, add it again from the Account tab."
+        )
+    send_notice(address=email, locale=locale, subject=subject, advice=advice)
+
+
 def send_notice(*, address: str, locale: str, subject: str, advice: str) -> None:
     if is_email_address(address):
         send_branded_email(recipient=address, locale=locale, subject=subject, paragraphs=[advice])

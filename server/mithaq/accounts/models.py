@@ -40,6 +40,8 @@ class CodePurpose(models.TextChoices):
 class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     name = models.CharField(max_length=80)
     email = models.EmailField(null=True, blank=True, unique=True)
+    # False until a code sent to `email` is entered: registration accepts any address.
+    is_email_verified = models.BooleanField(default=False)
     phone = models.CharField(max_length=16, null=True, blank=True, unique=True)
     country = models.CharField(max_length=2)
     locale = models.CharField(max_length=2, choices=Locale, default=Locale.ARABIC)

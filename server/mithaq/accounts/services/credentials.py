@@ -6,6 +6,7 @@ from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError, transaction
 
 from mithaq.accounts.errors import EmailRequiredError, EmailTakenError, PhoneTakenError
+from mithaq.accounts.locks import lock_credentials
 from mithaq.accounts.messages import is_email_address, send_credentials_notice
 from mithaq.accounts.models import CodePurpose, OneTimeCode, User
 from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
@@ -27,6 +28,7 @@ def change_password(
         raise EmailRequiredError
     confirm_identity(user=user, password=password, code=code)
     with transaction.atomic():
+        lock_credentials(user)
         end_all_sessions(user=user, kept_session_id=current_session_id)
         enqueue_on_commit(send_credentials_notice, user.email, user.locale)
         return update_user(user=user, password=make_password(new_password))
@@ -60,9 +62,11 @@ def change_address(*, user: User, address: str, code: str) -> User:
     consume_code(purpose=CodePurpose.CHANGE_ADDRESS, address=address, user=user, code=code)
     is_email = is_email_address(address)
     previous_address = (user.email or user.phone) if is_email else (user.phone or user.email)
+    changes = {"email": address, "is_email_verified": True} if is_email else {"phone": address}
     try:
         with transaction.atomic():
+            lock_credentials(user)
             enqueue_on_commit(send_credentials_notice, previous_address, user.locale)
-            return update_user(user=user, **{"email" if is_email else "phone": address})
+            return update_user(user=user, **changes)
     except IntegrityError as error:
         raise (EmailTakenError if is_email else PhoneTakenError) from error

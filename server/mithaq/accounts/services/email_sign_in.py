@@ -3,11 +3,14 @@ from django.contrib.auth.hashers import make_password
 from django.db import transaction
 
 from mithaq.accounts.errors import CodeExpiredError, InvalidCredentialsError
+from mithaq.accounts.locks import lock_user
+from mithaq.accounts.messages import send_credentials_notice, send_phone_removal_notice
 from mithaq.accounts.models import CodePurpose, User
 from mithaq.accounts.rate_limits import consume_rate_limit, reset_rate_limit
 from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
 from mithaq.accounts.services.sessions import SessionTokens, end_all_sessions, start_session
 from mithaq.accounts.services.users import register_user, update_user
+from mithaq.core.background import enqueue_on_commit
 
 
 def get_sign_in_limit_key(email: str) -> str:
@@ -47,13 +50,26 @@ def request_password_reset(*, email: str, client_ip: str) -> CodeRequest:
     )
 
 
+def verify_email(user: User) -> None:
+    """Remove the phone of an unverified account: a stranger may have registered the address."""
+    if user.is_email_verified:
+        return
+    if user.phone:
+        enqueue_on_commit(send_credentials_notice, user.phone, user.locale)
+        enqueue_on_commit(send_phone_removal_notice, user.email, user.locale)
+    update_user(user=user, is_email_verified=True, phone=None)
+
+
 def reset_password(*, email: str, code: str, new_password: str) -> SessionTokens:
     user = User.objects.filter(email=email).first()
     consume_code(purpose=CodePurpose.RESET_PASSWORD, address=email, user=user, code=code)
     if user is None:
         raise CodeExpiredError
+    password_hash = make_password(new_password)
     with transaction.atomic():
-        update_user(user=user, password=make_password(new_password))
+        user = lock_user(user.id)
+        verify_email(user)
+        update_user(user=user, password=password_hash)
         end_all_sessions(user=user)
         reset_rate_limit(key=get_sign_in_limit_key(email))
         return start_session(user=user)

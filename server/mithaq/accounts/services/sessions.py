@@ -7,6 +7,7 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from mithaq.accounts.authentication import SESSION_ID_CLAIM, InvalidTokenError, decode_token
+from mithaq.accounts.locks import lock_credentials
 from mithaq.accounts.models import Session, User
 from mithaq.core.sockets import reauthenticate_sockets
 
@@ -35,7 +36,9 @@ def decode_refresh_token(token_text: str) -> Token:
     return token
 
 
+@transaction.atomic
 def start_session(*, user: User) -> SessionTokens:
+    lock_credentials(user)
     return issue_tokens(Session.objects.create(user=user))
 
 

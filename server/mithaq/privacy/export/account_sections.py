@@ -15,7 +15,7 @@ ACCOUNT_SECTIONS = [
         User,
         ["id"],
         "id created_at name email phone country locale active_role verify_status suspended_at "
-        "suspension_reason deletion_requested_at terms_version terms_accepted_at",
+        "suspension_reason deletion_requested_at terms_version terms_accepted_at is_email_verified",
     ),
     ExportSection("sessions", Session, ["user"], "created_at rotated_at"),
     ExportSection("devices", Device, ["user"], "platform registered_at"),
