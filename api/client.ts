@@ -5,7 +5,7 @@ import type { paths } from '@/api/schema';
 import { clearSession, saveSession, sessionStore } from '@/api/session';
 import { ApiRequest, sendRequest, unwrapReply } from '@/api/transport';
 
-const anonymousApi = createClient<paths>({ Request: ApiRequest, fetch: sendRequest });
+export const anonymousApi = createClient<paths>({ Request: ApiRequest, fetch: sendRequest });
 
 let pendingRefresh: Promise<void> | null = null;
 

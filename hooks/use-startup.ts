@@ -8,6 +8,7 @@ import { AppState } from 'react-native';
 import { getAdapters } from '@/adapters/registry';
 import { startQueryPersistence } from '@/api/query-persistence';
 import { restoreSession } from '@/api/session';
+import { startRevocationRetries } from '@/api/session-revocation';
 import { FONTS } from '@/constants/theme';
 import { restoreLocale, takeResumeRoute } from '@/hooks/use-locale';
 
@@ -27,6 +28,7 @@ async function startApp(): Promise<Startup> {
   crashReporter.start();
   onlineManager.setEventListener(network.subscribe);
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  startRevocationRetries();
 
   // The app still opens when a step fails: as a guest, without a cache or in the system font.
   await Promise.all(

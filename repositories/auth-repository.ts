@@ -1,6 +1,7 @@
 import { api } from '@/api/client';
 import { clearOutbox } from '@/api/outbox';
 import { clearSession, saveSession, sessionStore } from '@/api/session';
+import { queueRevocation } from '@/api/session-revocation';
 import { unwrapReply } from '@/api/transport';
 import type { Schemas } from '@/api/types';
 import { getLocale } from '@/i18n';
@@ -44,12 +45,12 @@ export async function resetPassword(body: Schemas['PasswordResetRequest']): Prom
   await saveSession(await unwrapReply(api.POST('/auth/password-reset/verify', { body })));
 }
 
-/** Works offline too: the phone forgets the tokens, and the server's session expires unused. */
+/** Works offline too: the server's session then ends on reconnection. */
 export async function signOut(): Promise<void> {
   const refresh = sessionStore.getState()?.refresh;
   await clearOutbox();
   await clearSession();
-  if (refresh) api.POST('/auth/logout', { body: { refresh } }).catch(() => undefined);
+  if (refresh) await queueRevocation(refresh);
 }
 
 export async function signOutEverywhere(): Promise<void> {
