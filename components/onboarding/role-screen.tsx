@@ -1,3 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
@@ -34,6 +37,16 @@ function RoleChoices() {
   );
 }
 
+/** The account already exists, so Back could only skip the choice. */
+function BackBlocker() {
+  usePreventRemove(!useFormikContext().isSubmitting, () => undefined);
+  return (
+    <Stack.Screen
+      options={{ headerBackVisible: false, headerLeft: () => null, gestureEnabled: false }}
+    />
+  );
+}
+
 export function RoleScreen() {
   const { t } = useTranslation();
   const { active_role } = useCurrentUser();
@@ -56,6 +69,7 @@ export function RoleScreen() {
         <Footer>
           <SubmitButton label={t('common.actions.continue')} />
         </Footer>
+        <BackBlocker />
       </Form>
     </Screen>
   );

@@ -29,10 +29,21 @@ function TestLayout() {
   );
 }
 
+type RenderOptions = {
+  user?: User | null;
+  /** Further screens, by their file names under app/. */
+  routes?: Record<string, () => ReactElement | null>;
+};
+
 /** Renders `screen` in the real providers and router. Pass `user: null` for a guest. */
-export function renderScreen(screen: ReactElement, options: { user?: User | null } = {}) {
+export function renderScreen(screen: ReactElement, options: RenderOptions = {}) {
   if (options.user !== null) signInUser(options.user);
   toastStore.setState(null);
-  const routes = { _layout: TestLayout, index: () => screen, '[...path]': () => null };
+  const routes = {
+    _layout: TestLayout,
+    index: () => screen,
+    '[...path]': () => null,
+    ...options.routes,
+  };
   return render(<ExpoRoot context={getMockContext(routes)} location="/" />);
 }
