@@ -1,4 +1,4 @@
-"""Compares payments and refunds with the ledger and the gateway. It changes nothing."""
+"""Compares the money records with the ledger and the gateway. It changes nothing."""
 
 from collections.abc import Iterator
 from datetime import timedelta
@@ -8,11 +8,13 @@ from django.db.models import Case, F, OuterRef, Q, Sum, When
 from django.db.models.expressions import Expression
 from django.utils import timezone
 
+from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
 from mithaq.core.money import ZERO
 from mithaq.escrow.gateway import GatewayUnavailableError, get_gateway
 from mithaq.escrow.models import CHARGED_STATUSES, Payment, Refund, RefundStatus
-from mithaq.ledger.models import Account, LedgerEntry
+from mithaq.ledger.models import Account, EscrowAccount, LedgerEntry
 from mithaq.ledger.reconciliation import build_sum_subquery, find_ledger_discrepancies
+from mithaq.wallet.models import Withdrawal, WithdrawalStatus
 
 DEFAULT_GATEWAY_PERIOD = timedelta(days=35)
 MAX_PENDING_AGE = timedelta(days=1)
@@ -24,6 +26,8 @@ def find_discrepancies(gateway_period: timedelta = DEFAULT_GATEWAY_PERIOD) -> li
         *find_ledger_discrepancies(),
         *_compare_payments_with_ledger(),
         *_compare_refunds_with_ledger(),
+        *_compare_withdrawals_with_ledger(),
+        *_find_escrow_of_inactive_contracts(),
         *_compare_payments_with_gateway(gateway_period),
     ]
 
@@ -75,6 +79,25 @@ def _compare_refunds_with_ledger() -> Iterator[str]:
     )
     for refund_id in overdue_refunds.values_list("id", flat=True):
         yield f"Refund {refund_id} has not reached the gateway within {MAX_PENDING_AGE}."
+
+
+def _compare_withdrawals_with_ledger() -> Iterator[str]:
+    withdrawals = Withdrawal.objects.annotate(
+        expected=Case(When(status=WithdrawalStatus.FAILED, then=ZERO), default=F("amount")),
+        posted=_sum_entries(Account.WITHDRAWALS),
+    )
+    for withdrawal in withdrawals.exclude(posted=F("expected")):
+        yield (
+            f"Withdrawal {withdrawal.pk} of {withdrawal.amount} is {withdrawal.status}, "
+            f"ledger {withdrawal.posted}."
+        )
+
+
+def _find_escrow_of_inactive_contracts() -> Iterator[str]:
+    """No action releases or refunds the escrow of a contract that is unpaid or closed."""
+    inactive_ids = Contract.objects.exclude(status__in=ONGOING_CONTRACT_STATUSES).values("id")
+    for escrow in EscrowAccount.objects.filter(balance__gt=0, contract_id__in=inactive_ids):
+        yield f"Contract {escrow.pk} is not ongoing, escrow {escrow.balance}."
 
 
 def _compare_payments_with_gateway(period: timedelta) -> Iterator[str]:

@@ -3,8 +3,10 @@ from uuid import uuid4
 
 import pytest
 from django.core.management import CommandError, call_command
+from django.utils import timezone
 
 from dev.fake_gateway.models import FakeCharge, FakeRefund
+from mithaq.contracts.models import Contract
 from mithaq.escrow.models import Payment, Refund
 from mithaq.escrow.reconciliation import find_discrepancies
 from mithaq.escrow.services.refunds import request_refund
@@ -12,6 +14,12 @@ from mithaq.escrow.tasks.payments import reconcile_ledger, send_due_refunds
 from mithaq.escrow.tests.builders import create_funded_contract
 from mithaq.ledger.models import EscrowAccount, Wallet, WalletEntryType
 from mithaq.ledger.services import record_charge, record_release
+from mithaq.wallet.models import Withdrawal
+from mithaq.wallet.tests.factories import (
+    PayoutMethodFactory,
+    add_available_earning,
+    withdraw_amount,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -41,6 +49,17 @@ def record_orphan_charge():
     )
 
 
+def fail_withdrawal_without_reversal():
+    method = PayoutMethodFactory()
+    add_available_earning(method.user)
+    withdraw_amount(method, 100)
+    Withdrawal.objects.update(status="failed", settled_at=timezone.now())
+
+
+def close_contract_without_refund():
+    Contract.objects.filter(id=create_funded_contract().id).update(status="cancelled")
+
+
 def test_command_prints_balance_equation(capsys):
     call_command("reconcile_ledger")
 
@@ -61,6 +80,8 @@ def test_command_prints_balance_equation(capsys):
         (lambda: FakeCharge.objects.update(status="FAILED"), "charged 307.50, gateway 0.00"),
         (lambda: FakeRefund.objects.update(amount=200), "refunded 150.00, gateway 200.00"),
         (record_orphan_charge, "has no payment"),
+        (fail_withdrawal_without_reversal, "is failed, ledger 100.00"),
+        (close_contract_without_refund, "is not ongoing, escrow 300.00"),
     ],
 )
 def test_discrepancy_is_reported(corrupt_data, expected_text):
