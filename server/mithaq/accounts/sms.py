@@ -7,7 +7,7 @@ from django.utils.module_loading import import_string
 class SmsSender(ABC):
     @abstractmethod
     def send_sms(self, *, phone: str, text: str) -> None:
-        """Send `text` to `phone`, an E.164 number. Raise to have the delivery retried."""
+        """Send `text` to `phone`, an E.164 number. Raise OSError to have the delivery retried."""
 
 
 def get_sms_sender() -> SmsSender:
