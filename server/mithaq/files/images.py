@@ -3,7 +3,7 @@
 import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from io import BytesIO
 from threading import Lock
 from typing import IO
@@ -22,6 +22,10 @@ ACCEPTED_FORMATS = (*DISPLAYABLE_FORMATS, "HEIF")
 SIGNATURE_BYTES = 16
 PHOTO_QUALITY = 92
 RESIZED_QUALITY = 82
+# A rotation holds two decoded copies, so above this size a JPEG keeps its orientation tag instead.
+MAX_ROTATED_JPEG_PIXELS = 32_000_000
+ROTATED_ORIENTATIONS = range(2, 9)
+QUARTER_TURN_ORIENTATIONS = range(5, 9)
 # The types that Pillow's and libheif's decoders raise on damaged pixels or metadata.
 DECODER_ERRORS = (
     OSError,
@@ -64,6 +68,9 @@ def sanitize_image(source: IO[bytes]) -> ProcessedImage:
     """
     with open_image(source) as image:
         image_format = image.format if image.format in DISPLAYABLE_FORMATS else "JPEG"
+        is_large = image.width * image.height > MAX_ROTATED_JPEG_PIXELS
+        if image_format == "JPEG" and is_large and is_rotated(image):
+            return encode_with_orientation_tag(image)
         if image_format != image.format or is_rotated(image) or has_location(image):
             return encode_upright(image, image_format=image_format, quality=PHOTO_QUALITY)
         width, height = image.size
@@ -100,7 +107,7 @@ def open_image(source: IO[bytes]) -> Iterator[Image.Image]:
 
 
 def is_rotated(image: Image.Image) -> bool:
-    return image.getexif().get(ExifTags.Base.Orientation) not in (None, 1)
+    return image.getexif().get(ExifTags.Base.Orientation) in ROTATED_ORIENTATIONS
 
 
 def has_location(image: Image.Image) -> bool:
@@ -109,6 +116,23 @@ def has_location(image: Image.Image) -> bool:
 
 def encode_upright(image: Image.Image, *, image_format: str, quality: int) -> ProcessedImage:
     ImageOps.exif_transpose(image, in_place=True)
+    return encode_image(image, image_format=image_format, quality=quality)
+
+
+def encode_with_orientation_tag(image: Image.Image) -> ProcessedImage:
+    """The result's width and height are those of the displayed image."""
+    exif = Image.Exif()
+    orientation = image.getexif()[ExifTags.Base.Orientation]
+    exif[ExifTags.Base.Orientation] = orientation
+    result = encode_image(image, image_format="JPEG", quality=PHOTO_QUALITY, exif=exif.tobytes())
+    if orientation in QUARTER_TURN_ORIENTATIONS:
+        return replace(result, width=result.height, height=result.width)
+    return result
+
+
+def encode_image(
+    image: Image.Image, *, image_format: str, quality: int, exif: bytes = b""
+) -> ProcessedImage:
     if image.mode == "I;16":
         # A conversion to 8 bits clips instead of scaling.
         image = image.point(lambda value: value / 256)
@@ -119,5 +143,5 @@ def encode_upright(image: Image.Image, *, image_format: str, quality: int) -> Pr
         image, color_profile = image.convert(mode), None
     output = BytesIO()
     # The encoders write EXIF and XMP only when they are passed.
-    image.save(output, image_format, quality=quality, icc_profile=color_profile)
+    image.save(output, image_format, quality=quality, icc_profile=color_profile, exif=exif)
     return ProcessedImage(output.getvalue(), Image.MIME[image_format], image.width, image.height)

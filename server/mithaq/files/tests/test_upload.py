@@ -3,7 +3,7 @@ from urllib.parse import quote
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
-from PIL import Image
+from PIL import ExifTags, Image
 
 from mithaq.core.tests.support import get_error
 from mithaq.files.models import StoredFile
@@ -116,6 +116,18 @@ def test_rotated_photo_is_stored_upright(client, image_format, url_field):
 
     assert image.size == (40, 80)
     assert image.getpixel((20, 10)) == pytest.approx(RED, abs=12)
+
+
+def test_large_rotated_jpeg_keeps_only_its_orientation_tag(client, monkeypatch):
+    monkeypatch.setattr("mithaq.files.images.MAX_ROTATED_JPEG_PIXELS", 80 * 40 - 1)
+    content = create_image_bytes("JPEG", size=(80, 40), exif=create_exif(orientation=6))
+
+    attachment = upload_file(client, "a.jpg", content).json()
+
+    image = download_image(client, attachment["url"])
+    assert (image.size, dict(image.getexif())) == ((80, 40), {ExifTags.Base.Orientation: 6})
+    assert (attachment["width"], attachment["height"]) == (40, 80)
+    assert download_image(client, attachment["thumbnail_url"]).size == (40, 80)
 
 
 @pytest.mark.parametrize("url_field", ["url", "thumbnail_url"])
