@@ -1,11 +1,14 @@
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from contextlib import suppress
+from threading import Barrier, BrokenBarrierError
 from uuid import uuid4
 
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from mithaq.core.idempotency import IdempotencyKey
+
+STATEMENT_BARRIER_TIMEOUT_SECONDS = 0.15
 
 
 def get_error(response):
@@ -29,16 +32,26 @@ def count_queries(operation):
 def run_concurrently(*operations):
     """Start each operation on its own connection; return each result or exception, in order.
 
+    The connections advance one statement at a time until one blocks on a lock or finishes, so
+    every check runs before any commit unless a lock prevents it.
     The test needs `pytest.mark.django_db(transaction=True)`.
     """
-    barrier = Barrier(len(operations))
+    start_barrier = Barrier(len(operations))
+    statement_barrier = Barrier(len(operations), timeout=STATEMENT_BARRIER_TIMEOUT_SECONDS)
+
+    def synchronize_statement(execute, *arguments):
+        with suppress(BrokenBarrierError):
+            statement_barrier.wait()
+        return execute(*arguments)
 
     def run_operation(operation):
         try:
             connection.ensure_connection()
-            barrier.wait()
-            return operation()
+            start_barrier.wait()
+            with connection.execute_wrapper(synchronize_statement):
+                return operation()
         finally:
+            statement_barrier.abort()
             connection.close()
 
     with ThreadPoolExecutor(len(operations)) as executor:

@@ -83,6 +83,7 @@ def test_two_workers_credit_refused_refund_once():
     run_concurrently(partial(send_refund, refund.id), partial(send_refund, refund.id))
 
     assert contract.employer.wallets.get().balance == Decimal("150.00")
+    assert list_notification_types(contract.employer).count("refund_sent_to_wallet") == 1
 
 
 @pytest.mark.parametrize(

@@ -63,3 +63,12 @@ def test_concurrent_tasks_log_and_pay_once(contract, move_clock):
     assert results == [None] * 3
     assert get_earnings(contract) == "720.00"
     assert count_notifications(contract.freelancer, "week_paid") == 1
+
+
+def test_concurrent_tasks_pay_logged_week_once(contract, week, move_clock):
+    move_clock(PAYOUT_MONDAY)
+
+    run_concurrently(*[partial(advance_timesheet, contract.id)] * 2)
+
+    assert get_earnings(contract) == "540.00"
+    assert count_notifications(contract.freelancer, "week_paid") == 1
