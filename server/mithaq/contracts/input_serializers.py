@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from mithaq.accounts.models import Role
 from mithaq.contracts.models import MAX_LINK_LENGTH, ContractStatus
-from mithaq.core.fields import AmountField, LinkField
+from mithaq.core.fields import AmountField, BoundedListField, LinkField
 
 MAX_SUBMISSION_LINKS = 10
 MAX_SUBMISSION_FILES = 10
@@ -17,10 +17,10 @@ class ContractListQuerySerializer(serializers.Serializer):
 
 class SubmitWorkSerializer(serializers.Serializer):
     note = serializers.CharField(max_length=3000, allow_blank=True, required=False)
-    links = serializers.ListField(
+    links = BoundedListField(
         child=LinkField(max_length=MAX_LINK_LENGTH), max_length=MAX_SUBMISSION_LINKS, required=False
     )
-    file_ids = serializers.ListField(
+    file_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_SUBMISSION_FILES, required=False
     )
 

@@ -43,6 +43,15 @@ class TypedIntegerField(serializers.IntegerField):
         return super().to_internal_value(normalize_typed_text(str(data)))
 
 
+class BoundedListField(serializers.ListField):
+    """ListField checks `max_length` only after it has validated, and reported, every item."""
+
+    def run_child_validation(self, data: Any) -> Any:
+        if self.max_length is not None and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().run_child_validation(data)
+
+
 class CurrencyField(serializers.ChoiceField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(choices=Currency.choices, **kwargs)

@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import models
 from rest_framework import serializers
 
-from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.fields import AmountField, BoundedListField, CurrencyField
 from mithaq.core.validation import validate_input
 from mithaq.jobs.filters import check_budget_order
 from mithaq.jobs.models import (
@@ -42,7 +42,7 @@ class JobInputSerializer(serializers.Serializer):
 
     title = serializers.CharField(required=False, allow_blank=True, max_length=MAX_TITLE_LENGTH)
     category_id = serializers.UUIDField(source="category", required=False, allow_null=True)
-    skills = serializers.ListField(
+    skills = BoundedListField(
         child=serializers.CharField(max_length=MAX_SKILL_LENGTH),
         max_length=MAX_SKILL_COUNT,
         required=False,
@@ -55,7 +55,7 @@ class JobInputSerializer(serializers.Serializer):
     budget_max = AmountField(required=False, allow_null=True)
     currency = CurrencyField(required=False, help_text="By default, that of the user's country.")
     deadline = serializers.DateField(required=False, allow_null=True)
-    attachment_ids = serializers.ListField(
+    attachment_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_ATTACHMENT_COUNT, required=False
     )
     status = serializers.ChoiceField(JobInputStatus.choices, default=JobInputStatus.OPEN)

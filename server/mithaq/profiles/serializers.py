@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from mithaq.core.fields import AmountField, CurrencyField, LinkField
+from mithaq.core.fields import AmountField, BoundedListField, CurrencyField, LinkField
 from mithaq.profiles import models
 from mithaq.profiles.skills import remove_duplicate_skills
 
@@ -8,7 +8,7 @@ from mithaq.profiles.skills import remove_duplicate_skills
 class ProfileInputSerializer(serializers.Serializer):
     headline = serializers.CharField(max_length=models.MAX_HEADLINE_LENGTH)
     bio = serializers.CharField(required=False, allow_blank=True, max_length=models.MAX_BIO_LENGTH)
-    skills = serializers.ListField(
+    skills = BoundedListField(
         child=serializers.CharField(max_length=models.MAX_SKILL_LENGTH),
         max_length=models.MAX_SKILL_COUNT,
         required=False,

@@ -5,7 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from mithaq.accounts.request_user import get_user
-from mithaq.core.fields import AmountField, CurrencyField, TypedIntegerField
+from mithaq.core.fields import AmountField, BoundedListField, CurrencyField, TypedIntegerField
 from mithaq.jobs.models import BudgetType, JobStatus
 from mithaq.profiles.summaries import EmployerSummarySerializer, FreelancerSummarySerializer
 from mithaq.proposals.actions import ProposalAction, get_allowed_actions
@@ -19,12 +19,21 @@ from mithaq.proposals.models import (
     ProposalStatus,
 )
 from mithaq.proposals.selectors import ProposalGroup, ProposalSort
+from mithaq.proposals.terms import check_milestone_count
 
 
 class ProposalMilestoneSerializer(serializers.Serializer):
     title = serializers.CharField(max_length=MAX_MILESTONE_TITLE_LENGTH)
     amount = AmountField()
     due_date = serializers.DateField()
+
+
+class MilestoneListSerializer(serializers.ListSerializer):
+    def to_internal_value(self, data: Any) -> Any:
+        """Refuse too many milestones before any of them is validated."""
+        if isinstance(data, list):
+            check_milestone_count(len(data))
+        return super().to_internal_value(data)
 
 
 class HourlyTermsSerializer(serializers.Serializer):
@@ -36,11 +45,11 @@ class HourlyTermsSerializer(serializers.Serializer):
 
 class ProposalTermsSerializer(HourlyTermsSerializer):
     cover_letter = serializers.CharField(max_length=MAX_COVER_LETTER_LENGTH)
-    milestones = ProposalMilestoneSerializer(many=True, default=list)
+    milestones = MilestoneListSerializer(child=ProposalMilestoneSerializer(), default=list)
 
 
 class EarningsPreviewSerializer(HourlyTermsSerializer):
-    milestone_amounts = serializers.ListField(
+    milestone_amounts = BoundedListField(
         child=AmountField(), max_length=settings.MAX_MILESTONES_PER_CONTRACT, default=list
     )
     proposal_id = serializers.UUIDField(

@@ -57,9 +57,13 @@ def validate_terms(terms: ProposalTerms, *, budget_type: str) -> None:
         raise AmountTooLargeError(limit=settings.MAX_AMOUNT)
 
 
-def validate_milestones(milestones: Sequence[MilestoneTerms]) -> None:
-    if len(milestones) > settings.MAX_MILESTONES_PER_CONTRACT:
+def check_milestone_count(milestone_count: int) -> None:
+    if milestone_count > settings.MAX_MILESTONES_PER_CONTRACT:
         raise TooManyMilestonesError(limit=settings.MAX_MILESTONES_PER_CONTRACT)
+
+
+def validate_milestones(milestones: Sequence[MilestoneTerms]) -> None:
+    check_milestone_count(len(milestones))
     today = get_business_date()
     previous_due_date = today
     for seq, milestone in enumerate(milestones, start=1):

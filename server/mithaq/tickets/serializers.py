@@ -4,6 +4,7 @@ from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from mithaq.core.fields import BoundedListField
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
 from mithaq.tickets.models import (
     MAX_SUBJECT_LENGTH,
@@ -20,7 +21,7 @@ MAX_FILE_COUNT = 5
 
 class TicketReplySerializer(serializers.Serializer):
     body = serializers.CharField(max_length=settings.MAX_MESSAGE_LENGTH)
-    file_ids = serializers.ListField(
+    file_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_FILE_COUNT, default=list
     )
 

@@ -1,12 +1,13 @@
 from rest_framework import serializers
 
+from mithaq.core.fields import BoundedListField
 from mithaq.disputes.models import MAX_MESSAGE_LENGTH, MAX_RULING_LENGTH, DisputeReason
 
 MAX_EVIDENCE_FILES = 10
 
 
 def create_evidence_field() -> serializers.ListField:
-    return serializers.ListField(
+    return BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_EVIDENCE_FILES, required=False
     )
 
