@@ -61,6 +61,7 @@ def test_concurrent_tasks_log_and_pay_once(contract, move_clock):
     results = run_concurrently(*[partial(advance_timesheet, contract.id)] * 3)
 
     assert results == [None] * 3
+    assert list_week_minutes(contract) == [480]
     assert get_earnings(contract) == "720.00"
     assert count_notifications(contract.freelancer, "week_paid") == 1
 
