@@ -158,7 +158,7 @@ OPERATOR_DETAILS = {
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["mithaq.accounts.authentication.AccessTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["mithaq.core.parsers.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["mithaq.core.renderers.JsonRenderer"],
     "DEFAULT_PAGINATION_CLASS": "mithaq.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "mithaq.core.schema.ErrorAwareSchema",

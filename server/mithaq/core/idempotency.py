@@ -28,7 +28,7 @@ class IdempotencyKey:
 def read_idempotency_key(request: Request, *, redacted_body: object = None) -> IdempotencyKey:
     """`redacted_body` replaces a body that must not be stored even as a digest."""
     value = request.headers.get("Idempotency-Key", "")
-    if not 0 < len(value) <= MAX_KEY_LENGTH:
+    if not (0 < len(value) <= MAX_KEY_LENGTH and value.isprintable()):
         raise IdempotencyKeyRequiredError(limit=MAX_KEY_LENGTH)
     content = json.dumps([request.path, redacted_body or request.data], sort_keys=True)
     digest = salted_hmac("idempotency", content, algorithm="sha256").hexdigest()
