@@ -1222,8 +1222,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockState'
+          description: ''
         default:
           description: Error
           content:

@@ -1,6 +1,6 @@
-from mithaq.core.errors import DomainError
+from mithaq.core.errors import ForbiddenError
 
 
-class SelfReportError(DomainError):
+class SelfReportError(ForbiddenError):
     code = "self_report"
     message = "Field object_id names the caller's own content."

@@ -40,7 +40,7 @@ class IdentityUnverifiedError(ForbiddenError):
     message = "A withdrawal requires a verified identity."
 
 
-class PayoutMethodUnusableError(DomainError):
+class PayoutMethodUnusableError(ConflictError):
     code = "payout_method_unusable"
     message = "payout_method_id does not name a verified method of this user that pays {currency}."
     field = "payout_method_id"

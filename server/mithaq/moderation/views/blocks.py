@@ -33,7 +33,7 @@ class BlockView(APIView):
         set_block(blocker=get_user(request), blocked_id=user_id, is_blocked=True)
         return self.get(request, user_id)
 
-    @extend_schema(responses=BlockStateSerializer)
+    @extend_schema(responses={200: BlockStateSerializer})
     def delete(self, request: Request, user_id: UUID) -> Response:
         set_block(blocker=get_user(request), blocked_id=user_id, is_blocked=False)
         return self.get(request, user_id)
