@@ -1,12 +1,13 @@
 """Applies the gateway's result to a payment, its contract and the ledger, in one transaction."""
 
+from collections.abc import Callable
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
 from mithaq.contracts.locks import lock_contract
-from mithaq.contracts.models import ContractStatus
+from mithaq.contracts.models import Contract, ContractStatus
 from mithaq.contracts.rules import get_fundable_milestone
 from mithaq.contracts.services.activation import (
     activate_contract,
@@ -34,6 +35,9 @@ from mithaq.jobs.locks import lock_job
 from mithaq.jobs.services import mark_job_filled
 from mithaq.ledger.services import record_charge
 from mithaq.proposals.services.decisions import mark_proposal_hired
+
+# Registered by higher layers. Each runs under the contract's lock, once the money is in escrow.
+TOP_UP_HANDLERS: list[Callable[[Contract], None]] = []
 
 
 @transaction.atomic
@@ -146,5 +150,8 @@ def _apply_funding(payment: Payment) -> None:
         mark_proposal_hired(proposal=contract.proposal)
         for other_contract in payment.job.contracts.exclude(id=contract.id):
             discard_unpaid_contract(contract=lock_contract(other_contract.id))
+    if payment.purpose == PaymentPurpose.TOP_UP:
+        for handle_top_up in TOP_UP_HANDLERS:
+            handle_top_up(contract)
     if payment.milestone is not None:
         mark_milestone_funded(contract=contract, milestone=payment.milestone)

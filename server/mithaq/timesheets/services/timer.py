@@ -79,6 +79,13 @@ def finish_timer(contract: Contract) -> None:
         timer.delete()
 
 
+def extend_timer(contract: Contract) -> None:
+    """Move the deadline of the locked contract's timer to its new cap, unless it has passed."""
+    if timer := advance_timer(contract):
+        schedule_timer(contract, timer)
+        update_contract_summary(contract)
+
+
 def schedule_timer(contract: Contract, timer: Timer) -> None:
     timer.stops_at, timer.limit = get_timer_deadline(timer, get_capacity(contract))
     timer.save()

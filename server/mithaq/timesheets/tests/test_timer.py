@@ -3,13 +3,14 @@ from datetime import datetime, timedelta
 import pytest
 
 from mithaq.core.tests.support import get_error
+from mithaq.escrow.tests.builders import top_up_contract
 from mithaq.timesheets.errors import (
     TimeEntryOverlapError,
     TimerAlreadyRunningError,
     WeeklyCapExceededError,
 )
 from mithaq.timesheets.models import TimeEntry, Timer
-from mithaq.timesheets.services.timer import start_timer
+from mithaq.timesheets.services.timer import start_timer, stop_timer
 from mithaq.timesheets.tests.support import (
     NEXT_SUNDAY,
     PAYOUT_MONDAY,
@@ -170,3 +171,22 @@ def test_entry_overlapping_running_timer_is_refused(contract, move_clock):
 
     with pytest.raises(TimeEntryOverlapError):
         log_time(contract, 30, WEDNESDAY)
+
+
+@pytest.mark.parametrize(
+    ("top_up_delay_minutes", "expected_minutes"), [(20, 120), (40, 30)], ids=["running", "expired"]
+)
+def test_top_up_extends_timer_only_before_its_deadline(
+    contract, run_task, move_clock, top_up_delay_minutes, expected_minutes
+):
+    log_time(contract, 570)
+    run_task(PAYOUT_MONDAY)
+    start_contract_timer(contract)
+    move_clock(PAYOUT_MONDAY + timedelta(minutes=top_up_delay_minutes))
+    contract.refresh_from_db()
+
+    top_up_contract(contract)
+
+    move_clock(PAYOUT_MONDAY + timedelta(hours=2))
+    stop_timer(user=contract.freelancer, contract_id=contract.id)
+    assert list_week_minutes(contract) == [570, expected_minutes]
