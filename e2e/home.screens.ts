@@ -1,4 +1,10 @@
 import { getText } from '@/e2e/support/controls';
+import {
+  createHireableProposal,
+  hireFreelancer,
+  refundMilestone,
+  TEST_CARDS,
+} from '@/e2e/support/payments';
 import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
@@ -21,3 +27,16 @@ for (const role of ['freelancer', 'employer'] as const) {
     await capture(page, `home-${role}-new`);
   });
 }
+
+test('home of an employer with a refund in the wallet', async ({ openApp, capture, t }) => {
+  const { employer, freelancer, proposal } = await createHireableProposal();
+  const contract = await hireFreelancer(employer, proposal, TEST_CARDS.refundRefused);
+  await refundMilestone(freelancer, contract.milestones[0]?.id ?? '');
+  const page = await openApp(employer);
+  await getText(page, t('home.walletBalance')).waitFor();
+  await capture(page, 'home-employer-refund');
+
+  await getText(page, t('home.walletBalance')).click();
+  await getText(page, t('wallet.entryTypes.refund')).first().waitFor();
+  await capture(page, 'wallet-employer');
+});

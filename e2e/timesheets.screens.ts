@@ -1,4 +1,5 @@
 import { getButton, getInput, getText } from '@/e2e/support/controls';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { fillManualEntry } from '@/e2e/support/timesheets';
 import { signInUser } from '@/e2e/support/users';
@@ -32,6 +33,7 @@ test("freelancer's timesheet", async ({ openApp, capture, t }) => {
   await getText(page, t('timesheets.week.statuses.settled')).click();
   await getText(page, t('timesheets.week.net')).waitFor();
   await capture(page, 'timesheet-paid-week');
+  await captureDataStates(page, capture, 'timesheet-week', { showsOneObject: true });
 });
 
 test("employer's review", async ({ openApp, capture, t }) => {
@@ -52,6 +54,11 @@ test("employer's review", async ({ openApp, capture, t }) => {
 
   await getButton(page, t('timesheets.approve.action')).click();
   await capture(page, 'timesheet-approve');
+  await getButton(page, t('contracts.actions.goBack')).click();
+
+  await getButton(page, t('timesheets.query.open')).click();
+  await getInput(page, t('timesheets.query.label')).waitFor();
+  await capture(page, 'timesheet-query');
 });
 
 test('paused contract', async ({ openApp, capture, t }) => {
@@ -59,4 +66,7 @@ test('paused contract', async ({ openApp, capture, t }) => {
   await getText(page, 'إدارة رسائل متجر عطور على إنستغرام').click();
   await getButton(page, t('timesheets.resume.action')).waitFor();
   await capture(page, 'timesheet-paused');
+
+  await getText(page, t('timesheets.weeks.previous')).click();
+  await captureDataStates(page, capture, 'timesheet-previous-weeks', { showsOneObject: true });
 });

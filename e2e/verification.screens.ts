@@ -1,5 +1,6 @@
 import { signInAgent } from '@/e2e/support/agent';
 import { getButton, getText } from '@/e2e/support/controls';
+import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { signInUser } from '@/e2e/support/users';
 
@@ -15,6 +16,7 @@ for (const { name, handle, text } of STATES) {
     const page = await openApp(await signInUser(`${handle}@mithaq.test`), '/settings/verification');
     await expect(getText(page, t(text))).toBeVisible();
     await capture(page, `verification-${name}`);
+    if (name === 'form') await captureDataStates(page, capture, 'verification');
   });
 }
 

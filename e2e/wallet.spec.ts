@@ -25,9 +25,9 @@ async function confirmWithPassword(page: Page, t: TFunction) {
 
 test('acceptance check 8: 300 of 270 is rejected, and 100 leaves 170', async ({ openApp, t }) => {
   const { freelancer, methodId } = await createPaidFreelancer();
-  const page = await openApp(freelancer, '/wallet');
+  const page = await openApp(freelancer);
   await expect(getBalance(page, 'available')).toHaveText(formatMoney('270.00', 'SAR'));
-  await getButton(page, t('wallet.withdraw')).click();
+  await getButton(page, t('wallet.withdrawShort')).click();
 
   await enterWithdrawalAmount(page, t, '300');
   const available_amount = formatMoney('270.00', 'SAR');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FigureTile } from '@/components/home/figure-tile';
 import { WaitingList } from '@/components/home/waiting-list';
+import { WalletRows } from '@/components/home/wallet-summary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -46,6 +47,7 @@ export function EmployerOverview({ dashboard }: { dashboard: Dashboard }) {
   return (
     <>
       <EscrowCard totals={dashboard.escrow_totals} />
+      <WalletRows />
       <Row align="stretch">
         <FigureTile
           label={t('home.figures.openJobs')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { WaitingList } from '@/components/home/waiting-list';
+import { WalletRows } from '@/components/home/wallet-summary';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup, Section } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
@@ -45,6 +46,7 @@ export function GettingStarted({ role, waitingItems }: GettingStartedProps) {
           onPress={() => router.navigate(href)}
         />
       </Card>
+      <WalletRows />
       {waitingItems.length > 0 && <WaitingList items={waitingItems} />}
       <Section title={t('home.start.stepsTitle')}>
         <RowGroup>

@@ -5,16 +5,11 @@ import { HomeScreen } from '@/components/home/home-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { createUser } from '@/dev/testing/users';
+import { createBalance } from '@/dev/testing/wallet';
 import { i18n } from '@/i18n';
 import type { Dashboard } from '@/repositories/dashboard-repository';
+import type { WalletBalance } from '@/repositories/wallet-repository';
 
-const BALANCE = {
-  currency: 'SAR',
-  available: '4320.00',
-  pending: '0.00',
-  withdrawn: '0.00',
-  next_clearing_at: null,
-};
 const EARNINGS = {
   currency: 'SAR',
   total: '1170.00',
@@ -38,10 +33,14 @@ function serveDashboard(overrides: Partial<Dashboard> = {}) {
   apiServer.use(http.get('/dashboard', () => HttpResponse.json(dashboard)));
 }
 
+function serveBalances(...balances: WalletBalance[]) {
+  apiServer.use(http.get('/wallet', () => HttpResponse.json({ balances })));
+}
+
 beforeEach(() => {
+  serveBalances(createBalance({ available: '4320.00' }));
   apiServer.use(
     http.get('/notifications/unread-count', () => HttpResponse.json({ count: 0 })),
-    http.get('/wallet', () => HttpResponse.json({ balances: [BALANCE] })),
     http.get('/dashboard/earnings', () => HttpResponse.json([EARNINGS])),
   );
 });
@@ -52,6 +51,32 @@ it('shows a new account how to start', async () => {
   renderScreen(<HomeScreen />);
 
   expect(await screen.findByText(i18n.t('home.start.freelancer.title'))).toBeOnTheScreen();
+});
+
+it.each([
+  ['wallet.withdrawShort', '/wallet/withdraw?currency=EGP'],
+  ['wallet.title', '/wallet?currency=EGP'],
+] as const)('opens %s in the currency that has funds', async (labelKey, expectedHref) => {
+  serveDashboard();
+  serveBalances(createBalance({ available: '0.00' }), createBalance({ currency: 'EGP' }));
+  renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByText(i18n.t(labelKey)));
+
+  expect(getCurrentHref()).toBe(expectedHref);
+});
+
+it.each([
+  ['an employer', 'employer', true],
+  ['a new account', 'freelancer', false],
+] as const)('shows %s only the balances that have funds', async (_, role, hasStarted) => {
+  serveDashboard({ has_started: hasStarted });
+  serveBalances(createBalance({ available: '0.00' }), createBalance({ currency: 'EGP' }));
+
+  renderScreen(<HomeScreen />, { user: createUser({ active_role: role }) });
+
+  expect(await screen.findAllByText(i18n.t('home.walletBalance'))).toHaveLength(1);
+  expect(screen.getByText(/270.*ج\.م/)).toBeOnTheScreen();
 });
 
 it('opens a waiting item at its link', async () => {

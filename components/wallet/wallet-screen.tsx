@@ -1,24 +1,23 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { router, Stack } from 'expo-router';
-import { useState } from 'react';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { invalidateResources } from '@/api/query-client';
 import { Button } from '@/components/ui/button';
-import { SegmentedControl } from '@/components/ui/choices';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { CardsSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
-import { BalanceCard } from '@/components/wallet/balance-card';
+import { AvailableAmount, BalanceCard, BalanceTotals } from '@/components/wallet/balance-card';
+import { selectBalance } from '@/components/wallet/balances';
+import { CurrencyTabs } from '@/components/wallet/currency-tabs';
 import { moveCommissionsAfterEarnings } from '@/components/wallet/entries';
 import { EntryRow } from '@/components/wallet/entry-row';
 import { WalletMenu } from '@/components/wallet/wallet-menu';
 import { useAppMode } from '@/hooks/use-session';
 import { formatMonth } from '@/i18n/dates';
-import type { Currency } from '@/i18n/money';
 import {
   getWalletEntriesQuery,
   getWalletQuery,
@@ -28,9 +27,9 @@ import {
 export function WalletScreen() {
   const { t } = useTranslation();
   const query = useQuery(getWalletQuery());
-  const [currency, setCurrency] = useState<Currency>();
+  const { currency } = useLocalSearchParams<{ currency?: string }>();
   const balances = query.data?.balances ?? [];
-  const balance = balances.find((candidate) => candidate.currency === currency) ?? balances[0];
+  const balance = selectBalance(balances, currency);
 
   const skeleton = (
     <>
@@ -48,32 +47,20 @@ export function WalletScreen() {
         }}
       />
       <QueryView query={query} skeleton={skeleton}>
-        {() =>
-          balance && (
-            <WalletHistory balance={balance} balances={balances} onSelectCurrency={setCurrency} />
-          )
-        }
+        {() => balance && <WalletHistory balance={balance} balances={balances} />}
       </QueryView>
     </Screen>
   );
 }
 
-type WalletHistoryProps = {
-  balance: WalletBalance;
-  balances: WalletBalance[];
-  onSelectCurrency: (currency: Currency) => void;
-};
+type WalletHistoryProps = { balance: WalletBalance; balances: WalletBalance[] };
 
-function WalletHistory({ balance, balances, onSelectCurrency }: WalletHistoryProps) {
+function WalletHistory({ balance, balances }: WalletHistoryProps) {
   const { t } = useTranslation();
   const query = useInfiniteQuery({
     ...getWalletEntriesQuery(balance.currency),
     select: (data) => moveCommissionsAfterEarnings(data.pages.flatMap((page) => page.results)),
   });
-  const currencyOptions = balances.map(({ currency }) => ({
-    value: currency,
-    label: t(`common.currencyNames.${currency}`),
-  }));
 
   return (
     <PagedList
@@ -82,14 +69,15 @@ function WalletHistory({ balance, balances, onSelectCurrency }: WalletHistoryPro
       layout="rows"
       header={
         <>
-          {balances.length > 1 && (
-            <SegmentedControl
-              options={currencyOptions}
-              value={balance.currency}
-              onChange={onSelectCurrency}
-            />
-          )}
-          <BalanceCard balance={balance} showsTotals />
+          <CurrencyTabs
+            balances={balances}
+            value={balance.currency}
+            onChange={(currency) => router.setParams({ currency })}
+          />
+          <BalanceCard>
+            <AvailableAmount balance={balance} />
+            <BalanceTotals balance={balance} />
+          </BalanceCard>
           <Button
             label={t('wallet.withdraw')}
             requiresNetwork

@@ -47,7 +47,7 @@ export function WithdrawalScreen({ withdrawalId }: { withdrawalId: string }) {
             <Button
               variant="secondary"
               label={t('withdrawals.backToWallet')}
-              onPress={() => router.dismissTo('/wallet')}
+              onPress={() => router.dismissTo(`/wallet?currency=${withdrawal.currency}`)}
             />
           </ScrollBody>
         )}

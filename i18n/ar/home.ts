@@ -1,6 +1,6 @@
 export const home = {
   greeting: { morning: 'صباح الخير', evening: 'مساء الخير' },
-  openWallet: 'المحفظة',
+  walletBalance: 'رصيد محفظتك',
   postJob: 'أضف مشروعًا',
   escrow: {
     title: 'محفوظ لك في الضمان',
@@ -34,6 +34,7 @@ export const home = {
       revise_work: 'تعديلات مطلوبة',
       submit_work: 'مرحلة مموّلة تنتظر تسليمك',
       fund_milestone: 'موّل المرحلة التالية',
+      read_ticket_answer: 'ردّ فريق الدعم على تذكرتك',
       answer_invitation: 'دعوة لتقديم عرض',
       compare_proposals: 'اختر من العروض',
       rate_contract: 'قيّم تجربتك',

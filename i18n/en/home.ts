@@ -3,7 +3,7 @@ import type { EnglishStrings } from '@/i18n/types';
 
 export const home: EnglishStrings<typeof arabic> = {
   greeting: { morning: 'Good morning', evening: 'Welcome back' },
-  openWallet: 'Wallet',
+  walletBalance: 'Wallet balance',
   postJob: 'Post a job',
   escrow: {
     title: 'Held for you in escrow',
@@ -33,6 +33,7 @@ export const home: EnglishStrings<typeof arabic> = {
       revise_work: 'Changes requested',
       submit_work: 'A funded milestone to deliver',
       fund_milestone: 'Fund the next milestone',
+      read_ticket_answer: 'Support answered your ticket',
       answer_invitation: 'An invitation to propose',
       compare_proposals: 'Choose a proposal',
       rate_contract: 'Rate your experience',

@@ -57,6 +57,8 @@ MAX_PROPOSALS_PER_DAY = 100
 MAX_INVITATIONS_PER_DAY = 100
 MAX_TICKETS_PER_DAY = 10
 MAX_MESSAGES_PER_TICKET = 100
+# How long Home lists an answered ticket that its user neither replies to nor closes.
+TICKET_ANSWER_DISPLAY_PERIOD = timedelta(days=7)
 MAX_MESSAGE_LENGTH = 4000
 MAX_SEARCH_LENGTH = 200
 MAX_SAVED_ITEMS = 500

@@ -13,6 +13,7 @@ from mithaq.jobs.models import JobStatus
 from mithaq.profiles.selectors import get_freelancer_profile
 from mithaq.proposals.selectors import select_pending_invitations
 from mithaq.reviews.selectors import list_unrated_contracts
+from mithaq.tickets.selectors import list_recently_answered_tickets
 
 MAX_ITEMS_PER_SOURCE = 10
 
@@ -29,6 +30,7 @@ class WaitingItemKind(models.TextChoices):
     SUBMIT_WORK = "submit_work"
     FUND_MILESTONE = "fund_milestone"
     TOP_UP_ESCROW = "top_up_escrow"
+    READ_TICKET_ANSWER = "read_ticket_answer"
     ANSWER_INVITATION = "answer_invitation"
     COMPARE_PROPOSALS = "compare_proposals"
     RATE_CONTRACT = "rate_contract"
@@ -119,6 +121,16 @@ def list_rating_items(user: User, role: str) -> list[WaitingItem]:
     ]
 
 
+def list_ticket_items(user: User) -> list[WaitingItem]:
+    tickets = list_recently_answered_tickets(user).values_list("id", "subject")
+    return [
+        WaitingItem(
+            kind=WaitingItemKind.READ_TICKET_ANSWER, link=f"/tickets/{ticket_id}", subject=subject
+        )
+        for ticket_id, subject in tickets[:MAX_ITEMS_PER_SOURCE]
+    ]
+
+
 def list_verification_items(freelancer: User) -> list[WaitingItem]:
     """Verification becomes urgent once there is money to withdraw."""
     is_unverified = freelancer.verify_status in (VerifyStatus.NONE, VerifyStatus.REJECTED)
@@ -139,7 +151,7 @@ def list_waiting_items(
 ) -> list[WaitingItem]:
     """`contracts` are the user's ongoing ones in `role`, from `list_contracts`."""
     items = list_contract_items(user, contracts) + list_rating_items(user, role)
-    items += list_dispute_items(user, role)
+    items += list_dispute_items(user, role) + list_ticket_items(user)
     if role == Role.EMPLOYER:
         items += list_proposal_items(user)
     else:

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.conf import settings
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.files.models import StoredFile
@@ -11,6 +12,13 @@ from mithaq.tickets.models import Ticket, TicketAction, TicketStatus
 
 def list_tickets(user: User) -> QuerySet[Ticket]:
     return user.tickets.order_by("-updated_at", "-id")
+
+
+def list_recently_answered_tickets(user: User) -> QuerySet[Ticket]:
+    earliest_answer_time = timezone.now() - settings.TICKET_ANSWER_DISPLAY_PERIOD
+    return list_tickets(user).filter(
+        status=TicketStatus.ANSWERED, updated_at__gt=earliest_answer_time
+    )
 
 
 def get_own_ticket(*, user: User, ticket_id: UUID) -> Ticket:

@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from mithaq.contracts.next_step import WAITING_STEPS, NextStepKind
 from mithaq.contracts.tests.builders import create_funded_milestone, create_submitted_milestone
@@ -63,6 +66,24 @@ def test_freelancer_without_a_headline_is_asked_to_complete_the_profile(get_dash
     freelancer = create_freelancer(headline="")
 
     assert list_kinds(get_dashboard(freelancer, "freelancer")) == ["complete_profile"]
+
+
+@pytest.mark.parametrize(
+    ("status", "age_days", "expected_kinds"),
+    [
+        ("answered", 6, ["read_ticket_answer"]),
+        ("answered", 7, []),
+        ("open", 0, []),
+        ("closed", 0, []),
+    ],
+)
+def test_only_a_recently_answered_ticket_waits(
+    get_dashboard, user, status, age_days, expected_kinds
+):
+    updated_at = timezone.now() - timedelta(days=age_days)
+    user.tickets.create(subject="Late withdrawal", status=status, updated_at=updated_at)
+
+    assert list_kinds(get_dashboard(user, "employer")) == expected_kinds
 
 
 def test_escrow_is_summed_per_currency(get_dashboard, user):
