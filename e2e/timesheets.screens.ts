@@ -5,6 +5,7 @@ import { fillManualEntry } from '@/e2e/support/timesheets';
 import { signInUser } from '@/e2e/support/users';
 
 const DESIGN_CONTRACT = 'مصمم لمهام أسبوعية متنوعة';
+const MAINTENANCE_CONTRACT = 'صيانة تطبيق الولاء للمقهى';
 
 test("freelancer's timesheet", async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('freelancer@mithaq.test'), '/contracts');
@@ -38,7 +39,7 @@ test("freelancer's timesheet", async ({ openApp, capture, t }) => {
 
 test("employer's review", async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
-  await getText(page, 'صيانة تطبيق الولاء للمقهى').click();
+  await getText(page, MAINTENANCE_CONTRACT).click();
   await getText(page, t('timesheets.weeks.unpaid')).waitFor();
   await capture(page, 'timesheet-employer');
 
@@ -69,4 +70,22 @@ test('paused contract', async ({ openApp, capture, t }) => {
 
   await getText(page, t('timesheets.weeks.previous')).click();
   await captureDataStates(page, capture, 'timesheet-previous-weeks', { showsOneObject: true });
+});
+
+test("freelancer's queried week", async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('omar@mithaq.test'), '/contracts');
+  await getText(page, MAINTENANCE_CONTRACT).click();
+  await getText(page, t('timesheets.week.statuses.answered')).click();
+  await getButton(page, t('timesheets.reply.open')).waitFor();
+  await capture(page, 'timesheet-queried-week-freelancer');
+
+  await page
+    .getByRole('button', { name: t('timesheets.entries.manual') })
+    .first()
+    .click();
+  await getButton(page, t('timesheets.delete.action')).waitFor();
+  await capture(page, 'timesheet-edit-entry');
+
+  await getButton(page, t('timesheets.delete.action')).click();
+  await capture(page, 'timesheet-delete-entry');
 });

@@ -10857,6 +10857,7 @@ components:
       - submit_work
       - fund_milestone
       - top_up_escrow
+      - read_ticket_answer
       - answer_invitation
       - compare_proposals
       - rate_contract
