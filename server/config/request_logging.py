@@ -26,10 +26,12 @@ current_request_id: ContextVar[str | None] = ContextVar("current_request_id", de
 def describe_exception(error: BaseException) -> dict[str, Any]:
     """Leave the message out: a database or gateway error quotes the values that it refused."""
     frames = traceback.extract_tb(error.__traceback__)
+    members = error.exceptions if isinstance(error, BaseExceptionGroup) else ()
     return {
         "type": f"{type(error).__module__}.{type(error).__qualname__}",
         "frames": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
         "cause": error.__cause__ and describe_exception(error.__cause__),
+        "members": [describe_exception(member) for member in members],
     }
 
 
