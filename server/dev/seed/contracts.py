@@ -14,7 +14,7 @@ from django.utils import timezone
 from PIL import Image
 
 from dev.seed.jobs import SAMPLE_JOBS, build_content, get_job
-from dev.seed.payments import fund_milestone, hire_and_fund, use_seed_gateway
+from dev.seed.payments import fund_milestone, pay_for_hire, use_seed_gateway
 from dev.seed.people import get_person
 from mithaq.contracts.models import Contract
 from mithaq.contracts.services import amendments, delivery, settlement
@@ -72,7 +72,7 @@ def start_contract(key: str) -> None:
         freelancer=get_person(sample["freelancer"]),
         terms=ProposalTerms(cover_letter=sample["cover_letter"], milestones=milestones),
     )
-    hire_and_fund(proposal)
+    pay_for_hire(proposal)
 
 
 def create_blank_pdf() -> BytesIO:

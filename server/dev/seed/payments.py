@@ -26,13 +26,14 @@ def create_approved_order(checkout: Checkout) -> PaymentOrder:
     return create_order(checkout, FakeCard.MADA_APPROVED if is_sar else FakeCard.VISA_APPROVED)
 
 
-def hire_and_fund(proposal: Proposal) -> Contract:
+def pay_for_hire(proposal: Proposal, *, card: FakeCard | None = None) -> Contract:
+    """Without `card`, the payment is approved."""
     checkout = get_hire_checkout(proposal=proposal, proposal_version=proposal.version)
     with use_seed_gateway:
         payment = hire_freelancer(
             proposal=proposal,
             proposal_version=proposal.version,
-            order=create_approved_order(checkout),
+            order=create_order(checkout, card) if card else create_approved_order(checkout),
             key=create_key(proposal.job.employer_id),
         )
     return Contract.objects.get(id=payment.contract_id)

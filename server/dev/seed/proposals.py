@@ -9,7 +9,9 @@ from typing import Any
 import time_machine
 from django.utils import timezone
 
+from dev.fake_gateway.cards import FakeCard
 from dev.seed.jobs import get_job
+from dev.seed.payments import pay_for_hire
 from dev.seed.people import get_person
 from mithaq.core.business_time import get_business_date
 from mithaq.proposals.models import Proposal
@@ -56,6 +58,8 @@ def apply_outcome(proposal: Proposal, outcome: str | None) -> None:
         decline_proposal(proposal_id=proposal.id, user=employer)
     elif outcome == "withdrawn":
         withdraw_proposal(proposal_id=proposal.id, user=proposal.freelancer)
+    elif outcome == "payment_declined":
+        pay_for_hire(proposal, card=FakeCard.MADA_INSUFFICIENT_FUNDS)
 
 
 def seed_invitations() -> None:

@@ -13,7 +13,7 @@ from django.utils import timezone
 
 from dev.seed.contracts import SeedStep
 from dev.seed.jobs import SAMPLE_JOBS, build_content, get_job
-from dev.seed.payments import hire_and_fund, top_up, use_seed_gateway
+from dev.seed.payments import pay_for_hire, top_up, use_seed_gateway
 from dev.seed.people import get_person
 from mithaq.contracts.models import Contract
 from mithaq.core.business_time import get_day_start
@@ -51,7 +51,7 @@ def start_contract(key: str) -> None:
         weekly_limit_hours=sample["weekly_limit_hours"],
     )
     freelancer = get_person(sample["freelancer"])
-    hire_and_fund(submit_proposal(job_id=job.id, freelancer=freelancer, terms=terms))
+    pay_for_hire(submit_proposal(job_id=job.id, freelancer=freelancer, terms=terms))
 
 
 def apply_event(key: str, event: dict[str, Any], start: datetime) -> None:
