@@ -124,5 +124,7 @@ test('an employer compares three proposals side by side', async ({ openApp, t })
   await getButton(page, t('proposals.comparison.open', { total: 3 })).click();
 
   await expect(getText(page, t('proposals.comparison.earliest'))).toBeVisible();
-  await expect(getButton(page, t('proposals.actions.hire'))).toHaveCount(3);
+  await expect(
+    getButton(page, t('proposals.comparison.hire', { name: 'هبة مصطفى' })),
+  ).toBeVisible();
 });

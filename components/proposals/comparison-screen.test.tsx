@@ -38,7 +38,14 @@ it('marks the lowest price but not an equal rating', async () => {
 it('offers to hire only a proposal that allows it', async () => {
   renderComparison(['first', 'second']);
 
-  expect(await screen.findAllByRole('button', { name: 'توظيف' })).toHaveLength(1);
+  expect(await screen.findAllByRole('button', { name: /توظيف/ })).toHaveLength(1);
+});
+
+it("names the freelancer in a Hire button's label", async () => {
+  renderComparison(['first']);
+
+  const name = new RegExp(`توظيف.*${createReceivedProposal().freelancer.name}`);
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 it('shows not found for an unknown proposal', async () => {

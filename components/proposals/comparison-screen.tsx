@@ -50,6 +50,9 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
               {proposal.allowed_actions.includes('hire') ? (
                 <Button
                   label={t('proposals.actions.hire')}
+                  accessibleName={t('proposals.comparison.hire', {
+                    name: proposal.freelancer.name,
+                  })}
                   isCompact
                   requiresNetwork
                   onPress={() => hireSheet.open(proposal)}

@@ -32,7 +32,14 @@ function ComparisonRow({ label, proposals, renderCell, ranking }: ComparisonRowP
       </Text>
       <Row gap="md" align="flex-start">
         {proposals.map((proposal, index) => (
-          <Column key={proposal.id} grows gap="xs" align="center">
+          <Column
+            key={proposal.id}
+            accessible
+            accessibilityHint={proposal.freelancer.name}
+            grows
+            gap="xs"
+            align="center"
+          >
             {renderCell(proposal)}
             {ranking && isBest[index] && <StatusPill label={ranking.label} tone="success" />}
           </Column>

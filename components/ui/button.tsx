@@ -19,6 +19,8 @@ const VARIANTS = {
 
 export type ButtonProps = {
   label: string;
+  /** For screen readers, where several buttons share one `label`. */
+  accessibleName?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -33,6 +35,7 @@ export type ButtonProps = {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -51,7 +54,7 @@ export function Button({
   return (
     <Column gap="xs" grows={grows}>
       <Touchable
-        aria-label={label}
+        aria-label={accessibleName}
         aria-busy={isLoading}
         disabled={isDisabled || isBlockedOffline}
         onPress={isLoading ? undefined : onPress}

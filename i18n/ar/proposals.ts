@@ -142,6 +142,7 @@ export const proposals = {
     verification: 'توثيق الهوية',
     verified: 'موثّقة',
     unverified: 'غير موثّقة',
+    hire: 'توظيف {{name}}',
     lowest: 'الأقل',
     highest: 'الأعلى',
     earliest: 'الأسرع',

@@ -136,6 +136,7 @@ export const proposals: EnglishStrings<typeof arabic> = {
     verification: 'Identity',
     verified: 'Verified',
     unverified: 'Not verified',
+    hire: 'Hire {{name}}',
     lowest: 'Lowest',
     highest: 'Highest',
     earliest: 'Earliest',
