@@ -22,6 +22,9 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 
+// The app loads its fonts before the first screen. Otherwise each icon loads them and sets state.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
 // FlashList draws only the items that fit its measured size, and Jest measures nothing.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };
@@ -31,6 +34,27 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: () => viewport,
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
+});
+
+// FlashList sets state in animation frames, which can fire between a test's own steps.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+  const { useMemo } = jest.requireActual('react');
+  const hooks = jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks',
+  );
+  function runInAct(callback: () => void) {
+    jest.requireActual('@testing-library/react-native/pure').act(callback);
+  }
+  function useUnmountAwareAnimationFrame() {
+    const { requestAnimationFrame: requestFrame } = hooks.useUnmountAwareAnimationFrame();
+    return useMemo(
+      () => ({
+        requestAnimationFrame: (callback: () => void) => requestFrame(() => runInAct(callback)),
+      }),
+      [requestFrame],
+    );
+  }
+  return { ...hooks, useUnmountAwareAnimationFrame };
 });
 
 // Hermes lacks these, so the app must not depend on Node's.
