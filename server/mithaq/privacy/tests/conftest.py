@@ -1,26 +1,42 @@
+from functools import partial
+
 import pytest
 from django.conf import settings
+from django.test import TestCase, override_settings
 from django.utils import timezone
+from time_machine import travel
 
-from mithaq.privacy.services import request_deletion
-from mithaq.privacy.tasks import delete_due_accounts
+from mithaq.privacy.tests.deletion import delete_user
 from mithaq.privacy.tests.history import create_history
 
 
-@pytest.fixture
-def history(db, time_machine):
-    return create_history(time_machine)
+@pytest.fixture(scope="module")
+def module_clock():
+    with travel(timezone.now()) as clock:
+        yield clock
+
+
+@pytest.fixture(scope="module")
+def module_transaction(django_db_setup, django_db_blocker):
+    """TestCase's class transaction, which unlike `atomic` admits the gateway's durable blocks."""
+    with django_db_blocker.unblock():
+        TestCase.setUpClass()
+        yield
+        TestCase.tearDownClass()
+        TestCase.doClassCleanups()
+
+
+@pytest.fixture(scope="module")
+def history(module_transaction, module_clock):
+    """Shared by a module, since it takes seconds to build. Its tests need the `django_db` mark.
+
+    A test's database writes roll back. Changes to files and to these Python objects do not.
+    """
+    # Overriding the setting replaces the in-memory storage with an empty one.
+    with override_settings(STORAGES=settings.STORAGES):
+        yield create_history(module_clock)
 
 
 @pytest.fixture
-def run_deletion(time_machine, django_capture_on_commit_callbacks):
-    """Request the deletion, let the grace period pass, and run the periodic task."""
-
-    def run(user):
-        request_deletion(user_id=user.id)
-        time_machine.move_to(timezone.now() + settings.DELETION_GRACE_PERIOD)
-        with django_capture_on_commit_callbacks(execute=True):
-            delete_due_accounts()
-        user.refresh_from_db()
-
-    return run
+def run_deletion(time_machine):
+    return partial(delete_user, clock=time_machine)

@@ -2,11 +2,14 @@ import json
 
 import pytest
 
+from mithaq.accounts.models import User
 from mithaq.accounts.services.users import update_user
 from mithaq.escrow.models import Payment
 from mithaq.privacy.tests.markers import get_marker
 from mithaq.proposals.tests.factories import InvitationFactory
 from mithaq.reviews.tests.builders import create_completed_contract, rate_freelancer
+
+pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
@@ -43,7 +46,7 @@ def test_new_account_gets_no_rows_of_other_users(history, stranger, export_data)
 
 
 def test_file_holds_no_secret(history, export_data):
-    user = update_user(user=history.user, password="password-hash")
+    user = update_user(user=User.objects.get(id=history.user.id), password="password-hash")
     secrets = [
         user.password,
         user.payout_methods.get().number,
