@@ -10,8 +10,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
-from mithaq.audit.models import CaseQueue
-from mithaq.audit.selectors import get_claimed_case
 from mithaq.audit.serializers import CaseDetailSerializer
 from mithaq.audit.views import AgentView, render_case
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
@@ -107,6 +105,6 @@ class TicketCaseView(AgentView):
 class TicketCaseFileView(AgentView):
     @document_download
     def get(self, request: Request, case_id: UUID, file_id: UUID) -> FileResponse:
-        case = get_claimed_case(agent=get_user(request), case_id=case_id, queue=CaseQueue.TICKET)
-        file = get_ticket_file(ticket_id=case.subject_id, file_id=file_id)
+        ticket = services.access_ticket(agent=get_user(request), case_id=case_id)
+        file = get_ticket_file(ticket_id=ticket.id, file_id=file_id)
         return create_download_response(request, file)

@@ -49,6 +49,16 @@ def test_file_access_ends_with_the_claim(agent, agent_client, case):
     assert agent_client.get(url).status_code == 403
 
 
+def test_file_download_is_audited(agent, agent_client, case):
+    url = get_file_url(agent_client, get_path(case))
+    views = case.records.filter(actor=agent, action="viewed")
+    view_count = views.count()
+
+    agent_client.get(url)
+
+    assert views.count() == view_count + 1
+
+
 def test_case_serves_no_file_from_outside_its_ticket(user, agent_client, case):
     file = StoredFileFactory(owner=user)
 
