@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { openReport } from '@/components/moderation/open-report';
+import { ProfileLink } from '@/components/profiles/profile-link';
 import { Stars } from '@/components/reviews/stars';
 import { IconAction } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -17,13 +19,17 @@ export function ReviewCard({ review }: { review: Review }) {
   return (
     <Card gap="sm">
       <Row gap="md">
-        <Avatar person={review.author} size="sm" />
-        <Column grows>
-          <PersonName person={review.author} weight="medium" />
-          <UserText variant="caption" color="secondary" align="start" numberOfLines={1}>
-            {review.job_title}
-          </UserText>
-        </Column>
+        <ProfileLink userId={review.author.id} userRole={review.author_role} style={styles.author}>
+          <Row gap="md">
+            <Avatar person={review.author} size="sm" />
+            <Column grows>
+              <PersonName person={review.author} weight="medium" />
+              <UserText variant="caption" color="secondary" align="start" numberOfLines={1}>
+                {review.job_title}
+              </UserText>
+            </Column>
+          </Row>
+        </ProfileLink>
         {!isOwn && (
           <IconAction
             icon="flag-outline"
@@ -43,3 +49,7 @@ export function ReviewCard({ review }: { review: Review }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  author: { flex: 1 },
+});

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ContractReviews as ContractReviewsSection } from '@/components/reviews/contract-reviews';
 import { ProfileReviews } from '@/components/reviews/profile-reviews';
 import { RateContractScreen } from '@/components/reviews/rate-contract-screen';
+import { ReviewCard } from '@/components/reviews/review-card';
 import { apiServer, createErrorResponse, createPageResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
@@ -15,6 +16,7 @@ const PERSON = { id: 'user-2', name: 'خالد', country: 'SA', avatar_url: '', 
 const REVIEW: Review = {
   id: 'review-1',
   author: PERSON,
+  author_role: 'employer',
   job_title: 'هوية مقهى',
   stars: 4,
   comment: 'عمل متقن',
@@ -133,4 +135,12 @@ describe("a profile's reviews", () => {
 
     expect(getCurrentHref()).toMatch(/^\/reviews\?.*userId=user-1/);
   });
+});
+
+it("opens the author's profile in the role in which they wrote", () => {
+  renderScreen(<ReviewCard review={REVIEW} />);
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(getCurrentHref()).toBe('/employers/user-2');
 });

@@ -48,6 +48,10 @@ class Review(BaseModel):
         ]
 
     @property
+    def author_role(self) -> Role:
+        return Role.EMPLOYER if self.target_role == Role.FREELANCER else Role.FREELANCER
+
+    @property
     def is_hidden(self) -> bool:
         return self.visible_at is None
 

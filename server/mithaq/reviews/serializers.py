@@ -19,6 +19,7 @@ class ReviewListQuerySerializer(serializers.Serializer):
 class ReviewSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     author = UserSummarySerializer()
+    author_role = serializers.ChoiceField(Role.choices)
     job_title = serializers.CharField(source="contract.job.title")
     stars = serializers.IntegerField()
     comment = serializers.CharField(allow_blank=True)

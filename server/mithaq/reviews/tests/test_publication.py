@@ -81,6 +81,14 @@ def test_guest_pages_through_reviews_newest_first(user, guest_client):
     assert [review["stars"] for review in reviews] == [5, 4, 3]
 
 
+def test_review_names_the_role_of_its_author(user, guest_client):
+    create_visible_review(freelancer=user)
+
+    [review] = get_review_page(guest_client, user)["results"]
+
+    assert review["author_role"] == "employer"
+
+
 def test_query_count_does_not_grow_with_page_size(user, guest_client):
     for _ in range(3):
         create_visible_review(freelancer=user)
