@@ -40,6 +40,7 @@ for (const { queue, requester } of CASES) {
     await capture(page, `agent-${queue}-decision`);
 
     await getButton(page, t('agent.unclaim')).click();
+    await getButton(page, t('agent.confirmUnclaim')).click();
     await expect(getButton(page, t('agent.claim'))).toBeVisible();
   });
 }

@@ -50,13 +50,13 @@ export function formatDay(value: DateInput): string {
   return formatDate(value);
 }
 
-export function formatTimeAgo(value: DateInput): string {
+export function formatTimeAgo(value: DateInput, maxRelativeDays = MAX_RELATIVE_DAYS): string {
   const minutes = differenceInMinutes(new Date(), parseDate(value));
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
   if (minutes < 1) return i18n.t('common.time.now');
   if (hours < 1) return i18n.t('common.time.minutesAgo', { count: minutes });
   if (days < 1) return i18n.t('common.time.hoursAgo', { count: hours });
-  if (days <= MAX_RELATIVE_DAYS) return i18n.t('common.time.daysAgo', { count: days });
+  if (days <= maxRelativeDays) return i18n.t('common.time.daysAgo', { count: days });
   return formatDate(value);
 }

@@ -22,11 +22,13 @@ export function getCaseState(agentCase: AgentCase): keyof typeof STATE_TONES {
 export function CaseRow({ agentCase, onPress }: { agentCase: AgentCase; onPress?: () => void }) {
   const { t } = useTranslation();
   const state = getCaseState(agentCase);
+  // The longer a case waits, the more its age matters, so it never turns into a date.
+  const age = formatTimeAgo(agentCase.created_at, Infinity);
   return (
     <ListRow
       leading={<Avatar person={agentCase.requester} size="sm" />}
       title={agentCase.requester.name}
-      subtitle={formatTimeAgo(agentCase.created_at)}
+      subtitle={age}
       trailing={<StatusPill label={t(`agent.states.${state}`)} tone={STATE_TONES[state]} />}
       onPress={onPress}
     />

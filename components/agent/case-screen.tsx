@@ -7,11 +7,13 @@ import { CaseRow, getCaseState } from '@/components/agent/case-row';
 import { QUEUES } from '@/components/agent/queues';
 import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAction } from '@/components/ui/toast';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDateTime } from '@/i18n/dates';
 import {
   claimCase,
@@ -19,6 +21,9 @@ import {
   unclaimCase,
   type AgentCase,
 } from '@/repositories/agent-repository';
+
+// Each opened file and thumbnail adds a record.
+const COLLAPSED_RECORD_COUNT = 3;
 
 export function CaseScreen({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
@@ -44,7 +49,6 @@ export function CaseScreen({ caseId }: { caseId: string }) {
 function CaseBody({ agentCase }: { agentCase: AgentCase }) {
   const { t } = useTranslation();
   const claim = useAction(() => claimCase(agentCase.id));
-  const unclaim = useAction(() => unclaimCase(agentCase.id));
   const { Review } = QUEUES[agentCase.queue];
 
   switch (getCaseState(agentCase)) {
@@ -70,25 +74,39 @@ function CaseBody({ agentCase }: { agentCase: AgentCase }) {
       return (
         <>
           <Review agentCase={agentCase} />
-          <Button
-            variant="plain"
-            label={t('agent.unclaim')}
-            requiresNetwork
-            isLoading={unclaim.isPending}
-            onPress={unclaim.mutate}
-          />
+          <UnclaimButton caseId={agentCase.id} />
         </>
       );
   }
 }
 
+function UnclaimButton({ caseId }: { caseId: string }) {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  return (
+    <>
+      <Button variant="plain" label={t('agent.unclaim')} requiresNetwork onPress={sheet.open} />
+      <ConfirmSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('agent.unclaim')}
+        message={t('agent.unclaimNotice')}
+        confirmLabel={t('agent.confirmUnclaim')}
+        onConfirm={() => unclaimCase(caseId)}
+      />
+    </>
+  );
+}
+
 function CaseHistory({ records }: { records: Schemas['AuditRecord'][] }) {
   const { t } = useTranslation();
+  const expansion = useDisclosure();
+  const shownRecords = expansion.isOpen ? records : records.slice(0, COLLAPSED_RECORD_COUNT);
   if (records.length === 0) return null;
   return (
     <Section title={t('agent.history')}>
       <RowGroup>
-        {records.map((record) => (
+        {shownRecords.map((record) => (
           <ListRow
             key={record.id}
             title={t(`agent.auditActions.${record.action}`)}
@@ -96,6 +114,14 @@ function CaseHistory({ records }: { records: Schemas['AuditRecord'][] }) {
           />
         ))}
       </RowGroup>
+      {shownRecords.length < records.length && (
+        <Button
+          variant="plain"
+          isCompact
+          label={t('common.actions.showMore')}
+          onPress={expansion.open}
+        />
+      )}
     </Section>
   );
 }

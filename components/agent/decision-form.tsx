@@ -37,6 +37,8 @@ type DecisionFormProps<Outcome extends string> = {
   options: DecisionOption<Outcome>[];
   maxReasonLength?: number;
   reasonHint?: string;
+  /** False while another form on the screen asks before leaving. */
+  hasDiscardGuard?: boolean;
   onDecide: (decision: { outcome: Outcome; reason: string }) => Promise<unknown>;
 };
 
@@ -52,6 +54,7 @@ function createSchema(options: DecisionOption<string>[], maxReasonLength: number
 
 export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Outcome>) {
   const { options, maxReasonLength = DEFAULT_MAX_REASON_LENGTH, reasonHint, onDecide } = props;
+  const { hasDiscardGuard = true } = props;
   const { t } = useTranslation();
   const confirmation = useDisclosure();
   const [draft, setDraft] = useState<DecisionOption<Outcome> & { reason: string }>();
@@ -74,7 +77,7 @@ export function DecisionForm<Outcome extends string>(props: DecisionFormProps<Ou
       validationSchema={createSchema(options, maxReasonLength)}
       onSubmit={reviewDecision}
     >
-      <DiscardGuard />
+      {hasDiscardGuard && <DiscardGuard hasUnsentDraft={Boolean(draft) && !confirmation.isOpen} />}
       <DecisionFields {...{ options, maxReasonLength, reasonHint }} />
       <SubmitButton label={t('agent.submitDecision')} />
       {draft && (

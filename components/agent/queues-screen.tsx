@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { invalidateResources } from '@/api/query-client';
 import { CaseRow } from '@/components/agent/case-row';
 import { QUEUES } from '@/components/agent/queues';
-import { Chip, ChipBar } from '@/components/ui/choices';
+import { Chip } from '@/components/ui/choices';
+import { Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { TabScreen, Toolbar } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -14,24 +15,26 @@ import { getCasesQuery, getQueuesQuery, type CaseQueue } from '@/repositories/ag
 
 export function QueuesScreen() {
   const { t } = useTranslation();
-  const [selectedQueue, setSelectedQueue] = useState<CaseQueue>('verification');
+  const [chosenQueue, setChosenQueue] = useState<CaseQueue>();
   const { data: summaries } = useQuery(getQueuesQuery());
+  const firstNonEmptyQueue = summaries?.find(({ open_count }) => open_count > 0)?.queue;
+  const selectedQueue = chosenQueue ?? firstNonEmptyQueue ?? 'verification';
   const casesQuery = useInfiniteQuery(getCasesQuery(selectedQueue));
 
   return (
     <TabScreen title={t('common.tabs.queues')}>
       <Toolbar>
-        <ChipBar>
+        <Row wraps>
           {summaries?.map(({ queue, open_count }) => (
             <Chip
               key={queue}
               icon={QUEUES[queue].icon}
               label={`${t(`agent.queues.${queue}`)} (${open_count})`}
               isSelected={queue === selectedQueue}
-              onPress={() => setSelectedQueue(queue)}
+              onPress={() => setChosenQueue(queue)}
             />
           ))}
-        </ChipBar>
+        </Row>
       </Toolbar>
       <PagedList
         query={casesQuery}

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { DisputeReview } from '@/components/disputes/dispute-review';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
@@ -58,6 +59,27 @@ async function selectOutcome(outcome: 'release' | 'refund' | 'split') {
   fireEvent.press(await screen.findByText(i18n.t(`disputes.outcomes.${outcome}`)));
 }
 
+async function writeRuling() {
+  await selectOutcome('refund');
+  fireEvent.changeText(await screen.findByLabelText(i18n.t('agent.reason')), 'حسب الأدلة');
+}
+
+async function writeMessage() {
+  await pressButton(i18n.t('disputes.case.writeMessage'));
+  fireEvent.changeText(screen.getByLabelText(i18n.t('disputes.case.message')), 'أرفقا الملفات');
+}
+
+async function cancelRulingConfirmation() {
+  await writeRuling();
+  await pressButton(i18n.t('agent.submitDecision'));
+  await pressButton(i18n.t('common.actions.cancel'));
+}
+
+async function writeRulingAndMessage() {
+  await writeRuling();
+  await writeMessage();
+}
+
 it('offers no ruling while the reply is pending', async () => {
   renderReview(['add_message']);
 
@@ -96,8 +118,7 @@ it.each([
 
 it('reloads the case file when a statement arrived before the ruling', async () => {
   renderReview();
-  await selectOutcome('refund');
-  fireEvent.changeText(await screen.findByLabelText(i18n.t('agent.reason')), 'حسب الأدلة');
+  await writeRuling();
   const onReload = jest.fn(() => undefined);
   apiServer.use(
     http.get(PATH, onReload),
@@ -113,11 +134,23 @@ it('reloads the case file when a statement arrived before the ruling', async () 
 
 it('sends a message to both parties', async () => {
   const onPost = renderReview();
-  await pressButton(i18n.t('disputes.case.writeMessage'));
-  fireEvent.changeText(screen.getByLabelText(i18n.t('disputes.case.message')), 'أرفقا الملفات');
+  await writeMessage();
 
   await pressButton(i18n.t('disputes.case.sendMessage'));
 
   await screen.findByText(i18n.t('disputes.case.messageSent'));
   expect(onPost).toHaveBeenCalledWith({ text: 'أرفقا الملفات' });
+});
+
+it.each([
+  ['a message', writeMessage],
+  ['a ruling whose confirmation was cancelled', cancelRulingConfirmation],
+  ['a ruling and a message', writeRulingAndMessage],
+])('asks once before discarding %s', async (_, writeDraft) => {
+  renderReview();
+  await writeDraft();
+
+  await act(async () => router.replace('/queues'));
+
+  expect(await screen.findAllByText(i18n.t('common.form.discardBody'))).toHaveLength(1);
 });

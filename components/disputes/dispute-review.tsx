@@ -11,7 +11,7 @@ import { RulingForm } from '@/components/disputes/ruling-form';
 import { MAX_MESSAGE_LENGTH } from '@/components/disputes/statement-fields';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/choices';
-import { Form, SubmitButton } from '@/components/ui/form';
+import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -31,6 +31,7 @@ export function DisputeReview({ agentCase: { id: caseId } }: { agentCase: AgentC
   const [tab, setTab] = useState<(typeof TABS)[number]>('statements');
   const query = useQuery(getCaseFileQuery(caseId));
   const refresh = useAction(() => query.refetch({ throwOnError: true }));
+  const composer = useDisclosure();
   const caseFile = query.data;
   if (!caseFile) return <QueryFallback query={query} />;
 
@@ -61,9 +62,23 @@ export function DisputeReview({ agentCase: { id: caseId } }: { agentCase: AgentC
       )}
       {tab === 'work' && <CaseContract caseFile={caseFile} />}
       {tab === 'chat' && <CaseChat caseId={caseId} caseFile={caseFile} />}
-      <AgentMessageForm caseId={caseId} onSent={query.refetch} />
+      {composer.isOpen ? (
+        <AgentMessageForm caseId={caseId} onSent={query.refetch} onClose={composer.close} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="chatbubbles-outline"
+          label={t('disputes.case.writeMessage')}
+          onPress={composer.open}
+        />
+      )}
       {caseFile.allowed_actions.includes('rule') ? (
-        <RulingForm caseId={caseId} caseFile={caseFile} onOutdated={query.refetch} />
+        <RulingForm
+          caseId={caseId}
+          caseFile={caseFile}
+          hasDiscardGuard={!composer.isOpen}
+          onOutdated={query.refetch}
+        />
       ) : (
         <Notice
           tone="warning"
@@ -74,29 +89,26 @@ export function DisputeReview({ agentCase: { id: caseId } }: { agentCase: AgentC
   );
 }
 
-function AgentMessageForm({ caseId, onSent }: { caseId: string; onSent: () => Promise<unknown> }) {
+type AgentMessageFormProps = {
+  caseId: string;
+  onSent: () => Promise<unknown>;
+  onClose: () => void;
+};
+
+function AgentMessageForm({ caseId, onSent, onClose }: AgentMessageFormProps) {
   const { t } = useTranslation();
-  const form = useDisclosure();
 
   async function sendMessage(values: { text: string }) {
     await sendAgentMessage(caseId, values);
     await onSent();
     showSuccessToast(t('disputes.case.messageSent'));
-    form.close();
+    onClose();
   }
 
-  if (!form.isOpen) {
-    return (
-      <Button
-        variant="secondary"
-        icon="chatbubbles-outline"
-        label={t('disputes.case.writeMessage')}
-        onPress={form.open}
-      />
-    );
-  }
   return (
     <Form initialValues={{ text: '' }} validationSchema={MESSAGE_SCHEMA} onSubmit={sendMessage}>
+      {/* It also stands in for the ruling's guard, so that leaving asks once. */}
+      <DiscardGuard hasUnsentDraft />
       <FormTextField
         name="text"
         kind="textArea"
@@ -105,6 +117,7 @@ function AgentMessageForm({ caseId, onSent }: { caseId: string; onSent: () => Pr
         characterLimit={MAX_MESSAGE_LENGTH}
       />
       <SubmitButton variant="secondary" label={t('disputes.case.sendMessage')} />
+      <Button variant="plain" isCompact label={t('common.actions.cancel')} onPress={onClose} />
     </Form>
   );
 }

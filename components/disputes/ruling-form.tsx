@@ -20,9 +20,14 @@ const OUTCOMES = [
   { outcome: 'split', icon: 'pie-chart-outline' },
 ] as const;
 
-type RulingFormProps = { caseId: string; caseFile: CaseFile; onOutdated: () => Promise<unknown> };
+type RulingFormProps = {
+  caseId: string;
+  caseFile: CaseFile;
+  hasDiscardGuard: boolean;
+  onOutdated: () => Promise<unknown>;
+};
 
-export function RulingForm({ caseId, caseFile, onOutdated }: RulingFormProps) {
+export function RulingForm({ caseId, caseFile, hasDiscardGuard, onOutdated }: RulingFormProps) {
   const { t } = useTranslation();
   const sendWithKey = useIdempotencyKey();
   const [splitPercent, setSplitPercent] = useState(SPLIT_PERCENTS.initial);
@@ -64,6 +69,7 @@ export function RulingForm({ caseId, caseFile, onOutdated }: RulingFormProps) {
   return (
     <DecisionForm
       options={options}
+      hasDiscardGuard={hasDiscardGuard}
       maxReasonLength={MAX_RULING_LENGTH}
       reasonHint={t('disputes.case.rulingHint')}
       onDecide={({ outcome, reason }) => sendRuling(percents[outcome], reason)}

@@ -14,6 +14,8 @@ export const agent: EnglishStrings<typeof arabic> = {
   states: { open: 'Waiting', mine: 'Yours', taken: 'Taken', closed: 'Closed' },
   claim: 'Take this case',
   unclaim: 'Return to the queue',
+  unclaimNotice: 'Your colleagues can then take it. Anything you wrote and did not send is lost.',
+  confirmUnclaim: 'Return the case',
   claimNotice: 'Take the case to see its details. Every view and decision is logged in your name.',
   takenNotice: '{{name}} is handling this case.',
   closedNotice: 'This case is closed, and its details are no longer available.',
