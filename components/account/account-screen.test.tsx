@@ -7,6 +7,7 @@ import { AccountScreen } from '@/components/account/account-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { renderScreen } from '@/dev/testing/render';
 import { createUser } from '@/dev/testing/users';
+import { i18n } from '@/i18n';
 
 async function confirmAction(title: string) {
   await userEvent.press(screen.getByRole('button', { name: title }));
@@ -33,6 +34,23 @@ it('gives an agent no role switch', () => {
   renderScreen(<AccountScreen />, { user: createUser({ is_agent: true }) });
 
   expect(screen.queryByRole('tab', { name: 'صاحب مشروع' })).toBeNull();
+});
+
+it.each([
+  'wallet.title',
+  'profiles.own.title',
+  'tickets.title',
+  'moderation.blocked.title',
+] as const)('hides %s from an agent', (title) => {
+  renderScreen(<AccountScreen />, { user: createUser({ is_agent: true }) });
+
+  expect(screen.queryByText(i18n.t(title))).toBeNull();
+});
+
+it('offers an employer the payout methods', () => {
+  renderScreen(<AccountScreen />, { user: createUser({ active_role: 'employer' }) });
+
+  expect(screen.getByText(i18n.t('payoutMethods.title'))).toBeVisible();
 });
 
 it('offers no password to an account without an email', () => {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { invalidateResources } from '@/api/query-client';
 import {
   ACCOUNT_SECTIONS,
-  type AccountEntry,
   type AccountLink,
+  type Visibility,
 } from '@/components/account/account-sections';
 import { AccountSummary } from '@/components/account/account-summary';
 import { GuestAccountScreen } from '@/components/account/guest-account-screen';
@@ -33,17 +33,16 @@ function AccountSections() {
   const user = useCurrentUser();
   const mode = useAppMode();
 
-  function isVisible({ modes, isAvailable }: AccountEntry): boolean {
+  function isVisible({ modes, isAvailable }: Visibility): boolean {
     return (modes?.includes(mode) ?? true) && (isAvailable?.(user) ?? true);
   }
 
-  return ACCOUNT_SECTIONS.map(({ title, entries }, sectionIndex) => {
+  return ACCOUNT_SECTIONS.filter(isVisible).map(({ title, entries }, sectionIndex) => {
     const rows = entries
       .filter(isVisible)
       .map((entry, index) =>
         'Row' in entry ? <entry.Row key={index} /> : <LinkRow key={index} link={entry} />,
       );
-    if (rows.length === 0) return null;
     if (!title) return <RowGroup key={sectionIndex}>{rows}</RowGroup>;
     return (
       <Section key={sectionIndex} title={t(title)}>

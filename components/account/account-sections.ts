@@ -18,25 +18,30 @@ export type AccountLink = {
   getSubtitle?: (user: User) => string;
 };
 
-/** A link to a screen, or a `Row` component for an entry with its own state. */
-export type AccountEntry = (AccountLink | { Row: ComponentType }) & {
-  /** By default every signed-in mode shows the entry. */
+export type Visibility = {
+  /** By default every signed-in mode. */
   modes?: AppMode[];
   isAvailable?: (user: User) => boolean;
 };
 
-type AccountSection = { title?: ParseKeys; entries: AccountEntry[] };
+/** A link to a screen, or a `Row` component for an entry with its own state. */
+type AccountEntry = Visibility & (AccountLink | { Row: ComponentType });
+
+type AccountSection = Visibility & { title?: ParseKeys; entries: AccountEntry[] };
 
 function describeAddress(address: string | null): string {
   return address ? isolateLeftToRight(address) : i18n.t('account.notSet');
 }
 
-/** A section without entries for the user's mode is hidden. */
+const MARKETPLACE_MODES: AppMode[] = ['freelancer', 'employer'];
+
+/** The most used come first. */
 export const ACCOUNT_SECTIONS: AccountSection[] = [
   {
     title: 'account.sections.work',
+    modes: MARKETPLACE_MODES,
     entries: [
-      { Row: OwnProfileRow, modes: ['freelancer', 'employer'] },
+      { Row: OwnProfileRow },
       {
         title: 'proposals.sent.title',
         icon: 'paper-plane-outline',
@@ -49,54 +54,47 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
         href: '/invitations',
         modes: ['freelancer'],
       },
-      {
-        title: 'discovery.title',
-        icon: 'bookmarks-outline',
-        href: '/saved',
-        modes: ['freelancer', 'employer'],
-      },
+      { title: 'discovery.title', icon: 'bookmarks-outline', href: '/saved' },
     ],
   },
   {
     title: 'account.sections.money',
+    modes: MARKETPLACE_MODES,
     entries: [
-      {
-        title: 'wallet.title',
-        icon: 'wallet-outline',
-        href: '/wallet',
-        modes: ['freelancer', 'employer'],
-      },
-      {
-        title: 'payoutMethods.title',
-        icon: 'business-outline',
-        href: '/wallet/payout-methods',
-        modes: ['freelancer'],
-      },
-      {
-        title: 'documents.title',
-        icon: 'receipt-outline',
-        href: '/documents',
-        modes: ['freelancer', 'employer'],
-      },
+      { title: 'wallet.title', icon: 'wallet-outline', href: '/wallet' },
+      // An employer withdraws a refund that their card refused.
+      { title: 'payoutMethods.title', icon: 'card-outline', href: '/wallet/payout-methods' },
+      { title: 'documents.title', icon: 'receipt-outline', href: '/documents' },
       {
         title: 'documents.billing.title',
         icon: 'business-outline',
         href: '/settings/billing',
         modes: ['employer'],
       },
+    ],
+  },
+  {
+    title: 'account.sections.preferences',
+    entries: [
       {
-        title: 'verification.title',
-        icon: 'id-card-outline',
-        href: '/settings/verification',
-        modes: ['freelancer', 'employer'],
-        getSubtitle: (user) => i18n.t(`verification.statuses.${user.verify_status}`),
+        title: 'notifications.settings.title',
+        icon: 'notifications-outline',
+        href: '/settings/notifications',
       },
+      { Row: LanguageRow },
     ],
   },
   {
     title: 'account.sections.security',
     entries: [
       { title: 'account.details.title', icon: 'person-outline', href: '/settings/details' },
+      {
+        title: 'verification.title',
+        icon: 'id-card-outline',
+        href: '/settings/verification',
+        modes: MARKETPLACE_MODES,
+        getSubtitle: (user) => i18n.t(`verification.statuses.${user.verify_status}`),
+      },
       {
         title: 'account.email.title',
         icon: 'mail-outline',
@@ -115,36 +113,39 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
         href: '/settings/password',
         isAvailable: (user) => user.email !== null,
       },
-      { title: 'moderation.blocked.title', icon: 'ban-outline', href: '/settings/blocked' },
-    ],
-  },
-  {
-    title: 'account.sections.preferences',
-    entries: [
-      { Row: LanguageRow },
-      {
-        title: 'notifications.settings.title',
-        icon: 'notifications-outline',
-        href: '/settings/notifications',
-      },
-    ],
-  },
-  {
-    title: 'account.sections.support',
-    entries: [
-      { title: 'tickets.title', icon: 'headset-outline', href: '/tickets' },
-      { title: 'moderation.sanctions.title', icon: 'shield-outline', href: '/decisions' },
-      { title: 'legal.title', icon: 'document-text-outline', href: '/legal' },
+      { Row: SignOutEverywhereRow },
     ],
   },
   {
     title: 'privacy.title',
     entries: [
+      {
+        title: 'moderation.blocked.title',
+        icon: 'ban-outline',
+        href: '/settings/blocked',
+        modes: MARKETPLACE_MODES,
+      },
       { title: 'privacy.export.title', icon: 'download-outline', href: '/settings/my-data' },
       { title: 'privacy.deletion.title', icon: 'trash-outline', href: '/settings/delete-account' },
     ],
   },
   {
-    entries: [{ Row: SignOutRow }, { Row: SignOutEverywhereRow }],
+    title: 'account.sections.support',
+    entries: [
+      {
+        title: 'tickets.title',
+        icon: 'headset-outline',
+        href: '/tickets',
+        modes: MARKETPLACE_MODES,
+      },
+      {
+        title: 'moderation.sanctions.title',
+        icon: 'shield-outline',
+        href: '/decisions',
+        modes: MARKETPLACE_MODES,
+      },
+      { title: 'legal.title', icon: 'document-text-outline', href: '/legal' },
+    ],
   },
+  { entries: [{ Row: SignOutRow }] },
 ];

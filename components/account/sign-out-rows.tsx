@@ -4,6 +4,7 @@ import { UnsentMessagesNotice } from '@/components/chat/unsent-messages-notice';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import type { Tone } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { signOut, signOutEverywhere } from '@/repositories/auth-repository';
 
@@ -11,15 +12,16 @@ type SignOutActionProps = {
   title: string;
   message: string;
   icon: IconName;
+  tone?: Tone;
   requiresNetwork: boolean;
   onConfirm: () => Promise<void>;
 };
 
-function SignOutAction({ title, icon, ...confirmation }: SignOutActionProps) {
+function SignOutAction({ title, icon, tone, ...confirmation }: SignOutActionProps) {
   const sheet = useDisclosure();
   return (
     <>
-      <ListRow title={title} icon={icon} tone="danger" trailing={null} onPress={sheet.open} />
+      <ListRow title={title} icon={icon} tone={tone} trailing={null} onPress={sheet.open} />
       <ConfirmSheet
         {...confirmation}
         isOpen={sheet.isOpen}
@@ -41,6 +43,7 @@ export function SignOutRow() {
       title={t('account.signOut.title')}
       message={t('account.signOut.message')}
       icon="log-out-outline"
+      tone="danger"
       requiresNetwork={false}
       onConfirm={signOut}
     />
