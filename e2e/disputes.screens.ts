@@ -8,6 +8,7 @@ import {
   openDisputeForm,
   replyToDispute,
 } from '@/e2e/support/disputes';
+import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { signInUser } from '@/e2e/support/users';
 
@@ -41,6 +42,7 @@ test('a dispute from opening to ruling', async ({ openApp, capture, t }) => {
   await getButton(page, t('disputes.view')).click();
   await expect(getText(page, t('disputes.outcomes.split'))).toBeVisible();
   await capture(page, 'dispute-resolved');
+  await captureDataStates(page, capture, 'dispute', { showsOneObject: true });
 });
 
 test('the respondent', async ({ openApp, capture, t }) => {
@@ -64,6 +66,13 @@ test('the case file', async ({ openApp, capture, t }) => {
     await control.evaluate((element) => element.scrollIntoView());
     await capture(page, `dispute-case-${tab}`);
   }
+  await getButton(page, t('disputes.case.writeMessage')).click();
+  await getButton(page, t('agent.unclaim')).scrollIntoViewIfNeeded();
+  await capture(page, 'dispute-case-message');
+  await getButton(page, t('agent.unclaim')).click();
+  await capture(page, 'dispute-case-unclaim');
+  await getButton(getSheet(page, t('agent.unclaim')), t('common.actions.cancel')).click();
+  await captureDataStates(page, capture, 'dispute-case', { showsOneObject: true });
 });
 
 test('a disputed week', async ({ openApp, capture, t }) => {

@@ -8,6 +8,7 @@ import {
   GRACE_PERIOD,
   requestDeletion,
 } from '@/e2e/support/privacy';
+import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser } from '@/e2e/support/users';
 import { getBalance } from '@/e2e/support/wallet';
@@ -39,6 +40,7 @@ test('waiting deletion', async ({ openApp, capture, t }) => {
   await noticeAction.click();
   await expect(getText(page, t('privacy.deletion.waitingTitle'))).toBeVisible();
   await capture(page, 'privacy-deletion-waiting');
+  await captureDataStates(page, capture, 'privacy-deletion');
 });
 
 test('deleted party', async ({ openApp, advanceClock, capture, t }) => {

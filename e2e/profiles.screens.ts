@@ -1,4 +1,5 @@
 import { getButton, getText } from '@/e2e/support/controls';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -23,6 +24,8 @@ test('directory and freelancer profile', async ({ openApp, capture, t }) => {
   await capture(page, 'profiles-portfolio-item');
   await getButton(page, t('profiles.portfolio.viewImage', { number: 1, total: 3 })).click();
   await capture(page, 'profiles-portfolio-viewer');
+  await getButton(page, t('common.actions.close')).click();
+  await captureDataStates(page, capture, 'profiles-portfolio-item', { showsOneObject: true });
 });
 
 test('directory for guests', async ({ openApp, capture }) => {
@@ -33,6 +36,15 @@ test('directory for guests', async ({ openApp, capture }) => {
   await capture(page, 'profiles-directory-guest');
   await getText(page, 'السبيعي').click();
   await capture(page, 'profiles-freelancer-long-name');
+  await captureDataStates(page, capture, 'profiles-freelancer', { showsOneObject: true });
+});
+
+test('directory without results', async ({ openApp, capture, t }) => {
+  const page = await openApp(null, '/freelancers');
+  await page.getByRole('searchbox').fill('غواص');
+  await getText(page, t('profiles.directory.noMatchTitle')).waitFor();
+  await capture(page, 'profiles-directory-no-match');
+  await captureDataStates(page, capture, 'profiles-directory');
 });
 
 test('employer profile', async ({ openApp, capture, t }) => {
@@ -40,6 +52,7 @@ test('employer profile', async ({ openApp, capture, t }) => {
   const page = await openApp(null, `/employers/${employer.id}`);
   await getText(page, t('profiles.employer.openJobs')).waitFor();
   await capture(page, 'profiles-employer');
+  await captureDataStates(page, capture, 'profiles-employer', { showsOneObject: true });
 });
 
 test('profile editor', async ({ openApp, capture, t }) => {
@@ -48,6 +61,7 @@ test('profile editor', async ({ openApp, capture, t }) => {
   await capture(page, 'profiles-editor');
   await getText(page, t('profiles.hourlyRate')).scrollIntoViewIfNeeded();
   await capture(page, 'profiles-editor-rate');
+  await captureDataStates(page, capture, 'profiles-editor');
 });
 
 test('empty own profile', async ({ openApp, capture, t }) => {

@@ -1,5 +1,6 @@
 import { getButton, getText } from '@/e2e/support/controls';
 import { createCompletedContract, submitReview } from '@/e2e/support/reviews';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { signInUser } from '@/e2e/support/users';
 
@@ -41,4 +42,5 @@ test("a freelancer's reviews", async ({ openApp, capture, t }) => {
   await getButton(page, t('reviews.showAll')).click();
   await getText(page, 'ريم القحطاني').waitFor();
   await capture(page, 'review-list');
+  await captureDataStates(page, capture, 'review-list');
 });

@@ -1,7 +1,8 @@
 import { claimCase, signInAgent } from '@/e2e/support/agent';
 import { getButton, getText } from '@/e2e/support/controls';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
-import { signInUser } from '@/e2e/support/users';
+import { registerUser, signInUser } from '@/e2e/support/users';
 
 test("a user's tickets", async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('freelancer@mithaq.test'), '/tickets');
@@ -11,10 +12,19 @@ test("a user's tickets", async ({ openApp, capture, t }) => {
   await getText(page, t('tickets.statuses.answered')).click();
   await getText(page, t('tickets.support')).waitFor();
   await capture(page, 'ticket-thread');
+  await captureDataStates(page, capture, 'ticket-thread', { showsOneObject: true });
+});
 
-  await page.goBack();
+test('a first ticket', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('employer'), '/tickets');
+  await getText(page, t('tickets.emptyTitle')).waitFor();
+  await capture(page, 'tickets-list-empty');
+
   await getButton(page, t('tickets.open')).click();
   await capture(page, 'ticket-new');
+
+  await page.goBack();
+  await captureDataStates(page, capture, 'tickets-list');
 });
 
 test("an agent's ticket case", async ({ openApp, capture, t }) => {
