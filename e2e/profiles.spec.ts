@@ -4,7 +4,7 @@ import { attachFiles, createPng } from '@/e2e/support/files';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { createListedFreelancer, HEADLINE } from '@/e2e/support/profiles';
 import { expect, test } from '@/e2e/support/test';
-import { registerUser } from '@/e2e/support/users';
+import { registerUser, signInUser } from '@/e2e/support/users';
 
 test('a new freelancer completes the profile from Home', async ({ openApp, t }) => {
   const freelancer = await registerUser('freelancer');
@@ -111,4 +111,20 @@ test("a contract leads to the employer's hire rate", async ({ openApp, t }) => {
   await expect(page).toHaveURL(new RegExp(`/employers/${employer.id}`));
   await expect(getText(page, '100%')).toBeVisible();
   await expect(getText(page, t('profiles.employer.noOpenJobs'))).toBeVisible();
+});
+
+test('a guest swipes through a portfolio item', async ({ openApp, t }) => {
+  const { id } = await signInUser('freelancer@mithaq.test');
+  const page = await openApp(null, `/freelancers/${id}`);
+  await getButton(page, 'هوية محمصة «سَمرة»').click();
+  await getButton(page, t('profiles.portfolio.viewImage', { number: 1, total: 3 })).click();
+  await getButton(page, t('files.share')).waitFor();
+
+  await page.mouse.move(80, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 8 });
+  await page.mouse.up();
+
+  const name = t('files.imagePosition', { number: 2, total: 3 });
+  await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
 });

@@ -9968,6 +9968,8 @@ components:
           format: uuid
         author:
           $ref: '#/components/schemas/UserSummary'
+        author_role:
+          $ref: '#/components/schemas/Role'
         job_title:
           type: string
         stars:
@@ -9979,6 +9981,7 @@ components:
           format: date-time
       required:
       - author
+      - author_role
       - comment
       - created_at
       - id
@@ -11400,6 +11403,8 @@ components:
           format: uuid
         author:
           $ref: '#/components/schemas/UserSummary'
+        author_role:
+          $ref: '#/components/schemas/Role'
         job_title:
           type: string
         stars:
@@ -11415,6 +11420,7 @@ components:
           type: boolean
       required:
       - author
+      - author_role
       - comment
       - created_at
       - id

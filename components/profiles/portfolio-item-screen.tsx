@@ -90,7 +90,12 @@ function Gallery({ item }: { item: PortfolioItem }) {
           />
         </Touchable>
       ))}
-      <ImageViewer image={viewedImage} title={item.title} onClose={() => setViewedImage(null)} />
+      <ImageViewer
+        image={viewedImage}
+        gallery={item.images}
+        title={item.title}
+        onClose={() => setViewedImage(null)}
+      />
     </Column>
   );
 }

@@ -3,6 +3,7 @@ export const files = {
   addImage: 'إضافة صورة',
   sources: { photos: 'من الصور', camera: 'التقاط صورة', documents: 'من الملفات' },
   open: 'فتح {{name}}',
+  imagePosition: 'الصورة {{number}} من {{total}}',
   share: 'حفظ أو مشاركة',
   uploading: 'جارٍ الرفع، {{percent}}%',
   sizeHint: 'حتى {{limit}} ميجابايت للملف الواحد.',

@@ -6,6 +6,7 @@ export const files: EnglishStrings<typeof arabic> = {
   addImage: 'Add a photo',
   sources: { photos: 'From photos', camera: 'Take a photo', documents: 'From files' },
   open: 'Open {{name}}',
+  imagePosition: 'Image {{number}} of {{total}}',
   share: 'Save or share',
   uploading: 'Uploading, {{percent}}%',
   sizeHint: 'Up to {{limit}} MB per file.',
