@@ -115,7 +115,7 @@ def define_stack(*, directory: Path, first_port: int, web_worker_count: int) -> 
 
     web_arguments = (
         f"gunicorn config.wsgi --bind={HOST}:{api_port} --reuse-port --preload "
-        f"--workers={web_worker_count}"
+        f"--workers={web_worker_count} --no-control-socket"
     )
     return Stack(
         api_url=f"http://{HOST}:{api_port}",
