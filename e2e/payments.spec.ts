@@ -78,6 +78,18 @@ test('another card, typed in Arabic digits, succeeds after a decline', async ({ 
   await expect(getText(sheet, t('payments.success.hire'))).toBeVisible();
 });
 
+test('Pay stays in view after a decline on a small phone', async ({ openApp, t }) => {
+  const { employer, path } = await createHireableProposal();
+  const page = await openApp(employer, path);
+  await page.setViewportSize({ width: 320, height: 640 });
+  const sheet = await openHireSheet(page, t);
+
+  await payForHire(sheet, t, TEST_CARDS.madaDeclined);
+
+  await getText(sheet, t('payments.failures.declined')).waitFor();
+  await expect(getButton(sheet, t('payments.actions.hire'))).toBeInViewport({ ratio: 1 });
+});
+
 for (const [decision, expectedKey] of [
   ['Approve', 'payments.success.hire'],
   ['Fail', 'payments.failures.authentication_failed'],

@@ -38,14 +38,14 @@ function DigitsField({ name, formatText, ...props }: DigitsFieldProps) {
   );
 }
 
-export function CardFields() {
+export function CardFields({ showsPrivacyHint }: { showsPrivacyHint: boolean }) {
   const { t } = useTranslation();
   return (
     <>
       <DigitsField
         name="card.number"
         label={t('payments.card.number')}
-        hint={t('payments.card.privacy')}
+        hint={showsPrivacyHint ? t('payments.card.privacy') : undefined}
         autoComplete="cc-number"
         formatText={formatCardNumber}
       />

@@ -15,6 +15,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Column, Divider } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { formatMoney } from '@/i18n/money';
 import type { Checkout, Payment, PaymentOrder } from '@/repositories/payment-repository';
 
 type CheckoutMethod = Schemas['CheckoutMethod'];
@@ -71,7 +72,7 @@ export function CheckoutSteps(props: StepProps & { failureReason?: Payment['fail
   return (
     <>
       {values.step === 'card' ? (
-        <CardStep checkout={checkout} />
+        <CardStep checkout={checkout} isCompact={Boolean(failureReason)} />
       ) : (
         <MethodStep checkout={checkout} />
       )}
@@ -123,8 +124,10 @@ function MethodStep({ checkout }: StepProps) {
   );
 }
 
-function CardStep({ checkout }: StepProps) {
+/** `isCompact` leaves room for a failure's notice, so that Pay stays in view on a small phone. */
+function CardStep({ checkout, isCompact }: StepProps & { isCompact: boolean }) {
   const { t } = useTranslation();
+  const total = formatMoney(checkout.total, checkout.currency, { showsCents: true });
   const { values, isSubmitting, setFieldValue } = useFormikContext<CheckoutValues>();
   return (
     <>
@@ -132,14 +135,19 @@ function CardStep({ checkout }: StepProps) {
         <ListRow
           icon={METHOD_ICONS[values.method]}
           title={t(`payments.methods.${values.method}.title`)}
+          subtitle={isCompact ? `${t('payments.total')} ${total}` : undefined}
           trailing={t('payments.actions.changeMethod')}
           isDisabled={isSubmitting}
           onPress={() => void setFieldValue('step', 'method')}
         />
       </RowGroup>
-      <CardFields />
-      <Divider />
-      <CheckoutTotal checkout={checkout} />
+      <CardFields showsPrivacyHint={!isCompact} />
+      {!isCompact && (
+        <>
+          <Divider />
+          <CheckoutTotal checkout={checkout} />
+        </>
+      )}
     </>
   );
 }
