@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { EditJobScreen } from '@/components/jobs/edit-job-screen';
 import { PostJobScreen } from '@/components/jobs/post-job-screen';
@@ -36,6 +36,11 @@ function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+async function saveJob(buttonName: string) {
+  pressButton(buttonName);
+  await screen.findByText(i18n.t('jobs.form.published'));
+}
+
 function fillRequiredFields() {
   typeText(i18n.t('jobs.fields.title'), job.title);
   typeText(i18n.t('jobs.fields.description'), job.description);
@@ -52,10 +57,10 @@ it("publishes parsed amounts in the currency of the user's country", async () =>
   await renderPostForm();
   fillRequiredFields();
 
-  pressButton(i18n.t('jobs.form.publish'));
+  await saveJob(i18n.t('jobs.form.publish'));
 
   const expected = { status: 'open', budget_min: '500.00', budget_max: '1200.00', currency: 'AED' };
-  await waitFor(() => expect(recordBody).toHaveBeenCalledWith(expect.objectContaining(expected)));
+  expect(recordBody).toHaveBeenCalledWith(expect.objectContaining(expected));
 });
 
 it('marks each missing field when publishing', async () => {
@@ -73,10 +78,10 @@ it('saves as a draft what was too incomplete to publish', async () => {
   pressButton(i18n.t('jobs.form.publish'));
   await screen.findByText(i18n.t('common.form.reviewFields'));
 
-  pressButton(i18n.t('jobs.form.saveDraft'));
+  await saveJob(i18n.t('jobs.form.saveDraft'));
 
   const expected = { status: 'draft', title: 'شعار', category_id: null, budget_min: null };
-  await waitFor(() => expect(recordBody).toHaveBeenCalledWith(expect.objectContaining(expected)));
+  expect(recordBody).toHaveBeenCalledWith(expect.objectContaining(expected));
 });
 
 it('refuses an eleventh skill', async () => {
@@ -118,10 +123,10 @@ it('reposts the old content without its deadline', async () => {
   serveJob(createJob({ status: 'closed', deadline: '2020-01-01' }));
   await renderPostForm(job.id);
 
-  pressButton(i18n.t('jobs.form.publish'));
+  await saveJob(i18n.t('jobs.form.publish'));
 
   const expected = { title: job.title, currency: 'SAR', deadline: null };
-  await waitFor(() => expect(recordBody).toHaveBeenCalledWith(expect.objectContaining(expected)));
+  expect(recordBody).toHaveBeenCalledWith(expect.objectContaining(expected));
 });
 
 it('locks the budget type and currency of a published job', async () => {

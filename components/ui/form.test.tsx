@@ -53,6 +53,17 @@ it('keeps the values when the request times out', async () => {
   expect(screen.getByLabelText('المبلغ')).toHaveDisplayValue('٣٠٠');
 });
 
+it("drops a request's error once a field is invalid", async () => {
+  renderAmountForm(jest.fn().mockRejectedValue(createTransportError('request_timeout')));
+  submitAmount('300');
+  await screen.findByText(i18n.t('common.errors.request_timeout'));
+
+  submitAmount('1.500');
+
+  await screen.findByText(i18n.t('common.errors.ambiguous_amount'));
+  expect(screen.queryByText(i18n.t('common.errors.request_timeout'))).toBeNull();
+});
+
 it('disables submitting offline and says why', () => {
   onlineManager.setOnline(false);
 

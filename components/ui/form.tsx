@@ -90,7 +90,7 @@ export function FormError() {
   const { t } = useTranslation();
   const { status, submitCount, isValid, values } = useFormikContext<FormikValues>();
   const refusal: Refusal | undefined = status;
-  if (refusal?.message) return <Notice tone="danger" message={refusal.message} />;
+  if (refusal?.message && isValid) return <Notice tone="danger" message={refusal.message} />;
   // The field in error can be scrolled out of view, unless it is the only one.
   if (Object.keys(values).length === 1) return null;
   const hasFieldErrors = (submitCount > 0 && !isValid) || refusal?.submittedValues === values;
