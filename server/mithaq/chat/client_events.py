@@ -4,7 +4,7 @@ from uuid import UUID
 from mithaq.chat import services
 from mithaq.chat.errors import MalformedFrameError
 from mithaq.chat.frames import MessageSendSerializer, ReadMarkSerializer, TypingSerializer
-from mithaq.chat.serializers import MessageSerializer
+from mithaq.chat.serializers import serialize_message
 from mithaq.core.validation import validate_input
 
 
@@ -13,7 +13,7 @@ def handle_chat_event(user_id: UUID, event: str, data: dict[str, Any]) -> dict[s
     match event:
         case "message.send":
             fields = validate_input(MessageSendSerializer, data)
-            return MessageSerializer(services.send_message(sender_id=user_id, **fields)).data
+            return serialize_message(services.send_message(sender_id=user_id, **fields))
         case "message.read":
             services.mark_messages_read(user_id=user_id, **validate_input(ReadMarkSerializer, data))
         case "typing.start" | "typing.stop":

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from contextlib import suppress
 from typing import Any, TypeVar
 
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import DatabaseError
@@ -12,6 +13,7 @@ from django.utils import timezone
 
 from mithaq.accounts.authentication import AccessGrant, authenticate_access_token
 from mithaq.chat.client_events import handle_chat_event
+from mithaq.chat.frame_rate import reserve_frame_slot
 from mithaq.chat.frames import describe_error, parse_frame
 from mithaq.core.sockets import get_user_group
 
@@ -39,6 +41,10 @@ class DeviceConsumer(AsyncWebsocketConsumer):
     verification_timer: asyncio.Task[None] | None = None
     is_closed = False
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Skip Channels' connection cleanup, a thread switch per message: run_in_thread does it."""
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_verification(AUTHENTICATION_TIMEOUT_SECONDS)
@@ -51,6 +57,8 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             await self.channel_layer.group_discard(group, self.channel_name)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self.grant and (delay_seconds := reserve_frame_slot(self.grant.user.id)):
+            await asyncio.sleep(delay_seconds)
         if self.is_closed:
             return
         data: dict[str, Any] = {}

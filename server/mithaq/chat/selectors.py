@@ -20,6 +20,8 @@ CAN_SEND = Q(chat__is_contract_running=True) | Q(
     peer__suspended_at=None,
     peer__deleted_at=None,
 )
+# Built once, since resolving CAN_SEND costs more than its SQL.
+REACHABLE_PEER_IDS = ChatMember.objects.filter(CAN_SEND).values_list("peer_id", flat=True)
 
 
 def get_memberships(*, user_id: UUID) -> QuerySet[ChatMember]:
@@ -55,8 +57,7 @@ def get_party_proposal(*, user: User, proposal_id: UUID) -> Proposal:
 
 def get_reachable_peer_id(*, user_id: UUID, chat_id: UUID) -> UUID | None:
     """The other member's id, or None when the chat is closed or the user is not a member."""
-    members = ChatMember.objects.filter(CAN_SEND, user_id=user_id, chat_id=chat_id)
-    return members.values_list("peer_id", flat=True).first()
+    return REACHABLE_PEER_IDS.filter(user_id=user_id, chat_id=chat_id).first()
 
 
 def list_messages(

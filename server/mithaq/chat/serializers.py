@@ -40,6 +40,10 @@ class MessageSerializer(serializers.Serializer):
         return serialize_attachments([message.file], base_path=f"/chats/{message.chat_id}/files")[0]
 
 
+# DRF copies every field for each new serializer, so all frames share one.
+serialize_message = MessageSerializer().to_representation
+
+
 class ChatSerializer(serializers.Serializer):
     """A chat as one member sees it."""
 

@@ -2,7 +2,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.conf import settings
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.db.models import F, Value
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
@@ -15,8 +15,9 @@ from mithaq.accounts.services.standing import require_good_standing
 from mithaq.chat.errors import ChatClosedError, EmptyMessageError
 from mithaq.chat.models import Chat, ChatMember, ContractEventKind, Message
 from mithaq.chat.notification_types import UNREAD_MESSAGE
-from mithaq.chat.selectors import get_reachable_peer_id
-from mithaq.chat.serializers import MessageSerializer
+from mithaq.chat.selectors import CAN_SEND, get_reachable_peer_id
+from mithaq.chat.serializers import serialize_message
+from mithaq.core.errors import DomainError
 from mithaq.files.attachments import get_owned_files
 from mithaq.notifications.events import publish_change, publish_event
 from mithaq.notifications.services import send_push_only
@@ -24,6 +25,14 @@ from mithaq.proposals.models import Proposal
 
 ENDING_EVENT_KINDS = (ContractEventKind.COMPLETED, ContractEventKind.CANCELLED)
 PREVIEW_LENGTH = 120
+
+# Takes the lock of `lock_chat`. Built once, since resolving CAN_SEND costs more than its SQL.
+LOCKED_SENDERS = (
+    ChatMember.objects.filter(CAN_SEND)
+    .select_related("chat")
+    .select_for_update(of=["chat"], no_key=True)
+    .only("peer_id", "chat__last_seq")
+)
 
 
 def open_chat(*, user: User, proposal: Proposal) -> Chat:
@@ -57,37 +66,47 @@ def lock_chat(*, chat_id: UUID, user_id: UUID) -> Chat:
 def append_message(*, chat: Chat, message: Message, user_ids: list[UUID]) -> None:
     """Number, save and publish `message`. The caller holds the lock of `chat`."""
     chat.last_seq += 1
-    chat.save()
+    chat.save(update_fields=["last_seq"])
     message.chat = chat
     message.seq = chat.last_seq
     message.save()
     chat.members.update(last_message=message, last_message_at=message.created_at)
-    publish_event(user_ids=user_ids, event="message.new", data=MessageSerializer(message).data)
+    publish_event(user_ids=user_ids, event="message.new", data=serialize_message(message))
 
 
-@transaction.atomic
 def send_message(
     *, sender_id: UUID, chat_id: UUID, client_id: UUID, text: str, file_id: UUID | None = None
 ) -> Message:
     """Store a message once per `client_id`. A repeated call returns the stored message."""
-    chat = lock_chat(chat_id=chat_id, user_id=sender_id)
-    duplicate = chat.messages.filter(sender_id=sender_id, client_id=client_id).first()
-    if duplicate:
-        return duplicate
-    peer_id = get_reachable_peer_id(user_id=sender_id, chat_id=chat_id)
-    if peer_id is None:
-        raise ChatClosedError
-    if not text and file_id is None:
-        raise EmptyMessageError
+    message = Message(chat_id=chat_id, sender_id=sender_id, client_id=client_id, text=text)
+    try:
+        store_member_message(message=message, sender_id=sender_id, file_id=file_id)
+    except (IntegrityError, DomainError):
+        # A duplicate violates message_sent_once, or is refused if the chat has closed since.
+        duplicates = Message.objects.filter(chat=chat_id, sender=sender_id, client_id=client_id)
+        if duplicate := duplicates.first():
+            return duplicate
+        raise
+    return message
 
-    file = get_owned_files(owner_id=sender_id, file_ids=[file_id])[0] if file_id else None
-    message = Message(sender_id=sender_id, client_id=client_id, text=text, file=file)
-    append_message(chat=chat, message=message, user_ids=[peer_id, sender_id])
+
+@transaction.atomic
+def store_member_message(*, message: Message, sender_id: UUID, file_id: UUID | None) -> None:
+    sender = LOCKED_SENDERS.filter(chat_id=message.chat_id, user_id=sender_id).first()
+    if sender is None:
+        # Raises Http404 for a non-member.
+        lock_chat(chat_id=message.chat_id, user_id=sender_id)
+        raise ChatClosedError
+    if not message.text and file_id is None:
+        raise EmptyMessageError
+    if file_id:
+        message.file = get_owned_files(owner_id=sender_id, file_ids=[file_id])[0]
+
+    append_message(chat=sender.chat, message=message, user_ids=[sender.peer_id, sender_id])
     push_due_at = message.created_at + settings.UNREAD_MESSAGE_PUSH_DELAY
-    chat.members.filter(user_id=peer_id).update(
+    ChatMember.objects.filter(chat_id=message.chat_id, user_id=sender.peer_id).update(
         unread_count=F("unread_count") + 1, push_due_at=Coalesce("push_due_at", Value(push_due_at))
     )
-    return message
 
 
 @transaction.atomic
@@ -146,6 +165,7 @@ def post_contract_event(
         chat.is_contract_running = True
     if kind in ENDING_EVENT_KINDS:
         chat.is_contract_running = False
+    chat.save(update_fields=["contract_id", "is_contract_running"])
 
     event = {
         "kind": kind.value,

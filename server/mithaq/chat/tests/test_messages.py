@@ -61,6 +61,13 @@ def test_concurrent_messages_and_events_get_a_gapless_sequence(chat, employer, f
     assert sorted(chat.messages.values_list("seq", flat=True)) == [1, 2, 3, 4, 5]
 
 
+def test_text_message_takes_five_queries(chat, employer, django_assert_num_queries):
+    savepoint_query_count = 2
+
+    with django_assert_num_queries(5 + savepoint_query_count):
+        create_message(chat, employer)
+
+
 def test_non_member_cannot_send(chat, stranger):
     with pytest.raises(Http404):
         create_message(chat, stranger)

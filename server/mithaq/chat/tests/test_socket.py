@@ -191,6 +191,28 @@ async def test_bad_frame_gets_an_error_and_both_sockets_keep_working(
     assert (await recipient.receive_event("message.new"))["seq"] == 1
 
 
+async def test_frame_rate_limit_spans_the_sockets_of_a_user(connect_user, user, settings):
+    settings.SOCKET_FRAME_BURST = 1
+    settings.SOCKET_FRAMES_PER_SECOND = 0.5
+    phone, tablet = await connect_user(user), await connect_user(user)
+    await phone.send_frame("ping")
+    await phone.receive_event("pong")
+
+    await tablet.send_frame("ping")
+
+    assert await tablet.receive_nothing()
+
+
+async def test_messages_over_the_frame_rate_arrive_in_order(connect_user, chat, employer, settings):
+    settings.SOCKET_FRAME_BURST = 1
+    device = await connect_user(employer)
+
+    for text in "abc":
+        await device.send_message(chat, text=text)
+
+    assert [(await device.receive_event("message.ack"))["text"] for _ in range(3)] == list("abc")
+
+
 async def test_ping_gets_a_pong(connect_user, user):
     device = await connect_user(user)
 
