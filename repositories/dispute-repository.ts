@@ -51,7 +51,6 @@ export function getDisputeQuery(disputeId: string) {
   return queryOptions({
     queryKey: ['disputes', disputeId],
     queryFn: () => unwrapReply(api.GET('/disputes/{dispute_id}', { params })),
-    meta: { isPersisted: true },
   });
 }
 

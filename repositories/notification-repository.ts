@@ -11,13 +11,15 @@ export type Notification = Schemas['Notification'];
 export type NotificationSettings = Schemas['NotificationSettings'];
 export type NotificationChannel = keyof NotificationSettings;
 
-/** The server writes the text in the account's language, so each language has its own cache. */
+/**
+ * The server writes the text in the account's language, so each language has its own cache.
+ * It is not persisted, because the text quotes withdrawals, payout methods and rulings.
+ */
 export function getNotificationsQuery(accountLocale: Locale) {
   return createPagedQuery({
     queryKey: ['notifications', 'list', accountLocale],
     fetchPage: (cursor) =>
       unwrapReply(api.GET('/notifications', { params: { query: { cursor } } })),
-    meta: { isPersisted: true },
   });
 }
 

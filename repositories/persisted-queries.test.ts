@@ -1,0 +1,32 @@
+import * as agent from '@/repositories/agent-repository';
+import { getEarningsQuery } from '@/repositories/dashboard-repository';
+import * as disputes from '@/repositories/dispute-repository';
+import * as documents from '@/repositories/document-repository';
+import { getNotificationsQuery } from '@/repositories/notification-repository';
+import { getPayoutMethodsQuery } from '@/repositories/payout-method-repository';
+import * as wallet from '@/repositories/wallet-repository';
+import * as withdrawals from '@/repositories/withdrawal-repository';
+
+it.each([
+  wallet.getWalletQuery(),
+  wallet.getWalletEntriesQuery('SAR'),
+  wallet.getWalletEntryQuery('id'),
+  getEarningsQuery(),
+  withdrawals.getWithdrawalOptionsQuery('SAR'),
+  withdrawals.getWithdrawalQuery('id'),
+  getPayoutMethodsQuery(),
+  documents.getDocumentsQuery(),
+  documents.getDocumentQuery('id'),
+  documents.getBillingDetailsQuery(),
+  disputes.getDisputeQuery('id'),
+  disputes.getCaseFileQuery('id'),
+  disputes.getCaseChatQuery('id'),
+  getNotificationsQuery('ar'),
+  agent.getQueuesQuery(),
+  agent.getCasesQuery('dispute'),
+  agent.getCaseQuery('id'),
+  agent.getVerificationCaseQuery('id'),
+  agent.getPayoutMethodCaseQuery('id'),
+])('does not persist $queryKey', ({ meta }) => {
+  expect(meta?.isPersisted).toBeFalsy();
+});
