@@ -7,10 +7,12 @@ const ICONS: [RegExp, IconName][] = [
   [/^report_/, 'flag-outline'],
   [/taken_down|restored|suspen/, 'shield-outline'],
   [/ticket/, 'help-buoy-outline'],
-  [/review/, 'star-outline'],
+  [/^review_/, 'star-outline'],
   [/identity/, 'id-card-outline'],
-  [/invoice/, 'receipt-outline'],
-  [/payment|refund/, 'card-outline'],
+  [/deletion/, 'trash-outline'],
+  [/paused/, 'pause-circle-outline'],
+  [/resumed/, 'play-circle-outline'],
+  [/payment|refund|top_up/, 'card-outline'],
   [/withdrawal|payout|released|paid/, 'wallet-outline'],
   [/funded|escrow/, 'shield-checkmark-outline'],
   [/reminder|overdue|timer|week/, 'time-outline'],
@@ -22,11 +24,11 @@ const ICONS: [RegExp, IconName][] = [
 ];
 
 const TONES: [RegExp, Tone][] = [
-  [/taken_down|suspended|failed|rejected/, 'danger'],
-  [/reminder|overdue|changes|cancellation|dispute|queried/, 'warning'],
-  [/declined|withdrawn|retracted|dropped|cancelled|closed|filled/, 'neutral'],
+  [/taken_down|suspended|failed|rejected|deletion/, 'danger'],
+  [/restored|lifted|upheld|resolved|resumed|approved/, 'success'],
+  [/reminder|overdue|changes|cancellation|dispute|queried|needed|paused|reached/, 'warning'],
+  [/declined|withdrawn|retracted|dropped|cancelled|closed|filled|dismissed/, 'neutral'],
   [/funded|topped|released|paid|succeeded|verified|accepted|completed|started/, 'success'],
-  [/restored|lifted|upheld/, 'success'],
 ];
 
 export function getNotificationAppearance(type: string): { name: IconName; tone: Tone } {

@@ -13,5 +13,5 @@ REVIEW_REMINDER = register_notification_type(
     code="review_reminder",
     title=_("The time to rate is ending"),
     body=_("You can rate your experience of “{job_title}” until {closing_date}."),
-    link=CONTRACT_LINK,
+    link=f"{CONTRACT_LINK}/rate",
 )
