@@ -1,4 +1,5 @@
 import { getText } from '@/e2e/support/controls';
+import { MINUTE } from '@/e2e/support/dev-server';
 import {
   createHireableProposal,
   hireFreelancer,
@@ -28,10 +29,16 @@ for (const role of ['freelancer', 'employer'] as const) {
   });
 }
 
-test('home of an employer with a refund in the wallet', async ({ openApp, capture, t }) => {
+test('home of an employer with a refund in the wallet', async ({
+  openApp,
+  advanceClock,
+  capture,
+  t,
+}) => {
   const { employer, freelancer, proposal } = await createHireableProposal();
   const contract = await hireFreelancer(employer, proposal, TEST_CARDS.refundRefused);
   await refundMilestone(freelancer, contract.milestones[0]?.id ?? '');
+  await advanceClock(MINUTE);
   const page = await openApp(employer);
   await getText(page, t('home.walletBalance')).waitFor();
   await capture(page, 'home-employer-refund');

@@ -14,6 +14,7 @@ export function getWithdrawalOptionsQuery(currency: Currency) {
     queryKey: ['withdrawals', 'options', currency],
     queryFn: () =>
       unwrapReply(api.GET('/withdrawals/options', { params: { query: { currency } } })),
+    meta: { dependsOn: ['wallet', 'verification'] },
   });
 }
 

@@ -11357,7 +11357,9 @@ components:
     WithdrawalBlocker:
       enum:
       - identity_unverified
+      - identity_under_review
       - no_payout_method
+      - payout_method_under_review
       - daily_limit
       - low_balance
       type: string

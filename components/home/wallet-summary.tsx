@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
@@ -24,12 +24,14 @@ export function WalletCard({ balance }: { balance: WalletBalance }) {
   const { t } = useTranslation();
   const pendingNote = describePendingAmount(balance);
   const withdrawButton = (
-    <Button
-      variant="onFill"
-      isCompact
-      label={t('wallet.withdrawShort')}
-      onPress={() => router.push(`/wallet/withdraw?currency=${balance.currency}`)}
-    />
+    <View style={styles.withdrawButton}>
+      <Button
+        variant="onFill"
+        isCompact
+        label={t('wallet.withdrawShort')}
+        onPress={() => router.push(`/wallet/withdraw?currency=${balance.currency}`)}
+      />
+    </View>
   );
 
   return (
@@ -86,5 +88,6 @@ export function WalletRows() {
 }
 
 const styles = StyleSheet.create({
+  withdrawButton: { minWidth: 2 * SIZES.touchTarget },
   walletLink: { minHeight: SIZES.touchTarget, gap: SPACING.sm },
 });

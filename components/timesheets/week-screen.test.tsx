@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { EditEntryScreen } from '@/components/timesheets/edit-entry-screen';
 import { WeekScreen } from '@/components/timesheets/week-screen';
@@ -49,9 +49,8 @@ it('reads a duration in Arabic digits', async () => {
 
   await pressButton('حفظ التعديل');
 
-  await waitFor(() =>
-    expect(recordBody).toHaveBeenCalledWith({ minutes: 135, note: 'ربط الإشعارات' }),
-  );
+  await screen.findByText('حُفظ التعديل');
+  expect(recordBody).toHaveBeenCalledWith({ minutes: 135, note: 'ربط الإشعارات' });
 });
 
 it('refuses an empty duration', async () => {

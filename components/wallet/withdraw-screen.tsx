@@ -17,7 +17,9 @@ import {
 
 const BLOCKERS: Record<WithdrawalOptions['blockers'][number], { icon: IconName; href?: Href }> = {
   identity_unverified: { icon: 'id-card-outline', href: '/settings/verification' },
+  identity_under_review: { icon: 'hourglass-outline' },
   no_payout_method: { icon: 'business-outline', href: '/wallet/payout-methods' },
+  payout_method_under_review: { icon: 'hourglass-outline', href: '/wallet/payout-methods' },
   daily_limit: { icon: 'time-outline' },
   low_balance: { icon: 'wallet-outline' },
 };

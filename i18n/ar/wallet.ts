@@ -4,7 +4,7 @@ export const wallet = {
   pending: 'معلّق',
   withdrawn: 'إجمالي المسحوب',
   pendingNote: '{{amount}} معلّقة، وأقرب إتاحة في {{date}}',
-  withdraw: 'سحب الأرباح',
+  withdraw: 'سحب الرصيد',
   withdrawShort: 'سحب',
   emptyTitle: 'لا حركات بعد',
   emptyBody: 'تظهر أرباحك هنا فور اعتماد أول عمل تسلّمه.',

@@ -15,9 +15,17 @@ export const withdrawals = {
       title: 'وثّق هويتك',
       body: 'خطوة لمرة واحدة تضمن أن أرباحك تصلك أنت.',
     },
+    identity_under_review: {
+      title: 'هويتك قيد المراجعة',
+      body: 'سننبّهك فور صدور القرار.',
+    },
     no_payout_method: {
       title: 'جهّز وسيلة سحب معتمدة',
       body: 'حساب بنكي أو محفظة إلكترونية باسمك تقبل هذه العملة.',
+    },
+    payout_method_under_review: {
+      title: 'وسيلة السحب قيد المراجعة',
+      body: 'سننبّهك فور التحقق من اسم صاحبها.',
     },
     daily_limit: {
       title: 'بلغت حد السحب اليومي',

@@ -7,7 +7,7 @@ export const wallet: EnglishStrings<typeof arabic> = {
   pending: 'Pending',
   withdrawn: 'Total withdrawn',
   pendingNote: '{{amount}} pending, next clearing on {{date}}',
-  withdraw: 'Withdraw earnings',
+  withdraw: 'Withdraw funds',
   withdrawShort: 'Withdraw',
   emptyTitle: 'No transactions yet',
   emptyBody: 'Your earnings show here as soon as your first delivery is approved.',

@@ -19,9 +19,17 @@ export const withdrawals: EnglishStrings<typeof arabic> = {
       title: 'Verify your identity',
       body: 'A one-time step that makes sure your earnings reach you.',
     },
+    identity_under_review: {
+      title: 'Your ID is under review',
+      body: 'We will notify you as soon as it is decided.',
+    },
     no_payout_method: {
       title: 'Set up an approved payout method',
       body: 'A bank account or e-wallet in your name that accepts this currency.',
+    },
+    payout_method_under_review: {
+      title: 'Your payout method is under review',
+      body: 'We will notify you once the holder’s name is checked.',
     },
     daily_limit: {
       title: 'You have reached the daily limit',

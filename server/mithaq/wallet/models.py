@@ -47,7 +47,9 @@ class PayoutFailureReason(models.TextChoices):
 
 class WithdrawalBlocker(models.TextChoices):
     IDENTITY_UNVERIFIED = "identity_unverified"
+    IDENTITY_UNDER_REVIEW = "identity_under_review"
     NO_PAYOUT_METHOD = "no_payout_method"
+    PAYOUT_METHOD_UNDER_REVIEW = "payout_method_under_review"
     DAILY_LIMIT = "daily_limit"
     LOW_BALANCE = "low_balance"
 

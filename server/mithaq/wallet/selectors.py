@@ -6,7 +6,7 @@ from django.conf import settings
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
-from mithaq.accounts.models import User
+from mithaq.accounts.models import User, VerifyStatus
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.money import MINOR_UNIT, ZERO
 from mithaq.ledger.selectors import get_available_balance
@@ -28,13 +28,25 @@ class WithdrawalOptions:
     minimum_amount: Decimal
     remaining_count: int
     is_identity_verified: bool
+    is_identity_under_review: bool
     payout_methods: list[PayoutMethod]
+    has_method_under_review: bool
 
     @property
     def blockers(self) -> list[WithdrawalBlocker]:
+        identity_blocker = (
+            WithdrawalBlocker.IDENTITY_UNDER_REVIEW
+            if self.is_identity_under_review
+            else WithdrawalBlocker.IDENTITY_UNVERIFIED
+        )
+        method_blocker = (
+            WithdrawalBlocker.PAYOUT_METHOD_UNDER_REVIEW
+            if self.has_method_under_review
+            else WithdrawalBlocker.NO_PAYOUT_METHOD
+        )
         conditions = {
-            WithdrawalBlocker.IDENTITY_UNVERIFIED: not self.is_identity_verified,
-            WithdrawalBlocker.NO_PAYOUT_METHOD: not self.payout_methods,
+            identity_blocker: not self.is_identity_verified,
+            method_blocker: not self.payout_methods,
             WithdrawalBlocker.DAILY_LIMIT: self.remaining_count == 0,
             WithdrawalBlocker.LOW_BALANCE: self.available_amount < self.minimum_amount,
         }
@@ -57,7 +69,7 @@ def get_withdrawal_options(*, user: User, currency: str) -> WithdrawalOptions:
     wallet = user.wallets.filter(currency=currency).first()
     todays_withdrawals = user.withdrawals.filter(created_at__gte=get_day_start(get_business_date()))
     used_count = todays_withdrawals.exclude(status=WithdrawalStatus.FAILED).count()
-    verified_methods = list_payout_methods(user).filter(status=PayoutMethodStatus.VERIFIED)
+    methods = [method for method in list_payout_methods(user) if accepts_currency(method, currency)]
     return WithdrawalOptions(
         currency=currency,
         available_amount=get_available_balance(wallet) if wallet else ZERO,
@@ -65,7 +77,11 @@ def get_withdrawal_options(*, user: User, currency: str) -> WithdrawalOptions:
         minimum_amount=MINOR_UNIT if user.deletion_requested_at else settings.MIN_WITHDRAWAL_AMOUNT,
         remaining_count=max(settings.MAX_WITHDRAWALS_PER_DAY - used_count, 0),
         is_identity_verified=user.is_verified,
+        is_identity_under_review=user.verify_status == VerifyStatus.PENDING,
         payout_methods=[
-            method for method in verified_methods if accepts_currency(method, currency)
+            method for method in methods if method.status == PayoutMethodStatus.VERIFIED
         ],
+        has_method_under_review=any(
+            method.status == PayoutMethodStatus.PENDING for method in methods
+        ),
     )

@@ -135,6 +135,13 @@ def test_options_list_what_new_user_lacks(create_client, stranger):
     assert get_blockers(create_client(stranger)) == expected
 
 
+def test_options_name_what_is_under_review(create_client, db):
+    method = PayoutMethodFactory(status="pending", user__verify_status="pending")
+    expected = ["identity_under_review", "payout_method_under_review", "low_balance"]
+
+    assert get_blockers(create_client(method.user)) == expected
+
+
 def test_options_have_no_blocker_when_ready(client, method):
     assert get_blockers(client) == []
 
