@@ -21,6 +21,6 @@ export type FileAdapter = {
   writeTextFile(name: string, text: string): Promise<string>;
   /** Opens the system sheet that views, saves or sends the file. */
   shareFile(file: LocalFile): Promise<void>;
-  /** Deletes downloaded files and cached images. */
+  /** Deletes downloaded and picked files, and cached images. */
   clearCache(): Promise<void>;
 };

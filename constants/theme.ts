@@ -87,6 +87,12 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Limits on the phone's font scale. `compact` is for text in a control that cannot grow wider. */
+export const MAX_FONT_SCALES = { text: 2, compact: 1.3 };
+
+/** Scaled text stops growing at this size, so that an amount or a timer fits a 320-point screen. */
+export const MAX_FONT_SIZE = 44;
+
 export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export type Spacing = keyof typeof SPACING;

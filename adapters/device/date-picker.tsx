@@ -1,30 +1,67 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps } from '@/adapters/types';
-import { getLocale } from '@/i18n';
+import { getLocale, i18n } from '@/i18n';
 
 const IOS_LOCALES = { ar: 'ar@calendar=gregorian;numbers=latn', en: 'en_GB' };
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
-/** Android shows a dialog while this is mounted; iOS shows the picker in the form. */
-export function DatePicker({ label, mode, onChange, onClose, ...dates }: DatePickerProps) {
-  const isAndroid = Platform.OS === 'android';
+/** Opens the dialog once. The library's component resets the selection on every render. */
+export function AndroidDatePicker(props: DatePickerProps) {
+  const { mode, value, minimumDate, maximumDate, onChange, onClose } = props;
 
-  function handleChange(event: DateTimePickerEvent, date?: Date) {
-    // The iOS time wheel reports every stop, so it stays open until its field is pressed again.
-    if (isAndroid || mode === 'date') onClose();
+  const handleResult = useEffectEvent((event: DateTimePickerEvent, date?: Date) => {
+    onClose();
     if (event.type === 'set' && date) onChange(date);
-  }
+  });
+  const openDialog = useEffectEvent((onResult: typeof handleResult) =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      // The default labels are in the phone's language, which can differ from the app's.
+      positiveButton: { label: i18n.t('common.actions.done') },
+      negativeButton: { label: i18n.t('common.actions.cancel') },
+      onChange: onResult,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog((event, date) => handleResult(event, date));
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+/** Stays in the form until its field is pressed again, because every stop of a wheel is a change. */
+export function IosDatePicker({
+  label,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DatePickerProps) {
+  // UIDatePicker reports no tap on the day that is already selected.
+  const selectInitialValue = useEffectEvent(() => onChange(value));
+  useEffect(() => selectInitialValue(), []);
 
   return (
     <DateTimePicker
-      {...dates}
+      {...{ mode, value, minimumDate, maximumDate }}
       accessibilityLabel={label}
-      mode={mode}
-      display={isAndroid ? 'default' : IOS_DISPLAYS[mode]}
+      display={IOS_DISPLAYS[mode]}
       locale={IOS_LOCALES[getLocale()]}
-      onChange={handleChange}
+      onChange={(event, date) => event.type === 'set' && date && onChange(date)}
     />
   );
 }
+
+export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

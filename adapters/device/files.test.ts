@@ -1,16 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { downloadAsync } from 'expo-file-system/legacy';
+import { deleteAsync, downloadAsync } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
 
 import { files } from '@/adapters/device/files';
 
 jest.mock('expo-document-picker');
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-file-system/legacy', () => ({
   cacheDirectory: 'file:///cache/',
   FileSystemSessionType: { FOREGROUND: 1 },
   makeDirectoryAsync: jest.fn(),
   downloadAsync: jest.fn(),
+  deleteAsync: jest.fn(),
 }));
 
 const OPTIONS = { maxCount: 3, imagesOnly: false };
@@ -63,3 +67,9 @@ it.each(['عقد العمل (نسخة ٢).pdf', '50% [final] #2?.zip'])(
     expect(decodeURIComponent(pathname).split('/').pop()).toBe(name);
   },
 );
+
+it.each(['shared-files', 'ImagePicker', 'DocumentPicker'])('clears the %s cache', async (name) => {
+  await files.clearCache();
+
+  expect(deleteAsync).toHaveBeenCalledWith(`file:///cache/${name}/`, { idempotent: true });
+});

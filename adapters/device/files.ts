@@ -16,6 +16,10 @@ declare global {
 }
 
 const CACHE_DIRECTORY = `${FileSystem.cacheDirectory}shared-files/`;
+// The pickers leave a copy of every chosen file here, identity documents included.
+const PICKER_DIRECTORIES = ['ImagePicker', 'DocumentPicker'].map(
+  (name) => `${FileSystem.cacheDirectory}${name}/`,
+);
 // Android refuses a multipart file that has no content type.
 const DEFAULT_CONTENT_TYPE = 'application/octet-stream';
 
@@ -85,7 +89,9 @@ export const files: FileAdapter = {
     shareAsync(uri, { mimeType: contentType, dialogTitle: name }),
   async clearCache() {
     await Promise.all([
-      FileSystem.deleteAsync(CACHE_DIRECTORY, { idempotent: true }),
+      ...[CACHE_DIRECTORY, ...PICKER_DIRECTORIES].map((directory) =>
+        FileSystem.deleteAsync(directory, { idempotent: true }),
+      ),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
     ]);

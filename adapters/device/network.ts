@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Network } from '@/adapters/types';
 
@@ -6,6 +7,17 @@ import type { Network } from '@/adapters/types';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: Network = {
-  subscribe: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  subscribe(listener) {
+    const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    // iOS delivers no network events to a suspended app.
+    const resumption = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      unsubscribe();
+      resumption.remove();
+    };
+  },
 };

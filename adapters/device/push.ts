@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { PushAdapter, PushPermission } from '@/adapters/push';
 
+// Also the `defaultChannel` in app.json, for pushes that arrive while the app is closed.
 const ANDROID_CHANNEL_ID = 'default';
 
 // Before the first request Android reports "denied", so `canAskAgain` decides.

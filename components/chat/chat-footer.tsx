@@ -14,7 +14,7 @@ type ChatFooterProps = { chat: Chat; reportSelection: Disclosure; onSend: () => 
 export function ChatFooter({ chat, reportSelection, onSend }: ChatFooterProps) {
   const { t } = useTranslation();
   return (
-    <Footer>
+    <Footer followsKeyboard={false}>
       {reportSelection.isOpen && (
         <>
           <Notice icon="flag-outline" message={t('moderation.report.selectMessage')} />

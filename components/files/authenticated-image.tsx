@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useStore } from '@/hooks/use-store';
 
-type AuthenticatedImageProps = Pick<ImageProps, 'contentFit' | 'cachePolicy'> & {
+type AuthenticatedImageProps = Pick<ImageProps, 'contentFit'> & {
   /** An API path, such as an attachment's `thumbnail_url`. */
   path: string;
   /** Without a label the image is decorative. */
@@ -54,6 +54,8 @@ export function AuthenticatedImage({ path, label, style, ...props }: Authenticat
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           source={source}
+          // An agent sees other people's evidence, which must not stay on the phone.
+          cachePolicy={session?.user.is_agent ? 'memory' : 'memory-disk'}
           recyclingKey={path}
           onError={handleError}
           style={StyleSheet.absoluteFill}

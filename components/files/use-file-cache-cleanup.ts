@@ -1,12 +1,15 @@
 import { useEffect } from 'react';
 
 import { getAdapters } from '@/adapters/registry';
-import { subscribeToUserChange } from '@/api/session';
+import { getSessionUser, subscribeToUserChange } from '@/api/session';
 
 /** The next account on this phone finds none of the previous one's files. */
 export function useFileCacheCleanup(): void {
   useEffect(() => {
     const { files, crashReporter } = getAdapters();
-    return subscribeToUserChange(() => void files.clearCache().catch(crashReporter.reportError));
+    const clearCache = () => void files.clearCache().catch(crashReporter.reportError);
+    // The evidence that an agent downloads lasts only until the app's next start.
+    if (getSessionUser()?.is_agent) clearCache();
+    return subscribeToUserChange(clearCache);
   }, []);
 }

@@ -9,6 +9,7 @@ import { RouteResumption } from '@/components/shell/route-resumption';
 import { SessionServices } from '@/components/shell/session-services';
 import { RunningTimerBar } from '@/components/timesheets/running-timer-bar';
 import { ScreenBannerContext } from '@/components/ui/screen';
+import { SheetUnderlay } from '@/components/ui/sheet';
 import { FONTS, TYPOGRAPHY } from '@/constants/theme';
 import { useOptionalUser } from '@/hooks/use-session';
 import { useColors } from '@/hooks/use-theme';
@@ -27,23 +28,25 @@ export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
 
   return (
     <ScreenBannerContext value={SCREEN_BANNER}>
-      <Stack
-        screenLayout={renderGuardedRoute}
-        screenOptions={{
-          title: '',
-          headerShadowVisible: false,
-          headerTitleAlign: 'center',
-          headerBackButtonDisplayMode: 'minimal',
-          headerTintColor: colors.primary,
-          headerTitleStyle: {
-            color: colors.text,
-            fontFamily: FONTS.semibold,
-            fontSize: TYPOGRAPHY.heading.fontSize,
-          },
-        }}
-      >
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-      </Stack>
+      <SheetUnderlay>
+        <Stack
+          screenLayout={renderGuardedRoute}
+          screenOptions={{
+            title: '',
+            headerShadowVisible: false,
+            headerTitleAlign: 'center',
+            headerBackButtonDisplayMode: 'minimal',
+            headerTintColor: colors.primary,
+            headerTitleStyle: {
+              color: colors.text,
+              fontFamily: FONTS.semibold,
+              fontSize: TYPOGRAPHY.heading.fontSize,
+            },
+          }}
+        >
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        </Stack>
+      </SheetUnderlay>
       {resumeRoute && <RouteResumption route={resumeRoute} />}
       {user && <SessionServices key={user.id} />}
     </ScreenBannerContext>

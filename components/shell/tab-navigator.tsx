@@ -84,6 +84,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.secondary,
+        // Five labels share a bar of fixed height. iOS enlarges one on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...TYPOGRAPHY.label, fontFamily: FONTS.medium },
         tabBarBadgeStyle: { fontFamily: FONTS.semibold, end: -SPACING.md },

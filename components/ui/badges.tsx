@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING, TYPOGRAPHY, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SPACING, TYPOGRAPHY, type Tone } from '@/constants/theme';
 import { createStylesHook, useColors } from '@/hooks/use-theme';
 
 const MAX_SHOWN_COUNT = 99;
@@ -47,7 +47,13 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Text variant="label" color="onFill" align="center" direction="ltr">
+      <Text
+        variant="label"
+        color="onFill"
+        align="center"
+        direction="ltr"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {formatBadgeCount(count)}
       </Text>
     </View>

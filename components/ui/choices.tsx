@@ -5,11 +5,21 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, IconTile, type IconName } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 
 export type Option<Value extends string> = { value: Value; label: string };
+
+/** A control that changes a selection, with the haptic tick for that. */
+function Selectable({ onPress, ...props }: TouchableProps) {
+  function handlePress() {
+    void selectionAsync();
+    onPress?.();
+  }
+
+  return <Touchable {...props} onPress={handlePress} />;
+}
 
 type SegmentedControlProps<Value extends string> = {
   options: readonly Option<Value>[];
@@ -19,23 +29,17 @@ type SegmentedControlProps<Value extends string> = {
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
   const styles = useStyles();
-
-  function selectOption(value: Value) {
-    void selectionAsync();
-    props.onChange(value);
-  }
-
   return (
     <View role="tablist" style={styles.segments}>
       {props.options.map(({ value, label }) => {
         const isSelected = value === props.value;
         return (
-          <Touchable
+          <Selectable
             key={value}
             role="tab"
             aria-selected={isSelected}
             hitSlop={SPACING.xs}
-            onPress={() => selectOption(value)}
+            onPress={() => props.onChange(value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <Text
@@ -43,10 +47,11 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'text' : 'secondary'}
               align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
             >
               {label}
             </Text>
-          </Touchable>
+          </Selectable>
         );
       })}
     </View>
@@ -59,7 +64,7 @@ export function Chip({ label, isSelected, onPress, icon }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'text';
   return (
-    <Touchable
+    <Selectable
       role="checkbox"
       aria-label={label}
       aria-checked={isSelected}
@@ -71,7 +76,7 @@ export function Chip({ label, isSelected, onPress, icon }: ChipProps) {
       <Text variant="detail" weight="medium" color={color}>
         {label}
       </Text>
-    </Touchable>
+    </Selectable>
   );
 }
 
@@ -107,7 +112,7 @@ export function Choice(props: ChoiceProps) {
   const styles = useStyles();
   const cardStyle = [styles.choiceCard, isSelected && styles.selectedChoiceCard];
   return (
-    <Touchable
+    <Selectable
       role="radio"
       aria-checked={isSelected}
       disabled={isDisabled}
@@ -128,7 +133,7 @@ export function Choice(props: ChoiceProps) {
         size="lg"
         color={isSelected ? 'primary' : 'outline'}
       />
-    </Touchable>
+    </Selectable>
   );
 }
 
@@ -137,7 +142,7 @@ type CheckboxProps = { label: string; value: boolean; onChange: (value: boolean)
 export function Checkbox({ label, value, onChange }: CheckboxProps) {
   const styles = useStyles();
   return (
-    <Touchable
+    <Selectable
       role="checkbox"
       aria-checked={value}
       onPress={() => onChange(!value)}
@@ -149,7 +154,7 @@ export function Checkbox({ label, value, onChange }: CheckboxProps) {
         color={value ? 'primary' : 'outline'}
       />
       <Text variant="detail">{label}</Text>
-    </Touchable>
+    </Selectable>
   );
 }
 
@@ -182,7 +187,13 @@ const useStyles = createStylesHook((colors) =>
     },
     selectedChip: { borderColor: colors.fill, backgroundColor: colors.fill },
     chipBar: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
-    chipBarContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+    // Without flexGrow, Android leaves a short row at the left of a right-to-left layout.
+    chipBarContent: {
+      flexGrow: 1,
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.xs,
+    },
     choice: {
       minHeight: SIZES.row,
       flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -49,6 +50,7 @@ export function DateField({
   const { DatePicker } = getAdapters();
   const { pattern, parseValue, formatValue, icon, placeholderKey } = MODES[mode];
   const date = value ? parseValue(value) : undefined;
+  const initialDate = date ?? new Date();
 
   function togglePicker() {
     Keyboard.dismiss();
@@ -82,7 +84,7 @@ export function DateField({
         <DatePicker
           label={field.label}
           mode={mode}
-          value={date ?? minimumDate ?? new Date()}
+          value={minimumDate ? max([initialDate, minimumDate]) : initialDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onChange={(pickedDate) => onChange(format(pickedDate, pattern))}

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStylesHook } from '@/hooks/use-theme';
 
 export type FieldProps = {
@@ -32,6 +33,7 @@ export function FieldFrame({
 }: FieldFrameProps) {
   const { t } = useTranslation();
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs" grows={grows}>
       <Row justify="space-between">

@@ -5,7 +5,7 @@ import type { TextInput as GestureTextInput } from 'react-native-gesture-handler
 
 import { IsInSheetContext } from '@/components/ui/sheet';
 import type { Direction } from '@/constants/locales';
-import { FONTS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useDirection } from '@/hooks/use-locale';
 import { useColors } from '@/hooks/use-theme';
 import { detectTextDirection } from '@/utils/bidi';
@@ -29,7 +29,7 @@ export function Input({ direction, style, ...props }: InputProps) {
   return (
     <Component
       placeholderTextColor={colors.secondary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.text}
       {...props}
       style={[
         styles.input,

@@ -78,7 +78,8 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // On the phone, Switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={value}
           disabled={row.isDisabled}
           onValueChange={onChange}

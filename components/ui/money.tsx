@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Text, type TextProps } from '@/components/ui/text';
+import { getMaxFontScale, Text, type TextProps } from '@/components/ui/text';
 import { TYPOGRAPHY, type TextVariant } from '@/constants/theme';
 import { useDirection } from '@/hooks/use-locale';
 import { getCurrencySymbol, type Currency } from '@/i18n/money';
@@ -53,6 +53,7 @@ export function Money({
         variant={SYMBOL_VARIANTS[variant] ?? 'caption'}
         weight="regular"
         color={color}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         style={symbolStyle}
       >
         {getCurrencySymbol(currency)}

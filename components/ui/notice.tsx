@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-theme';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -24,6 +25,7 @@ type NoticeProps = PropsWithChildren<{
 
 export function Notice({ message, title, tone = 'primary', icon, children }: NoticeProps) {
   const colors = useColors();
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -2,16 +2,20 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-view';
 import { CardsSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
+import { Spinner } from '@/components/ui/spinner';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { createStylesHook, useColors } from '@/hooks/use-theme';
+import { createStylesHook } from '@/hooks/use-theme';
+
+const CELL_ENTRANCE = FadeIn.duration(150);
 
 type PagedListProps<Item> = {
   query: UseInfiniteQueryResult<Item[]>;
@@ -71,13 +75,12 @@ export function PagedList<Item extends { id: string }>({
       {...refreshProps}
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) =>
-        layout === 'rows' ? (
-          renderGroupedRow(item, index)
-        ) : (
-          <View style={styles.card}>{renderItem(item)}</View>
-        )
-      }
+      // FlashList reuses a cell for other items, so an item's component keeps no state of its own.
+      renderItem={({ item, index }) => (
+        <Animated.View entering={CELL_ENTRANCE} style={layout === 'cards' && styles.card}>
+          {layout === 'rows' ? renderGroupedRow(item, index) : renderItem(item)}
+        </Animated.View>
+      )}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
@@ -85,6 +88,7 @@ export function PagedList<Item extends { id: string }>({
       // New items belong in view at the top, not above the scroll position.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
     />
   );
@@ -92,17 +96,8 @@ export function PagedList<Item extends { id: string }>({
 
 function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const styles = useStyles();
-  if (query.isFetching) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.states.loading')}
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (query.isFetching) return <Spinner style={styles.spinner} />;
   return (
     <Button
       variant="plain"

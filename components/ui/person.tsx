@@ -43,6 +43,7 @@ export function Avatar({ person, size = 'md' }: { person: Person; size?: AvatarS
       {person.avatar_url ? (
         <Image
           source={getApiUrl(person.avatar_url)}
+          cachePolicy="memory-disk"
           recyclingKey={person.avatar_url}
           style={StyleSheet.absoluteFill}
         />

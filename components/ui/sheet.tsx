@@ -5,10 +5,13 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
+  use,
   useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type PropsWithChildren,
@@ -17,11 +20,16 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { subscribeToUserChange } from '@/api/session';
 import { IconAction } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { OPACITY, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useStore } from '@/hooks/use-store';
 import { createStylesHook } from '@/hooks/use-theme';
+import { createStore } from '@/utils/store';
+
+const openSheetCountStore = createStore(0);
 
 /** Inputs inside a sheet tell it when the keyboard opens. */
 export const IsInSheetContext = createContext(false);
@@ -41,16 +49,59 @@ type SheetProps = PropsWithChildren<
  * A form in a sheet therefore has its own Form, and starts empty each time.
  */
 export function Sheet(props: SheetProps) {
-  // The modal stays mounted through its closing animation.
-  const [isMounted, setIsMounted] = useState(props.isOpen);
-  if (props.isOpen && !isMounted) setIsMounted(true);
+  // A modal stays mounted through its closing animation, during which it cannot be presented
+  // again, so each opening has its own.
+  const [wasOpen, setWasOpen] = useState(false);
+  const [modalKey, setModalKey] = useState(0);
+  const [dismissedKey, setDismissedKey] = useState(0);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) setModalKey(modalKey + 1);
+  }
 
   function handleDismiss() {
-    setIsMounted(false);
+    setDismissedKey((key) => Math.max(key, modalKey));
     if (props.isOpen) props.onClose();
   }
 
-  return isMounted ? <SheetModal {...props} onDismiss={handleDismiss} /> : null;
+  if (modalKey === dismissedKey) return null;
+  return <SheetModal key={modalKey} {...props} onDismiss={handleDismiss} />;
+}
+
+/** Hides `children` from screen readers while a sheet is open. The phone ignores `aria-modal`. */
+export function SheetUnderlay({ children }: PropsWithChildren) {
+  const isCovered = useStore(openSheetCountStore) > 0;
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={useStyles().underlay}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Calls `onRequest` on Android's Back, when the sheet's screen loses focus, and at sign-out. */
+function useCloseRequests(isOpen: boolean, onRequest: () => void): void {
+  const navigation = use(NavigationContext);
+  const requestClose = useEffectEvent(onRequest);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    const unsubscribeFromBlur = navigation?.addListener('blur', () => requestClose());
+    const unsubscribeFromUser = subscribeToUserChange(() => requestClose());
+    return () => {
+      backSubscription.remove();
+      unsubscribeFromBlur?.();
+      unsubscribeFromUser();
+    };
+  }, [isOpen, navigation]);
 }
 
 function SheetModal(props: SheetProps & { onDismiss: () => void }) {
@@ -68,12 +119,15 @@ function SheetModal(props: SheetProps & { onDismiss: () => void }) {
 
   useEffect(() => {
     if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!isLocked) onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, isLocked, onClose]);
+    openSheetCountStore.setState(openSheetCountStore.getState() + 1);
+    return () => openSheetCountStore.setState(openSheetCountStore.getState() - 1);
+  }, [isOpen]);
+
+  function closeUnlessLocked() {
+    if (!isLocked) onClose();
+  }
+
+  useCloseRequests(isOpen, closeUnlessLocked);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -112,6 +166,7 @@ function SheetModal(props: SheetProps & { onDismiss: () => void }) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={closeUnlessLocked}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <Row justify="space-between" style={styles.header}>
@@ -143,6 +198,7 @@ function SheetHandle() {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
+    underlay: { flex: 1 },
     background: {
       borderTopStartRadius: RADIUS.sheet,
       borderTopEndRadius: RADIUS.sheet,

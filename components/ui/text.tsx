@@ -4,6 +4,8 @@ import { getAdapters } from '@/adapters/registry';
 import type { Direction } from '@/constants/locales';
 import {
   FONTS,
+  MAX_FONT_SCALES,
+  MAX_FONT_SIZE,
   TYPOGRAPHY,
   type ColorName,
   type FontWeight,
@@ -17,8 +19,6 @@ import {
   hasLetters,
   markParagraphs,
 } from '@/utils/bidi';
-
-const MAX_FONT_SCALE = 2;
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -34,6 +34,10 @@ function getStartAlignment(direction: Direction, layoutDirection: Direction): 'l
   const isMirrored =
     layoutDirection === 'rtl' && getAdapters().layoutDirection.mirrorsTextAlignment;
   return (direction === 'rtl') === isMirrored ? 'left' : 'right';
+}
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize, MAX_FONT_SCALES.text);
 }
 
 export function Text({
@@ -64,7 +68,9 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      // On the phone, Text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[
         TYPOGRAPHY[variant],
