@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,10 +13,11 @@ import { ZoomView } from '@/components/files/zoom-view';
 import { IconAction } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useDirection } from '@/hooks/use-locale';
-import { createStylesHook, useColors } from '@/hooks/use-theme';
+import { createStylesHook } from '@/hooks/use-theme';
 import { shareRemoteFile, type Attachment } from '@/repositories/file-repository';
 
 type ViewedImage = Pick<Attachment, 'url' | 'name' | 'content_type' | 'thumbnail_url'>;
@@ -57,7 +58,6 @@ function ViewerContent({ initialImage, gallery, title, onClose }: ViewerContentP
   const [image, setImage] = useState(initialImage);
   const forwardSwipe = useDirection() === 'rtl' ? 'right' : 'left';
   const styles = useStyles();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   // A toast would show beneath the modal.
   const sharing = useMutation({ mutationFn: () => shareRemoteFile(image) });
@@ -92,11 +92,7 @@ function ViewerContent({ initialImage, gallery, title, onClose }: ViewerContentP
           </Text>
         </Column>
         {sharing.isPending ? (
-          <ActivityIndicator
-            aria-label={t('common.states.loading')}
-            color={colors.onFill}
-            style={styles.spinner}
-          />
+          <Spinner color="onFill" style={styles.spinner} />
         ) : (
           <IconAction
             icon="share-outline"

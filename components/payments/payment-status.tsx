@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { describePaymentSource } from '@/components/payments/payment-source';
 import { Button } from '@/components/ui/button';
@@ -8,10 +7,10 @@ import { Card } from '@/components/ui/card';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { Notice } from '@/components/ui/notice';
+import { Spinner } from '@/components/ui/spinner';
 import { StateMessage } from '@/components/ui/state-message';
 import { useAction } from '@/components/ui/toast';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useColors } from '@/hooks/use-theme';
 import { formatMoney } from '@/i18n/money';
 import { cancelPayment, type Payment } from '@/repositories/payment-repository';
 
@@ -19,7 +18,6 @@ type PaymentPendingProps = { payment: Payment; onOpenPage: (url: string) => void
 
 export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const cancellation = useAction(() => cancelPayment(payment.id));
   const amount = formatMoney(payment.total, payment.currency, { showsCents: true });
@@ -34,7 +32,7 @@ export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
           message={t('payments.confirming.body', { amount })}
         />
         {isOnline ? (
-          <ActivityIndicator aria-label={t('common.states.loading')} color={colors.primary} />
+          <Spinner />
         ) : (
           <Notice
             tone="neutral"

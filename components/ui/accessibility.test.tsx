@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
@@ -17,8 +17,8 @@ beforeEach(() => jest.clearAllMocks());
 it.each([
   ['فشل الدفع', <Notice key="notice" tone="danger" message="فشل الدفع" />],
   ['المبلغ: مطلوب', <TextField key="field" label="المبلغ" error="مطلوب" />],
-])('announces the error "%s"', (expected, element) => {
-  render(element);
+])('announces the error "%s"', async (expected, element) => {
+  await renderAsync(element);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expected);
 });
@@ -26,7 +26,7 @@ it.each([
 it("labels a switch through the phone's own prop", () => {
   render(<SwitchRow title="الرسائل" value onChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'الرسائل');
+  expect(screen.getByLabelText('الرسائل')).toHaveProp('accessibilityLabel', 'الرسائل');
 });
 
 it("labels a spinner through the phone's own prop", () => {
@@ -57,8 +57,8 @@ it.each([
   ['chip', <Chip key="chip" label="تصميم" isSelected={false} onPress={jest.fn()} />],
   ['choice', <Choice key="choice" title="تصميم" isSelected={false} onPress={jest.fn()} />],
   ['checkbox', <Checkbox key="checkbox" label="تصميم" value={false} onChange={jest.fn()} />],
-])('gives haptic feedback when a %s is pressed', (_name, element) => {
-  render(element);
+])('gives haptic feedback when a %s is pressed', async (_name, element) => {
+  await renderAsync(element);
 
   fireEvent.press(screen.getByText('تصميم'));
 

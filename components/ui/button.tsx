@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -33,7 +34,7 @@ export type ButtonProps = {
   grows?: boolean;
 };
 
-export function Button({
+export const Button = memo(function Button({
   label,
   accessibleName = label,
   onPress,
@@ -86,7 +87,7 @@ export function Button({
       )}
     </Column>
   );
-}
+});
 
 type IconActionProps = {
   icon: IconName;

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -37,7 +38,7 @@ export type DateFieldProps = FieldProps & {
   maximumDate?: Date;
 };
 
-export function DateField({
+export const DateField = memo(function DateField({
   mode = 'date',
   value,
   onChange,
@@ -93,4 +94,4 @@ export function DateField({
       )}
     </FieldFrame>
   );
-}
+});

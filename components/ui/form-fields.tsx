@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { DateField, type DateFieldProps } from '@/components/ui/date-field';
 import { useFormField } from '@/components/ui/form';
 import { SelectField, type SelectFieldProps } from '@/components/ui/select-field';
@@ -13,12 +15,13 @@ export function FormTextField({ name, ...props }: Bound<TextFieldProps>) {
   );
 }
 
-export function FormSelectField<Value extends string>({
-  name,
-  ...props
-}: Bound<SelectFieldProps<Value>>) {
-  const { value, error, onChange } = useFormField<Value | ''>(name);
-  return <SelectField<Value> {...props} value={value} error={error} onChange={onChange} />;
+export function FormSelectField<Value extends string>(props: Bound<SelectFieldProps<Value>>) {
+  const { value, error, onChange } = useFormField<Value | ''>(props.name);
+  // The other controls use `memo`, which would lose this one's type parameter.
+  return useMemo(
+    () => <SelectField<Value> {...props} value={value} error={error} onChange={onChange} />,
+    [props, value, error, onChange],
+  );
 }
 
 export function FormDateField({ name, ...props }: Bound<DateFieldProps>) {

@@ -15,8 +15,12 @@ jest.mock('react-native-safe-area-context', () => ({
   useSafeAreaInsets: () => ({ top: 0, right: 0, bottom: 0, left: 0 }),
 }));
 
+async function pressHardwareBack() {
+  jest.mocked(BackHandler.addEventListener).mock.calls.findLast(([, handler]) => handler());
+}
+
 const CLOSE_REQUESTS = {
-  "Android's Back": async () => jest.mocked(BackHandler.addEventListener).mock.lastCall?.[1](),
+  "Android's Back": pressHardwareBack,
   'a route change': async () => router.push('/notifications'),
   'sign-out': clearSession,
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -29,7 +29,13 @@ function includesTag(tags: readonly string[], tag: string): boolean {
 }
 
 /** A comma, the return key or leaving the input turns the typed text into tags. */
-export function TagsField({ value, onChange, suggestions = [], grows, ...field }: TagsFieldProps) {
+export const TagsField = memo(function TagsField({
+  value,
+  onChange,
+  suggestions = [],
+  grows,
+  ...field
+}: TagsFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useState('');
@@ -101,7 +107,7 @@ export function TagsField({ value, onChange, suggestions = [], grows, ...field }
       )}
     </Column>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
