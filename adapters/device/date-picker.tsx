@@ -1,8 +1,5 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type DateTimePickerEvent,
-} from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps } from '@/adapters/types';
@@ -13,29 +10,25 @@ const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
 /** Opens the dialog once. The library's component resets the selection on every render. */
 export function AndroidDatePicker(props: DatePickerProps) {
-  const { mode, value, minimumDate, maximumDate, onChange, onClose } = props;
-
-  const handleResult = useEffectEvent((event: DateTimePickerEvent, date?: Date) => {
-    onClose();
-    if (event.type === 'set' && date) onChange(date);
+  const propsRef = useRef(props);
+  useEffect(() => {
+    propsRef.current = props;
   });
-  const openDialog = useEffectEvent((onResult: typeof handleResult) =>
+
+  useEffect(() => {
+    const { mode, value, minimumDate, maximumDate } = propsRef.current;
     DateTimePickerAndroid.open({
-      mode,
-      value,
-      minimumDate,
-      maximumDate,
+      ...{ mode, value, minimumDate, maximumDate },
       // The default labels are in the phone's language, which can differ from the app's.
       positiveButton: { label: i18n.t('common.actions.done') },
       negativeButton: { label: i18n.t('common.actions.cancel') },
-      onChange: onResult,
-    }),
-  );
-
-  useEffect(() => {
-    openDialog((event, date) => handleResult(event, date));
+      onChange(event, date) {
+        propsRef.current.onClose();
+        if (event.type === 'set' && date) propsRef.current.onChange(date);
+      },
+    });
     return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+  }, []);
 
   return null;
 }
@@ -50,8 +43,8 @@ export function IosDatePicker({
   onChange,
 }: DatePickerProps) {
   // UIDatePicker reports no tap on the day that is already selected.
-  const selectInitialValue = useEffectEvent(() => onChange(value));
-  useEffect(() => selectInitialValue(), []);
+  const initialPropsRef = useRef({ value, onChange });
+  useEffect(() => initialPropsRef.current.onChange(initialPropsRef.current.value), []);
 
   return (
     <DateTimePicker

@@ -23,7 +23,7 @@ import { createStore } from '@/utils/store';
 
 // Shares of the window's height. A taller footer scrolls, or stays behind the keyboard.
 const MAX_FOOTER_SHARE = 0.5;
-const MAX_STICKY_FOOTER_SHARE = 0.15;
+const MAX_STICKY_FOOTER_SHARE = 0.25;
 
 /** How much of the screen its Footer covers above an open keyboard. */
 const StickyHeightContext = createContext(createStore(0));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/layout';
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useSettledValue } from '@/hooks/use-settled-value';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { createStylesHook } from '@/hooks/use-theme';
 
 type SearchFieldProps = { placeholder: string; value: string; onSearch: (text: string) => void };
@@ -20,14 +21,14 @@ export function SearchField({ placeholder, value, onSearch }: SearchFieldProps) 
   const [text, setText] = useState(value);
   const settledText = useSettledValue(text);
 
-  const reportText = useEffectEvent((nextText: string) => {
+  const reportText = useStableCallback((nextText: string) => {
     if (nextText !== value) onSearch(nextText);
   });
-  const adoptValue = useEffectEvent((nextValue: string) => {
+  const adoptValue = useStableCallback((nextValue: string) => {
     if (nextValue !== settledText) setText(nextValue);
   });
-  useEffect(() => reportText(settledText), [settledText]);
-  useEffect(() => adoptValue(value), [value]);
+  useEffect(() => reportText(settledText), [reportText, settledText]);
+  useEffect(() => adoptValue(value), [adoptValue, value]);
 
   return (
     <Row style={styles.box}>

@@ -11,7 +11,6 @@ import {
   use,
   useCallback,
   useEffect,
-  useEffectEvent,
   useRef,
   useState,
   type PropsWithChildren,
@@ -25,6 +24,7 @@ import { IconAction } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { OPACITY, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useStore } from '@/hooks/use-store';
 import { createStylesHook } from '@/hooks/use-theme';
 import { createStore } from '@/utils/store';
@@ -86,7 +86,7 @@ export function SheetUnderlay({ children }: PropsWithChildren) {
 /** Calls `onRequest` on Android's Back, when the sheet's screen loses focus, and at sign-out. */
 function useCloseRequests(isOpen: boolean, onRequest: () => void): void {
   const navigation = use(NavigationContext);
-  const requestClose = useEffectEvent(onRequest);
+  const requestClose = useStableCallback(onRequest);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -94,14 +94,14 @@ function useCloseRequests(isOpen: boolean, onRequest: () => void): void {
       requestClose();
       return true;
     });
-    const unsubscribeFromBlur = navigation?.addListener('blur', () => requestClose());
-    const unsubscribeFromUser = subscribeToUserChange(() => requestClose());
+    const unsubscribeFromBlur = navigation?.addListener('blur', requestClose);
+    const unsubscribeFromUser = subscribeToUserChange(requestClose);
     return () => {
       backSubscription.remove();
       unsubscribeFromBlur?.();
       unsubscribeFromUser();
     };
-  }, [isOpen, navigation]);
+  }, [isOpen, navigation, requestClose]);
 }
 
 function SheetModal(props: SheetProps & { onDismiss: () => void }) {
