@@ -21,7 +21,7 @@ async function reloadWithReplies(page: Page, handleRequest: (route: Route) => un
     handleRequest,
   );
   await page.reload();
-  await page.locator('#root [role]').first().waitFor();
+  await page.locator('#root [role]').filter({ visible: true }).first().waitFor();
 }
 
 /**
