@@ -7,6 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import Task, current_app, shared_task
+from django.db import OperationalError, connection
 
 from mithaq.core.redis_calls import call_redis_on_commit
 
@@ -41,5 +42,8 @@ def process_each(object_ids: Iterable[UUID], operation: Callable[[UUID], object]
     for object_id in object_ids:
         try:
             operation(object_id)
-        except Exception:
+        except Exception as error:
+            # Without a connection every remaining id would fail too; the next run finds them.
+            if isinstance(error, OperationalError) and not connection.is_usable():
+                raise
             logger.exception("%r failed for object_id=%s", operation, object_id)

@@ -1,4 +1,4 @@
-"""Calls to Redis after a commit. PostgreSQL already holds their work, so they can be dropped."""
+"""Calls to Redis after a commit. While it is unreachable they are dropped, not awaited."""
 
 import logging
 import time
