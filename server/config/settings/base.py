@@ -24,7 +24,6 @@ INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.postgres",
-    "django_filters",
     "drf_spectacular",
     "pgtrigger",
     "rest_framework",
