@@ -55,6 +55,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "mithaq.core.middleware.forbid_caching_by_default",
     "mithaq.core.middleware.limit_body_size",
 ]
 

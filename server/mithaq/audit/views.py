@@ -1,10 +1,13 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.utils.decorators import method_decorator
+from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.audit.models import Case
@@ -17,11 +20,12 @@ from mithaq.audit.serializers import (
     QueueSummarySerializer,
 )
 from mithaq.audit.services import claim_case, unclaim_case
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 
 
-class AgentView(UncachedView):
+# Overrides the day of caching that a served file allows.
+@method_decorator(never_cache, name="dispatch")
+class AgentView(APIView):
     permission_classes = [IsAgent]
 
 

@@ -2,6 +2,7 @@ from collections.abc import Callable
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
+from django.utils.cache import add_never_cache_headers
 
 from mithaq.core.errors import BodyTooLargeError
 from mithaq.core.views import render_error
@@ -23,5 +24,17 @@ def limit_body_size(get_response: Handler) -> Handler:
         if int(request.META.get("CONTENT_LENGTH") or 0) > limit:
             return render_error(BodyTooLargeError(limit_mb=limit // MEGABYTE))
         return get_response(request)
+
+    return handle_request
+
+
+def forbid_caching_by_default(get_response: Handler) -> Handler:
+    """Without `no-store`, a phone's HTTP stack keeps a response on disk, even after sign-out."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        if not response.has_header("Cache-Control"):
+            add_never_cache_headers(response)
+        return response
 
     return handle_request

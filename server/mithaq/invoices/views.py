@@ -5,9 +5,9 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 from mithaq.invoices.billing import get_billing_details, save_billing_details
 from mithaq.invoices.models import Document
@@ -22,28 +22,28 @@ from mithaq.invoices.serializers import (
 from mithaq.invoices.services import get_or_issue_document
 
 
-class DocumentListView(UncachedView, ListAPIView):
+class DocumentListView(ListAPIView):
     serializer_class = DocumentSummarySerializer
 
     def get_queryset(self) -> QuerySet[Document]:
         return list_documents(owner=get_user(self.request))
 
 
-class DocumentView(UncachedView):
+class DocumentView(APIView):
     @extend_schema(responses=DocumentDetailSerializer)
     def get(self, request: Request, document_id: UUID) -> Response:
         document = get_or_issue_document(owner=get_user(request), document_id=document_id)
         return Response(DocumentDetailSerializer(document).data)
 
 
-class PrintableDocumentView(UncachedView):
+class PrintableDocumentView(APIView):
     @extend_schema(responses=PrintableDocumentSerializer)
     def get(self, request: Request, document_id: UUID) -> Response:
         document = get_or_issue_document(owner=get_user(request), document_id=document_id)
         return Response({"file_name": get_file_name(document), "html": render_document(document)})
 
 
-class BillingDetailsView(UncachedView):
+class BillingDetailsView(APIView):
     serializer_class = BillingDetailsSerializer
 
     def get(self, request: Request) -> Response:

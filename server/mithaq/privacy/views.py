@@ -5,13 +5,13 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.models import User
 from mithaq.accounts.rate_limits import consume_rate_limit
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.serializers import IdentityConfirmationSerializer
 from mithaq.accounts.services.identity import confirm_identity
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 from mithaq.privacy.export.document import stream_export
 from mithaq.privacy.selectors import get_deletion_status
@@ -23,7 +23,7 @@ def create_status_response(user: User) -> Response:
     return Response(DeletionStatusSerializer(get_deletion_status(user)).data)
 
 
-class DeletionView(UncachedView):
+class DeletionView(APIView):
     @extend_schema(responses=DeletionStatusSerializer)
     def get(self, request: Request) -> Response:
         return create_status_response(get_user(request))
@@ -39,7 +39,7 @@ class DeletionView(UncachedView):
         return create_status_response(cancel_deletion(user_id=get_user(request).id))
 
 
-class ExportView(UncachedView):
+class ExportView(APIView):
     @extend_schema(responses={(200, "application/json"): OpenApiTypes.OBJECT})
     def get(self, request: Request) -> StreamingHttpResponse:
         user = get_user(request)

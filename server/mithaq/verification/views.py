@@ -5,12 +5,12 @@ from rest_framework import status
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.models import User
 from mithaq.accounts.request_user import get_user
 from mithaq.audit.serializers import ApprovalDecisionSerializer, CaseDetailSerializer
 from mithaq.audit.views import AgentView, render_case
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 from mithaq.verification.models import REQUIRED_SIDES
 from mithaq.verification.selectors import get_latest_verification
@@ -40,7 +40,7 @@ def render_verification_state(user: User) -> Response:
     return Response(VerificationStateSerializer(state).data)
 
 
-class VerificationView(UncachedView):
+class VerificationView(APIView):
     @extend_schema(responses=VerificationStateSerializer)
     def get(self, request: Request) -> Response:
         return render_verification_state(get_user(request))
@@ -52,7 +52,7 @@ class VerificationView(UncachedView):
         return render_verification_state(verification.user)
 
 
-class IdentityImageView(UncachedView):
+class IdentityImageView(APIView):
     parser_classes = [MultiPartParser]
 
     @extend_schema(request=IdentityImageUploadSerializer, responses={204: None})

@@ -13,3 +13,7 @@ def test_oversized_json_body_is_refused_with_the_limit(guest_client):
     response = guest_client.post("/health", {"text": "a" * 1024 * 1024})
 
     assert (response.status_code, get_error(response)["params"]) == (413, {"limit_mb": 1})
+
+
+def test_response_forbids_caching_by_default(guest_client):
+    assert "no-store" in guest_client.get("/health")["Cache-Control"]

@@ -59,6 +59,13 @@ def test_file_download_is_audited(agent, agent_client, case):
     assert views.count() == view_count + 1
 
 
+def test_case_file_forbids_caching(agent_client, case):
+    response = agent_client.get(get_file_url(agent_client, get_path(case)))
+
+    assert response.status_code == 200
+    assert "no-store" in response["Cache-Control"]
+
+
 def test_case_serves_no_file_from_outside_its_ticket(user, agent_client, case):
     file = StoredFileFactory(owner=user)
 

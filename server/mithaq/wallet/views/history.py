@@ -7,9 +7,9 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 from mithaq.wallet.history import get_entry, get_entry_withdrawals, list_balances, list_entries
 from mithaq.wallet.serializers.history import (
@@ -22,13 +22,13 @@ from mithaq.wallet.serializers.history import (
 from mithaq.wallet.statement import stream_statement
 
 
-class WalletView(UncachedView):
+class WalletView(APIView):
     @extend_schema(responses=WalletSerializer)
     def get(self, request: Request) -> Response:
         return Response(WalletSerializer({"balances": list_balances(get_user(request))}).data)
 
 
-class WalletEntryListView(UncachedView, GenericAPIView):
+class WalletEntryListView(GenericAPIView):
     @extend_schema(parameters=[CurrencyQuerySerializer], responses=WalletEntrySerializer(many=True))
     def get(self, request: Request) -> Response:
         query = validate_input(CurrencyQuerySerializer, request.query_params)
@@ -38,7 +38,7 @@ class WalletEntryListView(UncachedView, GenericAPIView):
         return self.get_paginated_response(serializer.data)
 
 
-class WalletEntryView(UncachedView):
+class WalletEntryView(APIView):
     @extend_schema(responses=WalletEntryDetailSerializer)
     def get(self, request: Request, entry_id: UUID) -> Response:
         entry = get_entry(user=get_user(request), entry_id=entry_id)
@@ -46,7 +46,7 @@ class WalletEntryView(UncachedView):
         return Response(WalletEntryDetailSerializer(entry, context=context).data)
 
 
-class StatementView(UncachedView):
+class StatementView(APIView):
     @extend_schema(
         parameters=[StatementQuerySerializer], responses={(200, "text/csv"): OpenApiTypes.BINARY}
     )

@@ -4,12 +4,12 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.services.identity import confirm_identity
 from mithaq.audit.serializers import ApprovalDecisionSerializer, CaseDetailSerializer
 from mithaq.audit.views import AgentView, render_case
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 from mithaq.wallet.destinations import get_provider_currency
 from mithaq.wallet.models import EwalletProvider
@@ -29,7 +29,7 @@ from mithaq.wallet.services.payout_methods import (
 )
 
 
-class PayoutMethodListView(UncachedView):
+class PayoutMethodListView(APIView):
     @extend_schema(responses=PayoutMethodSerializer(many=True))
     def get(self, request: Request) -> Response:
         methods = list_payout_methods(get_user(request))
@@ -46,7 +46,7 @@ class PayoutMethodListView(UncachedView):
         return Response(PayoutMethodSerializer(method).data, status=status.HTTP_201_CREATED)
 
 
-class PayoutAccountCheckView(UncachedView):
+class PayoutAccountCheckView(APIView):
     @extend_schema(request=PayoutAccountSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         """Validate an account's details, so that a typing error does not use up a one-time code."""
@@ -54,14 +54,14 @@ class PayoutAccountCheckView(UncachedView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class PayoutMethodView(UncachedView):
+class PayoutMethodView(APIView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request, method_id: UUID) -> Response:
         remove_payout_method(user_id=get_user(request).id, method_id=method_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class EwalletListView(UncachedView):
+class EwalletListView(APIView):
     @extend_schema(responses=EwalletSerializer(many=True))
     def get(self, request: Request) -> Response:
         ewallets = [

@@ -4,12 +4,12 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.serializers import IdentityConfirmationSerializer
 from mithaq.accounts.services.identity import confirm_identity
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
-from mithaq.core.uncached import UncachedView
 from mithaq.core.validation import validate_input
 from mithaq.wallet.selectors import get_withdrawal, get_withdrawal_options
 from mithaq.wallet.serializers.history import CurrencyQuerySerializer
@@ -21,7 +21,7 @@ from mithaq.wallet.serializers.withdrawals import (
 from mithaq.wallet.services.withdrawals import request_withdrawal
 
 
-class WithdrawalOptionsView(UncachedView):
+class WithdrawalOptionsView(APIView):
     @extend_schema(parameters=[CurrencyQuerySerializer], responses=WithdrawalOptionsSerializer)
     def get(self, request: Request) -> Response:
         query = validate_input(CurrencyQuerySerializer, request.query_params)
@@ -29,7 +29,7 @@ class WithdrawalOptionsView(UncachedView):
         return Response(WithdrawalOptionsSerializer(options).data)
 
 
-class WithdrawalConfirmationView(UncachedView):
+class WithdrawalConfirmationView(APIView):
     @extend_schema(request=IdentityConfirmationSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         """Check the password or code that replaces the screen lock on a phone without one.
@@ -41,7 +41,7 @@ class WithdrawalConfirmationView(UncachedView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class WithdrawalCreateView(UncachedView):
+class WithdrawalCreateView(APIView):
     @extend_schema(
         parameters=[IDEMPOTENCY_KEY_HEADER],
         request=NewWithdrawalSerializer,
@@ -57,7 +57,7 @@ class WithdrawalCreateView(UncachedView):
         return Response(WithdrawalSerializer(withdrawal).data, status=status.HTTP_201_CREATED)
 
 
-class WithdrawalView(UncachedView):
+class WithdrawalView(APIView):
     @extend_schema(responses=WithdrawalSerializer)
     def get(self, request: Request, withdrawal_id: UUID) -> Response:
         withdrawal = get_withdrawal(user=get_user(request), withdrawal_id=withdrawal_id)
