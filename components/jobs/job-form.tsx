@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentsField } from '@/components/files/attachments-field';
@@ -93,14 +94,22 @@ export function JobForm({ initialValues, isPublished = false, saveJob, onSaved }
 }
 
 function CategoryAndSkillFields() {
+  const { values } = useFormikContext<JobFormValues>();
+  return <CategoryAndSkillControls categoryId={values.category_id} skills={values.skills} />;
+}
+
+// A keystroke in another field does not rank the skill catalog again.
+const CategoryAndSkillControls = memo(function CategoryAndSkillControls({
+  categoryId,
+  skills,
+}: {
+  categoryId: string;
+  skills: string[];
+}) {
   const { t } = useTranslation();
   const categories = useCategoryOptions();
-  const { values } = useFormikContext<JobFormValues>();
-  const category = categories.find(({ value }) => value === values.category_id);
-  const suggestions = useSkillSuggestions({
-    chosenSkills: values.skills,
-    categorySlug: category?.slug,
-  });
+  const category = categories.find(({ value }) => value === categoryId);
+  const suggestions = useSkillSuggestions({ chosenSkills: skills, categorySlug: category?.slug });
   return (
     <>
       <FormSelectField name="category_id" label={t('jobs.fields.category')} options={categories} />
@@ -108,12 +117,12 @@ function CategoryAndSkillFields() {
         name="skills"
         label={t('jobs.fields.skills')}
         placeholder={t('jobs.form.skillsPlaceholder')}
-        suggestions={values.skills.length < MAX_SKILL_COUNT ? suggestions : undefined}
+        suggestions={skills.length < MAX_SKILL_COUNT ? suggestions : undefined}
         isOptional
       />
     </>
   );
-}
+});
 
 function PublishButtons() {
   const { t } = useTranslation();
