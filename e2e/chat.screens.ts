@@ -1,6 +1,7 @@
 import { createChat, getBubbles, getComposer, sendMessage } from '@/e2e/support/chat';
 import { getText } from '@/e2e/support/controls';
 import { attachFiles, createPdf } from '@/e2e/support/files';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -23,6 +24,7 @@ test('thread with an image', async ({ openApp, capture }) => {
   await getText(page, 'تصميم قائمة مشروبات ولوحات عرض').click();
   await getBubbles(page).first().waitFor();
   await capture(page, 'chat-image');
+  await captureDataStates(page, capture, 'chat-thread', { showsOneObject: true });
 });
 
 test('empty, queued and failed', async ({ openApp, capture, t }) => {
@@ -47,4 +49,5 @@ test('no chats', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('freelancer'), '/messages');
   await getText(page, t('chat.list.emptyTitle')).waitFor();
   await capture(page, 'chat-list-empty');
+  await captureDataStates(page, capture, 'chat-list');
 });

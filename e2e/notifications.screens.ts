@@ -2,6 +2,7 @@ import { getButton, getText } from '@/e2e/support/controls';
 import { postJob } from '@/e2e/support/jobs';
 import { createProposal } from '@/e2e/support/proposals';
 import { restartWithPushPermission, waitForMessage } from '@/e2e/support/push';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser, unwrapReply, type TestUser } from '@/e2e/support/users';
 import { getLocale } from '@/i18n';
@@ -20,11 +21,7 @@ test('list', async ({ openApp, capture, t }) => {
     .first()
     .waitFor();
   await capture(page, 'notifications-list');
-
-  await page.context().setOffline(true);
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 700);
-  await capture(page, 'notifications-offline');
+  await captureDataStates(page, capture, 'notifications');
 });
 
 test('empty list with the permission prompt', async ({ openApp, capture, t }) => {
@@ -40,6 +37,7 @@ test('settings with a denied permission', async ({ openApp, capture, t }) => {
   await restartWithPushPermission(page, 'denied');
   await getText(page, t('notifications.push.deniedTitle')).waitFor();
   await capture(page, 'notifications-settings');
+  await captureDataStates(page, capture, 'notifications-settings');
 });
 
 test('email', async ({ page, capture }) => {

@@ -6,6 +6,7 @@ import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { readDeviceStorage, restartOffline, waitUntilStored } from '@/e2e/support/offline';
+import { createFundedHourlyContract } from '@/e2e/support/payments';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, TEST_PASSWORD } from '@/e2e/support/users';
 
@@ -44,6 +45,30 @@ test('a contract opens after an offline restart, with submitting disabled', asyn
   await expect(getBanner(page, t)).toBeVisible();
   await expect(getButton(page, t('contracts.actions.submit'))).toBeDisabled();
   await expect(getText(page, t('common.states.offlineAction'))).toBeVisible();
+});
+
+test('Home and an hourly contract open after an offline restart, without the wallet', async ({
+  openApp,
+  t,
+}) => {
+  const freelancer = await registerUser('freelancer');
+  const contract = await createFundedHourlyContract(await registerUser('employer'), freelancer);
+  const contractPath = `/contracts/${contract.id}`;
+  const page = await openApp(freelancer, '/');
+  await getText(page, t('wallet.available')).waitFor();
+  await waitUntilStored(page, 'waiting_items');
+  await page.goto(contractPath);
+  await waitUntilStored(page, 'timesheet');
+
+  await restartOffline(page, contractPath);
+
+  await expect(getButton(page, t('timesheets.timer.start'))).toBeDisabled();
+
+  await page.goto('/');
+
+  await expect(getBanner(page, t)).toBeVisible();
+  await expect(getText(page, t('home.waiting.title'))).toBeVisible();
+  await expect(getText(page, t('wallet.available'))).toBeHidden();
 });
 
 test('chat history and the outbox survive an offline restart', async ({ openApp, t }) => {
