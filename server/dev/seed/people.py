@@ -59,14 +59,6 @@ def get_person(handle: str) -> User:
     return User.objects.get(email=get_email(handle))
 
 
-def list_employers() -> list[User]:
-    return [get_person(person.handle) for person in EMPLOYERS]
-
-
-def list_freelancers() -> list[User]:
-    return [get_person(person.handle) for person in FREELANCERS]
-
-
 def seed_people() -> None:
     # Hashing is slow by design, so all users share one hash.
     password_hash = make_password(TEST_PASSWORD)

@@ -67,10 +67,6 @@ def list_previous_weeks(contract: Contract) -> QuerySet[Week]:
     return weeks.order_by("-start_date")
 
 
-def list_week_entries(*, week_id: UUID) -> QuerySet[TimeEntry]:
-    return TimeEntry.objects.filter(week_id=week_id).order_by("start")
-
-
 def list_overdue_queried_weeks() -> QuerySet[Week]:
     """Those whose query has stayed unresolved for WEEK_QUERY_PERIOD."""
     return Week.objects.filter(
