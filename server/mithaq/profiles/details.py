@@ -8,6 +8,7 @@ from rest_framework import serializers
 
 from mithaq.accounts.models import User
 from mithaq.accounts.summaries import UserSummarySerializer
+from mithaq.core.erased_texts import ERASED_TEXT
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.files.attachments import AttachmentSerializer
 from mithaq.profiles import selectors
@@ -60,6 +61,9 @@ def get_freelancer_detail(*, user_id: UUID, viewer: User | None) -> dict[str, An
         "portfolio": PortfolioItem.objects.filter(user=user).prefetch_related("images"),
         "allowed_actions": selectors.get_allowed_actions(freelancer=user, viewer=viewer),
     }
+    # The owner's reply prefills the edit form, which would save the takedown marker as a bio.
+    if viewer == user and detail["bio"] == ERASED_TEXT:
+        detail["bio"] = ""
     return FreelancerProfileSerializer(detail).data
 
 

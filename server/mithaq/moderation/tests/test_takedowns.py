@@ -178,6 +178,14 @@ def test_removed_profile_shows_only_the_marker(freelancer, get_profile):
     assert not any(profile[field] for field in ("headline", "skills", "avatar_url", "portfolio"))
 
 
+def test_owner_of_removed_profile_gets_an_empty_bio(create_client, freelancer):
+    create_sanction("profile", freelancer)
+
+    profile = create_client(freelancer).get(f"/freelancers/{freelancer.id}").json()
+
+    assert profile["bio"] == ""
+
+
 def test_restored_profile_has_its_texts_photo_and_portfolio(freelancer, get_profile):
     uphold_appeal(create_sanction("profile", freelancer))
 
