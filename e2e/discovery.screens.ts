@@ -2,6 +2,7 @@ import { getButton, getText } from '@/e2e/support/controls';
 import { API_URL } from '@/e2e/support/environment';
 import { JOB_TITLE } from '@/e2e/support/jobs';
 import { restartWithPushPermission } from '@/e2e/support/push';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -54,4 +55,5 @@ test('a new freelancer', async ({ openApp, capture, t }) => {
   await page.goto('/saved');
   await getText(page, t('discovery.jobs.emptyTitle')).waitFor();
   await capture(page, 'discovery-empty');
+  await captureDataStates(page, capture, 'discovery-saved');
 });

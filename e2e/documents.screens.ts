@@ -1,4 +1,5 @@
 import { getButton, getInput, getText } from '@/e2e/support/controls';
+import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -16,6 +17,7 @@ for (const [handle, name, number] of [
     await getText(page, t('documents.seller')).hover();
     await page.mouse.wheel(0, 2000);
     await capture(page, `document-${name}-end`);
+    await captureDataStates(page, capture, `document-${name}`, { showsOneObject: true });
   });
 }
 
@@ -30,4 +32,8 @@ test('documents of a new user', async ({ openApp, capture, t }) => {
   await getButton(page, t('common.actions.save')).click();
   await expect(getText(page, t('documents.errors.invalid_saudi_vat_number'))).toBeVisible();
   await capture(page, 'documents-billing');
+
+  await page.goto('/documents');
+  await expect(getText(page, t('documents.emptyTitle'))).toBeVisible();
+  await captureDataStates(page, capture, 'documents');
 });

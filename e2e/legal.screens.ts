@@ -1,5 +1,6 @@
 import { getButton, getText } from '@/e2e/support/controls';
 import { API_URL } from '@/e2e/support/environment';
+import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { signInUser } from '@/e2e/support/users';
 
@@ -28,4 +29,5 @@ test('newer terms', async ({ openApp, capture, t }) => {
   await getButton(page, t('legal.update.read')).click();
   await expect(getText(page, t('legal.acceptances'))).toBeVisible();
   await capture(page, 'legal-overview');
+  await captureDataStates(page, capture, 'legal-overview');
 });
