@@ -1,4 +1,4 @@
-import { signInAgent } from '@/e2e/support/agent';
+import { signInAgent, signInSecondAgent } from '@/e2e/support/agent';
 import { createChat, sendMessage } from '@/e2e/support/chat';
 import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getText } from '@/e2e/support/controls';
@@ -10,13 +10,9 @@ import {
   SANCTION_REASON,
   selectMenuItem,
 } from '@/e2e/support/moderation';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
-import {
-  createIdempotencyHeader,
-  registerUser,
-  signInUser,
-  unwrapReply,
-} from '@/e2e/support/users';
+import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
 
 test('report and block from a chat', async ({ openApp, capture, t }) => {
   const { employer, freelancer, chatPath } = await createChat();
@@ -48,6 +44,7 @@ test('report and block from a chat', async ({ openApp, capture, t }) => {
   await page.goto('/settings/blocked');
   await getText(page, employer.name).waitFor();
   await capture(page, 'moderation-blocked');
+  await captureDataStates(page, capture, 'moderation-blocked');
 });
 
 test('block during a contract', async ({ openApp, capture, t }) => {
@@ -76,20 +73,29 @@ test('suspension and appeal', async ({ openApp, capture, t }) => {
   await getText(page, SANCTION_REASON).click();
   await getButton(page, t('moderation.sanctions.appeal')).waitFor();
   await capture(page, 'moderation-decision');
+  const decisionUrl = page.url();
+  await getButton(page, t('moderation.sanctions.appeal')).click();
+  await page.locator('textarea').fill('لم أطلب الدفع خارج المنصة.');
+  await getButton(page, t('tickets.send')).click();
+  await getText(page, t('tickets.sent')).waitFor();
   await page.goto('/account');
   await getText(page, t('account.suspension.title')).waitFor();
   await capture(page, 'moderation-suspended');
 
-  const body = { subject: 'اعتراض على إيقاف الحساب', body: 'لم أطلب الدفع خارج المنصة.' };
-  await unwrapReply(
-    employer.api.POST('/tickets', { params: { header: createIdempotencyHeader() }, body }),
+  const secondAgent = await signInSecondAgent();
+  const appealPage = await openApp(
+    secondAgent,
+    await claimCasePath(secondAgent, 'ticket', employer),
   );
-  await agentPage.goto(await claimCasePath(agent, 'ticket', employer));
   await getButton(
-    agentPage,
+    appealPage,
     t('moderation.appeal.actions.restore_content'),
   ).scrollIntoViewIfNeeded();
-  await capture(agentPage, 'moderation-appeal');
+  await capture(appealPage, 'moderation-appeal');
+
+  await page.goto(decisionUrl);
+  await getButton(page, t('moderation.sanctions.appeal')).waitFor();
+  await captureDataStates(page, capture, 'moderation-decision', { showsOneObject: true });
 });
 
 test('renaming a verified account', async ({ openApp, capture, t }) => {
@@ -111,4 +117,8 @@ test('removed profile', async ({ openApp, capture, t }) => {
   const page = await openApp(reporter, `/freelancers/${owner.id}`);
   await getButton(page, t('common.actions.more')).waitFor();
   await capture(page, 'moderation-removed-profile');
+
+  const ownerPage = await openApp(owner, '/profile/edit');
+  await getText(ownerPage, t('profiles.photo.title')).waitFor();
+  await capture(ownerPage, 'moderation-removed-profile-editor');
 });

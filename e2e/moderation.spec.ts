@@ -1,4 +1,4 @@
-import { signInAgent } from '@/e2e/support/agent';
+import { signInAgent, signInSecondAgent } from '@/e2e/support/agent';
 import { createChat, getComposer, sendMessage } from '@/e2e/support/chat';
 import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getInput, getText } from '@/e2e/support/controls';
@@ -113,7 +113,7 @@ test("a block leaves a running contract's chat open", async ({ openApp, t }) => 
   await expect(getComposer(page, t)).toBeVisible();
 });
 
-test('a suspended user appeals, and an agent lifts the suspension', async ({ openApp, t }) => {
+test('a suspended user appeals, and another agent lifts the suspension', async ({ openApp, t }) => {
   const employer = await registerUser('employer');
   await reportJob((await postJob(employer)).id);
   await decideReport(employer, 'suspended');
@@ -126,7 +126,7 @@ test('a suspended user appeals, and an agent lifts the suspension', async ({ ope
   await getButton(page, t('tickets.send')).click();
   await page.waitForURL(/tickets\/[\da-f-]{36}/);
 
-  const agent = await signInAgent();
+  const agent = await signInSecondAgent();
   const agentPage = await openApp(agent, await claimCasePath(agent, 'ticket', employer));
   const liftLabel = t('moderation.appeal.actions.lift_suspension');
   await getButton(agentPage, liftLabel).click();

@@ -10044,6 +10044,9 @@ components:
         id:
           type: string
           format: uuid
+        item_id:
+          type: string
+          format: uuid
         kind:
           $ref: '#/components/schemas/ReportedKind'
         title:
@@ -10076,6 +10079,7 @@ components:
       - created_at
       - id
       - includes_suspension
+      - item_id
       - kind
       - reason
       - reversals
@@ -10442,6 +10446,10 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        appealed_item_id:
+          type: string
+          format: uuid
+          description: The `item_id` of the sanction that the ticket appeals.
       required:
       - body
       - subject

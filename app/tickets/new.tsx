@@ -5,12 +5,15 @@ import { OpenTicketScreen } from '@/components/tickets/open-ticket-screen';
 
 export default function OpenTicketRoute() {
   const { t } = useTranslation();
-  const { subject } = useLocalSearchParams<{ subject?: string }>();
+  const { subject, appealedItemId } = useLocalSearchParams<{
+    subject?: string;
+    appealedItemId?: string;
+  }>();
 
   return (
     <>
       <Stack.Screen options={{ title: t('tickets.open') }} />
-      <OpenTicketScreen initialSubject={subject} />
+      <OpenTicketScreen initialSubject={subject} appealedItemId={appealedItemId} />
     </>
   );
 }

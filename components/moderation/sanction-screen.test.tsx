@@ -25,6 +25,14 @@ it('opens a ticket with a subject to appeal', async () => {
   await waitFor(() => expect(getCurrentHref()).toMatch(/^\/tickets\/new\?.*subject=./));
 });
 
+it('passes the appealed item to the ticket form', async () => {
+  await renderSanction({ item_id: 'item-7' });
+
+  await pressButton(i18n.t('moderation.sanctions.appeal'));
+
+  await waitFor(() => expect(getCurrentHref()).toContain('appealedItemId=item-7'));
+});
+
 it('tells a suspended user that their money is safe', async () => {
   await renderSanction({
     includes_suspension: true,

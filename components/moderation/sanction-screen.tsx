@@ -80,11 +80,12 @@ function AppealFooter({ sanction }: { sanction: Sanction }) {
     decision: getSanctionTitle(sanction),
     date: formatDate(sanction.created_at),
   });
+  const params = { subject, appealedItemId: sanction.item_id };
   return (
     <Footer>
       <Button
         label={t('moderation.sanctions.appeal')}
-        onPress={() => router.push({ pathname: '/tickets/new', params: { subject } })}
+        onPress={() => router.push({ pathname: '/tickets/new', params })}
       />
     </Footer>
   );

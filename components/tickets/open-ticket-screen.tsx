@@ -25,12 +25,18 @@ const TICKET_SCHEMA = object({
   body: createBodyRule(),
 });
 
-export function OpenTicketScreen({ initialSubject = '' }: { initialSubject?: string }) {
+type OpenTicketScreenProps = { initialSubject?: string; appealedItemId?: string };
+
+export function OpenTicketScreen({ initialSubject = '', appealedItemId }: OpenTicketScreenProps) {
   const { t } = useTranslation();
   const sendWithKey = useIdempotencyKey();
 
   async function sendTicket(values: MessageValues & { subject: string }) {
-    const input = { subject: values.subject, ...createMessageInput(values) };
+    const input = {
+      subject: values.subject,
+      appealed_item_id: appealedItemId,
+      ...createMessageInput(values),
+    };
     const ticket = await sendWithKey((key) => openTicket(input, key));
     showSuccessToast(t('tickets.sent'));
     router.replace(`/tickets/${ticket.id}`);

@@ -5,6 +5,7 @@ import type { Sanction } from '@/repositories/moderation-repository';
 export function createSanction(overrides: Partial<Sanction> = {}): Sanction {
   return {
     id: 'sanction-1',
+    item_id: 'item-1',
     kind: 'job',
     title: 'إدخال بيانات منتجات',
     text: 'الدفع بتحويل مباشر.',

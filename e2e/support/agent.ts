@@ -5,6 +5,10 @@ export function signInAgent() {
   return signInUser('agent@mithaq.test');
 }
 
+export function signInSecondAgent() {
+  return signInUser('agent2@mithaq.test');
+}
+
 export async function findCase(agent: TestUser, queue: Schemas['Case']['queue'], user: TestUser) {
   const params = { query: { queue, page_size: 100 } };
   const { results } = await unwrapReply(agent.api.GET('/agent/cases', { params }));

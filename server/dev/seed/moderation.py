@@ -72,7 +72,7 @@ def seed_appealed_takedown() -> None:
         description="نحتاج خمسين تقييمًا قصيرًا بلهجات مختلفة لنشرها في صفحات المنتجات قبل الإطلاق.",
         days_ago=4,
     )
-    agent = get_person("agent")
+    agent = get_person("agent2")
     with time_machine.travel(timezone.now() - timedelta(days=3)):
         report = report_content("ahmed", ReportedKind.JOB, job.id, ReportReason.PROHIBITED)
         decide_report(
@@ -85,6 +85,7 @@ def seed_appealed_takedown() -> None:
         user_id=job.employer_id,
         subject="اعتراض على قرار إزالة مشروع",
         body="قصدت صياغة آراء عملاء حقيقيين وصلتنا في استبيان، ولدي موافقتهم. أرجو إعادة النظر.",
+        appealed_item_id=report.item_id,
     )
 
 

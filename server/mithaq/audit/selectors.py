@@ -40,6 +40,11 @@ def get_claimed_case(*, agent: User, case_id: UUID, queue: CaseQueue) -> Case:
     return case
 
 
+def get_decided_case(*, queue: CaseQueue, subject_id: UUID, requester_id: UUID) -> Case:
+    decided_cases = Case.objects.filter(queue=queue, requester_id=requester_id).exclude(outcome="")
+    return get_object_or_404(decided_cases, subject_id=subject_id)
+
+
 def check_claim(*, case: Case, agent: User) -> None:
     if case.closed_at is not None:
         raise CaseClosedError

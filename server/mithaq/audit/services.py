@@ -38,6 +38,17 @@ def add_case_party(*, case: Case, user_id: UUID) -> None:
     case.save(update_fields=["other_party_ids", "agent"])
 
 
+def recuse_participants(*, case: Case, appealed_case: Case) -> None:
+    """Keep the agent and the parties of `appealed_case` from handling `case`."""
+    user_ids = {
+        appealed_case.agent_id,
+        appealed_case.counterparty_id,
+        *appealed_case.other_party_ids,
+    }
+    for user_id in filter(None, user_ids):
+        add_case_party(case=case, user_id=user_id)
+
+
 def cancel_case(*, queue: CaseQueue, subject_id: UUID) -> None:
     """Close the subject's open case, if any, without a decision."""
     open_cases = Case.objects.filter(queue=queue, subject_id=subject_id, closed_at=None)

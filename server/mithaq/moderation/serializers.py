@@ -76,6 +76,7 @@ class SanctionSerializer(serializers.Serializer):
     """The sanctioned user reads this, so it holds nothing about a reporter or an agent."""
 
     id = serializers.UUIDField()
+    item_id = serializers.UUIDField()
     kind = serializers.ChoiceField(ReportedKind.choices, source="item.kind")
     title = serializers.CharField(source="first_report.title")
     text = serializers.CharField(source="first_report.text", allow_blank=True)

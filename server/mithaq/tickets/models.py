@@ -2,6 +2,7 @@ from django.db import models
 from django.utils import timezone
 
 from mithaq.accounts.models import User
+from mithaq.audit.models import Case
 from mithaq.core.models import BaseModel
 from mithaq.files.models import StoredFile
 
@@ -33,6 +34,8 @@ class Ticket(BaseModel):
     subject = models.CharField(max_length=MAX_SUBJECT_LENGTH)
     status = models.CharField(max_length=10, choices=TicketStatus, default=TicketStatus.OPEN)
     updated_at = models.DateTimeField(default=timezone.now)
+    # The decided case that the ticket appeals. Its agent and parties cannot handle the ticket.
+    appealed_case = models.ForeignKey(Case, null=True, on_delete=models.PROTECT, related_name="+")
 
     class Meta:
         indexes = [models.Index(fields=["user", "-updated_at", "-id"], name="ticket_user_index")]

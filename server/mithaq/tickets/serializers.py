@@ -28,6 +28,9 @@ class TicketReplySerializer(serializers.Serializer):
 
 class TicketInputSerializer(TicketReplySerializer):
     subject = serializers.CharField(max_length=MAX_SUBJECT_LENGTH)
+    appealed_item_id = serializers.UUIDField(
+        required=False, help_text="The `item_id` of the sanction that the ticket appeals."
+    )
 
 
 class TicketAnswerSerializer(TicketReplySerializer):

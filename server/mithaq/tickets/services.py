@@ -10,8 +10,14 @@ from django.utils import timezone
 from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import User
 from mithaq.audit.models import CaseQueue
-from mithaq.audit.selectors import get_claimed_case
-from mithaq.audit.services import access_case, cancel_case, decide_case, open_case
+from mithaq.audit.selectors import get_claimed_case, get_decided_case
+from mithaq.audit.services import (
+    access_case,
+    cancel_case,
+    decide_case,
+    open_case,
+    recuse_participants,
+)
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.files.attachments import get_owned_files
 from mithaq.files.models import StoredFile
@@ -25,12 +31,24 @@ from mithaq.tickets.selectors import get_allowed_actions
 
 
 @transaction.atomic
-def open_ticket(*, user_id: UUID, subject: str, body: str, file_ids: Sequence[UUID] = ()) -> Ticket:
+def open_ticket(
+    *,
+    user_id: UUID,
+    subject: str,
+    body: str,
+    file_ids: Sequence[UUID] = (),
+    appealed_item_id: UUID | None = None,
+) -> Ticket:
     user = lock_user(user_id)
     todays_tickets = user.tickets.filter(created_at__gte=get_day_start(get_business_date()))
     if todays_tickets.count() >= settings.MAX_TICKETS_PER_DAY:
         raise DailyTicketLimitError(limit=settings.MAX_TICKETS_PER_DAY)
-    ticket = user.tickets.create(subject=subject)
+    ticket = Ticket(user=user, subject=subject)
+    if appealed_item_id:
+        ticket.appealed_case = get_decided_case(
+            queue=CaseQueue.REPORT, subject_id=appealed_item_id, requester_id=user_id
+        )
+    ticket.save()
     return reply_to_ticket(ticket_id=ticket.id, body=body, file_ids=file_ids)
 
 
@@ -42,7 +60,9 @@ def reply_to_ticket(*, ticket_id: UUID, body: str, file_ids: Sequence[UUID] = ()
         raise TicketMessageLimitError(limit=settings.MAX_MESSAGES_PER_TICKET)
     _add_message(ticket, author_id=ticket.user_id, body=body, file_ids=file_ids)
     _set_status(ticket, TicketStatus.OPEN)
-    open_case(queue=CaseQueue.TICKET, subject_id=ticket.id, requester_id=ticket.user_id)
+    case = open_case(queue=CaseQueue.TICKET, subject_id=ticket.id, requester_id=ticket.user_id)
+    if ticket.appealed_case:
+        recuse_participants(case=case, appealed_case=ticket.appealed_case)
     return ticket
 
 

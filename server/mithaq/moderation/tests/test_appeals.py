@@ -1,5 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
+from mithaq.audit.models import Case
+from mithaq.audit.tests.factories import claim_subject_case
 from mithaq.contracts.tests.builders import get_notified_users
 from mithaq.jobs.tests.factories import JobFactory
 from mithaq.moderation.notification_types import SUSPENSION_LIFTED
@@ -11,8 +15,15 @@ from mithaq.moderation.tests.builders import (
     suspend_account,
     uphold_appeal,
 )
+from mithaq.tickets.models import Ticket
+from mithaq.tickets.services import answer_ticket, reply_to_ticket
 
 pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def user_client(create_client, user):
+    return create_client(user)
 
 
 @pytest.fixture
@@ -28,6 +39,49 @@ def case(agent, user):
 def post_reversal(client, case, sanction, action="restore_content"):
     path = f"/agent/cases/{case.id}/sanctions/{sanction.id}/reverse"
     return client.post(path, {"action": action})
+
+
+def post_appeal(client, sanction):
+    body = {"subject": "اعتراض", "body": "أعترض", "appealed_item_id": sanction.item_id}
+    return client.post("/tickets", body, headers={"Idempotency-Key": str(uuid4())})
+
+
+def get_deciding_agent(sanction):
+    return Case.objects.get(subject_id=sanction.item_id).agent
+
+
+def post_ticket_claim(client):
+    case = Case.objects.get(queue="ticket", closed_at=None)
+    return client.post(f"/agent/cases/{case.id}/claim")
+
+
+def test_deciding_agent_cannot_claim_the_appeal(user_client, create_client, user):
+    sanction = create_sanction("profile", user)
+
+    post_appeal(user_client, sanction)
+
+    assert post_ticket_claim(create_client(get_deciding_agent(sanction))).status_code == 404
+
+
+def test_reporting_agent_cannot_claim_the_appeal(user_client, agent_client, agent, user):
+    post_appeal(user_client, create_sanction("profile", user, reporter=agent))
+
+    assert post_ticket_claim(agent_client).status_code == 404
+
+
+def test_deciding_agent_cannot_claim_a_reopened_appeal(user_client, create_client, agent, user):
+    sanction = create_sanction("profile", user)
+    ticket = Ticket.objects.get(id=post_appeal(user_client, sanction).json()["id"])
+    case = claim_subject_case(agent, ticket)
+    answer_ticket(agent=agent, case_id=case.id, outcome="closed", message_count=1)
+
+    reply_to_ticket(ticket_id=ticket.id, body="أرجو إعادة النظر")
+
+    assert post_ticket_claim(create_client(get_deciding_agent(sanction))).status_code == 404
+
+
+def test_another_users_sanction_cannot_be_appealed(user_client, stranger):
+    assert post_appeal(user_client, create_sanction("profile", stranger)).status_code == 404
 
 
 def test_ticket_lists_its_users_sanctions(agent_client, case, user):
@@ -88,7 +142,7 @@ def test_ticket_does_not_reach_another_users_sanction(agent_client, case, strang
     assert post_reversal(agent_client, case, suspend_account(stranger)).status_code == 404
 
 
-def test_reporting_agent_cannot_handle_the_appeal(agent_client, agent, case, user):
+def test_reporting_agent_cannot_reverse_the_sanction(agent_client, agent, case, user):
     sanction = create_sanction("profile", user, reporter=agent)
 
     assert post_reversal(agent_client, case, sanction).status_code == 404
