@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/api/query-client';
 import type { Schemas } from '@/api/types';
@@ -97,5 +97,6 @@ it('sends a rejection with its suggested reason', async () => {
   await pressText(i18n.t('agent.submitDecision'));
   fireEvent.press(await screen.findByRole('button', { name: i18n.t('agent.confirmTitle') }));
 
-  await waitFor(() => expect(onDecide).toHaveBeenCalledWith({ outcome: 'rejected', reason }));
+  await screen.findByText(i18n.t('agent.decided'));
+  expect(onDecide).toHaveBeenCalledWith({ outcome: 'rejected', reason });
 });
