@@ -1,6 +1,7 @@
 import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getInput, getSheet, getText, selectOption } from '@/e2e/support/controls';
 import { attachFiles, createPng } from '@/e2e/support/files';
+import { swipeHorizontally } from '@/e2e/support/gestures';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { createListedFreelancer, HEADLINE } from '@/e2e/support/profiles';
 import { expect, test } from '@/e2e/support/test';
@@ -118,12 +119,9 @@ test('a guest swipes through a portfolio item', async ({ openApp, t }) => {
   const page = await openApp(null, `/freelancers/${id}`);
   await getButton(page, 'هوية محمصة «سَمرة»').click();
   await getButton(page, t('profiles.portfolio.viewImage', { number: 1, total: 3 })).click();
-  await getButton(page, t('files.share')).waitFor();
+  await getButton(page, t('files.share')).click({ trial: true });
 
-  await page.mouse.move(80, 400);
-  await page.mouse.down();
-  await page.mouse.move(300, 400, { steps: 8 });
-  await page.mouse.up();
+  await swipeHorizontally(page, { fromX: 80, toX: 300, y: 400 });
 
   const name = t('files.imagePosition', { number: 2, total: 3 });
   await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
