@@ -23,6 +23,7 @@ export function DocumentImage({ image }: { image: Schemas['IdentityImage'] }) {
   const picture = (
     <Image
       source={image.data_url}
+      accessibilityLabel=""
       cachePolicy="none"
       contentFit="contain"
       style={StyleSheet.absoluteFill}

@@ -38,6 +38,7 @@ export function IdentityImageField({ side }: { side: DocumentSide }) {
       return (
         <Image
           source={uri}
+          accessibilityLabel=""
           cachePolicy="none"
           contentFit="contain"
           style={StyleSheet.absoluteFill}
