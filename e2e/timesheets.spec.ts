@@ -45,6 +45,7 @@ test('an hourly contract runs from hire to Monday payout to ending', async ({
     await freelancerPage.goto('/wallet');
     await freelancerPage.getByRole('timer').filter({ hasText: '01:00:' }).click();
     await getButton(freelancerPage, t('timesheets.timer.stop')).click();
+    await expect(getText(freelancerPage, t('timesheets.timer.stopped'))).toBeVisible();
     await expect(
       getText(freelancerPage, t('timesheets.progress.remaining', { time: formatMinutes(240) })),
     ).toBeVisible();
