@@ -17,6 +17,10 @@ test('welcome and sign-in', async ({ openApp, capture, t }) => {
   await page.getByRole('alert').waitFor();
   await capture(page, 'accounts-sign-in-error');
 
+  await page.context().setOffline(true);
+  await capture(page, 'accounts-sign-in-offline');
+  await page.context().setOffline(false);
+
   await getButton(page, t('auth.signIn.forgotPassword')).click();
   await capture(page, 'accounts-reset-email');
 

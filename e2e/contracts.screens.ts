@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getText } from '@/e2e/support/controls';
+import { createHireableProposal, hireFreelancer, TEST_CARDS } from '@/e2e/support/payments';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -32,9 +34,7 @@ test('amendment', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
   await openContract(page, 'مقالات لمدونة محمصة قهوة', t('contracts.timeline.title'));
   await capture(page, 'contract-amendment');
-
-  await page.context().setOffline(true);
-  await capture(page, 'contract-offline');
+  await captureDataStates(page, capture, 'contract', { showsOneObject: true });
 });
 
 test('cancelled contract', async ({ openApp, capture, t }) => {
@@ -51,6 +51,7 @@ test('requested changes', async ({ openApp, capture, t }) => {
 
   await getButton(page, t('contracts.actions.submit')).click();
   await capture(page, 'contract-submit');
+  await captureDataStates(page, capture, 'contract-submit', { showsOneObject: true });
 });
 
 test('completed contracts', async ({ openApp, capture, t }) => {
@@ -62,8 +63,17 @@ test('completed contracts', async ({ openApp, capture, t }) => {
   await capture(page, 'contract-completed');
 });
 
+test('unpaid contract', async ({ openApp, capture, t }) => {
+  const { employer, proposal } = await createHireableProposal();
+  const contract = await hireFreelancer(employer, proposal, TEST_CARDS.madaDeclined);
+  const page = await openApp(employer, `/contracts/${contract.id}`);
+  await getText(page, t('contracts.notices.awaitPayment')).waitFor();
+  await capture(page, 'contract-unpaid');
+});
+
 test('no contracts', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('freelancer'), '/contracts');
   await getText(page, t('contracts.list.empty.ongoing')).waitFor();
   await capture(page, 'contracts-empty');
+  await captureDataStates(page, capture, 'contracts');
 });

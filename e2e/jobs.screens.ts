@@ -1,5 +1,6 @@
 import { getButton, getInput, getText, selectOption } from '@/e2e/support/controls';
 import { JOB_DESCRIPTION, JOB_TITLE, postJob } from '@/e2e/support/jobs';
+import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
 
@@ -23,6 +24,17 @@ test('job feed and detail', async ({ openApp, capture, t }) => {
   await capture(page, 'job-detail');
   await getText(page, t('jobs.detail.hireRate')).scrollIntoViewIfNeeded();
   await capture(page, 'job-detail-employer');
+  await captureDataStates(page, capture, 'job-detail', { showsOneObject: true });
+});
+
+test('job list states', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/my-jobs');
+  await getText(page, JOB_TITLE).waitFor();
+  await captureDataStates(page, capture, 'my-jobs');
+
+  const guestPage = await openApp(null, '/jobs');
+  await getButton(guestPage, t('jobs.filters.title')).waitFor();
+  await captureDataStates(guestPage, capture, 'jobs-feed');
 });
 
 test('own jobs', async ({ openApp, capture, t }) => {
@@ -43,6 +55,11 @@ test('job draft', async ({ openApp, capture, t }) => {
   const page = await openApp(employer, `/jobs/${draft.id}`);
   await getText(page, t('jobs.detail.notices.draft')).waitFor();
   await capture(page, 'job-draft');
+
+  await getButton(page, t('jobs.actions.completeDraft')).click();
+  await getInput(page, t('jobs.fields.title')).waitFor();
+  await capture(page, 'job-edit');
+  await captureDataStates(page, capture, 'job-edit', { showsOneObject: true });
 });
 
 test('job form', async ({ openApp, capture, t, locale }) => {

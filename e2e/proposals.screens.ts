@@ -4,6 +4,7 @@ import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { createHireableProposal } from '@/e2e/support/payments';
 import { addMilestone, fillMilestone } from '@/e2e/support/proposal-form';
 import { COVER_LETTER, MILESTONE_TITLES } from '@/e2e/support/proposals';
+import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
 
@@ -42,6 +43,7 @@ test('hourly proposal form', async ({ openApp, capture, t }) => {
   await getInput(page, t('proposals.terms.weeklyLimit')).fill('10');
   await expect(page.getByTestId('net-amount')).toContainText('900');
   await capture(page, 'proposal-form-hourly');
+  await captureDataStates(page, capture, 'proposal-form', { showsOneObject: true });
 });
 
 test('sent proposal', async ({ openApp, capture, t }) => {
@@ -57,6 +59,7 @@ test('sent proposal', async ({ openApp, capture, t }) => {
   await getButton(page, t('proposals.actions.withdraw')).click();
   await getSheet(page, t('proposals.detail.withdrawTitle')).waitFor();
   await capture(page, 'proposal-withdraw');
+  await captureDataStates(page, capture, 'proposal-detail', { showsOneObject: true });
 });
 
 test('received proposals and their comparison', async ({ openApp, capture, t }) => {
@@ -87,6 +90,15 @@ test('received proposals and their comparison', async ({ openApp, capture, t }) 
   await getButton(page, t('proposals.comparison.open', { total: 3 })).click();
   await getText(page, t('proposals.comparison.earliest')).waitFor();
   await capture(page, 'proposals-comparison');
+  await captureDataStates(page, capture, 'proposals-comparison', { showsOneObject: true });
+});
+
+test('no received proposals', async ({ openApp, capture, t }) => {
+  const employer = await registerUser('employer');
+  const page = await openApp(employer, `/jobs/${(await postJob(employer)).id}/proposals`);
+  await getText(page, t('proposals.received.emptyTitle')).waitFor();
+  await capture(page, 'proposals-received-empty');
+  await captureDataStates(page, capture, 'proposals-received', { showsOneObject: true });
 });
 
 test('my proposals and invitations', async ({ openApp, capture, t }) => {
@@ -103,6 +115,7 @@ test('no proposals', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('freelancer'), '/proposals');
   await getText(page, t('proposals.sent.emptyTitle')).waitFor();
   await capture(page, 'proposals-sent-empty');
+  await captureDataStates(page, capture, 'proposals-sent');
 });
 
 test('invite sheet', async ({ openApp, capture, t }) => {
