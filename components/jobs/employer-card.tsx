@@ -30,7 +30,9 @@ export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] })
         <Row align="flex-start">
           <Figure label={t('jobs.detail.postedJobs')} value={String(employer.posted_job_count)} />
           <Figure label={t('jobs.detail.filledJobs')} value={String(employer.filled_job_count)} />
-          <Figure label={t('jobs.detail.hireRate')} value={`${employer.hire_rate_percent ?? 0}%`} />
+          {employer.hire_rate_percent !== null && (
+            <Figure label={t('jobs.detail.hireRate')} value={`${employer.hire_rate_percent}%`} />
+          )}
         </Row>
       </Card>
     </Section>

@@ -22,7 +22,6 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
   const { t } = useTranslation();
   const { employer } = job;
   const age = formatTimeAgo(job.published_at ?? job.created_at);
-  const hireRate = isolateLeftToRight(`${employer.hire_rate_percent ?? 0}%`);
 
   return (
     <BookmarkFrame kind="jobs" itemId={job.id}>
@@ -34,9 +33,13 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
           <Row justify="space-between" gap="xs" wraps>
             <JobBudget job={job} />
             {job.status !== 'open' && <JobStatusPill status={job.status} />}
-            <Text variant="caption" color="secondary">
-              {t('discovery.hireRate', { rate: hireRate })}
-            </Text>
+            {employer.hire_rate_percent !== null && (
+              <Text variant="caption" color="secondary">
+                {t('discovery.hireRate', {
+                  rate: isolateLeftToRight(`${employer.hire_rate_percent}%`),
+                })}
+              </Text>
+            )}
           </Row>
         </Column>
         <UserText variant="detail" color="secondary" numberOfLines={2}>

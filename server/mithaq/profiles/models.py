@@ -33,7 +33,10 @@ class ProfileAction(models.TextChoices):
 
 
 def calculate_hire_rate_percent(posted_job_count: int, filled_job_count: int) -> int | None:
-    return round(100 * filled_job_count / posted_job_count) if posted_job_count else None
+    """None until a hire or a second job: 0% would deter proposals for an employer's first job."""
+    if filled_job_count == 0 and posted_job_count <= 1:
+        return None
+    return round(100 * filled_job_count / posted_job_count)
 
 
 def create_empty_distribution() -> list[int]:
