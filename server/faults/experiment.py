@@ -18,7 +18,8 @@ from faults.verification import count_late_successes, count_unsettled, count_vio
 from faults.workload import ClientRecord, run_clients
 
 CLIENT_COUNT = 32
-SETTLEMENT_TIMEOUT_SECONDS = 600
+# The kills continue, and each one postpones the remaining payouts by a minute.
+SETTLEMENT_TIMEOUT_SECONDS = 1800
 
 
 def is_database_ready() -> bool:
