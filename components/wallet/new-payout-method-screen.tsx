@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -6,7 +7,7 @@ import { object, string } from 'yup';
 import type { Schemas } from '@/api/types';
 import { ConfirmIdentitySheet } from '@/components/auth/confirm-identity-sheet';
 import { SegmentedControl } from '@/components/ui/choices';
-import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
+import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormSelectField, FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -81,7 +82,9 @@ export function NewPayoutMethodScreen() {
 
 function AccountFields({ ewallets }: { ewallets: Schemas['Ewallet'][] }) {
   const { t } = useTranslation();
-  const { value: kind, onChange } = useFormField<Kind>('kind');
+  const { values, setFormikState } = useFormikContext<Values>();
+  const [otherKindNumber, setOtherKindNumber] = useState('');
+  const { kind } = values;
   const kindOptions = KINDS.map((value) => ({ value, label: t(`payoutMethods.kinds.${value}`) }));
   const providerOptions = ewallets.map(({ provider, currency }) => ({
     value: provider,
@@ -93,9 +96,23 @@ function AccountFields({ ewallets }: { ewallets: Schemas['Ewallet'][] }) {
     hint: t(`payoutMethods.numberHints.${kind}`),
   };
 
+  // Each kind keeps its own number, and the errors of one do not apply to the other.
+  function selectKind(selectedKind: Kind) {
+    if (selectedKind === kind) return;
+    setOtherKindNumber(values.number);
+    setFormikState((state) => ({
+      ...state,
+      values: { ...values, kind: selectedKind, number: otherKindNumber },
+      errors: {},
+      touched: {},
+      status: undefined,
+      submitCount: 0,
+    }));
+  }
+
   return (
     <>
-      <SegmentedControl options={kindOptions} value={kind} onChange={onChange} />
+      <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
       {kind === 'iban' ? (
         <FormTextField
           {...numberProps}

@@ -49,3 +49,17 @@ it('reports a mistyped IBAN before asking for the password', async () => {
   expect(await screen.findByText(i18n.t('payoutMethods.errors.iban_checksum'))).toBeOnTheScreen();
   expect(screen.queryByText(i18n.t('auth.identity.title'))).toBeNull();
 });
+
+it('keeps a separate number for each kind of method', async () => {
+  apiServer.use(http.get('/payout-methods/ewallets', ({ response }) => response(200).json([])));
+  renderScreen(<NewPayoutMethodScreen />);
+  const findIbanInput = () => screen.findByLabelText(i18n.t('payoutMethods.numbers.iban'));
+  fireEvent.changeText(await findIbanInput(), 'SA03');
+
+  fireEvent.press(screen.getByText(i18n.t('payoutMethods.kinds.ewallet')));
+  const mobileInput = await screen.findByLabelText(i18n.t('payoutMethods.numbers.ewallet'));
+  expect(mobileInput).toHaveDisplayValue('');
+
+  fireEvent.press(screen.getByText(i18n.t('payoutMethods.kinds.iban')));
+  expect(await findIbanInput()).toHaveDisplayValue('SA03');
+});
