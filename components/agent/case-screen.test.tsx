@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/api/query-client';
 import type { Schemas } from '@/api/types';
@@ -42,7 +42,7 @@ function renderCase(allowed_actions: Schemas['Case']['allowed_actions']) {
 }
 
 async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 it('requests no private data before the case is claimed', async () => {
@@ -95,7 +95,9 @@ it('sends a rejection with its suggested reason', async () => {
   await pressText(i18n.t('agent.outcomes.rejected'));
   await pressText(reason);
   await pressText(i18n.t('agent.submitDecision'));
-  fireEvent.press(await screen.findByRole('button', { name: i18n.t('agent.confirmTitle') }));
+  await fireEventAsync.press(
+    await screen.findByRole('button', { name: i18n.t('agent.confirmTitle') }),
+  );
 
   await screen.findByText(i18n.t('agent.decided'));
   expect(onDecide).toHaveBeenCalledWith({ outcome: 'rejected', reason });
