@@ -44,8 +44,8 @@ test('acceptance check 5: a Mada payment starts the contract and notifies the fr
   await expect(getText(page, t('contracts.statuses.active'))).toBeVisible();
   const contract = await getContract(employer, page.url().replace(/.*\//, ''));
   expect(contract.milestones.map(({ status }) => status)).toEqual(['funded', 'pending']);
-  await expect.poll(() => getSubjects('push', freelancer)).toContain('تم اختيارك للمشروع');
-  await expect.poll(() => getSubjects('email', freelancer)).toContain('تم اختيارك للمشروع');
+  await expect.poll(() => getSubjects('push', freelancer)).toContain('وقع عليك الاختيار');
+  await expect.poll(() => getSubjects('email', freelancer)).toContain('وقع عليك الاختيار');
 });
 
 test('acceptance check 6: a declined card leaves the milestone pending and records the failure', async ({

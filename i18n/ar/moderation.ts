@@ -1,7 +1,7 @@
 export const moderation = {
   kinds: { job: 'مشروع', profile: 'ملف شخصي', review: 'تقييم', message: 'رسالة' },
   reasons: {
-    fraud: 'احتيال أو نصب',
+    fraud: 'محاولة احتيال',
     off_platform: 'طلب الدفع خارج ميثاق',
     abuse: 'إساءة أو مضايقة',
     prohibited: 'محتوى ممنوع أو غير لائق',
@@ -50,7 +50,7 @@ export const moderation = {
     title: 'المستخدمون المحظورون',
     since: 'منذ {{date}}',
     emptyTitle: 'لم تحظر أحدًا',
-    emptyBody: 'يمكنك حظر أي مستخدم من قائمة «المزيد» في ملفه أو مشروعه أو محادثتك معه.',
+    emptyBody: 'يمكنك حظر أي مستخدم من قائمة الخيارات في ملفه أو مشروعه أو محادثتك معه.',
   },
   closedChat: {
     blocked: 'حظرت هذا المستخدم، فأُغلقت المحادثة.',

@@ -4,7 +4,7 @@ export const tickets = {
   open: 'تذكرة جديدة',
   emptyTitle: 'كيف نساعدك؟',
   emptyBody: 'افتح تذكرة ويردّ عليك فريق الدعم بالعربية هنا.',
-  statuses: { open: 'بانتظار الدعم', answered: 'تم الرد', closed: 'مغلقة' },
+  statuses: { open: 'بانتظار الدعم', answered: 'وصل الرد', closed: 'مغلقة' },
   statusNotes: {
     open: 'وصلتنا رسالتك، وسننبّهك فور الرد.',
     answered: 'إن حُلّت مشكلتك فأغلق التذكرة، وإلا فاكتب لنا ردًا.',

@@ -76,7 +76,7 @@ export const timesheets = {
       logged: 'بانتظار المراجعة',
       approved: 'معتمد',
       queried: 'قيد الاستفسار',
-      answered: 'تم الرد',
+      answered: 'وصل الرد',
       disputed: 'في نزاع',
       settled: 'مدفوع',
       ruled: 'حُسم بقرار',

@@ -35,7 +35,7 @@ export const withdrawals = {
   },
   progressTitle: 'متابعة السحب',
   statuses: {
-    requested: 'تم الطلب',
+    requested: 'بانتظار التحويل',
     processing: 'قيد التحويل',
     paid: 'تم التحويل',
     failed: 'تعذّر التحويل',
