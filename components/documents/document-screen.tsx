@@ -28,12 +28,13 @@ export function DocumentScreen({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
   const query = useQuery(getDocumentQuery(documentId));
   const sharing = useAction(() => shareDocument(documentId));
+  const title = query.data ? t(`documents.kinds.${query.data.kind}`) : t('documents.title');
   return (
     <Screen>
+      <Stack.Screen options={{ title }} />
       <QueryView query={query}>
         {(document) => (
           <>
-            <Stack.Screen options={{ title: t(`documents.kinds.${document.kind}`) }} />
             <ScrollBody>
               <AmountSummary {...DOCUMENT_ICONS[document.kind]} title={document.number}>
                 <Money
