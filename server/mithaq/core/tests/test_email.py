@@ -19,6 +19,12 @@ def test_markup_in_a_paragraph_stays_text_in_both_parts(mailoutbox):
     assert "&lt;b&gt;R&amp;D&lt;/b&gt;" in mailoutbox[0].alternatives[0].content
 
 
+def test_markup_in_the_subject_is_escaped_in_the_title_and_heading(mailoutbox):
+    send_branded_email(**{**MESSAGE, "subject": "<b>R&D</b>"})
+
+    assert mailoutbox[0].alternatives[0].content.count("&lt;b&gt;R&amp;D&lt;/b&gt;") == 2
+
+
 def test_line_break_in_the_subject_becomes_a_space(mailoutbox):
     send_branded_email(**{**MESSAGE, "subject": "عقد\r\nجديد"})
 
