@@ -8,6 +8,7 @@
 <meta property="og:title" content="{{ title|default:'ميثاق' }}" />
 <meta property="og:description" content="{{ description }}" />
 <style>
+  body { margin-top: 0; }
   article { margin-bottom: 24px; padding: 16px; border: 1px solid #e3e5ec; border-radius: 16px; background: #fff; text-align: start; overflow-wrap: anywhere; }
   article h2 { margin: 0; font-size: 20px; line-height: 32px; }
   article p { margin: 8px 0 0; color: #5c6472; }
