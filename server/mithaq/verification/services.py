@@ -115,6 +115,12 @@ def erase_verification_data(*, user_id: UUID) -> None:
     _set_verify_status(user, VerifyStatus.NONE)
 
 
+def reset_verification(user: User) -> None:
+    """Erase a previous registrant's identity. The caller serializes `user`, so it is reloaded."""
+    erase_verification_data(user_id=user.id)
+    user.refresh_from_db(fields=["verify_status"])
+
+
 def _lock_unverified_user(user_id: UUID) -> User:
     user = lock_user(user_id)
     if user.verify_status in (VerifyStatus.PENDING, VerifyStatus.VERIFIED):

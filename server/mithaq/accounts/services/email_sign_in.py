@@ -1,3 +1,5 @@
+from collections.abc import Callable
+
 from django.conf import settings
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
@@ -11,6 +13,10 @@ from mithaq.accounts.services.codes import CodeRequest, consume_code, request_co
 from mithaq.accounts.services.sessions import SessionTokens, end_all_sessions, start_session
 from mithaq.accounts.services.users import register_user, update_user
 from mithaq.core.background import enqueue_on_commit
+
+# Apps above this one add a function when Django starts. Each removes what the registrant of an
+# unverified email added. CHANGE_HANDLERS["is_email_verified"] would also run on an email change.
+EMAIL_CLAIM_HANDLERS: list[Callable[[User], None]] = []
 
 
 def get_sign_in_limit_key(email: str) -> str:
@@ -51,13 +57,15 @@ def request_password_reset(*, email: str, client_ip: str) -> CodeRequest:
 
 
 def verify_email(user: User) -> None:
-    """Remove the phone of an unverified account: a stranger may have registered the address."""
+    """Remove what was added while the email was unverified: a stranger may have registered it."""
     if user.is_email_verified:
         return
     if user.phone:
         enqueue_on_commit(send_credentials_notice, user.phone, user.locale)
         enqueue_on_commit(send_phone_removal_notice, user.email, user.locale)
     update_user(user=user, is_email_verified=True, phone=None)
+    for handle_claim in EMAIL_CLAIM_HANDLERS:
+        handle_claim(user)
 
 
 def reset_password(*, email: str, code: str, new_password: str) -> SessionTokens:

@@ -71,6 +71,18 @@ def remove_payout_method(*, user_id: UUID, method_id: UUID) -> None:
     _publish_method_change(method)
 
 
+@transaction.atomic
+def revoke_payout_methods(user: User) -> None:
+    """Remove each method, or reject it if an unsettled withdrawal still needs its number."""
+    for method in list_payout_methods(lock_user(user.id)):
+        try:
+            remove_payout_method(user_id=user.id, method_id=method.id)
+        except PayoutMethodInUseError:
+            method.status = PayoutMethodStatus.REJECTED
+            method.save(update_fields=["status"])
+            _publish_method_change(method)
+
+
 def access_payout_method(*, agent: User, case_id: UUID) -> PayoutMethod:
     case = access_case(agent=agent, case_id=case_id, queue=CaseQueue.PAYOUT_METHOD)
     return PayoutMethod.objects.get(id=case.subject_id)
