@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from dev.backends.payout import DELAYED_SUFFIX, FAILING_SUFFIX
 from dev.fake_gateway.cards import FakeCard
-from mithaq.accounts.models import CodePurpose, OneTimeCode
+from mithaq.accounts.models import CodePurpose, OneTimeCode, SecurityNotice
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.chat.tests.factories import create_chat, create_message
 from mithaq.contracts.tests.builders import create_funded_milestone, create_submitted_milestone
@@ -109,6 +109,9 @@ def create_unsent_messages():
         expires_at=START_TIME,
     )
     # Notifications whose delivery task the broker lost.
+    SecurityNotice.objects.create(
+        address="+966501234569", locale="en", subject="Password changed", advice="Contact support."
+    )
     payload = {"job_id": str(job.id), "job_title": job.title, "employer_name": job.employer.name}
     for notification_type in (SAVED_SEARCH_MATCHED.code, "invitation_received"):
         Notification.objects.create(

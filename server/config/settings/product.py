@@ -35,6 +35,8 @@ TERMS_VERSION = "2027-01"
 
 ONE_TIME_CODE_LIFETIME = timedelta(minutes=5)
 MAX_ONE_TIME_CODE_ATTEMPTS = 5
+# A failed delivery is retried every minute.
+MAX_SECURITY_NOTICE_ATTEMPTS = 60
 # Each maps a sliding window to the number of requests that it allows.
 CODE_LIMITS_PER_ADDRESS = {timedelta(minutes=1): 1, timedelta(hours=1): 5, timedelta(days=1): 10}
 CODE_LIMITS_PER_IP = {timedelta(hours=1): 30, timedelta(days=1): 200}

@@ -1,6 +1,5 @@
 """The email and SMS messages about an account's security."""
 
-from celery import shared_task
 from django.conf import settings
 from django.utils import translation
 from django.utils.translation import gettext, gettext_lazy
@@ -41,26 +40,6 @@ def send_code_message(record: OneTimeCode, *, code: str) -> None:
                 gettext("If you did not ask for it, ignore this message."),
             ],
         )
-
-
-@shared_task(autoretry_for=(OSError,), retry_backoff=True)
-def send_credentials_notice(address: str, locale: str) -> None:
-    """Takes the address itself, since the account may no longer hold it."""
-    with translation.override(locale):
-        subject = gettext("The sign-in details of your Mithaq account have changed")
-        advice = gettext("If this was not you, contact Mithaq support now.")
-    send_notice(address=address, locale=locale, subject=subject, advice=advice)
-
-
-@shared_task(autoretry_for=(OSError,), retry_backoff=True)
-def send_phone_removal_notice(email: str, locale: str) -> None:
-    with translation.override(locale):
-        subject = gettext("The mobile number was removed from your Mithaq account")
-        advice = gettext(
-            "It was added before this email address was confirmed. "
-            "If the number is yours, add it again from the Account tab."
-        )
-    send_notice(address=email, locale=locale, subject=subject, advice=advice)
 
 
 def send_notice(*, address: str, locale: str, subject: str, advice: str) -> None:

@@ -126,6 +126,17 @@ class OneTimeCode(BaseModel):
         ]
 
 
+class SecurityNotice(BaseModel):
+    """An undelivered message. It references no user, who may no longer hold `address`."""
+
+    # An email address, or a phone number in E.164 format.
+    address = models.CharField(max_length=254)
+    locale = models.CharField(max_length=2, choices=Locale)
+    subject = models.TextField()
+    advice = models.TextField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+
+
 class RateLimitHit(BaseModel):
     # A keyed digest, so that the table holds no phone number, email or IP address.
     key = models.CharField(max_length=64)

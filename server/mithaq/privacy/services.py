@@ -10,7 +10,6 @@ from mithaq.accounts.models import CodePurpose, User
 from mithaq.accounts.services.codes import consume_code, request_code
 from mithaq.accounts.services.users import update_user
 from mithaq.contracts.locks import lock_contract
-from mithaq.core.background import enqueue_on_commit
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import Job
@@ -19,7 +18,7 @@ from mithaq.notifications.events import publish_change
 from mithaq.notifications.services import notify_user
 from mithaq.privacy.blockers import list_deletion_blockers, select_party_contracts
 from mithaq.privacy.erasure.plan import erase_personal_data
-from mithaq.privacy.messages import send_deletion_notice
+from mithaq.privacy.messages import queue_deletion_notice
 from mithaq.privacy.notification_types import DELETION_REQUESTED
 from mithaq.privacy.selectors import get_deletion_due_time, select_users_past_grace_period
 
@@ -81,7 +80,7 @@ def delete_account_if_due(user_id: UUID) -> None:
     if list_deletion_blockers(user):
         return
 
-    enqueue_on_commit(send_deletion_notice, user.email or user.phone, user.locale)
+    queue_deletion_notice(user.email or user.phone, user.locale)
     erase_personal_data(user)
 
 

@@ -7,13 +7,13 @@ from django.db import IntegrityError, transaction
 
 from mithaq.accounts.errors import EmailRequiredError, EmailTakenError, PhoneTakenError
 from mithaq.accounts.locks import lock_credentials
-from mithaq.accounts.messages import is_email_address, send_credentials_notice
+from mithaq.accounts.messages import is_email_address
 from mithaq.accounts.models import CodePurpose, OneTimeCode, User
 from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
 from mithaq.accounts.services.identity import confirm_identity
+from mithaq.accounts.services.notices import queue_credentials_notice
 from mithaq.accounts.services.sessions import end_all_sessions
 from mithaq.accounts.services.users import update_user
-from mithaq.core.background import enqueue_on_commit
 
 
 def change_password(
@@ -30,7 +30,7 @@ def change_password(
     with transaction.atomic():
         lock_credentials(user)
         end_all_sessions(user=user, kept_session_id=current_session_id)
-        enqueue_on_commit(send_credentials_notice, user.email, user.locale)
+        queue_credentials_notice(user.email, user.locale)
         return update_user(user=user, password=make_password(new_password))
 
 
@@ -66,7 +66,7 @@ def change_address(*, user: User, address: str, code: str) -> User:
     try:
         with transaction.atomic():
             lock_credentials(user)
-            enqueue_on_commit(send_credentials_notice, previous_address, user.locale)
+            queue_credentials_notice(previous_address, user.locale)
             return update_user(user=user, **changes)
     except IntegrityError as error:
         raise (EmailTakenError if is_email else PhoneTakenError) from error

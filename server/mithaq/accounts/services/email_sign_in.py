@@ -6,13 +6,12 @@ from django.db import transaction
 
 from mithaq.accounts.errors import CodeExpiredError, InvalidCredentialsError
 from mithaq.accounts.locks import lock_user
-from mithaq.accounts.messages import send_credentials_notice, send_phone_removal_notice
 from mithaq.accounts.models import CodePurpose, User
 from mithaq.accounts.rate_limits import consume_rate_limit, reset_rate_limit
 from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
+from mithaq.accounts.services.notices import queue_credentials_notice, queue_phone_removal_notice
 from mithaq.accounts.services.sessions import SessionTokens, end_all_sessions, start_session
 from mithaq.accounts.services.users import register_user, update_user
-from mithaq.core.background import enqueue_on_commit
 
 # Apps above this one add a function when Django starts. Each removes what the registrant of an
 # unverified email added. CHANGE_HANDLERS["is_email_verified"] would also run on an email change.
@@ -61,8 +60,8 @@ def verify_email(user: User) -> None:
     if user.is_email_verified:
         return
     if user.phone:
-        enqueue_on_commit(send_credentials_notice, user.phone, user.locale)
-        enqueue_on_commit(send_phone_removal_notice, user.email, user.locale)
+        queue_credentials_notice(user.phone, user.locale)
+        queue_phone_removal_notice(user.email, user.locale)
     update_user(user=user, is_email_verified=True, phone=None)
     for handle_claim in EMAIL_CLAIM_HANDLERS:
         handle_claim(user)
