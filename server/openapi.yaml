@@ -9970,6 +9970,9 @@ components:
           $ref: '#/components/schemas/UserSummary'
         author_role:
           $ref: '#/components/schemas/Role'
+        is_author_deleted:
+          type: boolean
+          readOnly: true
         job_title:
           type: string
         stars:
@@ -9985,6 +9988,7 @@ components:
       - comment
       - created_at
       - id
+      - is_author_deleted
       - job_title
       - stars
     ReviewAction:
@@ -11415,6 +11419,9 @@ components:
           $ref: '#/components/schemas/UserSummary'
         author_role:
           $ref: '#/components/schemas/Role'
+        is_author_deleted:
+          type: boolean
+          readOnly: true
         job_title:
           type: string
         stars:
@@ -11434,6 +11441,7 @@ components:
       - comment
       - created_at
       - id
+      - is_author_deleted
       - is_hidden
       - is_removed
       - job_title

@@ -28,12 +28,13 @@ const COLLAPSED_RECORD_COUNT = 3;
 export function CaseScreen({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
   const query = useQuery(getCaseQuery(caseId));
+  const title = query.data ? t(`agent.queues.${query.data.queue}`) : t('agent.caseTitle');
   return (
     <Screen>
+      <Stack.Screen options={{ title }} />
       <QueryView query={query}>
         {(agentCase) => (
           <ScrollBody onRefresh={query.refetch}>
-            <Stack.Screen options={{ title: t(`agent.queues.${agentCase.queue}`) }} />
             <RowGroup>
               <CaseRow agentCase={agentCase} />
             </RowGroup>

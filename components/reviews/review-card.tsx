@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { openReport } from '@/components/moderation/open-report';
 import { ProfileLink } from '@/components/profiles/profile-link';
@@ -16,20 +16,31 @@ import type { Review } from '@/repositories/review-repository';
 export function ReviewCard({ review }: { review: Review }) {
   const { t } = useTranslation();
   const isOwn = useOptionalUser()?.id === review.author.id;
+  const author = (
+    <Row gap="md">
+      <Avatar person={review.author} size="sm" />
+      <Column grows>
+        <PersonName person={review.author} weight="medium" />
+        <UserText variant="caption" color="secondary" align="start" numberOfLines={1}>
+          {review.job_title}
+        </UserText>
+      </Column>
+    </Row>
+  );
   return (
     <Card gap="sm">
       <Row gap="md">
-        <ProfileLink userId={review.author.id} userRole={review.author_role} style={styles.author}>
-          <Row gap="md">
-            <Avatar person={review.author} size="sm" />
-            <Column grows>
-              <PersonName person={review.author} weight="medium" />
-              <UserText variant="caption" color="secondary" align="start" numberOfLines={1}>
-                {review.job_title}
-              </UserText>
-            </Column>
-          </Row>
-        </ProfileLink>
+        {review.is_author_deleted ? (
+          <View style={styles.author}>{author}</View>
+        ) : (
+          <ProfileLink
+            userId={review.author.id}
+            userRole={review.author_role}
+            style={styles.author}
+          >
+            {author}
+          </ProfileLink>
+        )}
         {!isOwn && (
           <IconAction
             icon="flag-outline"

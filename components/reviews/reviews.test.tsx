@@ -17,6 +17,7 @@ const REVIEW: Review = {
   id: 'review-1',
   author: PERSON,
   author_role: 'employer',
+  is_author_deleted: false,
   job_title: 'هوية مقهى',
   stars: 4,
   comment: 'عمل متقن',
@@ -143,4 +144,11 @@ it("opens the author's profile in the role in which they wrote", () => {
   fireEvent.press(screen.getByRole('link'));
 
   expect(getCurrentHref()).toBe('/employers/user-2');
+});
+
+it('has no profile link when the author is deleted', () => {
+  renderScreen(<ReviewCard review={{ ...REVIEW, is_author_deleted: true }} />);
+
+  expect(screen.getByText(/خالد/)).toBeVisible();
+  expect(screen.queryByRole('link')).toBeNull();
 });

@@ -6,6 +6,7 @@ export const agent = {
     ticket: 'تذاكر الدعم',
     report: 'البلاغات',
   },
+  caseTitle: 'الطلب',
   emptyTitle: 'لا طلبات تنتظر',
   emptyBody: 'تظهر الطلبات الجديدة هنا، والأقدم أولًا.',
   states: { open: 'بالانتظار', mine: 'لديك', taken: 'لدى زميل', closed: 'مغلق' },

@@ -9,6 +9,7 @@ export const agent: EnglishStrings<typeof arabic> = {
     ticket: 'Tickets',
     report: 'Reports',
   },
+  caseTitle: 'Case',
   emptyTitle: 'Nothing is waiting',
   emptyBody: 'New cases show here, oldest first.',
   states: { open: 'Waiting', mine: 'Yours', taken: 'Taken', closed: 'Closed' },

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from mithaq.accounts.models import Role
 from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.profiles.models import MAX_STARS
-from mithaq.reviews.models import MAX_COMMENT_LENGTH, ReviewAction
+from mithaq.reviews.models import MAX_COMMENT_LENGTH, Review, ReviewAction
 
 
 class ReviewInputSerializer(serializers.Serializer):
@@ -20,10 +20,14 @@ class ReviewSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     author = UserSummarySerializer()
     author_role = serializers.ChoiceField(Role.choices)
+    is_author_deleted = serializers.SerializerMethodField()
     job_title = serializers.CharField(source="contract.job.title")
     stars = serializers.IntegerField()
     comment = serializers.CharField(allow_blank=True)
     created_at = serializers.DateTimeField()
+
+    def get_is_author_deleted(self, review: Review) -> bool:
+        return review.author.deleted_at is not None
 
 
 class WrittenReviewSerializer(ReviewSerializer):

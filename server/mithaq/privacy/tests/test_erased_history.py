@@ -20,6 +20,8 @@ from mithaq.privacy.tests.markers import (
     list_owned_paths,
     list_stored_paths,
 )
+from mithaq.reviews.models import Review
+from mithaq.reviews.serializers import ReviewSerializer
 
 pytestmark = pytest.mark.django_db
 
@@ -136,6 +138,15 @@ def test_chat_with_a_deleted_user_is_closed(history, create_client):
     chats = create_client(history.other_user).get("/chats").json()["results"]
 
     assert {(chat["peer"]["name"], chat["can_send"]) for chat in chats} == {(ERASED_NAME, False)}
+
+
+def test_review_reports_whether_its_author_is_deleted(history):
+    reviews = Review.objects.filter(author__in=[history.user, history.other_user])
+
+    rows = ReviewSerializer(reviews, many=True).data
+
+    deleted_author_ids = {row["author"]["id"] for row in rows if row["is_author_deleted"]}
+    assert deleted_author_ids == {str(history.user.id)}
 
 
 def test_user_leaves_the_agents_queues(history):
