@@ -5,6 +5,7 @@ from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
 from mithaq.accounts.tests.factories import UserFactory
+from mithaq.core.redis_calls import circuit_breaker
 
 hypothesis_settings.register_profile("seeded", deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -19,6 +20,12 @@ def pytest_sessionstart(session):
 @pytest.fixture(autouse=True)
 def clear_cache():
     cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def reset_circuit_breaker():
+    """A test of a Redis outage would otherwise suppress the tasks of the tests after it."""
+    circuit_breaker.retry_time = 0.0
 
 
 @pytest.fixture
