@@ -9,7 +9,7 @@ from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import CodePurpose, User
 from mithaq.accounts.rate_limits import consume_rate_limit, reset_rate_limit
 from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
-from mithaq.accounts.services.notices import queue_credentials_notice, queue_phone_removal_notice
+from mithaq.accounts.services.notices import queue_credentials_notice, queue_email_claim_notice
 from mithaq.accounts.services.sessions import SessionTokens, end_all_sessions, start_session
 from mithaq.accounts.services.users import register_user, update_user
 
@@ -61,7 +61,7 @@ def verify_email(user: User) -> None:
         return
     if user.phone:
         queue_credentials_notice(user.phone, user.locale)
-        queue_phone_removal_notice(user.email, user.locale)
+    queue_email_claim_notice(user.email, user.locale)
     update_user(user=user, is_email_verified=True, phone=None)
     for handle_claim in EMAIL_CLAIM_HANDLERS:
         handle_claim(user)

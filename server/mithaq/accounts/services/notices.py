@@ -33,12 +33,12 @@ def queue_credentials_notice(address: str | None, locale: str) -> None:
     queue_notice(address=address, locale=locale, subject=subject, advice=advice)
 
 
-def queue_phone_removal_notice(email: str | None, locale: str) -> None:
+def queue_email_claim_notice(email: str | None, locale: str) -> None:
     with translation.override(locale):
-        subject = gettext("The mobile number was removed from your Mithaq account")
+        subject = gettext("Your email address is confirmed on Mithaq")
         advice = gettext(
-            "It was added before this email address was confirmed. "
-            "If the number is yours, add it again from the Account tab."
+            "To protect you, we removed any mobile number, identity verification and payout method "
+            "added before that. Your balance is unchanged. Add them again from the Account tab."
         )
     queue_notice(address=email, locale=locale, subject=subject, advice=advice)
 

@@ -56,12 +56,12 @@ def test_registrant_phone_no_longer_signs_in_after_a_reset(
     assert list(response.json()) == ["registration_token"]
 
 
-def test_email_owner_is_told_of_the_removed_phone(email_user, reset_password, mailoutbox):
+def test_email_owner_is_told_what_was_removed(email_user, reset_password, mailoutbox):
     add_phone(email_user)
 
     reset_password(email_user.email)
 
-    assert mailoutbox[-1].subject == "أُزيل رقم الجوال من حسابك في ميثاق"
+    assert mailoutbox[-1].subject == "تأكّد بريدك في ميثاق"
 
 
 def test_removed_phone_is_told_of_the_change(email_user, reset_password):
