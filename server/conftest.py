@@ -7,7 +7,7 @@ from rest_framework.test import APIClient
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.redis_calls import circuit_breaker
 
-hypothesis_settings.register_profile("seeded", deadline=None, database=None)
+hypothesis_settings.register_profile("seeded", deadline=None, database=None, derandomize=False)
 hypothesis_settings.load_profile("seeded")
 
 
