@@ -29,6 +29,8 @@ export default defineConfig({
   // The tests share the server's clock.
   workers: 1,
   forbidOnly: true,
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
