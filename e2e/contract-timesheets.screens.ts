@@ -1,3 +1,4 @@
+// The name sorts before the files that move the clock, which would escalate the seeded queried week.
 import { getButton, getInput, getText } from '@/e2e/support/controls';
 import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
