@@ -4,20 +4,13 @@ import {
   API_PORT,
   API_URL,
   findChromium,
+  PHONE_VIEWPORT,
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/environment';
 
-const PHONE = { width: 390, height: 844 };
 const SERVER_START_TIMEOUT_MS = 600_000;
-
-const SCREENSHOT_VARIANTS = {
-  'ar-light': {},
-  'ar-dark': { colorScheme: 'dark' },
-  'ar-narrow': { viewport: { width: 320, height: 640 } },
-  'en-light': { locale: 'en' },
-  'en-dark': { locale: 'en', colorScheme: 'dark' },
-} as const;
+const SCREENSHOT_TEST_TIMEOUT_MS = 300_000;
 
 const python = 'poetry -C server run';
 const apiCommand = `${python} uvicorn config.asgi:application --port ${API_PORT} --log-level warning`;
@@ -36,7 +29,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    viewport: PHONE,
+    viewport: PHONE_VIEWPORT,
     hasTouch: true,
     locale: 'ar',
     timezoneId: 'Asia/Riyadh',
@@ -46,10 +39,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
-      name,
+    ...['ar', 'en'].map((locale) => ({
+      name: locale,
       testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2, ...options },
+      timeout: SCREENSHOT_TEST_TIMEOUT_MS,
+      use: { locale },
     })),
   ],
   webServer: [

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+type Fiber = {
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
+};
+
+// Runs in the page. react-native-web ignores the font scale and drops the props that limit it,
+// so the limits are read from the React element that rendered each text.
+function buildFontScaleRules(fontScale: number): string {
+  function getTextProps(element: Element) {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+    let fiber: Fiber | null = fiberEntry?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps;
+  }
+
+  return [...document.querySelectorAll('#root :is([dir], input, textarea)')]
+    .map((element, index) => {
+      const props = getTextProps(element);
+      element.setAttribute('data-text-index', String(index));
+      if (!props?.maxFontSizeMultiplier || props.allowFontScaling === false) return '';
+      const scale = Math.min(fontScale, props.maxFontSizeMultiplier);
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return `[data-text-index="${index}"] {
+        font-size: calc(${fontSize} * ${scale}) !important;
+        line-height: calc(${lineHeight} * ${scale}) !important;
+      }`;
+    })
+    .join('');
+}
+
+/** Scales the rendered text as the phone's font size setting does, and returns the undo function. */
+export async function applyFontScale(page: Page, fontScale: number): Promise<() => Promise<void>> {
+  const rules = await page.evaluate(buildFontScaleRules, fontScale);
+  const style = await page.addStyleTag({ content: `@media all { ${rules} }` });
+  return () => style.evaluate((element: Element) => element.remove());
+}
