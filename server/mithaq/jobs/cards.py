@@ -28,7 +28,8 @@ CARD = RawSQL(
                 coalesce(rating_avg, 0) AS rating_avg,
                 coalesce(rating_count, 0) AS rating_count,
                 coalesce(posted_job_count, 0) AS posted_job_count,
-                coalesce(filled_job_count, 0) AS filled_job_count
+                coalesce(filled_job_count, 0) AS filled_job_count,
+                coalesce(closed_job_count, 0) AS closed_job_count
             FROM accounts_user AS account
             LEFT JOIN profiles_employerprofile ON user_id = account.id
             WHERE account.id = jobs_job.employer_id
@@ -73,6 +74,7 @@ def serialize_card(row: dict[str, Any]) -> dict[str, Any]:
     card: dict[str, Any] = row["card"]
     employer = card["employer"]
     employer["hire_rate_percent"] = calculate_hire_rate_percent(
-        employer["posted_job_count"], employer["filled_job_count"]
+        filled_job_count=employer["filled_job_count"],
+        closed_job_count=employer.pop("closed_job_count"),
     )
     return card

@@ -25,7 +25,12 @@ from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import BudgetType, Category, Job, JobAction, JobStatus
 from mithaq.jobs.selectors import get_allowed_actions
 from mithaq.notifications.events import publish_change
-from mithaq.profiles.job_counts import lock_employer_profile, record_filled_job, record_posted_job
+from mithaq.profiles.job_counts import (
+    lock_employer_profile,
+    record_closed_job,
+    record_filled_job,
+    record_posted_job,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -84,6 +89,7 @@ def close_job(*, job_id: UUID, employer: User) -> Job:
     job = lock_own_job(job_id=job_id, employer=employer, action=JobAction.CLOSE)
     job.status = JobStatus.CLOSED
     job.save(update_fields=["status"])
+    record_closed_job(employer_id=job.employer_id)
     publish_job_change(job)
     return job
 
@@ -95,6 +101,7 @@ def take_down_job(*, job_id: UUID) -> None:
     job.removed_at = timezone.now()
     if job.status == JobStatus.OPEN:
         job.status = JobStatus.CLOSED
+        record_closed_job(employer_id=job.employer_id)
     job.save(update_fields=["removed_at", "status"])
     publish_job_change(job)
 

@@ -13,14 +13,17 @@ def lock_employer_profile(user_id: UUID) -> EmployerProfile:
 
 
 def record_posted_job(*, employer_id: UUID) -> None:
-    lock_employer_profile(employer_id)
-    EmployerProfile.objects.filter(user_id=employer_id).update(
-        posted_job_count=F("posted_job_count") + 1
-    )
+    increment_job_count(employer_id, "posted_job_count")
 
 
 def record_filled_job(*, employer_id: UUID) -> None:
+    increment_job_count(employer_id, "filled_job_count")
+
+
+def record_closed_job(*, employer_id: UUID) -> None:
+    increment_job_count(employer_id, "closed_job_count")
+
+
+def increment_job_count(employer_id: UUID, column: str) -> None:
     lock_employer_profile(employer_id)
-    EmployerProfile.objects.filter(user_id=employer_id).update(
-        filled_job_count=F("filled_job_count") + 1
-    )
+    EmployerProfile.objects.filter(user_id=employer_id).update(**{column: F(column) + 1})

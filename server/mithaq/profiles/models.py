@@ -32,11 +32,10 @@ class ProfileAction(models.TextChoices):
     INVITE = "invite"
 
 
-def calculate_hire_rate_percent(posted_job_count: int, filled_job_count: int) -> int | None:
-    """None until a hire or a second job: 0% would deter proposals for an employer's first job."""
-    if filled_job_count == 0 and posted_job_count <= 1:
-        return None
-    return round(100 * filled_job_count / posted_job_count)
+def calculate_hire_rate_percent(*, filled_job_count: int, closed_job_count: int) -> int | None:
+    """Open jobs have no outcome yet, so the rate is None until a job is filled or closed."""
+    ended_job_count = filled_job_count + closed_job_count
+    return round(100 * filled_job_count / ended_job_count) if ended_job_count else None
 
 
 def create_empty_distribution() -> list[int]:
@@ -105,10 +104,13 @@ class EmployerProfile(RatedProfile):
     )
     posted_job_count = models.PositiveIntegerField(default=0)
     filled_job_count = models.PositiveIntegerField(default=0)
+    closed_job_count = models.PositiveIntegerField(default=0, db_default=0)
 
     @property
     def hire_rate_percent(self) -> int | None:
-        return calculate_hire_rate_percent(self.posted_job_count, self.filled_job_count)
+        return calculate_hire_rate_percent(
+            filled_job_count=self.filled_job_count, closed_job_count=self.closed_job_count
+        )
 
 
 class Avatar(BaseModel):

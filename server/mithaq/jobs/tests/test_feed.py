@@ -71,7 +71,7 @@ def test_card_has_the_fields_that_the_schema_declares(guest_client):
 
 def test_card_shows_employers_hiring_record(guest_client, user):
     EmployerProfile.objects.create(
-        user=user, posted_job_count=4, filled_job_count=3, rating_avg=Decimal("4.9"), rating_count=2
+        user=user, filled_job_count=3, closed_job_count=1, rating_avg=Decimal("4.9"), rating_count=2
     )
     JobFactory(employer=user)
 

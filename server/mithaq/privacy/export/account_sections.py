@@ -37,7 +37,7 @@ ACCOUNT_SECTIONS = [
         "employer_profile",
         EmployerProfile,
         ["user"],
-        "posted_job_count filled_job_count rating_avg rating_count",
+        "posted_job_count filled_job_count closed_job_count rating_avg rating_count",
     ),
     ExportSection("avatar", Avatar, ["user"], "created_at file_id"),
     ExportSection(

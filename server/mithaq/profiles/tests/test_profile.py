@@ -6,7 +6,7 @@ from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.erased_texts import ERASED_NAME
 from mithaq.core.tests.support import count_queries, get_error
 from mithaq.profiles.erasure import erase_profile_data
-from mithaq.profiles.job_counts import record_filled_job, record_posted_job
+from mithaq.profiles.job_counts import record_closed_job, record_filled_job
 from mithaq.profiles.ratings import set_rating
 from mithaq.profiles.tests.factories import add_portfolio_item, create_freelancer
 
@@ -126,8 +126,8 @@ def test_rating_belongs_to_one_role(guest_client, user):
 
 
 def test_employer_profile_shows_the_hire_rate(guest_client, user):
-    for _ in range(4):
-        record_posted_job(employer_id=user.id)
+    for _ in range(3):
+        record_closed_job(employer_id=user.id)
     record_filled_job(employer_id=user.id)
 
     assert get_profile(guest_client, user, "employers")["hire_rate_percent"] == 25
