@@ -10,12 +10,12 @@ import { FormTextField } from '@/components/ui/form-fields';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
-import { navigateBack } from '@/components/ui/state-message';
 import { Text, UserText } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { i18n } from '@/i18n';
 import { createTextRule } from '@/i18n/validation';
+import { navigateBack } from '@/utils/navigation';
 
 const DEFAULT_MAX_REASON_LENGTH = 500;
 

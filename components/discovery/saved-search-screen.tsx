@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { navigateBack, NotFoundState, StateMessage } from '@/components/ui/state-message';
+import { NotFoundState, StateMessage } from '@/components/ui/state-message';
 import { UserText } from '@/components/ui/text';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -24,6 +24,7 @@ import {
   setSearchAlerts,
   type SavedSearch,
 } from '@/repositories/saved-search-repository';
+import { navigateBack } from '@/utils/navigation';
 
 type SearchProps = { search: SavedSearch };
 

@@ -16,7 +16,7 @@ import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -31,6 +31,7 @@ import {
   type DisputeTerms,
 } from '@/repositories/dispute-repository';
 import type { Attachment } from '@/repositories/file-repository';
+import { navigateBack } from '@/utils/navigation';
 
 type OpeningValues = { reason: Dispute['reason'] | ''; description: string; files: Attachment[] };
 

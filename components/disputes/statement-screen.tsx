@@ -8,11 +8,11 @@ import { MAX_MESSAGE_LENGTH, StatementFields } from '@/components/disputes/state
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { createTextRule } from '@/i18n/validation';
 import { addStatement, getDisputeQuery } from '@/repositories/dispute-repository';
 import type { Attachment } from '@/repositories/file-repository';
+import { navigateBack } from '@/utils/navigation';
 
 type StatementValues = { text: string; files: Attachment[] };
 

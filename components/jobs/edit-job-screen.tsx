@@ -5,8 +5,9 @@ import { JobForm } from '@/components/jobs/job-form';
 import { createValuesFromJob } from '@/components/jobs/job-form-values';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { navigateBack, NotFoundState } from '@/components/ui/state-message';
+import { NotFoundState } from '@/components/ui/state-message';
 import { getJobQuery, updateJob, type Job } from '@/repositories/job-repository';
+import { navigateBack } from '@/utils/navigation';
 
 export function EditJobScreen({ jobId }: { jobId: string }) {
   const query = useQuery(getJobQuery(jobId));

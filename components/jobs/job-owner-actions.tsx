@@ -6,10 +6,10 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/layout';
 import { Footer } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { closeJob, deleteDraft, type Job } from '@/repositories/job-repository';
+import { navigateBack } from '@/utils/navigation';
 
 export function JobOwnerActions({ job }: { job: Job }) {
   const { t } = useTranslation();

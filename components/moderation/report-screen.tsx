@@ -11,11 +11,12 @@ import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/
 import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, NotFoundState, StateMessage } from '@/components/ui/state-message';
+import { NotFoundState, StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { i18n } from '@/i18n';
 import { createTextRule } from '@/i18n/validation';
 import { submitReport, type ReportInput } from '@/repositories/moderation-repository';
+import { navigateBack } from '@/utils/navigation';
 
 const MAX_NOTE_LENGTH = 500;
 const KINDS: ReportInput['kind'][] = ['job', 'profile', 'review', 'message'];

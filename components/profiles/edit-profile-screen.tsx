@@ -11,7 +11,6 @@ import { FormSelectField, FormTagsField, FormTextField } from '@/components/ui/f
 import { Column, Row } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -21,6 +20,7 @@ import {
   updateProfile,
   type FreelancerProfile,
 } from '@/repositories/profile-repository';
+import { navigateBack } from '@/utils/navigation';
 import { parseAmount } from '@/utils/typed-input';
 
 const MAX_HEADLINE_LENGTH = 80;

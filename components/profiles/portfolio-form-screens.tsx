@@ -6,7 +6,6 @@ import { PortfolioItemView } from '@/components/profiles/portfolio-item-view';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
 import { i18n } from '@/i18n';
@@ -17,6 +16,7 @@ import {
   type PortfolioItem,
   type PortfolioItemInput,
 } from '@/repositories/profile-repository';
+import { navigateBack } from '@/utils/navigation';
 
 const MAX_TITLE_LENGTH = 80;
 const MAX_DESCRIPTION_LENGTH = 1000;

@@ -13,7 +13,6 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { UserText } from '@/components/ui/text';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
@@ -21,6 +20,7 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Attachment } from '@/repositories/file-repository';
 import { deletePortfolioItem, type PortfolioItem } from '@/repositories/profile-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
+import { navigateBack } from '@/utils/navigation';
 
 // Beyond these an image is cropped in the list; the viewer shows all of it.
 const ASPECT_RATIO_RANGE = { min: 2 / 3, max: 3 };

@@ -7,7 +7,7 @@ import { EarningsSummary } from '@/components/proposals/earnings-summary';
 import { parseHourlyTerms, type ProposalValues } from '@/components/proposals/proposal-values';
 import { Button } from '@/components/ui/button';
 import { OPACITY } from '@/constants/theme';
-import { useSettledValue } from '@/hooks/use-settled-value';
+import { useDebounce } from '@/hooks/use-debounce';
 import { getEarningsPreviewQuery, type ProposalJob } from '@/repositories/proposal-repository';
 
 type EarningsPreviewProps = { job: ProposalJob; proposalId: string | undefined };
@@ -16,8 +16,8 @@ type EarningsPreviewProps = { job: ProposalJob; proposalId: string | undefined }
 export function EarningsPreview({ job, proposalId }: EarningsPreviewProps) {
   const { t } = useTranslation();
   const { values } = useFormikContext<ProposalValues>();
-  const hourlyRate = useSettledValue(values.hourly_rate);
-  const weeklyLimit = useSettledValue(values.weekly_limit_hours);
+  const hourlyRate = useDebounce(values.hourly_rate);
+  const weeklyLimit = useDebounce(values.weekly_limit_hours);
   const preview = useQuery(
     getEarningsPreviewQuery({
       ...parseHourlyTerms(hourlyRate, weeklyLimit),

@@ -5,7 +5,7 @@ import { ProposalForm } from '@/components/proposals/proposal-form';
 import { useHasBeenTrue } from '@/components/proposals/use-has-been-true';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { StateMessage } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import {
   editProposal,
@@ -13,6 +13,7 @@ import {
   type Proposal,
   type ProposalTerms,
 } from '@/repositories/proposal-repository';
+import { navigateBack } from '@/utils/navigation';
 
 export function EditProposalScreen({ proposalId }: { proposalId: string }) {
   const query = useQuery(getProposalQuery(proposalId));

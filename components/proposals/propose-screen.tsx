@@ -8,13 +8,14 @@ import { ProposalForm } from '@/components/proposals/proposal-form';
 import { useHasBeenTrue } from '@/components/proposals/use-has-been-true';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { StateMessage } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import {
   getEligibilityQuery,
   submitProposal,
   type ProposalTerms,
 } from '@/repositories/proposal-repository';
+import { navigateBack } from '@/utils/navigation';
 
 export function ProposeScreen({ jobId }: { jobId: string }) {
   const query = useQuery(getEligibilityQuery(jobId));

@@ -15,10 +15,10 @@ import { TicketThread } from '@/components/tickets/ticket-thread';
 import { Checkbox } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { QueryFallback } from '@/components/ui/query-view';
-import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import type { AgentCase } from '@/repositories/agent-repository';
 import { answerTicket, getTicketCaseQuery } from '@/repositories/ticket-repository';
+import { navigateBack } from '@/utils/navigation';
 
 type AnswerValues = MessageValues & { closesTicket: boolean };
 

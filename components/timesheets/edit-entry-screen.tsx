@@ -18,7 +18,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { ScreenForm } from '@/components/ui/screen-form';
-import { navigateBack, NotFoundState } from '@/components/ui/state-message';
+import { NotFoundState } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDateTime } from '@/i18n/dates';
@@ -30,6 +30,7 @@ import {
   reduceEntry,
   type WeekEntry,
 } from '@/repositories/timesheet-repository';
+import { navigateBack } from '@/utils/navigation';
 
 const ENTRY_SCHEMA = object({
   ...DURATION_RULES,

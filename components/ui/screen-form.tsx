@@ -4,8 +4,8 @@ import type { Schema } from 'yup';
 
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { Footer, ScrollBody } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
+import { navigateBack } from '@/utils/navigation';
 
 type ScreenFormProps<Values> = PropsWithChildren<{
   strings: { action: string; success: string };

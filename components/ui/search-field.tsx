@@ -8,7 +8,7 @@ import { Input } from '@/components/ui/input';
 import { Row } from '@/components/ui/layout';
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
-import { useSettledValue } from '@/hooks/use-settled-value';
+import { useDebounce } from '@/hooks/use-debounce';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { createStylesHook } from '@/hooks/use-theme';
 
@@ -19,15 +19,15 @@ export function SearchField({ placeholder, value, onSearch }: SearchFieldProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useState(value);
-  const settledText = useSettledValue(text);
+  const debouncedText = useDebounce(text);
 
   const reportText = useStableCallback((nextText: string) => {
     if (nextText !== value) onSearch(nextText);
   });
   const adoptValue = useStableCallback((nextValue: string) => {
-    if (nextValue !== settledText) setText(nextValue);
+    if (nextValue !== debouncedText) setText(nextValue);
   });
-  useEffect(() => reportText(settledText), [reportText, settledText]);
+  useEffect(() => reportText(debouncedText), [reportText, debouncedText]);
   useEffect(() => adoptValue(value), [adoptValue, value]);
 
   return (

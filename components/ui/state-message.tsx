@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SIZES, SPACING, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+import { navigateBack } from '@/utils/navigation';
 
 type StateMessageProps = {
   icon: IconName;
@@ -45,12 +45,6 @@ export function StateMessage({
       {action && <Button isCompact {...action} />}
     </Column>
   );
-}
-
-/** A screen opened from a link has no history, so it returns to the first tab. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function NotFoundState() {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { StateMessage } from '@/components/ui/state-message';
 import { VerificationForm } from '@/components/verification/verification-form';
 import { getVerificationQuery } from '@/repositories/verification-repository';
+import { navigateBack } from '@/utils/navigation';
 
 const RESULTS = {
   pending: { icon: 'time-outline', tone: 'warning' },

@@ -12,7 +12,6 @@ import { FormSelectField, FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createRequiredRule, createTextRule } from '@/i18n/validation';
@@ -22,6 +21,7 @@ import {
   getEwalletsQuery,
   type PayoutAccount,
 } from '@/repositories/payout-method-repository';
+import { navigateBack } from '@/utils/navigation';
 
 type Kind = PayoutAccount['kind'];
 type Values = Omit<PayoutAccount, 'provider'> & { provider: PayoutAccount['provider'] | '' };
