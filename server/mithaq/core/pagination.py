@@ -9,13 +9,13 @@ from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
 from mithaq.core.errors import InvalidCursorError
-from mithaq.core.validation import QuerySerializer, validate_input
+from mithaq.core.validation import validate_input
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 
 
-class PageQuerySerializer(QuerySerializer):
+class PageQuerySerializer(serializers.Serializer):
     cursor = serializers.CharField(required=False)
     page_size = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, required=False)
 

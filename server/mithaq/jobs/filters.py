@@ -13,7 +13,6 @@ from rest_framework import serializers
 
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.core.search import build_search_query
-from mithaq.core.validation import QuerySerializer
 from mithaq.jobs.errors import BudgetCurrencyRequiredError, BudgetRangeReversedError
 from mithaq.jobs.models import BudgetType
 
@@ -58,7 +57,7 @@ def check_budget_order(values: dict[str, Any]) -> None:
         raise BudgetRangeReversedError
 
 
-class JobFiltersSerializer(QuerySerializer):
+class JobFiltersSerializer(serializers.Serializer):
     search = serializers.CharField(
         required=False, allow_blank=True, max_length=settings.MAX_SEARCH_LENGTH
     )

@@ -12,7 +12,6 @@ from mithaq.accounts.fields import CountryField
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.core.search import build_search_query
 from mithaq.core.sparse_pagination import SparsePagination
-from mithaq.core.validation import QuerySerializer
 from mithaq.profiles.errors import RateCurrencyRequiredError, RateRangeReversedError
 from mithaq.profiles.models import HAS_HEADLINE, MAX_SKILL_LENGTH, MAX_STARS, FreelancerProfile
 from mithaq.profiles.skills import get_skill_key
@@ -30,7 +29,7 @@ class DirectoryFilters:
     is_verified: bool = False
 
 
-class DirectoryFiltersSerializer(QuerySerializer):
+class DirectoryFiltersSerializer(serializers.Serializer):
     search = serializers.CharField(
         required=False, allow_blank=True, max_length=settings.MAX_SEARCH_LENGTH
     )
