@@ -4,6 +4,7 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
+from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 from django.db import OperationalError
@@ -22,6 +23,10 @@ UNAUTHENTICATED_CLOSE = {"type": "websocket.close", "code": 4401}
 
 
 class Device(WebsocketCommunicator):
+    # Channels' overrides disable close_old_connections, so each thread would leak its connection.
+    send_input = ApplicationCommunicator.send_input
+    receive_output = ApplicationCommunicator.receive_output
+
     async def send_frame(self, event, **data):
         await self.send_to(json.dumps({"event": event, "data": data}, default=str))
 
