@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, QuerySet
+from django.db.models import Count, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import User
@@ -11,16 +11,17 @@ from mithaq.audit.models import Case, CaseAction, CaseQueue
 
 def list_visible_cases(agent: User) -> QuerySet[Case]:
     """A case in which the agent is a party does not exist for that agent."""
-    return (
-        Case.objects.exclude(requester=agent)
-        .exclude(counterparty=agent)
-        .exclude(other_party_ids__contains=[agent.id])
-        .select_related("requester", "counterparty", "agent")
+    return Case.objects.exclude(
+        Q(requester=agent) | Q(counterparty=agent) | Q(other_party_ids__contains=[agent.id])
     )
 
 
+def select_cases_with_users(agent: User) -> QuerySet[Case]:
+    return list_visible_cases(agent).select_related("requester", "counterparty", "agent")
+
+
 def list_open_cases(*, agent: User, queue: CaseQueue) -> QuerySet[Case]:
-    cases = list_visible_cases(agent).filter(queue=queue, closed_at=None)
+    cases = select_cases_with_users(agent).filter(queue=queue, closed_at=None)
     return cases.order_by("created_at", "id")
 
 
@@ -31,7 +32,7 @@ def summarize_queues(agent: User) -> list[dict[str, Any]]:
 
 
 def get_case(*, agent: User, case_id: UUID) -> Case:
-    return get_object_or_404(list_visible_cases(agent), id=case_id)
+    return get_object_or_404(select_cases_with_users(agent), id=case_id)
 
 
 def get_claimed_case(*, agent: User, case_id: UUID, queue: CaseQueue) -> Case:

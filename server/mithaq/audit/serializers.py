@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models import F
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -43,7 +44,7 @@ class CaseSerializer(serializers.Serializer):
 class AuditRecordSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     action = serializers.ChoiceField(AuditAction.choices)
-    actor_name = serializers.CharField(source="actor.name")
+    actor_name = serializers.CharField()
     created_at = serializers.DateTimeField()
 
 
@@ -52,7 +53,9 @@ class CaseDetailSerializer(CaseSerializer):
 
     @extend_schema_field(AuditRecordSerializer(many=True))
     def get_history(self, case: Case) -> Any:
-        records = case.records.select_related("actor").order_by("-created_at")
+        records = case.records.order_by("-created_at").values(
+            "id", "action", "created_at", actor_name=F("actor__name")
+        )
         return AuditRecordSerializer(records[:MAX_HISTORY_LENGTH], many=True).data
 
 

@@ -6,12 +6,13 @@ A case is last in the lock order: a caller locks its subject first.
 from uuid import UUID
 
 from django.db import transaction
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError
 from mithaq.audit.models import AuditAction, AuditRecord, Case, CaseQueue
-from mithaq.audit.selectors import check_claim, get_case, get_claimed_case, is_claimed
+from mithaq.audit.selectors import check_claim, get_claimed_case, is_claimed, list_visible_cases
 
 
 def open_case(
@@ -57,7 +58,7 @@ def cancel_case(*, queue: CaseQueue, subject_id: UUID) -> None:
 
 @transaction.atomic
 def claim_case(*, agent: User, case_id: UUID) -> None:
-    case = _lock_case(get_case(agent=agent, case_id=case_id))
+    case = _lock_visible_case(agent, case_id)
     if case.closed_at is not None:
         raise CaseClosedError
     if case.agent_id == agent.id:
@@ -71,7 +72,7 @@ def claim_case(*, agent: User, case_id: UUID) -> None:
 
 @transaction.atomic
 def unclaim_case(*, agent: User, case_id: UUID) -> None:
-    case = _lock_case(get_case(agent=agent, case_id=case_id))
+    case = _lock_visible_case(agent, case_id)
     check_claim(case=case, agent=agent)
     case.agent = None
     case.save(update_fields=["agent"])
@@ -104,11 +105,15 @@ def record_staff_action(
     AuditRecord.objects.create(actor=actor, action=action, subject_id=subject_id, details=details)
 
 
-def _lock_case(case: Case) -> Case:
-    return Case.objects.select_for_update(no_key=True).get(id=case.id)
-
-
 def record_case_action(case: Case, agent: User, action: AuditAction, **details: str) -> None:
     AuditRecord.objects.create(
         actor=agent, action=action, subject_id=case.subject_id, case=case, details=details
     )
+
+
+def _lock_case(case: Case) -> Case:
+    return Case.objects.select_for_update(no_key=True).get(id=case.id)
+
+
+def _lock_visible_case(agent: User, case_id: UUID) -> Case:
+    return get_object_or_404(list_visible_cases(agent).select_for_update(no_key=True), id=case_id)

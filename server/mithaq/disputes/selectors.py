@@ -5,26 +5,33 @@ from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import Role, User
 from mithaq.chat.models import Message
-from mithaq.contracts.selectors import get_party_contracts
 from mithaq.disputes.models import Dispute
 from mithaq.files.models import StoredFile
 
 
+def list_party_disputes(user: User) -> QuerySet[Dispute]:
+    return Dispute.objects.filter(Q(opened_by=user) | Q(respondent=user))
+
+
 def get_party_dispute(*, user: User, dispute_id: UUID) -> Dispute:
-    return get_object_or_404(Dispute, id=dispute_id, contract__in=get_party_contracts(user=user))
+    return get_object_or_404(list_party_disputes(user), id=dispute_id)
 
 
-def get_dispute_detail(dispute_id: UUID) -> Dispute:
-    """Load what DisputeSerializer reads. The caller has authorized the viewer."""
-    disputes = Dispute.objects.select_related(
+def select_dispute_details(disputes: QuerySet[Dispute]) -> QuerySet[Dispute]:
+    """Load what DisputeSerializer reads."""
+    return disputes.select_related(
         "contract__job", "contract__employer", "contract__freelancer", "milestone", "week"
-    )
-    return disputes.prefetch_related("messages__files").get(id=dispute_id)
+    ).prefetch_related("messages__files")
+
+
+def get_party_dispute_detail(*, user: User, dispute_id: UUID) -> Dispute:
+    return get_object_or_404(select_dispute_details(list_party_disputes(user)), id=dispute_id)
 
 
 def get_case_file(dispute_id: UUID) -> Dispute:
     """Load what CaseFileSerializer reads. The caller has authorized the agent."""
-    dispute = get_dispute_detail(dispute_id)
+    disputes = select_dispute_details(Dispute.objects.select_related("contract__proposal"))
+    dispute = disputes.get(id=dispute_id)
     prefetch_related_objects([dispute.contract], "milestones__submissions__files", "amendments")
     prefetch_related_objects([dispute], "week__entries", "week__comments__author")
     return dispute

@@ -23,6 +23,7 @@ from mithaq.disputes.errors import (
     DisputeResolvedError,
 )
 from mithaq.disputes.models import Dispute, DisputeReason, DisputeStatus
+from mithaq.disputes.selectors import get_case_file
 from mithaq.disputes.settlement import compute_settlement
 from mithaq.escrow.services.endings import settle_frozen_milestone
 from mithaq.files.attachments import get_owned_files
@@ -103,6 +104,12 @@ def access_dispute(*, agent: User, case_id: UUID) -> Dispute:
     return Dispute.objects.select_related("contract").get(id=case.subject_id)
 
 
+def access_case_file(*, agent: User, case_id: UUID) -> Dispute:
+    """Like `access_dispute`, with all that the case file shows."""
+    case = access_case(agent=agent, case_id=case_id, queue=CaseQueue.DISPUTE)
+    return get_case_file(case.subject_id)
+
+
 @transaction.atomic
 def resolve_dispute(
     *,
@@ -180,7 +187,7 @@ def _add_message(dispute: Dispute, author: User, text: str, file_ids: Sequence[U
     if dispute.messages.filter(author=author).count() >= settings.MAX_DISPUTE_MESSAGES_PER_AUTHOR:
         raise DisputeMessageLimitError(limit=settings.MAX_DISPUTE_MESSAGES_PER_AUTHOR)
     message = dispute.messages.create(author=author, text=text)
-    message.files.set(get_owned_files(owner_id=author.id, file_ids=file_ids))
+    message.files.add(*get_owned_files(owner_id=author.id, file_ids=file_ids))
 
 
 def _settle_subject(dispute: Dispute, percent_to_freelancer: int) -> None:

@@ -5,7 +5,7 @@ from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import User
 from mithaq.accounts.selectors import list_blocks
-from mithaq.audit.models import CaseQueue
+from mithaq.audit.models import Case, CaseQueue
 from mithaq.audit.selectors import get_claimed_case, list_visible_cases
 from mithaq.chat.models import ChatMember
 from mithaq.files.models import StoredFile
@@ -17,9 +17,8 @@ def list_sanctions(*, user_id: UUID) -> QuerySet[Sanction]:
     return sanctions.select_related("item").prefetch_related("item__reports")
 
 
-def list_appealable_sanctions(*, agent: User, case_id: UUID) -> QuerySet[Sanction]:
-    """The sanctions against the user of a claimed ticket, unless `agent` was a party to them."""
-    case = get_claimed_case(agent=agent, case_id=case_id, queue=CaseQueue.TICKET)
+def list_appealable_sanctions(*, agent: User, case: Case) -> QuerySet[Sanction]:
+    """The sanctions against the user of a ticket's `case`, unless `agent` was a party to them."""
     item_ids = list_visible_cases(agent).filter(queue=CaseQueue.REPORT).values("subject_id")
     return list_sanctions(user_id=case.requester_id).filter(item_id__in=item_ids)
 

@@ -25,14 +25,27 @@ def get_own_ticket(*, user: User, ticket_id: UUID) -> Ticket:
     return get_object_or_404(Ticket, user=user, id=ticket_id)
 
 
+def select_ticket_threads() -> QuerySet[Ticket]:
+    """Load what TicketThreadSerializer reads."""
+    return Ticket.objects.prefetch_related("messages__files")
+
+
+def get_own_ticket_thread(*, user: User, ticket_id: UUID) -> Ticket:
+    return get_object_or_404(select_ticket_threads(), user=user, id=ticket_id)
+
+
 def get_ticket_file(*, ticket_id: UUID, file_id: UUID) -> StoredFile:
     files = StoredFile.objects.filter(ticket_messages__ticket_id=ticket_id).distinct()
     return get_object_or_404(files, id=file_id)
 
 
+def accepts_reply(message_count: int) -> bool:
+    return message_count < settings.MAX_MESSAGES_PER_TICKET
+
+
 def get_allowed_actions(ticket: Ticket) -> list[TicketAction]:
     actions = []
-    if ticket.messages.count() < settings.MAX_MESSAGES_PER_TICKET:
+    if accepts_reply(ticket.messages.count()):
         actions.append(TicketAction.REPLY)
     if ticket.status != TicketStatus.CLOSED:
         actions.append(TicketAction.CLOSE)

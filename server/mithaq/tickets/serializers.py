@@ -49,7 +49,7 @@ class TicketAnswerSerializer(TicketReplySerializer):
 
 
 class TicketMessageSerializer(serializers.Serializer):
-    """Its files download from the context's `file_path`."""
+    """Its files download from the context's `files_path`."""
 
     id = serializers.UUIDField()
     is_from_agent = serializers.BooleanField()
@@ -59,7 +59,7 @@ class TicketMessageSerializer(serializers.Serializer):
 
     @extend_schema_field(AttachmentSerializer(many=True))
     def get_attachments(self, message: TicketMessage) -> list[dict[str, Any]]:
-        return serialize_attachments(message.files.all(), base_path=self.context["file_path"])
+        return serialize_attachments(message.files.all(), base_path=self.context["files_path"])
 
 
 class TicketSummarySerializer(serializers.Serializer):
@@ -71,12 +71,7 @@ class TicketSummarySerializer(serializers.Serializer):
 
 
 class TicketThreadSerializer(TicketSummarySerializer):
-    messages = serializers.SerializerMethodField()
-
-    @extend_schema_field(TicketMessageSerializer(many=True))
-    def get_messages(self, ticket: Ticket) -> Any:
-        messages = ticket.messages.prefetch_related("files")
-        return TicketMessageSerializer(messages, many=True, context=self.context).data
+    messages = TicketMessageSerializer(many=True, read_only=True)
 
 
 class TicketSerializer(TicketThreadSerializer):

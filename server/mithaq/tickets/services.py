@@ -25,9 +25,9 @@ from mithaq.files.services import delete_files
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.services import notify_user
 from mithaq.tickets.errors import DailyTicketLimitError, TicketChangedError, TicketMessageLimitError
-from mithaq.tickets.models import Ticket, TicketAction, TicketOutcome, TicketStatus
+from mithaq.tickets.models import Ticket, TicketOutcome, TicketStatus
 from mithaq.tickets.notification_types import TICKET_ANSWERED, TICKET_CLOSED
-from mithaq.tickets.selectors import get_allowed_actions
+from mithaq.tickets.selectors import accepts_reply, select_ticket_threads
 
 
 @transaction.atomic
@@ -49,20 +49,24 @@ def open_ticket(
             queue=CaseQueue.REPORT, subject_id=appealed_item_id, requester_id=user_id
         )
     ticket.save()
-    return reply_to_ticket(ticket_id=ticket.id, body=body, file_ids=file_ids)
+    _add_message(ticket, seq=1, author_id=user_id, body=body, file_ids=file_ids)
+    _queue_ticket(ticket)
+    _publish_ticket_change(ticket)
+    return ticket
 
 
 @transaction.atomic
 def reply_to_ticket(*, ticket_id: UUID, body: str, file_ids: Sequence[UUID] = ()) -> Ticket:
     """Add a message by the ticket's user, which puts the ticket in the agents' queue."""
     ticket = _lock_ticket(ticket_id)
-    if TicketAction.REPLY not in get_allowed_actions(ticket):
+    message_count = ticket.messages.count()
+    if not accepts_reply(message_count):
         raise TicketMessageLimitError(limit=settings.MAX_MESSAGES_PER_TICKET)
-    _add_message(ticket, author_id=ticket.user_id, body=body, file_ids=file_ids)
+    _add_message(
+        ticket, seq=message_count + 1, author_id=ticket.user_id, body=body, file_ids=file_ids
+    )
     _set_status(ticket, TicketStatus.OPEN)
-    case = open_case(queue=CaseQueue.TICKET, subject_id=ticket.id, requester_id=ticket.user_id)
-    if ticket.appealed_case:
-        recuse_participants(case=case, appealed_case=ticket.appealed_case)
+    _queue_ticket(ticket)
     return ticket
 
 
@@ -74,9 +78,9 @@ def close_ticket(*, ticket_id: UUID) -> Ticket:
     return ticket
 
 
-def access_ticket(*, agent: User, case_id: UUID) -> Ticket:
+def access_ticket_thread(*, agent: User, case_id: UUID) -> Ticket:
     case = access_case(agent=agent, case_id=case_id, queue=CaseQueue.TICKET)
-    return Ticket.objects.get(id=case.subject_id)
+    return select_ticket_threads().get(id=case.subject_id)
 
 
 @transaction.atomic
@@ -96,7 +100,9 @@ def answer_ticket(
     if ticket.messages.count() != message_count:
         raise TicketChangedError
     if body:
-        _add_message(ticket, author_id=agent.id, body=body, file_ids=file_ids)
+        _add_message(
+            ticket, seq=message_count + 1, author_id=agent.id, body=body, file_ids=file_ids
+        )
     _set_status(ticket, TicketStatus(outcome))
     notify_user(
         user_id=ticket.user_id,
@@ -121,15 +127,25 @@ def _lock_ticket(ticket_id: UUID) -> Ticket:
     return Ticket.objects.select_for_update(no_key=True).get(id=ticket_id)
 
 
-def _add_message(ticket: Ticket, *, author_id: UUID, body: str, file_ids: Sequence[UUID]) -> None:
-    message = ticket.messages.create(
-        seq=ticket.messages.count() + 1, is_from_agent=author_id != ticket.user_id, body=body
-    )
-    message.files.set(get_owned_files(owner_id=author_id, file_ids=file_ids))
+def _queue_ticket(ticket: Ticket) -> None:
+    case = open_case(queue=CaseQueue.TICKET, subject_id=ticket.id, requester_id=ticket.user_id)
+    if ticket.appealed_case:
+        recuse_participants(case=case, appealed_case=ticket.appealed_case)
+
+
+def _add_message(
+    ticket: Ticket, *, seq: int, author_id: UUID, body: str, file_ids: Sequence[UUID]
+) -> None:
+    message = ticket.messages.create(seq=seq, is_from_agent=author_id != ticket.user_id, body=body)
+    message.files.add(*get_owned_files(owner_id=author_id, file_ids=file_ids))
 
 
 def _set_status(ticket: Ticket, status: TicketStatus) -> None:
     ticket.status = status
     ticket.updated_at = timezone.now()
     ticket.save(update_fields=["status", "updated_at"])
+    _publish_ticket_change(ticket)
+
+
+def _publish_ticket_change(ticket: Ticket) -> None:
     publish_change(user_ids=[ticket.user_id], resources=["tickets"])

@@ -10,14 +10,21 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.audit.models import CaseQueue
 from mithaq.audit.serializers import CaseDetailSerializer
+from mithaq.audit.services import access_case
 from mithaq.audit.views import AgentView, render_case
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
 from mithaq.tickets import services
 from mithaq.tickets.models import Ticket
-from mithaq.tickets.selectors import get_own_ticket, get_ticket_file, list_tickets
+from mithaq.tickets.selectors import (
+    get_own_ticket,
+    get_own_ticket_thread,
+    get_ticket_file,
+    list_tickets,
+)
 from mithaq.tickets.serializers import (
     TicketAnswerSerializer,
     TicketInputSerializer,
@@ -28,10 +35,12 @@ from mithaq.tickets.serializers import (
 )
 
 
-def render_ticket(request: Request, ticket_id: UUID, code: int = status.HTTP_200_OK) -> Response:
-    ticket = get_own_ticket(user=get_user(request), ticket_id=ticket_id)
-    context = {"file_path": f"/tickets/{ticket.id}/files"}
-    return Response(TicketSerializer(ticket, context=context).data, status=code)
+def render_ticket(
+    request: Request, ticket_id: UUID, status_code: int = status.HTTP_200_OK
+) -> Response:
+    ticket = get_own_ticket_thread(user=get_user(request), ticket_id=ticket_id)
+    context = {"files_path": f"/tickets/{ticket.id}/files"}
+    return Response(TicketSerializer(ticket, context=context).data, status_code)
 
 
 class TicketListView(ListAPIView):
@@ -91,8 +100,8 @@ class TicketFileView(APIView):
 class TicketCaseView(AgentView):
     @extend_schema(responses=TicketThreadSerializer)
     def get(self, request: Request, case_id: UUID) -> Response:
-        ticket = services.access_ticket(agent=get_user(request), case_id=case_id)
-        context = {"file_path": f"/agent/cases/{case_id}/ticket/files"}
+        ticket = services.access_ticket_thread(agent=get_user(request), case_id=case_id)
+        context = {"files_path": f"/agent/cases/{case_id}/ticket/files"}
         return Response(TicketThreadSerializer(ticket, context=context).data)
 
     @extend_schema(request=TicketAnswerSerializer, responses=CaseDetailSerializer)
@@ -105,6 +114,6 @@ class TicketCaseView(AgentView):
 class TicketCaseFileView(AgentView):
     @document_download
     def get(self, request: Request, case_id: UUID, file_id: UUID) -> FileResponse:
-        ticket = services.access_ticket(agent=get_user(request), case_id=case_id)
-        file = get_ticket_file(ticket_id=ticket.id, file_id=file_id)
+        case = access_case(agent=get_user(request), case_id=case_id, queue=CaseQueue.TICKET)
+        file = get_ticket_file(ticket_id=case.subject_id, file_id=file_id)
         return create_download_response(request, file)

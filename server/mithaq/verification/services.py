@@ -47,10 +47,12 @@ def submit_verification(
 ) -> Verification:
     user = _lock_unverified_user(user_id)
     required_sides = REQUIRED_SIDES[document_type]
+    uploaded_sides = set(user.identity_images.values_list("side", flat=True))
     for side in required_sides:
-        if not user.identity_images.filter(side=side).exists():
+        if side not in uploaded_sides:
             raise IdentityImageMissingError(side=side)
-    _erase_images(user.identity_images.exclude(side__in=required_sides))
+    if surplus_sides := uploaded_sides.difference(required_sides):
+        _erase_images(user.identity_images.filter(side__in=surplus_sides))
     verification = user.verifications.create(document_type=document_type, legal_name=legal_name)
     _set_verify_status(user, VerifyStatus.PENDING)
     open_case(queue=CaseQueue.VERIFICATION, subject_id=verification.id, requester_id=user.id)
@@ -59,7 +61,7 @@ def submit_verification(
 
 def access_verification(*, agent: User, case_id: UUID) -> Verification:
     case = access_case(agent=agent, case_id=case_id, queue=CaseQueue.VERIFICATION)
-    return Verification.objects.get(id=case.subject_id)
+    return Verification.objects.select_related("user").get(id=case.subject_id)
 
 
 @transaction.atomic

@@ -12,7 +12,7 @@ from mithaq.accounts.request_user import get_user
 from mithaq.audit.serializers import ApprovalDecisionSerializer, CaseDetailSerializer
 from mithaq.audit.views import AgentView, render_case
 from mithaq.core.validation import validate_input
-from mithaq.verification.models import REQUIRED_SIDES
+from mithaq.verification.models import REQUIRED_SIDES, Verification
 from mithaq.verification.selectors import get_latest_verification
 from mithaq.verification.serializers import (
     IdentityImageUploadSerializer,
@@ -28,10 +28,10 @@ from mithaq.verification.services import (
 )
 
 
-def render_verification_state(user: User) -> Response:
+def render_verification_state(user: User, latest_verification: Verification | None) -> Response:
     state = {
         "status": user.verify_status,
-        "latest": get_latest_verification(user.id),
+        "latest": latest_verification,
         "requirements": [
             {"document_type": document_type, "sides": sides}
             for document_type, sides in REQUIRED_SIDES.items()
@@ -43,13 +43,14 @@ def render_verification_state(user: User) -> Response:
 class VerificationView(APIView):
     @extend_schema(responses=VerificationStateSerializer)
     def get(self, request: Request) -> Response:
-        return render_verification_state(get_user(request))
+        user = get_user(request)
+        return render_verification_state(user, get_latest_verification(user.id))
 
     @extend_schema(request=VerificationSubmissionSerializer, responses=VerificationStateSerializer)
     def post(self, request: Request) -> Response:
         submission = validate_input(VerificationSubmissionSerializer, request.data)
         verification = submit_verification(user_id=get_user(request).id, **submission)
-        return render_verification_state(verification.user)
+        return render_verification_state(verification.user, verification)
 
 
 class IdentityImageView(APIView):

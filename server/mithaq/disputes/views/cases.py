@@ -33,8 +33,7 @@ class DisputeCaseBaseView(AgentView):
 class DisputeCaseView(DisputeCaseBaseView):
     @extend_schema(responses=CaseFileSerializer)
     def get(self, request: Request, case_id: UUID) -> Response:
-        dispute = services.access_dispute(agent=get_user(request), case_id=case_id)
-        case_file = selectors.get_case_file(dispute.id)
+        case_file = services.access_case_file(agent=get_user(request), case_id=case_id)
         return Response(CaseFileSerializer(case_file, context=self.get_serializer_context()).data)
 
     @extend_schema(

@@ -27,7 +27,7 @@ def render_dispute(
     request: Request, dispute_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
     context = {"request": request, "files_path": f"/disputes/{dispute_id}/files"}
-    dispute = selectors.get_dispute_detail(dispute_id)
+    dispute = selectors.get_party_dispute_detail(user=get_user(request), dispute_id=dispute_id)
     return Response(DisputeSerializer(dispute, context=context).data, status_code)
 
 
@@ -88,8 +88,7 @@ class WeekDisputeView(APIView):
 class DisputeView(APIView):
     @extend_schema(responses=DisputeSerializer)
     def get(self, request: Request, dispute_id: UUID) -> Response:
-        dispute = selectors.get_party_dispute(user=get_user(request), dispute_id=dispute_id)
-        return render_dispute(request, dispute.id)
+        return render_dispute(request, dispute_id)
 
 
 class StatementView(APIView):

@@ -13,7 +13,9 @@ class MessageHandler:
     def capture_snapshot(self, object_id: UUID, viewer: User) -> Snapshot:
         # Contract events and removed messages have neither a text nor a file.
         messages = Message.objects.filter(chat__members__user=viewer).exclude(text="", file=None)
-        message = get_object_or_404(messages, id=object_id)
+        message = get_object_or_404(
+            messages.select_related("chat__proposal__job", "file"), id=object_id
+        )
         sender = message.chat.members.get(user__messages=message)
         return Snapshot(
             owner_id=sender.user_id,
@@ -24,7 +26,7 @@ class MessageHandler:
         )
 
     def take_down(self, object_id: UUID) -> Backup:
-        message = Message.objects.get(id=object_id)
+        message = Message.objects.select_related("file").get(id=object_id)
         replace_message_content(message_id=object_id, text="", file_id=None)
         if message.file is None:
             return Backup({"text": message.text, "file_id": None})

@@ -12,7 +12,9 @@ from mithaq.reviews.services import restore_review, take_down_review
 
 class ReviewHandler:
     def capture_snapshot(self, object_id: UUID, viewer: User) -> Snapshot:
-        review = get_object_or_404(get_visible_reviews(), id=object_id)
+        review = get_object_or_404(
+            get_visible_reviews().select_related("contract__job"), id=object_id
+        )
         return Snapshot(
             owner_id=review.author_id,
             recipient_id=review.target_id,

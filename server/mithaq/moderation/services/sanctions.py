@@ -10,7 +10,7 @@ from mithaq.accounts.services.standing import suspend_user, unsuspend_user
 from mithaq.accounts.services.users import update_user
 from mithaq.audit.models import AuditAction, CaseQueue
 from mithaq.audit.selectors import get_claimed_case
-from mithaq.audit.services import access_case, record_case_action
+from mithaq.audit.services import record_case_action
 from mithaq.chat.models import ChatMember
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.moderation.content import CONTENT_HANDLERS
@@ -37,7 +37,7 @@ def impose_sanction(*, item: ReportedItem, reason: str) -> None:
     """The caller holds the lock of the item's owner."""
     backup = CONTENT_HANDLERS[item.kind].take_down(item.object_id)
     sanction = Sanction.objects.create(item=item, reason=reason, backup=backup.data)
-    sanction.backup_files.set(backup.files)
+    sanction.backup_files.add(*backup.files)
     if sanction.includes_suspension:
         suspend_user(user=item.owner, reason=reason)
         _refresh_peer_chats(item.owner_id)
@@ -48,9 +48,10 @@ def impose_sanction(*, item: ReportedItem, reason: str) -> None:
 
 def access_appealable_sanctions(*, agent: User, case_id: UUID) -> list[Sanction]:
     """A sanction can quote a private message, so reading any is audited."""
-    sanctions = list(list_appealable_sanctions(agent=agent, case_id=case_id))
+    case = get_claimed_case(agent=agent, case_id=case_id, queue=CaseQueue.TICKET)
+    sanctions = list(list_appealable_sanctions(agent=agent, case=case))
     if sanctions:
-        access_case(agent=agent, case_id=case_id, queue=CaseQueue.TICKET)
+        record_case_action(case, agent, AuditAction.VIEWED)
     return sanctions
 
 
@@ -61,8 +62,9 @@ def reverse_sanction(
     """`case_id` is the case of the owner's appeal ticket, which stays open for the reply."""
     case = get_claimed_case(agent=agent, case_id=case_id, queue=CaseQueue.TICKET)
     lock_user(case.requester_id)
-    sanctions = list_appealable_sanctions(agent=agent, case_id=case_id)
-    sanction = get_object_or_404(sanctions, id=sanction_id)
+    # The claim may have ended while this transaction waited for the lock.
+    case = get_claimed_case(agent=agent, case_id=case_id, queue=CaseQueue.TICKET)
+    sanction = get_object_or_404(list_appealable_sanctions(agent=agent, case=case), id=sanction_id)
     if action not in get_allowed_reversals(sanction):
         raise ActionNotAllowedError(action=action, status=sanction.item.outcome)
 
