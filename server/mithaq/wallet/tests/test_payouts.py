@@ -1,5 +1,5 @@
 from datetime import timedelta
-from unittest.mock import patch
+from unittest.mock import call, patch
 
 import pytest
 from django.utils import timezone
@@ -11,7 +11,7 @@ from mithaq.wallet.history import list_balances
 from mithaq.wallet.models import PayoutFailureReason
 from mithaq.wallet.provider import PayoutFailed
 from mithaq.wallet.services.payouts import settle_withdrawal
-from mithaq.wallet.tasks import process_unsettled_withdrawals
+from mithaq.wallet.tasks import process_unsettled_withdrawals, send_withdrawal
 from mithaq.wallet.tests.factories import PayoutMethodFactory, withdraw_amount
 
 
@@ -54,6 +54,15 @@ def test_provider_error_leaves_withdrawal_processing(user, withdraw_an_hour_ago)
         process_unsettled_withdrawals()
 
     assert user.withdrawals.get().status == "processing"
+
+
+def test_each_unsettled_withdrawal_gets_a_task_that_expires_at_the_next_run(withdraw_an_hour_ago):
+    withdrawals = [withdraw_an_hour_ago("7519"), withdraw_an_hour_ago("9999")]
+
+    with patch.object(send_withdrawal, "apply_async") as apply_async:
+        process_unsettled_withdrawals()
+
+    assert apply_async.call_args_list == [call((item.id,), expires=60) for item in withdrawals]
 
 
 def test_failure_leaves_withdrawn_total(user, withdraw_an_hour_ago):
