@@ -1,21 +1,6 @@
-from typing import Any
-
-from django.core.management.base import BaseCommand, CommandError, CommandParser
-
-from mithaq.accounts.models import User
-from mithaq.accounts.services.users import update_user
+from mithaq.accounts.management.rights_command import RightsCommand
 
 
-class Command(BaseCommand):
+class Command(RightsCommand):
     help = "Makes a registered user a support agent."
-
-    def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("email")
-        parser.add_argument("--revoke", action="store_true", help="Remove the agent's rights.")
-
-    def handle(self, *args: Any, email: str, revoke: bool, **options: Any) -> None:
-        user = User.objects.filter(email=email.lower()).first()
-        if user is None:
-            raise CommandError(f"No user has email={email}.")
-        update_user(user=user, is_agent=not revoke)
-        self.stdout.write(f"{user.name} ({user.email}): is_agent={user.is_agent}")
+    flag_names = ["is_agent"]
