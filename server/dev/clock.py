@@ -1,4 +1,4 @@
-"""A clock offset that the API and the worker share through Redis."""
+"""A clock offset that the API and the worker share through the `clock` cache."""
 
 import time
 from collections.abc import Callable
@@ -7,7 +7,7 @@ from typing import Any
 
 import time_machine
 from celery import current_app
-from django.core.cache import cache
+from django.core.cache import caches
 from django.http import HttpRequest, HttpResponse
 
 OFFSET_CACHE_KEY = "dev:clock_offset_seconds"
@@ -19,7 +19,7 @@ _applied_offset_seconds = 0
 
 def synchronize_clock(**kwargs: Any) -> None:
     global _applied_offset_seconds
-    offset_seconds = cache.get(OFFSET_CACHE_KEY, 0)
+    offset_seconds = caches["clock"].get(OFFSET_CACHE_KEY, 0)
     if offset_seconds != _applied_offset_seconds:
         shift_seconds = offset_seconds - _applied_offset_seconds
         _applied_offset_seconds = offset_seconds
@@ -37,8 +37,8 @@ def synchronize_requests(
 
 
 def advance_clock(duration: timedelta) -> None:
-    offset_seconds = cache.get(OFFSET_CACHE_KEY, 0) + int(duration.total_seconds())
-    cache.set(OFFSET_CACHE_KEY, offset_seconds, timeout=None)
+    offset_seconds = caches["clock"].get(OFFSET_CACHE_KEY, 0) + int(duration.total_seconds())
+    caches["clock"].set(OFFSET_CACHE_KEY, offset_seconds, timeout=None)
     synchronize_clock()
 
 

@@ -1,6 +1,6 @@
 import dev.environment  # noqa: F401
 from config.settings.base import *  # noqa: F403
-from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
+from config.settings.base import CACHES, INSTALLED_APPS, MIDDLEWARE, env
 from config.settings.console_parts import CONSOLE_APPS, CONSOLE_MIDDLEWARE, CONSOLE_TEMPLATES
 
 ALLOWED_HOSTS = ["*"]
@@ -12,6 +12,7 @@ MIDDLEWARE = [
     *MIDDLEWARE,
     *CONSOLE_MIDDLEWARE,
 ]
+CACHES["clock"] = CACHES["default"]
 TEMPLATES = CONSOLE_TEMPLATES
 STATIC_URL = "/static/"
 

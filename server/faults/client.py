@@ -34,6 +34,8 @@ class ApiClient:
         for _ in range(MAX_ATTEMPT_COUNT):
             try:
                 async with self.session.request(method, path, json=body, headers=headers) as reply:
+                    if reply.status == HTTPStatus.NO_CONTENT:
+                        return {}
                     if reply.status < HTTPStatus.INTERNAL_SERVER_ERROR:
                         content: dict[str, Any] = await reply.json()
                         if not reply.ok:
@@ -47,7 +49,7 @@ class ApiClient:
             await asyncio.sleep(RETRY_DELAY_SECONDS)
         raise TimeoutError(f"path={path} had no answer in {MAX_ATTEMPT_COUNT} attempts.")
 
-    async def move_money(self, path: str, body: dict[str, Any] | None = None) -> dict[str, Any]:
+    async def post_with_key(self, path: str, body: dict[str, Any] | None = None) -> dict[str, Any]:
         key = str(uuid4())
         if random.random() >= DUPLICATE_RATE:
             return await self.send_request("POST", path, body, key)
@@ -55,6 +57,6 @@ class ApiClient:
         first_reply, second_reply = await asyncio.gather(
             self.send_request("POST", path, body, key), self.send_request("POST", path, body, key)
         )
-        if first_reply["id"] != second_reply["id"]:
+        if first_reply.get("id") != second_reply.get("id"):
             raise AssertionError(f"key={key} produced two objects at path={path}.")
         return first_reply

@@ -3,23 +3,21 @@
 import asyncio
 import logging
 import time
-from collections.abc import Iterator
 from contextlib import suppress
 
 from django.core.management import call_command
 from django.db import OperationalError, connection
 
 from benchmarks.report import print_table
+from faults.clock import WeeklyClock
 from faults.journal import count_faults
 from faults.outages import cause_outages, restart_stores
-from faults.parties import MILESTONE_COUNT, Engagement, create_engagements
+from faults.record import ClientRecord
 from faults.stack import START_TIMEOUT_SECONDS, Stack, run_services, wait_until
-from faults.verification import count_late_successes, count_unsettled, count_violations
-from faults.workload import ClientRecord, run_clients
+from faults.verification import count_unsettled, count_violations, list_late_successes
+from faults.workload import ClientGroup, create_client_groups, run_clients
 
-CLIENT_COUNT = 32
-# The kills continue, and each one postpones the remaining payouts by a minute.
-SETTLEMENT_TIMEOUT_SECONDS = 1800
+SETTLEMENT_TIMEOUT_SECONDS = 900
 
 
 def is_database_ready() -> bool:
@@ -31,21 +29,37 @@ def is_database_ready() -> bool:
 
 
 async def run_load(
-    stack: Stack, engagements: Iterator[Engagement], operation_count: int, outage_interval: float
+    *,
+    stack: Stack,
+    groups: list[ClientGroup],
+    clock: WeeklyClock,
+    operation_count: int,
+    outage_interval: float,
 ) -> ClientRecord:
-    outages = asyncio.create_task(cause_outages(stack, outage_interval))
+    background_tasks = [
+        asyncio.create_task(cause_outages(stack, outage_interval)),
+        asyncio.create_task(clock.run()),
+    ]
     try:
         record = await run_clients(
-            api_url=stack.api_url,
-            engagements=engagements,
-            client_count=CLIENT_COUNT,
-            operation_count=operation_count,
+            api_url=stack.api_url, groups=groups, clock=clock, operation_count=operation_count
         )
     finally:
-        outages.cancel()
-        await asyncio.wait([outages])
+        for task in background_tasks:
+            task.cancel()
+        await asyncio.wait(background_tasks)
     await restart_stores(stack)
     return record
+
+
+def wait_for_settlement(clock: WeeklyClock) -> None:
+    def is_settled() -> bool:
+        # The last weeks and the retries fall due only as the clock advances.
+        clock.advance_if_due()
+        return count_unsettled() == 0
+
+    wait_until(is_database_ready, "PostgreSQL", START_TIMEOUT_SECONDS)
+    wait_until(is_settled, "settlement", SETTLEMENT_TIMEOUT_SECONDS)
 
 
 def print_counts(title: str, counts: dict[str, int]) -> None:
@@ -60,18 +74,23 @@ def run_experiment(*, stack: Stack, operation_count: int, outage_interval: float
         wait_until(is_database_ready, "PostgreSQL", START_TIMEOUT_SECONDS)
         call_command("compile_translations")
         call_command("migrate", verbosity=0)
-        # Each milestone takes at least two operations.
-        engagements = create_engagements(operation_count // (2 * MILESTONE_COUNT) + CLIENT_COUNT)
+        groups = create_client_groups(operation_count)
+        clock = WeeklyClock()
 
         with run_services(*stack.web_servers, stack.worker, stack.beat):
             start_time = time.monotonic()
             record = asyncio.run(
-                run_load(stack, iter(engagements), operation_count, outage_interval)
+                run_load(
+                    stack=stack,
+                    groups=groups,
+                    clock=clock,
+                    operation_count=operation_count,
+                    outage_interval=outage_interval,
+                )
             )
             load_seconds = time.monotonic() - start_time
             print(f"The load took {load_seconds:.0f} s. Waiting for the worker...", flush=True)
-            wait_until(is_database_ready, "PostgreSQL", START_TIMEOUT_SECONDS)
-            wait_until(lambda: count_unsettled() == 0, "settlement", SETTLEMENT_TIMEOUT_SECONDS)
+            wait_for_settlement(clock)
             print(f"All settled after {time.monotonic() - start_time - load_seconds:.0f} s more.")
             exited_count = sum(
                 not service.is_running()
@@ -82,10 +101,13 @@ def run_experiment(*, stack: Stack, operation_count: int, outage_interval: float
         print_counts(
             "Operations",
             {
-                **record.operation_counts,
+                **dict(sorted(record.operation_counts.items())),
                 "Total": record.operation_counts.total(),
-                "Payments reported as failed": len(record.failed_payment_ids),
-                "Of those, charged late": count_late_successes(record),
+                "Payments reported as failed": sum(
+                    not payment.has_succeeded for payment in record.payments.values()
+                ),
+                "Of those, charged late": len(list_late_successes(record)),
+                "Weeks that the clock advanced": clock.week_count,
             },
         )
         print_counts("Faults", dict(sorted(count_faults().items())))

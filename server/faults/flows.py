@@ -1,12 +1,11 @@
-"""What the clients do, and their own record of what the API told them."""
+"""The requests of one contract, from the hire to the last withdrawal."""
 
 import asyncio
 import random
-from collections import Counter, defaultdict
-from collections.abc import Iterator
+from abc import ABC, abstractmethod
 from contextlib import suppress
-from dataclasses import dataclass, field
-from decimal import Decimal
+from datetime import timedelta
+from decimal import ROUND_HALF_UP, Decimal
 from typing import Any
 from uuid import UUID
 
@@ -14,122 +13,164 @@ import aiohttp
 from django.conf import settings
 
 from dev.fake_gateway.cards import FakeCard
-from faults.client import REQUEST_TIMEOUT, ApiClient, RefusedRequestError
-from faults.parties import Engagement
-from mithaq.core.money import round_amount
+from faults.client import ApiClient, RefusedRequestError
+from faults.clock import WeeklyClock
+from faults.parties import COMMISSION_RATE, WEEKLY_LIMIT_HOURS, Engagement
+from faults.record import ClientRecord, ReportedPayment
+from mithaq.core.business_time import get_day_start
+from mithaq.timesheets.periods import get_week_start
 
 CARD_WEIGHTS = {FakeCard.VISA_APPROVED: 94, FakeCard.REFUND_REFUSED: 4, FakeCard.MADA_DECLINED: 2}
 REFUND_RATE = 0.5
 WITHDRAWAL_AMOUNT = Decimal("50.00")
-POLL_INTERVAL_SECONDS = 3
-PROGRESS_INTERVAL = 500
+PAYMENT_POLL_SECONDS = 3
+PAYOUT_POLL_SECONDS = 15
+PAYOUT_TIMEOUT_SECONDS = 600
+# At the lowest rate, an hour earns more than WITHDRAWAL_AMOUNT.
+MIN_ENTRY_MINUTES = 60
+# A freelancer's entries must not overlap, so each takes the next slot of the week's six past days.
+ENTRY_SLOT_COUNT = 6 * 24 // WEEKLY_LIMIT_HOURS
 
 
-@dataclass
-class ClientRecord:
-    operation_counts: Counter[str] = field(default_factory=Counter)
-    succeeded_payment_ids: set[UUID] = field(default_factory=set)
-    failed_payment_ids: set[UUID] = field(default_factory=set)
-    refunded_payment_ids: set[UUID] = field(default_factory=set)
-    withdrawal_ids: set[UUID] = field(default_factory=set)
-    net_earnings: dict[UUID, Decimal] = field(default_factory=lambda: defaultdict(Decimal))
-
-    def count_operation(self, kind: str) -> None:
-        self.operation_counts[kind] += 1
-        if self.operation_counts.total() % PROGRESS_INTERVAL == 0:
-            print(f"{self.operation_counts.total():,} operations", flush=True)
+def round_half_up(amount: Decimal) -> Decimal:
+    return amount.quantize(Decimal("0.01"), ROUND_HALF_UP)
 
 
-class ContractFlow:
-    """Hires on one proposal, then pays each milestone and releases or refunds it."""
-
+class ContractFlow(ABC):
     def __init__(
-        self, session: aiohttp.ClientSession, engagement: Engagement, record: ClientRecord
+        self,
+        *,
+        session: aiohttp.ClientSession,
+        engagement: Engagement,
+        record: ClientRecord,
+        clock: WeeklyClock,
     ) -> None:
         self.engagement = engagement
         self.record = record
+        self.clock = clock
         self.employer = ApiClient(session, engagement.pair.employer_token)
         self.freelancer = ApiClient(session, engagement.pair.freelancer_token)
+        self.wallet_key = (engagement.pair.freelancer.id, engagement.currency)
 
-    async def run(self) -> None:
+    @abstractmethod
+    async def run(self) -> None: ...
+
+    async def hire_freelancer(self, amount: Decimal) -> dict[str, Any]:
         path = f"/proposals/{self.engagement.proposal_id}/hire"
-        target: dict[str, Any] = {"proposal_version": 1}
-        for amount in self.engagement.amounts:
-            payment = await self.pay_until_success(path, target, amount)
-            if random.random() < REFUND_RATE:
-                contract = await self.refund_milestone(payment)
-            else:
-                contract = await self.release_milestone(payment)
-                await self.withdraw_earnings()
-            pending_ids = [
-                row["id"] for row in contract["milestones"] if row["status"] == "pending"
-            ]
-            if contract["status"] != "active" or not pending_ids:
-                return
-            path = f"/contracts/{contract['id']}/payments"
-            target = {"milestone_id": pending_ids[0]}
+        return await self.pay_until_success(path, {"proposal_version": 1}, amount)
 
     async def pay_until_success(
         self, path: str, target: dict[str, Any], amount: Decimal
     ) -> dict[str, Any]:
-        total = amount + round_amount(amount * settings.GATEWAY_FEE_RATE)
+        total = amount + round_half_up(amount * settings.GATEWAY_FEE_RATE)
         while True:
             [number] = random.choices(list(CARD_WEIGHTS), list(CARD_WEIGHTS.values()))
             card = {"number": number, "expiry": "12/39", "security_code": "123", "holder_name": "A"}
             body = {**target, "method": "card", "expected_total": str(total), "card": card}
-            payment = await self.employer.move_money(path, body)
+            payment = await self.employer.post_with_key(path, body)
             while payment["status"] == "initiated":
-                await asyncio.sleep(POLL_INTERVAL_SECONDS)
+                await asyncio.sleep(PAYMENT_POLL_SECONDS)
                 payment = await self.employer.send_request(
                     "POST", f"/payments/{payment['id']}/check"
                 )
-            self.record.count_operation("Payments")
+            self.record_payment(payment, total)
             if payment["status"] == "succeeded":
-                self.record.succeeded_payment_ids.add(UUID(payment["id"]))
                 return payment
-            self.record.failed_payment_ids.add(UUID(payment["id"]))
 
-    async def refund_milestone(self, payment: dict[str, Any]) -> dict[str, Any]:
-        contract = await self.freelancer.move_money(f"/milestones/{payment['milestone_id']}/refund")
-        self.record.refunded_payment_ids.add(UUID(payment["id"]))
-        self.record.count_operation("Refunds")
-        return contract
+    def record_payment(self, payment: dict[str, Any], total: Decimal) -> None:
+        self.record.payments[UUID(payment["id"])] = ReportedPayment(
+            contract_id=UUID(payment["contract_id"]),
+            employer_id=self.engagement.pair.employer.id,
+            total=total,
+            currency=self.engagement.currency,
+            has_succeeded=payment["status"] == "succeeded",
+        )
+        self.record.count_operation(f"Payments: {payment['purpose']}")
 
-    async def release_milestone(self, payment: dict[str, Any]) -> dict[str, Any]:
-        path = f"/milestones/{payment['milestone_id']}"
-        # A submission takes no key, so its retry can be refused. The approval proves that it held.
-        with suppress(RefusedRequestError):
-            await self.freelancer.send_request("POST", f"{path}/submit", {"note": "تم"})
-        contract = await self.employer.move_money(f"{path}/approve")
-        [milestone] = [
-            row for row in contract["milestones"] if row["id"] == payment["milestone_id"]
-        ]
-        freelancer_id = self.engagement.pair.freelancer.id
-        self.record.net_earnings[freelancer_id] += Decimal(milestone["earnings"]["net"])
-        self.record.count_operation("Releases")
-        return contract
+    def record_earnings(self, gross: Decimal) -> None:
+        self.record.net_earnings[self.wallet_key] += round_half_up(gross * (1 - COMMISSION_RATE))
 
     async def withdraw_earnings(self) -> None:
         body = {
             "payout_method_id": str(self.engagement.pair.payout_method_id),
             "amount": str(WITHDRAWAL_AMOUNT),
-            "currency": "SAR",
+            "currency": self.engagement.currency,
         }
-        withdrawal = await self.freelancer.move_money("/withdrawals", body)
-        self.record.withdrawal_ids.add(UUID(withdrawal["id"]))
+        withdrawal = await self.freelancer.post_with_key("/withdrawals", body)
+        self.record.withdrawals[UUID(withdrawal["id"])] = self.wallet_key
         self.record.count_operation("Withdrawals")
 
 
-async def run_clients(
-    *, api_url: str, engagements: Iterator[Engagement], client_count: int, operation_count: int
-) -> ClientRecord:
-    """Start contracts until `operation_count` is reached, and finish those that were started."""
-    record = ClientRecord()
+class FixedContractFlow(ContractFlow):
+    """Pays each milestone, then releases or refunds it."""
 
-    async def run_client(session: aiohttp.ClientSession) -> None:
-        while record.operation_counts.total() < operation_count:
-            await ContractFlow(session, next(engagements), record).run()
+    async def run(self) -> None:
+        first_amount, *later_amounts = self.engagement.milestone_amounts
+        payment = await self.hire_freelancer(first_amount)
+        contract = await self.settle_milestone(payment, first_amount)
+        for amount, milestone in zip(later_amounts, contract["milestones"][1:], strict=True):
+            if contract["status"] != "active":
+                return
+            payment = await self.pay_until_success(
+                f"/contracts/{contract['id']}/payments", {"milestone_id": milestone["id"]}, amount
+            )
+            contract = await self.settle_milestone(payment, amount)
 
-    async with aiohttp.ClientSession(api_url, timeout=REQUEST_TIMEOUT) as session:
-        await asyncio.gather(*(run_client(session) for _ in range(client_count)))
-    return record
+    async def settle_milestone(self, payment: dict[str, Any], amount: Decimal) -> dict[str, Any]:
+        path = f"/milestones/{payment['milestone_id']}"
+        if random.random() < REFUND_RATE:
+            contract = await self.freelancer.post_with_key(f"{path}/refund")
+            self.record.refunded_amounts[UUID(contract["id"])] += amount
+            self.record.count_operation("Refunds of a milestone")
+            return contract
+        # A submission takes no key, so its retry can be refused. The approval proves that it held.
+        with suppress(RefusedRequestError):
+            await self.freelancer.send_request("POST", f"{path}/submit", {"note": "تم"})
+        contract = await self.employer.post_with_key(f"{path}/approve")
+        self.record_earnings(amount)
+        self.record.count_operation("Releases of a milestone")
+        await self.withdraw_earnings()
+        return contract
+
+
+class HourlyContractFlow(ContractFlow):
+    """Logs a week, tops up after its payout, logs another and ends. The worker pays that one."""
+
+    async def run(self) -> None:
+        weekly_amount = self.engagement.hourly_rate * WEEKLY_LIMIT_HOURS
+        contract_id = (await self.hire_freelancer(weekly_amount))["contract_id"]
+        path = f"/contracts/{contract_id}"
+        # No entry may precede the hire.
+        await self.clock.wait_for_next_week()
+        first_week_amount = await self.log_time(path)
+        await self.wait_for_payout(path)
+        await self.withdraw_earnings()
+        await self.pay_until_success(f"{path}/payments", {}, first_week_amount)
+        last_week_amount = await self.log_time(path)
+        await self.employer.post_with_key(f"{path}/end-hourly")
+        self.record.refunded_amounts[UUID(contract_id)] += weekly_amount - last_week_amount
+        self.record.count_operation("Refunds of unused hours")
+
+    async def log_time(self, contract_path: str) -> Decimal:
+        """Add the only entry of the current week, and return the gross amount that it earns."""
+        minutes = random.randrange(MIN_ENTRY_MINUTES, WEEKLY_LIMIT_HOURS * 60)
+        slot_index = next(self.engagement.pair.entry_counter) % ENTRY_SLOT_COUNT
+        # A retry in the following week would be refused.
+        with self.clock.pause():
+            offset = timedelta(hours=slot_index * WEEKLY_LIMIT_HOURS)
+            start = get_day_start(get_week_start()) + offset
+            body = {"start": start.isoformat(), "minutes": minutes, "note": "تصميم"}
+            await self.freelancer.post_with_key(f"{contract_path}/time-entries", body)
+        gross = round_half_up(self.engagement.hourly_rate * minutes / 60)
+        self.record_earnings(gross)
+        self.record.count_operation("Weekly payouts")
+        return gross
+
+    async def wait_for_payout(self, contract_path: str) -> None:
+        await self.clock.wait_for_next_week()
+        async with asyncio.timeout(PAYOUT_TIMEOUT_SECONDS):
+            while True:
+                await asyncio.sleep(PAYOUT_POLL_SECONDS)
+                weeks = await self.freelancer.send_request("GET", f"{contract_path}/weeks")
+                if any(week["status"] == "settled" for week in weeks["results"]):
+                    return

@@ -1,7 +1,9 @@
 """The users and proposals that exist before the first request."""
 
+import itertools
 import random
-from dataclasses import dataclass
+from collections.abc import Iterator
+from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,11 +12,15 @@ from django.utils import timezone
 
 from mithaq.accounts.models import User, VerifyStatus
 from mithaq.accounts.services.sessions import start_session
+from mithaq.core.money import ZERO, Currency
 from mithaq.jobs.models import BudgetType, Category, Job, JobStatus
-from mithaq.proposals.models import Proposal, ProposalMilestone
+from mithaq.proposals.models import ProposalMilestone
 from mithaq.wallet.models import PayoutMethodKind, PayoutMethodStatus
 
+CURRENCIES = [Currency.SAR, Currency.EGP]
+COMMISSION_RATE = Decimal("0.10")
 MILESTONE_COUNT = 3
+WEEKLY_LIMIT_HOURS = 3
 # Several clients work for one freelancer at a time, so they contend for the wallet.
 PAIR_COUNT = 10
 IBAN = "SA0380000000608010167519"
@@ -27,13 +33,16 @@ class Pair:
     employer_token: str
     freelancer_token: str
     payout_method_id: UUID
+    entry_counter: Iterator[int] = field(default_factory=itertools.count)
 
 
 @dataclass(frozen=True)
 class Engagement:
     pair: Pair
     proposal_id: UUID
-    amounts: list[Decimal]
+    currency: str
+    milestone_amounts: list[Decimal] = field(default_factory=list)
+    hourly_rate: Decimal = ZERO
 
 
 def create_pair(index: int) -> Pair:
@@ -62,27 +71,30 @@ def create_pair(index: int) -> Pair:
     )
 
 
-def create_engagement(pair: Pair, category: Category) -> Engagement:
-    amounts = [Decimal(random.randint(10_000, 99_999)).scaleb(-2) for _ in range(MILESTONE_COUNT)]
-    job = Job.objects.create(
-        employer=pair.employer,
+def draw_amount() -> Decimal:
+    return Decimal(random.randint(10_000, 99_999)).scaleb(-2)
+
+
+def create_job(*, employer: User, category: Category, budget_type: BudgetType) -> Job:
+    return Job.objects.create(
+        employer=employer,
         category=category,
         title="تصميم هوية بصرية",
         description="شعار ودليل ألوان",
-        skills=[],
-        budget_type=BudgetType.FIXED,
-        budget_min=Decimal(300),
+        budget_type=budget_type,
+        budget_min=Decimal(100),
         budget_max=Decimal(3000),
-        currency="SAR",
+        currency=random.choice(CURRENCIES),
         status=JobStatus.OPEN,
         published_at=timezone.now(),
         proposal_count=1,
     )
-    proposal = Proposal.objects.create(
-        job=job,
-        freelancer=pair.freelancer,
-        amount=Decimal(sum(amounts)),
-        commission_rate=Decimal("0.10"),
+
+
+def create_fixed_engagement(pair: Pair, job: Job) -> Engagement:
+    amounts = [draw_amount() for _ in range(MILESTONE_COUNT)]
+    proposal = job.proposals.create(
+        freelancer=pair.freelancer, amount=sum(amounts), commission_rate=COMMISSION_RATE
     )
     ProposalMilestone.objects.bulk_create(
         ProposalMilestone(
@@ -94,11 +106,30 @@ def create_engagement(pair: Pair, category: Category) -> Engagement:
         )
         for seq, amount in enumerate(amounts, start=1)
     )
-    return Engagement(pair, proposal.id, amounts)
+    return Engagement(pair, proposal.id, job.currency, milestone_amounts=amounts)
+
+
+def create_hourly_engagement(pair: Pair, job: Job) -> Engagement:
+    hourly_rate = draw_amount()
+    proposal = job.proposals.create(
+        freelancer=pair.freelancer,
+        hourly_rate=hourly_rate,
+        weekly_limit_hours=WEEKLY_LIMIT_HOURS,
+        commission_rate=COMMISSION_RATE,
+    )
+    return Engagement(pair, proposal.id, job.currency, hourly_rate=hourly_rate)
 
 
 @transaction.atomic
-def create_engagements(count: int) -> list[Engagement]:
+def create_engagements(
+    *, pairs: list[Pair], budget_type: BudgetType, count: int
+) -> list[Engagement]:
     category = Category.objects.get(slug="design")
-    pairs = [create_pair(index) for index in range(PAIR_COUNT)]
-    return [create_engagement(pairs[index % PAIR_COUNT], category) for index in range(count)]
+    is_fixed = budget_type == BudgetType.FIXED
+    create_engagement = create_fixed_engagement if is_fixed else create_hourly_engagement
+    return [
+        create_engagement(
+            pair, create_job(employer=pair.employer, category=category, budget_type=budget_type)
+        )
+        for pair in itertools.islice(itertools.cycle(pairs), count)
+    ]
