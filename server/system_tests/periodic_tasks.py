@@ -1,12 +1,6 @@
 import logging
 
 from celery import current_app
-from django.test import override_settings
-
-# The default fake refuses to run inside the transaction that such a test rolls back.
-use_transactional_gateway = override_settings(
-    PAYMENT_GATEWAY_BACKEND="dev.backends.gateway.SeedPaymentGateway"
-)
 
 
 def list_periodic_tasks():

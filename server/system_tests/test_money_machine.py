@@ -6,13 +6,13 @@ import pytest
 from hypothesis import HealthCheck, Phase, seed, settings
 from hypothesis.stateful import run_state_machine_as_test
 
+from dev.backends.gateway import use_transactional_gateway
 from system_tests.money_machine.base import STEPS
 from system_tests.money_machine.disputes import DisputeSteps
 from system_tests.money_machine.milestones import MilestoneSteps
 from system_tests.money_machine.payments import PaymentSteps
 from system_tests.money_machine.periodic_work import ROWS_BY_TASK_OUTCOME, PeriodicWorkSteps
 from system_tests.money_machine.timesheets import TimesheetSteps
-from system_tests.periodic_tasks import use_transactional_gateway
 
 FIRST_SEED = environ.Env().int("MONEY_FIRST_SEED", default=1)
 MIN_SEED_COUNT = environ.Env().int("MONEY_SEED_COUNT", default=1)

@@ -7,14 +7,11 @@ from django.apps import apps
 from django.db import connection, models, transaction
 from django.test import TestCase
 
+from dev.backends.gateway import use_transactional_gateway
 from mithaq.core.tests.support import run_concurrently
 from mithaq.escrow.reconciliation import find_discrepancies
 from system_tests.marketplace import END_TIME, START_TIME, populate_marketplace
-from system_tests.periodic_tasks import (
-    assert_no_logged_error,
-    list_periodic_tasks,
-    use_transactional_gateway,
-)
+from system_tests.periodic_tasks import assert_no_logged_error, list_periodic_tasks
 
 READ_ONLY_TASK_NAMES = {"mithaq.escrow.tasks.payments.reconcile_ledger"}
 # One task's result can be another's work: a late payment, then its refund, then its receipt.

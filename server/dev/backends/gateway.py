@@ -5,6 +5,7 @@ from decimal import Decimal
 from django.conf import settings
 from django.db import transaction
 from django.db.models import Sum
+from django.test import override_settings
 from django.utils import timezone
 
 from dev.fake_gateway.cards import FakeCard
@@ -119,10 +120,15 @@ class FakePaymentGateway(PaymentGateway):
         return RefundOutcome.ACCEPTED if refund.is_accepted else RefundOutcome.REFUSED
 
 
-class SeedPaymentGateway(FakePaymentGateway):
-    """Joins the seed's single transaction, so a failed seed leaves no charge behind."""
+class TransactionalPaymentGateway(FakePaymentGateway):
+    """Joins the caller's transaction, so a rolled-back seed or test leaves no charge behind."""
 
     is_durable = False
+
+
+use_transactional_gateway = override_settings(
+    PAYMENT_GATEWAY_BACKEND="dev.backends.gateway.TransactionalPaymentGateway"
+)
 
 
 def get_refunded_amount(charge: FakeCharge) -> Decimal:

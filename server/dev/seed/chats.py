@@ -1,10 +1,8 @@
 """The sample conversations of chats.toml."""
 
-import tomllib
 from collections.abc import Callable, Iterator
 from functools import partial
 from io import BytesIO
-from pathlib import Path
 from typing import Any
 from uuid import uuid4
 
@@ -12,12 +10,13 @@ from PIL import Image
 
 from dev.seed.contracts import SeedStep, create_blank_pdf, get_contract
 from dev.seed.proposals import get_proposal
+from dev.seed.samples import load_samples
 from mithaq.chat.models import ChatMember
 from mithaq.chat.services import get_or_create_chat, mark_messages_read, send_message
 from mithaq.files.services import store_file
 from mithaq.proposals.models import Proposal
 
-SAMPLE_CHATS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_CHATS = load_samples("chats.toml")
 PALETTE_COLORS = ("#3B2417", "#8A5A36", "#D9A566", "#F3E6D0", "#4F6B52")
 HOURS_PER_DAY = 24
 

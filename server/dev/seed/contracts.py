@@ -1,38 +1,32 @@
 """The sample contracts of contracts.toml and past_contracts.toml, each found by its key."""
 
-import tomllib
 from collections.abc import Callable, Iterable, Iterator
 from datetime import timedelta
 from decimal import Decimal
 from functools import partial
 from io import BytesIO
-from pathlib import Path
 from typing import Any, NamedTuple
 
 import time_machine
 from django.utils import timezone
 from PIL import Image
 
-from dev.seed.jobs import SAMPLE_JOBS, build_content, get_job
-from dev.seed.payments import fund_milestone, pay_for_hire, use_seed_gateway
+from dev.seed.jobs import SAMPLE_JOBS, build_job_content, get_job
+from dev.seed.payments import fund_milestone, pay_for_hire, send_refunds
 from dev.seed.people import get_person
+from dev.seed.samples import load_samples
 from mithaq.contracts.models import Contract
 from mithaq.contracts.services import amendments, delivery, settlement
 from mithaq.core.business_time import get_business_date
 from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.release import approve_milestone, auto_release_milestone
-from mithaq.escrow.tasks.payments import send_due_refunds
 from mithaq.files.services import store_file
 from mithaq.jobs.models import Job, JobStatus
 from mithaq.jobs.services import create_job
 from mithaq.proposals.services.submission import submit_proposal
 from mithaq.proposals.terms import MilestoneTerms, ProposalTerms
 
-SAMPLE_CONTRACTS = {
-    key: sample
-    for name in ("contracts.toml", "past_contracts.toml")
-    for key, sample in tomllib.loads(Path(__file__).with_name(name).read_text("utf-8")).items()
-}
+SAMPLE_CONTRACTS = load_samples("contracts.toml") | load_samples("past_contracts.toml")
 
 
 class SeedStep(NamedTuple):
@@ -52,7 +46,7 @@ def get_or_create_job(key: str) -> Job:
     with time_machine.travel(timezone.now() - timedelta(days=3)):
         return create_job(
             employer=get_person(job_sample["employer"]),
-            content=build_content(job_sample),
+            content=build_job_content(job_sample),
             status=JobStatus.OPEN,
         )
 
@@ -115,8 +109,7 @@ def apply_event(key: str, seq: int, event: dict[str, Any]) -> None:
             )
         case "refund":
             refund_milestone(user=freelancer, milestone_id=milestone.id)
-            with use_seed_gateway:
-                send_due_refunds()
+            send_refunds()
         case "drop":
             settlement.drop_milestone(user=employer, milestone_id=milestone.id)
         case action:

@@ -1,24 +1,21 @@
 """The sample disputes of disputes.toml, each on the first milestone of a sample contract."""
 
-import tomllib
 from collections.abc import Iterator
 from functools import partial
-from pathlib import Path
 from typing import Any
 from uuid import UUID
 
+from dev.seed.cases import claim_subject_case
 from dev.seed.contracts import SeedStep, create_blank_pdf, get_contract
-from dev.seed.payments import use_seed_gateway
+from dev.seed.payments import send_refunds
 from dev.seed.people import get_person
+from dev.seed.samples import load_samples
 from mithaq.accounts.models import User
-from mithaq.audit.models import Case
-from mithaq.audit.services import claim_case
 from mithaq.contracts.models import Contract
 from mithaq.disputes import services
-from mithaq.escrow.tasks.payments import send_due_refunds
 from mithaq.files.services import store_file
 
-SAMPLE_DISPUTES = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_DISPUTES = load_samples("disputes.toml")
 
 
 def store_evidence(author: User, event: dict[str, Any]) -> list[UUID]:
@@ -48,19 +45,17 @@ def apply_party_event(contract: Contract, event: dict[str, Any]) -> None:
 
 def apply_agent_event(contract: Contract, event: dict[str, Any]) -> None:
     agent = get_person("agent")
-    case = Case.objects.get(subject_id=contract.disputes.get().id)
-    claim_case(agent=agent, case_id=case.id)
+    case_id = claim_subject_case(agent=agent, subject_id=contract.disputes.get().id)
     if "percent" in event:
         services.resolve_dispute(
             agent=agent,
-            case_id=case.id,
+            case_id=case_id,
             percent_to_freelancer=event["percent"],
             ruling=event["text"],
         )
-        with use_seed_gateway:
-            send_due_refunds()
+        send_refunds()
     else:
-        services.add_agent_message(agent=agent, case_id=case.id, text=event["text"])
+        services.add_agent_message(agent=agent, case_id=case_id, text=event["text"])
 
 
 def apply_event(key: str, event: dict[str, Any]) -> None:

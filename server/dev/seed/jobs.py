@@ -1,27 +1,26 @@
 """The sample jobs of jobs.toml. Other seed modules find one by its key."""
 
-import tomllib
 from datetime import timedelta
 from decimal import Decimal
-from pathlib import Path
 from typing import Any
 
 import time_machine
 from django.utils import timezone
 
 from dev.seed.people import get_person
+from dev.seed.samples import load_samples
 from mithaq.core.business_time import get_business_date
 from mithaq.jobs.models import Category, Job, JobStatus
 from mithaq.jobs.services import JobContent, close_job, create_job
 
-SAMPLE_JOBS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_JOBS = load_samples("jobs.toml")
 
 
 def get_job(key: str) -> Job:
     return Job.objects.get(title=SAMPLE_JOBS[key]["title"])
 
 
-def build_content(sample: dict[str, Any]) -> JobContent:
+def build_job_content(sample: dict[str, Any]) -> JobContent:
     budget = sample["budget"]
     deadline_days = sample.get("deadline_days")
     return JobContent(
@@ -40,7 +39,7 @@ def build_content(sample: dict[str, Any]) -> JobContent:
 def seed_jobs() -> None:
     for sample in SAMPLE_JOBS.values():
         employer = get_person(sample["employer"])
-        content = build_content(sample)
+        content = build_job_content(sample)
         status = sample.get("status", JobStatus.OPEN)
         initial_status = JobStatus.DRAFT if status == JobStatus.DRAFT else JobStatus.OPEN
         with time_machine.travel(timezone.now() - timedelta(hours=sample["age_hours"])):

@@ -6,9 +6,9 @@ from uuid import UUID
 import time_machine
 from django.utils import timezone
 
-from dev.seed.jobs import build_content
+from dev.seed.cases import claim_subject_case
+from dev.seed.jobs import build_job_content
 from dev.seed.people import get_person
-from dev.seed.verification import claim_subject_case
 from mithaq.jobs.models import Job
 from mithaq.jobs.services import create_job
 from mithaq.moderation.models import Report, ReportedKind, ReportOutcome, ReportReason
@@ -26,7 +26,7 @@ def post_job(*, handle: str, title: str, description: str, days_ago: int) -> Job
         "budget": {"type": "fixed", "min": 900, "max": 1500, "currency": "SAR"},
     }
     with time_machine.travel(timezone.now() - timedelta(days=days_ago)):
-        return create_job(employer=get_person(handle), content=build_content(sample))
+        return create_job(employer=get_person(handle), content=build_job_content(sample))
 
 
 def report_content(

@@ -2,22 +2,18 @@
 
 from uuid import UUID, uuid4
 
-from django.test import override_settings
-
+from dev.backends.gateway import use_transactional_gateway
 from dev.fake_gateway.cards import FakeCard, create_order
 from mithaq.contracts.models import Contract, Milestone
 from mithaq.core.idempotency import IdempotencyKey
 from mithaq.core.money import Currency
 from mithaq.escrow.checkout import Checkout, get_funding_checkout, get_hire_checkout
 from mithaq.escrow.services.payments import PaymentOrder, fund_contract, hire_freelancer
+from mithaq.escrow.tasks.payments import send_due_refunds
 from mithaq.proposals.models import Proposal
 
-use_seed_gateway = override_settings(
-    PAYMENT_GATEWAY_BACKEND="dev.backends.gateway.SeedPaymentGateway"
-)
 
-
-def create_key(user_id: UUID) -> IdempotencyKey:
+def create_idempotency_key(user_id: UUID) -> IdempotencyKey:
     return IdempotencyKey(user_id=user_id, value=str(uuid4()))
 
 
@@ -29,12 +25,12 @@ def create_approved_order(checkout: Checkout) -> PaymentOrder:
 def pay_for_hire(proposal: Proposal, *, card: FakeCard | None = None) -> Contract:
     """Without `card`, the payment is approved."""
     checkout = get_hire_checkout(proposal=proposal, proposal_version=proposal.version)
-    with use_seed_gateway:
+    with use_transactional_gateway:
         payment = hire_freelancer(
             proposal=proposal,
             proposal_version=proposal.version,
             order=create_order(checkout, card) if card else create_approved_order(checkout),
-            key=create_key(proposal.job.employer_id),
+            key=create_idempotency_key(proposal.job.employer_id),
         )
     return Contract.objects.get(id=payment.contract_id)
 
@@ -44,17 +40,22 @@ def fund_milestone(milestone: Milestone) -> None:
     milestone.refresh_from_db()
 
 
-def top_up(contract: Contract) -> None:
+def top_up_escrow(contract: Contract) -> None:
     pay_into_escrow(contract.id, None)
 
 
 def pay_into_escrow(contract_id: UUID, milestone: Milestone | None) -> None:
     contract = Contract.objects.get(id=contract_id)
     checkout = get_funding_checkout(contract=contract, milestone=milestone)
-    with use_seed_gateway:
+    with use_transactional_gateway:
         fund_contract(
             contract=contract,
             milestone=milestone,
             order=create_approved_order(checkout),
-            key=create_key(contract.employer_id),
+            key=create_idempotency_key(contract.employer_id),
         )
+
+
+@use_transactional_gateway
+def send_refunds() -> None:
+    send_due_refunds()

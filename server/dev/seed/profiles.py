@@ -1,9 +1,7 @@
 """The sample freelancers' profiles, from profiles.toml, with images drawn in code."""
 
-import tomllib
 from decimal import Decimal
 from io import BytesIO
-from pathlib import Path
 from typing import Any
 from uuid import UUID
 
@@ -11,13 +9,14 @@ from dev.seed.artwork import print_scenes, screen_scenes
 from dev.seed.artwork.canvas import Brand, Canvas, Palette
 from dev.seed.artwork.portraits import draw_portrait
 from dev.seed.people import get_person
+from dev.seed.samples import load_samples
 from mithaq.accounts.models import User
 from mithaq.files.services import store_file
 from mithaq.profiles.services.avatars import set_avatar
 from mithaq.profiles.services.portfolio import PortfolioContent, create_portfolio_item
 from mithaq.profiles.services.profile import update_profile
 
-SAMPLE_PROFILES = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_PROFILES = load_samples("profiles.toml")
 PALETTES = {
     "coffee": Palette("#33201A", "#A8552F", "#E9B872", "#F8EEDF"),
     "palm": Palette("#0F3B32", "#1F7A62", "#E3C27A", "#EFF5EA"),

@@ -1,9 +1,7 @@
 """The sample proposals of proposals.toml, and invitations."""
 
-import tomllib
 from datetime import timedelta
 from decimal import Decimal
-from pathlib import Path
 from typing import Any
 
 import time_machine
@@ -13,6 +11,7 @@ from dev.fake_gateway.cards import FakeCard
 from dev.seed.jobs import get_job
 from dev.seed.payments import pay_for_hire
 from dev.seed.people import get_person
+from dev.seed.samples import load_samples
 from mithaq.core.business_time import get_business_date
 from mithaq.proposals.models import Proposal
 from mithaq.proposals.services.decisions import decline_proposal, set_proposal_shortlisted
@@ -20,7 +19,7 @@ from mithaq.proposals.services.invitations import invite_freelancer
 from mithaq.proposals.services.submission import submit_proposal, withdraw_proposal
 from mithaq.proposals.terms import MilestoneTerms, ProposalTerms
 
-SAMPLE_PROPOSALS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_PROPOSALS = load_samples("proposals.toml")
 
 # Job key, freelancer handle, message.
 SAMPLE_INVITATIONS = (

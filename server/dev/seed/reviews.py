@@ -1,17 +1,16 @@
 """The sample reviews of reviews.toml."""
 
-import tomllib
 from datetime import timedelta
-from pathlib import Path
 
 import time_machine
 from django.conf import settings
 from django.utils import timezone
 
 from dev.seed.contracts import get_contract
+from dev.seed.samples import load_samples
 from mithaq.reviews.services import publish_due_review, submit_review
 
-SAMPLE_REVIEWS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+SAMPLE_REVIEWS = load_samples("reviews.toml")
 REVIEW_DELAYS = {"employer": timedelta(hours=5), "freelancer": timedelta(hours=26)}
 
 

@@ -6,8 +6,8 @@ from typing import NamedTuple
 import time_machine
 from django.utils import timezone
 
+from dev.seed.cases import claim_subject_case
 from dev.seed.people import get_person
-from dev.seed.verification import claim_subject_case
 from mithaq.tickets.models import TicketOutcome
 from mithaq.tickets.services import answer_ticket, open_ticket
 

@@ -1,15 +1,14 @@
 from datetime import timedelta
 from io import BytesIO
-from uuid import UUID
 
 import time_machine
 from django.utils import timezone
 from PIL import Image, ImageDraw
 
+from dev.seed.cases import claim_subject_case
 from dev.seed.people import get_person
 from mithaq.accounts.models import User
-from mithaq.audit.models import ApprovalOutcome, Case
-from mithaq.audit.services import claim_case
+from mithaq.audit.models import ApprovalOutcome
 from mithaq.verification.models import REQUIRED_SIDES, IdentityDocumentType, Verification
 from mithaq.verification.services import (
     decide_verification,
@@ -42,12 +41,6 @@ def submit_national_id(user: User) -> Verification:
     for side in REQUIRED_SIDES[document_type]:
         store_identity_image(user_id=user.id, side=side, source=draw_specimen_card())
     return submit_verification(user_id=user.id, document_type=document_type, legal_name=user.name)
-
-
-def claim_subject_case(*, agent: User, subject_id: UUID) -> UUID:
-    case = Case.objects.get(subject_id=subject_id)
-    claim_case(agent=agent, case_id=case.id)
-    return case.id
 
 
 def review_identity(user: User, outcome: ApprovalOutcome, reason: str = "") -> None:

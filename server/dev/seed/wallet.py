@@ -6,8 +6,8 @@ from decimal import Decimal
 import time_machine
 from django.utils import timezone
 
+from dev.seed.cases import claim_subject_case
 from dev.seed.people import get_person
-from dev.seed.verification import claim_subject_case
 from mithaq.audit.models import ApprovalOutcome
 from mithaq.wallet.models import EwalletProvider, PayoutMethod, PayoutMethodKind
 from mithaq.wallet.selectors import get_withdrawal_options
