@@ -23,7 +23,7 @@ from mithaq.audit.services import claim_case, unclaim_case
 from mithaq.core.validation import validate_input
 
 
-# Overrides the day of caching that a served file allows.
+# Overrides the Cache-Control header of `create_download_response`.
 @method_decorator(never_cache, name="dispatch")
 class AgentView(APIView):
     permission_classes = [IsAgent]

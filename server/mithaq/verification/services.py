@@ -88,7 +88,7 @@ def decide_verification(
 
 @transaction.atomic
 def revoke_verification(renamed_user: User) -> None:
-    """The badge vouches for the name that an agent saw, so a new name needs a new verification."""
+    """A verification covers only the name that an agent saw, so a new name needs another."""
     user = lock_user(renamed_user.id)
     if user.verify_status not in (VerifyStatus.PENDING, VerifyStatus.VERIFIED):
         return

@@ -34,7 +34,7 @@ def test_unblock_empties_the_list(client, stranger):
     assert list_blocked_ids(client) == []
 
 
-def test_blocked_user_is_not_told(client, create_client, user, stranger):
+def test_blocked_user_is_not_notified(client, create_client, user, stranger):
     client.put(f"/blocks/{stranger.id}")
 
     assert create_client(stranger).get(f"/blocks/{user.id}").json()["is_blocked"] is False

@@ -133,7 +133,7 @@ def test_agent_who_reports_claimed_item_loses_the_case(agent_client, agent, case
         ("suspended", notification_types.REPORT_UPHELD),
     ],
 )
-def test_reporter_hears_outcome_once(job, user, outcome, expected_type):
+def test_reporter_is_notified_of_outcome_once(job, user, outcome, expected_type):
     create_report("job", job, user, note="أولى")
 
     decide_item(create_report("job", job, user, note="ثانية").item, outcome)

@@ -150,7 +150,7 @@ def test_reported_photo_survives_its_removal():
     assert report.files.count() == 1
 
 
-def test_owner_is_not_told_of_report():
+def test_owner_is_not_notified_of_report():
     create_report("job", JobFactory())
 
     assert not Notification.objects.exists()

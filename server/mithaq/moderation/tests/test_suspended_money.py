@@ -1,4 +1,4 @@
-"""A suspension strands no money."""
+"""A suspended user can still be paid, be refunded and withdraw."""
 
 from datetime import timedelta
 

@@ -22,7 +22,7 @@ def count_open_cases():
     return Case.objects.filter(queue="ticket", closed_at=None).count()
 
 
-def test_new_ticket_joins_the_queue(user_client):
+def test_new_ticket_is_queued(user_client):
     ticket = post_ticket(user_client).json()
 
     assert (ticket["status"], ticket["messages"][0]["body"]) == ("open", "رُفضت بطاقتي.")
@@ -77,7 +77,7 @@ def test_daily_limit_is_named(user_client, ticket, settings):
     assert (error["code"], error["params"]) == ("daily_ticket_limit", {"limit": 1})
 
 
-def test_full_ticket_refuses_a_reply(user_client, ticket, settings):
+def test_ticket_at_message_limit_refuses_a_reply(user_client, ticket, settings):
     settings.MAX_MESSAGES_PER_TICKET = 1
 
     assert get_error(post_reply(user_client, ticket))["code"] == "ticket_message_limit"
