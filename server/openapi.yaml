@@ -10459,7 +10459,7 @@ components:
       - subject
     TicketMessage:
       type: object
-      description: Its files download from the context's `file_path`.
+      description: Its files download from the context's `files_path`.
       properties:
         id:
           type: string
