@@ -94,7 +94,7 @@ def create_job(*, employer: User, category: Category, budget_type: BudgetType) -
 def create_fixed_engagement(pair: Pair, job: Job) -> Engagement:
     amounts = [draw_amount() for _ in range(MILESTONE_COUNT)]
     proposal = job.proposals.create(
-        freelancer=pair.freelancer, amount=sum(amounts), commission_rate=COMMISSION_RATE
+        freelancer=pair.freelancer, amount=sum(amounts, ZERO), commission_rate=COMMISSION_RATE
     )
     ProposalMilestone.objects.bulk_create(
         ProposalMilestone(
