@@ -13,7 +13,7 @@ import {
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, unwrapReply } from '@/e2e/support/users';
 
-/** A word that no other job holds. */
+/** Returns a search term that no other job contains. */
 function createKeyword(): string {
   return randomUUID().replaceAll('-', '');
 }
@@ -102,17 +102,19 @@ test('"for you" asks for skills, then lists the jobs that need them', async ({ o
 
 test('a shared link opens the job on a first launch', async ({ openApp, t }) => {
   const job = await postJob(await registerUser('employer'), { title: 'شعار <b>لمقهى</b> مختص' });
-  const sender = await openApp(null, `/jobs/${job.id}`);
-  await getButton(sender, t('common.actions.more')).click();
-  await getText(sender, t('discovery.share')).click();
+  const senderPage = await openApp(null, `/jobs/${job.id}`);
+  await getButton(senderPage, t('common.actions.more')).click();
+  await getText(senderPage, t('discovery.share')).click();
 
-  await sender.goto(await readSharedLink(sender));
-  await expect(sender.getByRole('heading', { name: job.title })).toBeVisible();
-  const appLink = (await sender.getByRole('link').getAttribute('href')) ?? '';
-  const recipient = await openApp(null, appLink.replace('mithaq:/', ''), { isFreshInstall: true });
-  await getButton(recipient, t('discovery.continueToLink')).click();
+  await senderPage.goto(await readSharedLink(senderPage));
+  await expect(senderPage.getByRole('heading', { name: job.title })).toBeVisible();
+  const appLink = (await senderPage.getByRole('link').getAttribute('href')) ?? '';
+  const recipientPage = await openApp(null, appLink.replace('mithaq:/', ''), {
+    isFreshInstall: true,
+  });
+  await getButton(recipientPage, t('discovery.continueToLink')).click();
 
-  await expect(recipient.getByRole('heading', { name: job.title })).toBeVisible();
+  await expect(recipientPage.getByRole('heading', { name: job.title })).toBeVisible();
 });
 
 test('a shared profile link names the freelancer', async ({ openApp, t }) => {

@@ -1,6 +1,7 @@
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
-import { createCompletedContract, openInviteSheet } from '@/e2e/support/invitations';
+import { openInviteSheet } from '@/e2e/support/invitations';
 import { fillJobForm, postJob } from '@/e2e/support/jobs';
+import { createCompletedContract } from '@/e2e/support/reviews';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, unwrapReply } from '@/e2e/support/users';
 

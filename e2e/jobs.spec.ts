@@ -10,12 +10,12 @@ import { fillJobForm, JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser } from '@/e2e/support/users';
 
-/** The feed is shared with the other tests. */
+/** Other tests post `JOB_TITLE` to the same feed. */
 function createUniqueTitle(): string {
   return `${JOB_TITLE} ${randomUUID().slice(0, 8)}`;
 }
 
-function getCard(page: Page, title: string) {
+function getJobCard(page: Page, title: string) {
   return page.getByRole('button', { name: title });
 }
 
@@ -32,7 +32,7 @@ test('acceptance check 2: a posted job is in the feed, open with no proposals', 
   await expect(getText(employerPage, t('jobs.form.published'))).toBeVisible();
 
   const page = await openApp(await registerUser('freelancer'), '/jobs');
-  const card = getCard(page, title);
+  const card = getJobCard(page, title);
   for (const text of ['500 – 800', 'سعر ثابت', 'تصميم شعارات', 'Illustrator', 'لا عروض بعد']) {
     await expect(card).toContainText(text);
   }
@@ -76,7 +76,7 @@ test('a deleted draft leaves My jobs', async ({ openApp, t }) => {
   await postJob(employer, { status: 'draft' });
   const page = await openApp(employer, '/my-jobs');
   await page.getByRole('checkbox', { name: t('jobs.mine.tabs.draft') }).click();
-  await getCard(page, JOB_TITLE).click();
+  await getJobCard(page, JOB_TITLE).click();
 
   await getButton(page, t('jobs.actions.delete')).click();
   await getButton(getSheet(page, t('jobs.actions.deleteTitle')), t('jobs.actions.delete')).click();
@@ -89,8 +89,8 @@ test('a guest finds a job by another spelling of its words', async ({ openApp })
 
   await page.getByRole('searchbox').fill('ادارة حساب العطور');
 
-  await expect(getCard(page, 'إدارة حسابات التواصل لمتجر عطور')).toBeVisible();
-  await expect(getCard(page, JOB_TITLE)).toHaveCount(0);
+  await expect(getJobCard(page, 'إدارة حسابات التواصل لمتجر عطور')).toBeVisible();
+  await expect(getJobCard(page, JOB_TITLE)).toHaveCount(0);
 });
 
 test('filters narrow the feed by budget type and range', async ({ openApp, t }) => {
@@ -103,8 +103,8 @@ test('filters narrow the feed by budget type and range', async ({ openApp, t }) 
   await getInput(sheet, t('jobs.fields.budgetMin')).fill('٣٠٠');
   await getButton(sheet, t('jobs.filters.apply')).click();
 
-  await expect(getCard(page, 'لتطوير نظام مخازن')).toBeVisible();
-  await expect(getCard(page, t('common.currencySymbols.EGP'))).toHaveCount(1);
+  await expect(getJobCard(page, 'لتطوير نظام مخازن')).toBeVisible();
+  await expect(getJobCard(page, t('common.currencySymbols.EGP'))).toHaveCount(1);
 });
 
 test('scrolling reaches jobs beyond the first page', async ({ openApp }) => {
@@ -113,7 +113,7 @@ test('scrolling reaches jobs beyond the first page', async ({ openApp }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 600);
-    expect(await getCard(page, 'تصميم عرض تقديمي للمستثمرين').count()).toBe(1);
+    expect(await getJobCard(page, 'تصميم عرض تقديمي للمستثمرين').count()).toBe(1);
   }).toPass({ intervals: [150], timeout: 60_000 });
 });
 
@@ -125,5 +125,5 @@ test('the feed opens from the cache when the server is unreachable', async ({ op
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
 
-  await expect(getCard(page, job.title)).toBeVisible();
+  await expect(getJobCard(page, job.title)).toBeVisible();
 });

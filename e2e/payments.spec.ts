@@ -16,7 +16,7 @@ import {
 import { expect, test } from '@/e2e/support/test';
 import { unwrapReply, type TestUser } from '@/e2e/support/users';
 
-async function getSubjects(channel: 'push' | 'email', user: TestUser) {
+async function getSentSubjects(channel: 'push' | 'email', user: TestUser) {
   return (await getSentMessages(channel, user.email)).map(({ subject }) => subject);
 }
 
@@ -44,8 +44,8 @@ test('acceptance check 5: a Mada payment starts the contract and notifies the fr
   await expect(getText(page, t('contracts.statuses.active'))).toBeVisible();
   const contract = await getContract(employer, page.url().replace(/.*\//, ''));
   expect(contract.milestones.map(({ status }) => status)).toEqual(['funded', 'pending']);
-  await expect.poll(() => getSubjects('push', freelancer)).toContain('وقع عليك الاختيار');
-  await expect.poll(() => getSubjects('email', freelancer)).toContain('وقع عليك الاختيار');
+  await expect.poll(() => getSentSubjects('push', freelancer)).toContain('وقع عليك الاختيار');
+  await expect.poll(() => getSentSubjects('email', freelancer)).toContain('وقع عليك الاختيار');
 });
 
 test('acceptance check 6: a declined card leaves the milestone pending and records the failure', async ({
@@ -55,12 +55,13 @@ test('acceptance check 6: a declined card leaves the milestone pending and recor
   const { employer, path } = await createHireableProposal();
   const page = await openApp(employer, path);
   const sheet = await openHireSheet(page, t);
-  const reply = page.waitForResponse((response) => response.status() === 201);
+  const paymentResponse = page.waitForResponse((response) => response.status() === 201);
 
   await payForHire(sheet, t, TEST_CARDS.madaDeclined);
 
   await expect(getText(sheet, t('payments.failures.declined'))).toBeVisible();
-  const contract = await getContract(employer, (await (await reply).json()).contract_id);
+  const payment = await (await paymentResponse).json();
+  const contract = await getContract(employer, payment.contract_id);
   expect(contract.status).toBe('awaiting_payment');
   expect(contract.milestones.map(({ status }) => status)).toEqual(['pending', 'pending']);
   expect(await listPaymentStatuses(employer, contract.id)).toEqual(['failed']);

@@ -1,9 +1,10 @@
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
-import { createCompletedContract, openInviteSheet } from '@/e2e/support/invitations';
+import { openInviteSheet } from '@/e2e/support/invitations';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { createHireableProposal } from '@/e2e/support/payments';
 import { addMilestone, fillMilestone } from '@/e2e/support/proposal-form';
 import { COVER_LETTER, MILESTONE_TITLES } from '@/e2e/support/proposals';
+import { createCompletedContract } from '@/e2e/support/reviews';
 import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';

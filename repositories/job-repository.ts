@@ -29,7 +29,7 @@ export function getJobFeedQuery(filters: JobFilters) {
     queryKey: ['jobs', 'feed', filters],
     fetchPage: (cursor) =>
       unwrapReply(api.GET('/jobs', { params: { query: { ...filters, cursor } } })),
-    // Each pause in typing is a query, and these would push other screens out of the stored cache.
+    // Each debounced search is a query, and these would evict others from the persisted cache.
     meta: { isPersisted: !filters.search },
   });
 }

@@ -8,7 +8,6 @@ import type { Schemas } from '@/api/types';
 
 export type Review = Schemas['Review'];
 export type ContractReviews = Schemas['ContractReviews'];
-export type ReviewInput = Schemas['ReviewInputRequest'];
 /** A user, in the role in which others rated them. */
 export type ReviewTarget = { userId: string; role: Schemas['Role'] };
 
@@ -29,7 +28,7 @@ export function getContractReviewsQuery(contractId: string) {
   });
 }
 
-export function submitReview(contractId: string, body: ReviewInput) {
+export function submitReview(contractId: string, body: Schemas['ReviewInputRequest']) {
   const params = { path: { contract_id: contractId } };
   const reply = api.POST('/contracts/{contract_id}/reviews', { params, body });
   return writeResources(

@@ -14,10 +14,10 @@ import { getRecommendedJobsQuery } from '@/repositories/recommendation-repositor
 export type FeedProps = {
   filters: JobFilters;
   /** The empty state of a filtered list; null while no filter is set. */
-  noMatch: ReactElement | null;
+  noMatchState: ReactElement | null;
 };
 
-export function RecommendedFeed({ filters, noMatch }: FeedProps) {
+export function RecommendedFeed({ filters, noMatchState }: FeedProps) {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getRecommendedJobsQuery(filters));
   const profile = useQuery(getFreelancerQuery(useCurrentUser().id)).data;
@@ -37,7 +37,7 @@ export function RecommendedFeed({ filters, noMatch }: FeedProps) {
     <PagedList
       query={query}
       renderItem={(job) => <JobCard job={job} />}
-      empty={state === 'noJobs' && noMatch ? noMatch : skillsPrompt}
+      empty={state === 'noJobs' && noMatchState ? noMatchState : skillsPrompt}
     />
   );
 }

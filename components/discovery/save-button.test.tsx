@@ -80,9 +80,3 @@ it('keeps the bookmark outside the control that opens the job', async () => {
   expect(await findBookmark('save')).toBeOnTheScreen();
   expect(within(card).queryByLabelText(i18n.t('discovery.jobs.save'))).toBeNull();
 });
-
-it("shows the employer's hire rate on the card", () => {
-  renderScreen(<JobCard job={job} />, { user: null });
-
-  expect(screen.getByText(/معدل التوظيف.*75%/)).toBeOnTheScreen();
-});

@@ -15,7 +15,7 @@ import {
   type SavedKind,
 } from '@/repositories/saved-item-repository';
 
-/** The end padding that keeps a card's first line clear of its bookmark. */
+/** The end padding that keeps a card's first line from overlapping its bookmark. */
 export const BOOKMARK_INSET = SIZES.touchTarget - SPACING.lg;
 
 type SaveButtonProps = { kind: SavedKind; itemId: string; idleColor?: ColorName };
@@ -46,7 +46,7 @@ export function SaveButton({ kind, itemId, idleColor }: SaveButtonProps) {
   );
 }
 
-/** Lays the bookmark over a pressable card. Inside the card, a screen reader would not reach it. */
+/** Overlays the bookmark on a pressable card. Inside the card, a screen reader would not reach it. */
 export function BookmarkFrame({ children, ...button }: PropsWithChildren<SaveButtonProps>) {
   return (
     <View>

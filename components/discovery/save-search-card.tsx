@@ -12,7 +12,7 @@ import { useAppMode } from '@/hooks/use-session';
 import type { JobFilters } from '@/repositories/job-repository';
 import { getSavedSearchesQuery, saveSearch } from '@/repositories/saved-search-repository';
 
-/** Heads a filtered feed. Right after a save it asks for the push permission. */
+/** The header of a filtered feed. After a save it asks for the push permission. */
 export function SaveSearchCard({ filters }: { filters: JobFilters }) {
   const { t } = useTranslation();
   const isGuest = useAppMode() === 'guest';

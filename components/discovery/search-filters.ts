@@ -22,6 +22,6 @@ export function createFilterKey(filters: JobFilters): string {
     budget_min: Number(filters.budget_min),
     budget_max: Number(filters.budget_max),
   };
-  const setEntries = Object.entries(values).filter(([, value]) => value);
-  return JSON.stringify(setEntries.sort());
+  const activeEntries = Object.entries(values).filter(([, value]) => value);
+  return JSON.stringify(activeEntries.sort());
 }

@@ -32,11 +32,11 @@ export function formatBudgetInput(amount: string | null | undefined): string {
 /** The enclosing Form's `budget_min` and `budget_max`. */
 export function BudgetRangeFields({ currency }: { currency: Currency }) {
   const { t } = useTranslation();
-  const shared = { kind: 'amount', suffix: getCurrencySymbol(currency), grows: true } as const;
+  const fieldProps = { kind: 'amount', suffix: getCurrencySymbol(currency), grows: true } as const;
   return (
     <Row gap="md" align="flex-start">
-      <FormTextField name="budget_min" label={t('jobs.fields.budgetMin')} {...shared} />
-      <FormTextField name="budget_max" label={t('jobs.fields.budgetMax')} {...shared} />
+      <FormTextField name="budget_min" label={t('jobs.fields.budgetMin')} {...fieldProps} />
+      <FormTextField name="budget_max" label={t('jobs.fields.budgetMax')} {...fieldProps} />
     </Row>
   );
 }

@@ -47,7 +47,7 @@ export function parseBudgetFilter(
   };
 }
 
-/** The enclosing Form's BudgetFilterValues. `label` stands over the currencies. */
+/** The enclosing Form's BudgetFilterValues. `label` is that of the currency field. */
 export function BudgetFilterFields({ label }: { label: string }) {
   const defaultCurrency = useDefaultCurrency();
   const currency = useFormField<BudgetFilterValues['currency']>('currency').value;

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { JobForm } from '@/components/jobs/job-form';
-import { createValuesFromJob } from '@/components/jobs/job-form-values';
+import { createJobValues } from '@/components/jobs/job-form-values';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { NotFoundState } from '@/components/ui/state-message';
@@ -24,7 +24,7 @@ function EditJobForm({ loadedJob }: { loadedJob: Job }) {
   if (!job.allowed_actions.includes('edit')) return <NotFoundState />;
   return (
     <JobForm
-      initialValues={createValuesFromJob(job)}
+      initialValues={createJobValues(job)}
       isPublished={job.status === 'open'}
       saveJob={(input) => updateJob(job.id, input)}
       onSaved={navigateBack}

@@ -21,7 +21,7 @@ const MAX_SHOWN_SKILL_COUNT = 4;
 export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
   const { t } = useTranslation();
   const { employer } = job;
-  const age = formatTimeAgo(job.published_at ?? job.created_at);
+  const timeAgo = formatTimeAgo(job.published_at ?? job.created_at);
 
   return (
     <BookmarkFrame kind="jobs" itemId={job.id}>
@@ -35,7 +35,7 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
             {job.status !== 'open' && <JobStatusPill status={job.status} />}
             {employer.hire_rate_percent !== null && (
               <Text variant="caption" color="secondary">
-                {t('discovery.hireRate', {
+                {t('jobs.hireRate', {
                   rate: isolateLeftToRight(`${employer.hire_rate_percent}%`),
                 })}
               </Text>
@@ -57,7 +57,7 @@ export const JobCard = memo(function JobCard({ job }: { job: JobSummary }) {
               )}
             </Row>
             <Text variant="caption" color="secondary">
-              {`${age} · ${t('jobs.proposalCount', { count: job.proposal_count })}`}
+              {`${timeAgo} · ${t('jobs.proposalCount', { count: job.proposal_count })}`}
             </Text>
           </Row>
         </Column>

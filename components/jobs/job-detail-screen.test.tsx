@@ -35,7 +35,7 @@ it.each([
   [0, 'لا عروض بعد'],
   [2, 'عرضان'],
   [11, '11 عرضًا'],
-])('counts %i proposals in the right plural form', async (count, expected) => {
+])('pluralizes a count of %i proposals as "%s"', async (count, expected) => {
   renderAsGuest({ proposal_count: count });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
@@ -58,7 +58,7 @@ it('sends a guest to sign in for the attachments', async () => {
   expect(getCurrentHref()).toBe('/sign-in');
 });
 
-it('explains a stale link', async () => {
+it('shows not found for a deleted job', async () => {
   apiServer.use(
     http.get('/jobs/{job_id}', ({ response }) =>
       response.untyped(createErrorResponse(404, 'not_found')),

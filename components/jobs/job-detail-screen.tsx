@@ -30,10 +30,10 @@ export function JobDetailScreen({ jobId }: { jobId: string }) {
           <>
             <JobHeaderActions job={job} />
             <ScrollBody onRefresh={query.refetch}>
-              <JobHeading job={job} />
+              <JobOverview job={job} />
               <JobTerms job={job} />
               {job.is_owner && job.status === 'open' && <PushPermissionPrompt reason="jobPosted" />}
-              <JobBrief job={job} />
+              <JobRequirements job={job} />
               <JobAttachments attachments={job.attachments} />
               {!job.is_owner && <EmployerCard employer={job.employer} />}
             </ScrollBody>
@@ -45,10 +45,10 @@ export function JobDetailScreen({ jobId }: { jobId: string }) {
   );
 }
 
-function JobHeading({ job }: { job: Job }) {
+function JobOverview({ job }: { job: Job }) {
   const { t } = useTranslation();
   const category = useCategoryOptions().find(({ value }) => value === job.category_id);
-  const age = formatTimeAgo(job.published_at ?? job.created_at);
+  const timeAgo = formatTimeAgo(job.published_at ?? job.created_at);
   return (
     <Column gap="sm">
       <UserText role="heading" variant="title">
@@ -57,7 +57,7 @@ function JobHeading({ job }: { job: Job }) {
       <Row wraps>
         <JobStatusPill status={job.status} />
         <Text variant="caption" color="secondary">
-          {category ? `${category.label} · ${age}` : age}
+          {category ? `${category.label} · ${timeAgo}` : timeAgo}
         </Text>
       </Row>
       {job.is_removed && <RemovedJobNotice />}
@@ -96,7 +96,7 @@ function JobTerms({ job }: { job: Job }) {
   );
 }
 
-function JobBrief({ job }: { job: Job }) {
+function JobRequirements({ job }: { job: Job }) {
   const { t } = useTranslation();
   return (
     <>

@@ -22,21 +22,21 @@ export function JobFeedScreen() {
   const { t } = useTranslation();
   const categories = useCategoryOptions();
   const [filters, setFilters] = useState<JobFilters>({});
-  const [isForYouChosen, setIsForYouChosen] = useState(false);
+  const [isRecommendedSelected, setIsRecommendedSelected] = useState(false);
   const isFreelancer = useAppMode() === 'freelancer';
-  const isForYou = isFreelancer && isForYouChosen;
-  const Feed = isForYou ? RecommendedFeed : JobFeed;
+  const isRecommended = isFreelancer && isRecommendedSelected;
+  const Feed = isRecommended ? RecommendedFeed : JobFeed;
 
   function changeFilters(changes: JobFilters) {
     setFilters((currentFilters) => ({ ...currentFilters, ...changes }));
   }
 
-  function selectScope(scope: { categoryId?: string; isForYou?: boolean }) {
-    setIsForYouChosen(Boolean(scope.isForYou));
+  function selectScope(scope: { categoryId?: string; isRecommended?: boolean }) {
+    setIsRecommendedSelected(Boolean(scope.isRecommended));
     changeFilters({ category_id: scope.categoryId });
   }
 
-  const noMatch = Object.values(filters).some(Boolean) ? (
+  const noMatchState = Object.values(filters).some(Boolean) ? (
     <StateMessage
       icon="search-outline"
       tone="neutral"
@@ -73,15 +73,15 @@ export function JobFeedScreen() {
         <ChipBar>
           <Chip
             label={t('jobs.feed.allCategories')}
-            isSelected={!isForYou && !filters.category_id}
+            isSelected={!isRecommended && !filters.category_id}
             onPress={() => selectScope({})}
           />
           {isFreelancer && (
             <Chip
               icon="sparkles-outline"
               label={t('discovery.forYou.label')}
-              isSelected={isForYou}
-              onPress={() => selectScope({ isForYou: true })}
+              isSelected={isRecommended}
+              onPress={() => selectScope({ isRecommended: true })}
             />
           )}
           {categories.map(({ value, label }) => (
@@ -94,16 +94,16 @@ export function JobFeedScreen() {
           ))}
         </ChipBar>
       </Toolbar>
-      {/* Other filters make another list, which starts at its top. */}
-      <Feed key={JSON.stringify(filters)} filters={filters} noMatch={noMatch} />
+      {/* The key resets the scroll position when the filters change. */}
+      <Feed key={JSON.stringify(filters)} filters={filters} noMatchState={noMatchState} />
     </TabScreen>
   );
 }
 
-function JobFeed({ filters, noMatch }: FeedProps) {
+function JobFeed({ filters, noMatchState }: FeedProps) {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getJobFeedQuery(filters));
-  const empty = noMatch ?? (
+  const empty = noMatchState ?? (
     <StateMessage
       icon="briefcase-outline"
       title={t('jobs.feed.emptyTitle')}
@@ -115,7 +115,7 @@ function JobFeed({ filters, noMatch }: FeedProps) {
     <PagedList
       query={query}
       renderItem={(job) => <JobCard job={job} />}
-      header={noMatch ? <SaveSearchCard filters={filters} /> : undefined}
+      header={noMatchState ? <SaveSearchCard filters={filters} /> : undefined}
       empty={empty}
     />
   );

@@ -26,7 +26,7 @@ type FilterValues = BudgetFilterValues & {
   posted_within_days: string;
 };
 
-function createFilterValues(filters: JobFilters): FilterValues {
+function createJobFilterValues(filters: JobFilters): FilterValues {
   return {
     budget_type: filters.budget_type ?? '',
     ...createBudgetFilterValues(filters),
@@ -34,7 +34,7 @@ function createFilterValues(filters: JobFilters): FilterValues {
   };
 }
 
-function createFilters(values: FilterValues, defaultCurrency: Currency): JobFilters {
+function parseJobFilters(values: FilterValues, defaultCurrency: Currency): JobFilters {
   return {
     budget_type: values.budget_type || undefined,
     ...parseBudgetFilter(values, defaultCurrency),
@@ -49,12 +49,12 @@ export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
   const defaultCurrency = useDefaultCurrency();
 
   function applyValues(values: FilterValues) {
-    onApply(createFilters(values, defaultCurrency));
+    onApply(parseJobFilters(values, defaultCurrency));
   }
 
   return (
     <Form
-      initialValues={createFilterValues(filters)}
+      initialValues={createJobFilterValues(filters)}
       validationSchema={BUDGET_FILTER_SCHEMA}
       onSubmit={applyValues}
     >
@@ -74,7 +74,7 @@ export function JobFilterForm({ filters, onApply }: JobFilterFormProps) {
       />
       <FilterActions
         applyLabel={t('jobs.filters.apply')}
-        onReset={() => applyValues(createFilterValues({}))}
+        onReset={() => applyValues(createJobFilterValues({}))}
       />
     </Form>
   );

@@ -28,15 +28,15 @@ export type JobFormValues = {
 };
 
 function createJobSchema(isDraft: boolean) {
-  const presence = { isOptional: isDraft };
+  const ruleOptions = { isOptional: isDraft };
   const createLengthRule = ({ min, max }: typeof TITLE_LENGTH) =>
-    createTextRule({ ...presence, min: isDraft ? 0 : min, max });
+    createTextRule({ ...ruleOptions, min: isDraft ? 0 : min, max });
   return object({
     title: createLengthRule(TITLE_LENGTH),
     description: createLengthRule(DESCRIPTION_LENGTH),
-    category_id: createRequiredRule(presence),
+    category_id: createRequiredRule(ruleOptions),
     skills: createSkillsRule(MAX_SKILL_COUNT),
-    ...createBudgetRules(presence),
+    ...createBudgetRules(ruleOptions),
   });
 }
 
@@ -46,7 +46,7 @@ export const JOB_SCHEMA = object().when('.status', ([status]) =>
   status === 'draft' ? SCHEMAS.draft : SCHEMAS.open,
 );
 
-export function createBlankValues(currency: Currency): JobFormValues {
+export function createEmptyJobValues(currency: Currency): JobFormValues {
   return {
     title: '',
     category_id: '',
@@ -62,7 +62,7 @@ export function createBlankValues(currency: Currency): JobFormValues {
   };
 }
 
-export function createValuesFromJob(job: Job): JobFormValues {
+export function createJobValues(job: Job): JobFormValues {
   return {
     title: job.title,
     category_id: job.category_id ?? '',

@@ -98,7 +98,7 @@ function CategoryAndSkillFields() {
   return <CategoryAndSkillControls categoryId={values.category_id} skills={values.skills} />;
 }
 
-// A keystroke in another field does not rank the skill catalog again.
+// Memoized, so that a keystroke in another field does not sort the skill catalog again.
 const CategoryAndSkillControls = memo(function CategoryAndSkillControls({
   categoryId,
   skills,

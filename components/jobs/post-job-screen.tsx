@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { JobForm } from '@/components/jobs/job-form';
 import {
-  createBlankValues,
-  createValuesFromJob,
+  createEmptyJobValues,
+  createJobValues,
   type JobFormValues,
 } from '@/components/jobs/job-form-values';
 import { QueryView } from '@/components/ui/query-view';
@@ -26,7 +26,7 @@ export function PostJobScreen({ repostedJobId, onSaved }: PostJobScreenProps) {
       {repostedJobId ? (
         <RepostForm jobId={repostedJobId} onSaved={onSaved} />
       ) : (
-        <NewJobForm initialValues={createBlankValues(currency)} onSaved={onSaved} />
+        <NewJobForm initialValues={createEmptyJobValues(currency)} onSaved={onSaved} />
       )}
     </Screen>
   );
@@ -37,10 +37,7 @@ function RepostForm({ jobId, onSaved }: SaveProps & { jobId: string }) {
   return (
     <QueryView query={query}>
       {(job) => (
-        <NewJobForm
-          initialValues={{ ...createValuesFromJob(job), deadline: '' }}
-          onSaved={onSaved}
-        />
+        <NewJobForm initialValues={{ ...createJobValues(job), deadline: '' }} onSaved={onSaved} />
       )}
     </QueryView>
   );

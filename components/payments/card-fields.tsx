@@ -17,7 +17,7 @@ export const EMPTY_CARD: Schemas['CardRequest'] = {
 };
 
 // The server checks the checksum, brand and expiry, and its errors show under these fields.
-export const CARD_RULES = object({
+export const CARD_SCHEMA = object({
   number: createRequiredRule(),
   expiry: createRequiredRule(),
   security_code: createRequiredRule(),

@@ -5,7 +5,7 @@ import { object } from 'yup';
 
 import { getAdapters } from '@/adapters/registry';
 import type { Schemas } from '@/api/types';
-import { CARD_RULES, CardFields, EMPTY_CARD } from '@/components/payments/card-fields';
+import { CARD_SCHEMA, CardFields, EMPTY_CARD } from '@/components/payments/card-fields';
 import { CheckoutSummary, CheckoutTotal, EscrowRule } from '@/components/payments/checkout-summary';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
@@ -27,8 +27,8 @@ const METHOD_ICONS: Record<CheckoutMethod, IconName> = {
   card: 'card-outline',
 };
 
-const CHECKOUT_RULES = object({
-  card: object().when('step', { is: 'card', then: () => CARD_RULES }),
+const CHECKOUT_SCHEMA = object({
+  card: object().when('step', { is: 'card', then: () => CARD_SCHEMA }),
 });
 
 function getUsableMethods(checkout: Checkout): CheckoutMethod[] {
@@ -47,7 +47,7 @@ export function CheckoutForm({ checkout, onSubmit, children }: CheckoutFormProps
   return (
     <Form<CheckoutValues>
       initialValues={{ step: 'method', method: firstMethod, card: EMPTY_CARD }}
-      validationSchema={CHECKOUT_RULES}
+      validationSchema={CHECKOUT_SCHEMA}
       onSubmit={({ method, card }) =>
         onSubmit({
           method,

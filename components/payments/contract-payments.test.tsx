@@ -34,7 +34,9 @@ it.each(['pending', 'sent_to_card', 'sent_to_wallet'] as const)(
 
     renderPayments([createPayment({ refunds: [refund] })]);
 
-    expect(await screen.findByText(t(`payments.history.refundStatuses.${status}`))).toBeTruthy();
+    expect(
+      await screen.findByText(t(`payments.history.refundStatuses.${status}`)),
+    ).toBeOnTheScreen();
   },
 );
 

@@ -30,10 +30,10 @@ const STATUS_TONES: Record<Payment['status'] | Refund['status'], Tone> = {
 };
 
 function hasReceipt({ status }: Payment | Refund): boolean {
-  return !['initiated', 'failed', 'pending'].includes(status);
+  return status !== 'initiated' && status !== 'failed' && status !== 'pending';
 }
 
-function getReceiptOpener(source: Payment | Refund) {
+function createReceiptHandler(source: Payment | Refund) {
   return hasReceipt(source) ? () => router.push(`/documents/${source.id}`) : undefined;
 }
 
@@ -86,7 +86,7 @@ function PaymentRow({ payment }: { payment: Payment }) {
       tone={isFailed ? 'neutral' : 'primary'}
       title={payment.milestone_title || t('payments.history.weekPayment')}
       subtitle={`${formatDate(payment.created_at)} · ${describePaymentSource(payment)}`}
-      onPress={getReceiptOpener(payment)}
+      onPress={createReceiptHandler(payment)}
       trailing={
         <Column align="flex-end" gap="xs">
           <Money amount={total} currency={currency} color={isFailed ? 'secondary' : 'text'} />
@@ -108,7 +108,7 @@ function RefundRow({ refund, currency }: { refund: Refund; currency: Payment['cu
       tone="success"
       title={t('payments.history.refund')}
       subtitle={formatDate(refund.created_at)}
-      onPress={getReceiptOpener(refund)}
+      onPress={createReceiptHandler(refund)}
       trailing={
         <Column align="flex-end" gap="xs">
           <Money showsPlusSign color="success" amount={refund.total} currency={currency} />

@@ -41,25 +41,30 @@ function serveStatus(payment: Payment) {
   apiServer.use(http.post('/payments/{id}/check', () => HttpResponse.json(payment)));
 }
 
-async function pressButton(name: string) {
+async function pressIdleButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name, busy: false }));
 }
 
 async function payByCard() {
-  await pressButton(t('payments.actions.enterCard'));
+  await pressIdleButton(t('payments.actions.enterCard'));
   fireEvent.changeText(screen.getByLabelText(t('payments.card.number')), '٤٢٠١٣٢٠١١١١١١٠١٠');
   fireEvent.changeText(screen.getByLabelText(t('payments.card.expiry')), '1239');
   fireEvent.changeText(screen.getByLabelText(t('payments.card.securityCode')), '١٢٣');
   fireEvent.changeText(screen.getByLabelText(t('payments.card.holderName')), 'Noura');
-  await pressButton(t('payments.actions.hire'));
+  await pressIdleButton(t('payments.actions.hire'));
 }
 
 describe('checkout', () => {
-  it('shows the total and the auto-release rule', async () => {
+  it('shows the total', async () => {
     renderHire();
 
     expect(await screen.findByText(/307\.50/)).toBeOnTheScreen();
-    expect(screen.getByText(t('payments.fixedRule', { count: 14 }))).toBeOnTheScreen();
+  });
+
+  it('shows the auto-release rule', async () => {
+    renderHire();
+
+    expect(await screen.findByText(t('payments.fixedRule', { count: 14 }))).toBeOnTheScreen();
   });
 
   it('describes an hourly hire by its week', async () => {
@@ -121,21 +126,21 @@ describe('card payment', () => {
     renderHire();
     await payByCard();
 
-    await pressButton(t('payments.actions.viewContract'));
+    await pressIdleButton(t('payments.actions.viewContract'));
 
     expect(getCurrentHref()).toBe('/contracts/contract-1');
   });
 
   it('requires every card field', async () => {
     renderHire();
-    await pressButton(t('payments.actions.enterCard'));
+    await pressIdleButton(t('payments.actions.enterCard'));
 
-    await pressButton(t('payments.actions.hire'));
+    await pressIdleButton(t('payments.actions.hire'));
 
     expect(await screen.findAllByText(t('common.validation.required'))).toHaveLength(4);
   });
 
-  it('shows the server’s error for a card field', async () => {
+  it("shows the server's error for a card field", async () => {
     serveHire(createErrorResponse(400, 'card_expired', { attr: 'card.expiry' }));
     renderHire();
 
@@ -160,26 +165,29 @@ describe('card payment', () => {
     await payByCard();
     await screen.findByText(t('payments.failures.declined'));
 
-    await pressButton(t('payments.actions.hire'));
+    await pressIdleButton(t('payments.actions.hire'));
 
     await screen.findByText(t('common.errors.network_unreachable'));
     expect(screen.queryByText(t('payments.failures.declined'))).toBeNull();
   });
 
   it.each([
-    ['a lost reply', HttpResponse.error(), 'common.errors.network_unreachable', 1],
-    ['a decline', DECLINED, 'payments.failures.declined', 2],
-  ] as const)('retries %s with the right Idempotency-Key', async (_, reply, message, keyCount) => {
-    const requests = serveHire(reply, createPayment({ id: 'payment-2' }));
-    renderHire();
-    await payByCard();
-    await screen.findByText(t(message));
+    ['reuses', 'a lost reply', HttpResponse.error(), 'common.errors.network_unreachable', 1],
+    ['replaces', 'a decline', DECLINED, 'payments.failures.declined', 2],
+  ] as const)(
+    '%s the Idempotency-Key after %s',
+    async (_verb, _cause, reply, message, keyCount) => {
+      const requests = serveHire(reply, createPayment({ id: 'payment-2' }));
+      renderHire();
+      await payByCard();
+      await screen.findByText(t(message));
 
-    await pressButton(t('payments.actions.hire'));
+      await pressIdleButton(t('payments.actions.hire'));
 
-    await screen.findByText(t('payments.success.hire'));
-    expect(new Set(requests.map(({ key }) => key)).size).toBe(keyCount);
-  });
+      await screen.findByText(t('payments.success.hire'));
+      expect(new Set(requests.map(({ key }) => key)).size).toBe(keyCount);
+    },
+  );
 });
 
 describe('pending payment', () => {
@@ -200,7 +208,7 @@ describe('pending payment', () => {
     renderHire();
     fireEvent.press(await screen.findByRole('radio', { name: /Apple Pay/ }));
 
-    await pressButton(t('payments.actions.hire'));
+    await pressIdleButton(t('payments.actions.hire'));
 
     const { openPage, closePage } = getAdapters().paymentBrowser;
     await waitFor(() => expect(closePage).toHaveBeenCalled());
@@ -222,7 +230,7 @@ describe('pending payment', () => {
     apiServer.use(http.post('/payments/{id}/cancel', () => HttpResponse.json(cancelled)));
     renderHire({ payment_in_flight: ACTION_REQUIRED });
 
-    await pressButton(t('payments.actions.cancelPayment'));
+    await pressIdleButton(t('payments.actions.cancelPayment'));
 
     expect(await screen.findByText(t('payments.failures.cancelled'))).toBeOnTheScreen();
     expect(screen.getAllByRole('radio')).toHaveLength(3);

@@ -19,7 +19,7 @@ type PaymentSheetProps = { target: PaymentTarget | null; onClose: () => void };
  */
 export function PaymentSheet({ target, onClose }: PaymentSheetProps) {
   const isOpen = target !== null;
-  // Each opening starts a new checkout, and its target outlasts the closing animation.
+  // A new `index` remounts the checkout on each opening. `target` is kept for the closing animation.
   const [opening, setOpening] = useState({ index: 0, isOpen, target });
   if (isOpen !== opening.isOpen) {
     setOpening(isOpen ? { index: opening.index + 1, isOpen, target } : { ...opening, isOpen });

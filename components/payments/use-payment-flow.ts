@@ -37,7 +37,7 @@ export function usePaymentFlow(target: PaymentTarget, isActive: boolean) {
 
   const submission = useMutation({
     mutationFn: (order: PaymentOrder) => sendWithKey((key) => createPayment(target, order, key)),
-    // The variables hold the card, so they leave the cache with the sheet.
+    // The variables contain the card details, so the mutation is evicted when the sheet unmounts.
     gcTime: 0,
     onMutate: () => setTrackedPayment(null),
     onSuccess: (createdPayment) => {
@@ -51,7 +51,7 @@ export function usePaymentFlow(target: PaymentTarget, isActive: boolean) {
     },
   });
 
-  // A refused quote means that the screen beneath is out of date.
+  // A refused checkout means that the underlying screen's data is stale.
   const isCheckoutRefused = checkoutQuery.isLoadingError && !isRetryableError(checkoutQuery.error);
   useEffect(() => {
     if (isCheckoutRefused) void invalidatePaymentResources();

@@ -83,7 +83,7 @@ function ColumnHeading({ proposal }: { proposal: Proposal }) {
 }
 
 const styles = StyleSheet.create({
-  // The gutter plus the card's padding, so that each heading stands over its column.
+  // The gutter plus the card's padding, so that each heading aligns with its column.
   header: { paddingHorizontal: SPACING.xxl, paddingVertical: SPACING.sm },
   heading: { flex: 1, alignItems: 'center', gap: SPACING.xs },
 });

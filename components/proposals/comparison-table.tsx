@@ -22,7 +22,7 @@ type ComparisonRowProps = {
   ranking?: { label: string; getScore: (proposal: Proposal) => number };
 };
 
-// The label stands above its cells, which leaves a phone's whole width to three columns.
+// The label is above its cells, so that three columns can use the full width.
 function ComparisonRow({ label, proposals, renderCell, ranking }: ComparisonRowProps) {
   const isBest = ranking ? markBestScores(proposals.map(ranking.getScore)) : [];
   return (

@@ -42,7 +42,7 @@ export function InviteSheet({ isOpen, ...props }: InviteProps & SheetControlProp
   );
 }
 
-function isAvailable(job: InvitableJob): boolean {
+function canInviteToJob(job: InvitableJob): boolean {
   return !job.is_invited && !job.has_proposed;
 }
 
@@ -76,7 +76,7 @@ function InviteContent({ freelancer, onClose }: InviteProps) {
   }
   return (
     <Form
-      initialValues={{ job_id: jobs.find(isAvailable)?.id ?? '', message: '' }}
+      initialValues={{ job_id: jobs.find(canInviteToJob)?.id ?? '', message: '' }}
       validationSchema={INVITATION_SCHEMA}
       onSubmit={sendInvitation}
     >
@@ -97,7 +97,7 @@ function InviteContent({ freelancer, onClose }: InviteProps) {
         isOptional
         characterLimit={MAX_MESSAGE_LENGTH}
       />
-      <SubmitButton label={t('proposals.invite.send')} isDisabled={!jobs.some(isAvailable)} />
+      <SubmitButton label={t('proposals.invite.send')} isDisabled={!jobs.some(canInviteToJob)} />
       <Button label={t('proposals.invite.postJob')} variant="plain" isCompact onPress={postJob} />
     </Form>
   );
@@ -122,7 +122,7 @@ function JobChoices({ label, jobs }: { label: string; jobs: InvitableJob[] }) {
             title={job.title}
             description={describeJob(job)}
             isSelected={job.id === value}
-            isDisabled={!isAvailable(job)}
+            isDisabled={!canInviteToJob(job)}
             onPress={() => onChange(job.id)}
           />
         ))}

@@ -21,7 +21,7 @@ export function JobProposalsHeader({ summary, filter, onChange }: JobProposalsHe
   const { job, average_price: averagePrice } = summary;
   const averageKey = job.budget_type === 'hourly' ? 'averageRate' : 'averagePrice';
   const caption = joinDetails(
-    t('proposals.received.count', { count: summary.active_count }),
+    t('jobs.proposalCount', { count: summary.active_count }),
     averagePrice &&
       t(`proposals.received.${averageKey}`, { price: formatMoney(averagePrice, job.currency) }),
   );

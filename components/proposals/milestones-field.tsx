@@ -6,7 +6,7 @@ import { MilestoneRow } from '@/components/proposals/milestone-row';
 import { MilestoneSheet } from '@/components/proposals/milestone-sheet';
 import {
   MAX_MILESTONE_COUNT,
-  putMilestone,
+  upsertMilestone,
   type MilestoneValues,
 } from '@/components/proposals/proposal-values';
 import { RowGroup } from '@/components/ui/card';
@@ -70,7 +70,7 @@ export function MilestonesField({ currency }: { currency: Currency }) {
         onClose={sheet.close}
         milestone={selection.milestone}
         currency={currency}
-        onSave={(values) => changeMilestones(putMilestone(milestones, selection.index, values))}
+        onSave={(values) => changeMilestones(upsertMilestone(milestones, selection.index, values))}
         onRemove={() =>
           changeMilestones(milestones.filter((_, index) => index !== selection.index))
         }

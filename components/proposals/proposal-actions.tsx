@@ -59,7 +59,7 @@ function ShortlistToggle({ proposal, isCompact }: Omit<ProposalActionsProps, 'on
 
   if (!proposal.allowed_actions.includes(action)) return null;
   return (
-    <Column justify="center" style={!isCompact && styles.besideFullButton}>
+    <Column justify="center" style={!isCompact && styles.buttonHeight}>
       <IconAction
         icon={proposal.is_shortlisted ? 'bookmark' : 'bookmark-outline'}
         label={t(`proposals.actions.${action}`)}
@@ -70,4 +70,4 @@ function ShortlistToggle({ proposal, isCompact }: Omit<ProposalActionsProps, 'on
   );
 }
 
-const styles = StyleSheet.create({ besideFullButton: { minHeight: SIZES.button } });
+const styles = StyleSheet.create({ buttonHeight: { minHeight: SIZES.button } });

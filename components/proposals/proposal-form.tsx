@@ -5,8 +5,8 @@ import { EarningsPreview } from '@/components/proposals/earnings-preview';
 import { JobHeading } from '@/components/proposals/job-heading';
 import { MilestonesField } from '@/components/proposals/milestones-field';
 import {
-  buildTerms,
-  getProposalValues,
+  createProposalTerms,
+  createProposalValues,
   MAX_COVER_LETTER_LENGTH,
   PROPOSAL_SCHEMAS,
 } from '@/components/proposals/proposal-values';
@@ -29,9 +29,9 @@ export function ProposalForm({ job, proposal, onSubmit }: ProposalFormProps) {
   const { t } = useTranslation();
   return (
     <Form
-      initialValues={getProposalValues(proposal)}
+      initialValues={createProposalValues(proposal)}
       validationSchema={PROPOSAL_SCHEMAS[job.budget_type]}
-      onSubmit={(values) => onSubmit(buildTerms(values))}
+      onSubmit={(values) => onSubmit(createProposalTerms(values))}
     >
       <ScrollBody>
         <JobHeading title={job.title} caption={describeBudget(job)} />

@@ -1,14 +1,14 @@
-import { parseHourlyTerms, putMilestone } from '@/components/proposals/proposal-values';
+import { parseHourlyTerms, upsertMilestone } from '@/components/proposals/proposal-values';
 
 const LOGO = { title: 'الشعار', amount: '300.00', due_date: '2027-01-20' };
 const CUPS = { title: 'الأكواب', amount: '300.00', due_date: '2027-01-30' };
 
 it('orders milestones by due date', () => {
-  expect(putMilestone([CUPS], 1, LOGO)).toEqual([LOGO, CUPS]);
+  expect(upsertMilestone([CUPS], 1, LOGO)).toEqual([LOGO, CUPS]);
 });
 
 it('replaces the edited milestone and normalizes its amount', () => {
-  const milestones = putMilestone([LOGO, CUPS], 0, { ...LOGO, amount: '١٬٢٣٤٫٥٠' });
+  const milestones = upsertMilestone([LOGO, CUPS], 0, { ...LOGO, amount: '١٬٢٣٤٫٥٠' });
 
   expect(milestones).toEqual([{ ...LOGO, amount: '1234.50' }, CUPS]);
 });

@@ -48,7 +48,7 @@ export const PROPOSAL_SCHEMAS = {
   }),
 };
 
-export function getProposalValues(proposal: Proposal | undefined): ProposalValues {
+export function createProposalValues(proposal: Proposal | undefined): ProposalValues {
   return {
     milestones: proposal?.milestones ?? [],
     hourly_rate: proposal?.hourly_rate ? formatAmount(proposal.hourly_rate) : '',
@@ -65,12 +65,12 @@ export function parseHourlyTerms(hourlyRate: string, weeklyLimit: string) {
   };
 }
 
-export function buildTerms(values: ProposalValues): ProposalTerms {
+export function createProposalTerms(values: ProposalValues): ProposalTerms {
   return { ...values, ...parseHourlyTerms(values.hourly_rate, values.weekly_limit_hours) };
 }
 
 /** Replaces the milestone at `index`, or appends past the end, and keeps due-date order. */
-export function putMilestone(
+export function upsertMilestone(
   milestones: readonly MilestoneValues[],
   index: number,
   values: MilestoneValues,

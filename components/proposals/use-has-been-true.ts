@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Stays true once `condition` was. An open form then survives a refetch that would replace it. */
+/** Latches `condition` at true, so that a refetch does not unmount an open form. */
 export function useHasBeenTrue(condition: boolean): boolean {
   const [hasBeenTrue, setHasBeenTrue] = useState(condition);
   if (condition && !hasBeenTrue) setHasBeenTrue(true);

@@ -40,6 +40,17 @@ function serveReviews(overrides: Partial<ContractReviews> = {}): ContractReviews
   return reviews;
 }
 
+function serveSubmission() {
+  const recordBody = jest.fn();
+  apiServer.use(
+    http.post(REVIEWS_PATH, async ({ request, response }) => {
+      recordBody(await request.json());
+      return response(201).json(serveReviews({ written: HIDDEN_REVIEW, allowed_actions: [] }));
+    }),
+  );
+  return recordBody;
+}
+
 describe('the rating form', () => {
   beforeEach(() => {
     serveReviews();
@@ -67,19 +78,21 @@ describe('the rating form', () => {
     expect(await screen.findByRole('alert', { name: i18n.t('reviews.chooseStars') })).toBeVisible();
   });
 
-  it('explains the blind window after sending', async () => {
-    const recordBody = jest.fn();
-    apiServer.use(
-      http.post(REVIEWS_PATH, async ({ request, response }) => {
-        recordBody(await request.json());
-        return response(201).json(serveReviews({ written: HIDDEN_REVIEW, allowed_actions: [] }));
-      }),
-    );
+  it('sends the stars and the comment', async () => {
+    const recordBody = serveSubmission();
+
+    await sendReview();
+
+    await screen.findByText(i18n.t('reviews.sent'));
+    expect(recordBody).toHaveBeenCalledWith({ stars: 4, comment: 'عمل متقن' });
+  });
+
+  it('says when a sent review will be published', async () => {
+    serveSubmission();
 
     await sendReview();
 
     expect(await screen.findByText(/يُنشر حين يصل تقييم.*24 يناير/)).toBeVisible();
-    expect(recordBody).toHaveBeenCalledWith({ stars: 4, comment: 'عمل متقن' });
   });
 
   it('keeps the comment when the server fails', async () => {

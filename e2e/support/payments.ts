@@ -55,21 +55,6 @@ export async function hireFreelancer(
   return getContract(employer, payment.contract_id);
 }
 
-/** Without `milestoneId`, tops up an hourly contract. */
-export async function fundMilestone(employer: TestUser, contractId: string, milestoneId?: string) {
-  const path = { id: contractId };
-  const query = { milestone_id: milestoneId };
-  const checkout = await unwrapReply(
-    employer.api.GET('/contracts/{id}/checkout', { params: { path, query } }),
-  );
-  return unwrapReply(
-    employer.api.POST('/contracts/{id}/payments', {
-      params: { path, header: createIdempotencyHeader() },
-      body: { ...query, ...createOrder(checkout, TEST_CARDS.visaApproved) },
-    }),
-  );
-}
-
 /** One milestone per amount, the first of them funded. */
 export async function createFundedContract(
   employer: TestUser,

@@ -1,7 +1,6 @@
 export const discovery = {
   title: 'المحفوظات',
   share: 'مشاركة الرابط',
-  hireRate: 'معدل التوظيف {{rate}}',
   continueToLink: 'متابعة',
   jobs: {
     segment: 'المشاريع',

@@ -9,6 +9,7 @@ export const jobs = {
   proposalCount_few: '{{count}} عروض',
   proposalCount_many: '{{count}} عرضًا',
   proposalCount_other: '{{count}} عرض',
+  hireRate: 'معدل التوظيف {{rate}}',
   feed: {
     search: 'ابحث عن مشروع أو مهارة',
     allCategories: 'الكل',

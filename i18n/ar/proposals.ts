@@ -78,12 +78,6 @@ export const proposals = {
   },
   received: {
     title: 'العروض',
-    count_zero: 'لا عروض',
-    count_one: 'عرض واحد',
-    count_two: 'عرضان',
-    count_few: '{{count}} عروض',
-    count_many: '{{count}} عرضًا',
-    count_other: '{{count}} عرض',
     averagePrice: 'متوسط السعر {{price}}',
     averageRate: 'متوسط سعر الساعة {{price}}',
     sort: {

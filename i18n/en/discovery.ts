@@ -4,7 +4,6 @@ import type { EnglishStrings } from '@/i18n/types';
 export const discovery: EnglishStrings<typeof arabic> = {
   title: 'Saved',
   share: 'Share link',
-  hireRate: '{{rate}} hire rate',
   continueToLink: 'Continue',
   jobs: {
     segment: 'Jobs',

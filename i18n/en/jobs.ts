@@ -10,6 +10,7 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
   proposalCount_zero: 'No proposals yet',
   proposalCount_one: '1 proposal',
   proposalCount_other: '{{count}} proposals',
+  hireRate: '{{rate}} hire rate',
   feed: {
     search: 'Search jobs or skills',
     allCategories: 'All',

@@ -75,8 +75,6 @@ export const proposals: EnglishStrings<typeof arabic> = {
   },
   received: {
     title: 'Proposals',
-    count_one: '1 proposal',
-    count_other: '{{count}} proposals',
     averagePrice: 'average {{price}}',
     averageRate: 'average {{price}} an hour',
     sort: {

@@ -3,8 +3,8 @@ import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { i18n } from '@/i18n';
 import { inviteFreelancer } from '@/repositories/invitation-repository';
 
-/** The job is already saved, so a refused invitation is reported without failing its form. */
-export async function inviteToSavedJob(
+/** The job already exists, so a refused invitation is reported without failing its form. */
+export async function inviteToNewJob(
   job: Pick<Schemas['Job'], 'id' | 'status'>,
   freelancerId: string,
 ): Promise<void> {
