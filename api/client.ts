@@ -36,22 +36,32 @@ export async function renewAccessToken(rejectedToken: string): Promise<string | 
   return sessionStore.getState()?.access ?? null;
 }
 
-function sendWithToken(request: Request, token: string): Promise<Response> {
-  const authorizedRequest = request.clone();
-  authorizedRequest.headers.set('Authorization', `Bearer ${token}`);
-  return sendRequest(authorizedRequest);
+export type RequestHeaders = Record<string, string>;
+
+export function createAuthorizationHeaders(token: string | undefined): RequestHeaders {
+  return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-async function sendWithSession(request: Request): Promise<Response> {
+/** Calls `send` with the session's headers, and once more with a renewed token after a 401. */
+export async function sendWithSession<Reply extends { status: number }>(
+  send: (headers: RequestHeaders) => Promise<Reply>,
+): Promise<Reply> {
   const session = sessionStore.getState();
-  if (!session) return sendRequest(request);
-
-  const response = await sendWithToken(request, session.access);
-  if (response.status !== 401) return response;
+  const reply = await send(createAuthorizationHeaders(session?.access));
+  if (reply.status !== 401 || !session) return reply;
 
   const renewedToken = await renewAccessToken(session.access);
   const isSameUser = sessionStore.getState()?.user.id === session.user.id;
-  return renewedToken && isSameUser ? sendWithToken(request, renewedToken) : response;
+  return renewedToken && isSameUser ? send(createAuthorizationHeaders(renewedToken)) : reply;
 }
 
-export const api = createClient<paths>({ Request: ApiRequest, fetch: sendWithSession });
+function sendAuthorizedRequest(request: Request): Promise<Response> {
+  return sendWithSession((headers) => {
+    // A request's body can be read once, and a 401 sends it twice.
+    const clonedRequest = request.clone();
+    Object.entries(headers).forEach(([name, value]) => clonedRequest.headers.set(name, value));
+    return sendRequest(clonedRequest);
+  });
+}
+
+export const api = createClient<paths>({ Request: ApiRequest, fetch: sendAuthorizedRequest });

@@ -49,7 +49,7 @@ function formatParameter(name: string, value: unknown, currency: unknown): unkno
   return name.endsWith('date') ? formatDate(String(value)) : value;
 }
 
-function describeWait(seconds: number): string {
+function describeRetryDelay(seconds: number): string {
   const minutes = Math.ceil(seconds / 60);
   return minutes <= 60
     ? i18n.t('common.retryAfter.minutes', { count: minutes })
@@ -57,7 +57,7 @@ function describeWait(seconds: number): string {
 }
 
 export function describeErrorDetail({ code, params }: ErrorDetail): string {
-  if (code === 'throttled' && params.seconds) return describeWait(Number(params.seconds));
+  if (code === 'throttled' && params.seconds) return describeRetryDelay(Number(params.seconds));
   const values = Object.entries(params).map(([name, value]) => [
     name,
     formatParameter(name, value, params.currency),

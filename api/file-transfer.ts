@@ -1,8 +1,7 @@
 // fetch reports no upload progress and holds a download in memory, so files bypass the typed client.
 import { getAdapters } from '@/adapters/registry';
-import { renewAccessToken } from '@/api/client';
+import { sendWithSession, type RequestHeaders } from '@/api/client';
 import { ApiError, createErrorDetail, createTransportError } from '@/api/errors';
-import { sessionStore } from '@/api/session';
 import { getApiUrl } from '@/api/transport';
 
 // A large file on a weak network takes minutes, so only a stalled upload times out.
@@ -17,25 +16,7 @@ export type UploadOptions = {
   signal?: AbortSignal;
 };
 
-type Headers = Record<string, string>;
-
-export function createAuthorizationHeaders(token: string | undefined): Headers {
-  return token ? { Authorization: `Bearer ${token}` } : {};
-}
-
-async function sendWithSession<Reply extends { status: number }>(
-  send: (headers: Headers) => Promise<Reply>,
-): Promise<Reply> {
-  const session = sessionStore.getState();
-  const reply = await send(createAuthorizationHeaders(session?.access));
-  if (reply.status !== 401 || !session) return reply;
-
-  const renewedToken = await renewAccessToken(session.access);
-  const isSameUser = sessionStore.getState()?.user.id === session.user.id;
-  return renewedToken && isSameUser ? send(createAuthorizationHeaders(renewedToken)) : reply;
-}
-
-function sendForm(path: string, form: FormData, headers: Headers, options: UploadOptions) {
+function sendForm(path: string, form: FormData, headers: RequestHeaders, options: UploadOptions) {
   const request = new XMLHttpRequest();
   const abortRequest = () => request.abort();
   let stallTimeout: ReturnType<typeof setTimeout> | undefined;

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, type QueryKey, type QueryMeta } from '@tanstack/react-query';
 
-export type Page<Item> = { next: string | null; results: Item[] };
+type Page<Item> = { next: string | null; results: Item[] };
 
 type PagedQueryOptions<Item> = {
   queryKey: QueryKey;

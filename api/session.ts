@@ -5,8 +5,8 @@ import type { Schemas } from '@/api/types';
 import { createStore } from '@/utils/store';
 
 export type User = Schemas['User'];
-export type Tokens = { access: string; refresh: string };
-export type Session = Tokens & { user: User };
+type Tokens = { access: string; refresh: string };
+type Session = Tokens & { user: User };
 
 const TOKENS_KEY = 'session.tokens';
 const USER_KEY = 'session.user';

@@ -32,7 +32,7 @@ test('report and block from a chat', async ({ openApp, capture, t }) => {
   await getButton(page, t('moderation.report.submit')).click();
   await getText(page, t('moderation.report.sentTitle')).waitFor();
   await capture(page, 'moderation-report-sent');
-  await getButton(page, t('moderation.report.done')).click();
+  await getButton(page, t('common.actions.done')).click();
 
   await decideReport(employer, 'taken_down');
   await selectMenuItem(page, t, t('moderation.block.action'));

@@ -53,7 +53,7 @@ export async function chooseLocale(
 }
 
 /** Returns, once, the route that `chooseLocale` was opening when it reloaded the app. */
-export async function takeResumeRoute(): Promise<Href | null> {
+export async function consumeResumeRoute(): Promise<Href | null> {
   const route = await AsyncStorage.getItem(RESUME_ROUTE_KEY);
   await AsyncStorage.removeItem(RESUME_ROUTE_KEY);
   return route ? JSON.parse(route) : null;

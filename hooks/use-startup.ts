@@ -10,7 +10,7 @@ import { startQueryPersistence } from '@/api/query-persistence';
 import { restoreSession } from '@/api/session';
 import { startRevocationRetries } from '@/api/session-revocation';
 import { FONTS } from '@/constants/theme';
-import { restoreLocale, takeResumeRoute } from '@/hooks/use-locale';
+import { consumeResumeRoute, restoreLocale } from '@/hooks/use-locale';
 
 type Startup = { resumeRoute: Href | null };
 
@@ -36,7 +36,7 @@ async function startApp(): Promise<Startup> {
       step.catch(crashReporter.reportError),
     ),
   );
-  return { resumeRoute: await takeResumeRoute() };
+  return { resumeRoute: await consumeResumeRoute() };
 }
 
 let pendingStartup: Promise<Startup> | null = null;

@@ -32,7 +32,7 @@ export function createSkillsRule(maxCount: number) {
     });
 }
 
-function describeAmountProblem(text: string): string | null {
+function getAmountError(text: string): string | null {
   if (isAmbiguousAmount(text)) return i18n.t('common.errors.ambiguous_amount');
   const amount = parseAmount(text);
   if (amount === null) return i18n.t('common.errors.invalid_amount');
@@ -41,7 +41,7 @@ function describeAmountProblem(text: string): string | null {
 
 export function createAmountRule(options?: RuleOptions): TextRule {
   return createRequiredRule(options).test((text, context) => {
-    const message = text ? describeAmountProblem(text) : null;
+    const message = text ? getAmountError(text) : null;
     return message === null || context.createError({ message });
   });
 }

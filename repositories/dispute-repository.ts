@@ -51,6 +51,7 @@ export function getDisputeQuery(disputeId: string) {
   return queryOptions({
     queryKey: ['disputes', disputeId],
     queryFn: () => unwrapReply(api.GET('/disputes/{dispute_id}', { params })),
+    meta: { isPersisted: true },
   });
 }
 

@@ -2,8 +2,10 @@ import * as agent from '@/repositories/agent-repository';
 import { getEarningsQuery } from '@/repositories/dashboard-repository';
 import * as disputes from '@/repositories/dispute-repository';
 import * as documents from '@/repositories/document-repository';
+import { getCaseSanctionsQuery, getReportCaseQuery } from '@/repositories/moderation-repository';
 import { getNotificationsQuery } from '@/repositories/notification-repository';
 import { getPayoutMethodsQuery } from '@/repositories/payout-method-repository';
+import { getTicketCaseQuery } from '@/repositories/ticket-repository';
 import * as wallet from '@/repositories/wallet-repository';
 import * as withdrawals from '@/repositories/withdrawal-repository';
 
@@ -18,7 +20,6 @@ it.each([
   documents.getDocumentsQuery(),
   documents.getDocumentQuery('id'),
   documents.getBillingDetailsQuery(),
-  disputes.getDisputeQuery('id'),
   disputes.getCaseFileQuery('id'),
   disputes.getCaseChatQuery('id'),
   getNotificationsQuery('ar'),
@@ -27,6 +28,13 @@ it.each([
   agent.getCaseQuery('id'),
   agent.getVerificationCaseQuery('id'),
   agent.getPayoutMethodCaseQuery('id'),
+  getTicketCaseQuery('id'),
+  getReportCaseQuery('id'),
+  getCaseSanctionsQuery('id'),
 ])('does not persist $queryKey', ({ meta }) => {
   expect(meta?.isPersisted).toBeFalsy();
+});
+
+it("persists a party's dispute", () => {
+  expect(disputes.getDisputeQuery('id').meta?.isPersisted).toBe(true);
 });

@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { Card, RowGroup, Section } from '@/components/ui/card';
-import { Chip, Choice } from '@/components/ui/choices';
+import { Card, RowGroup } from '@/components/ui/card';
+import { Chip } from '@/components/ui/choices';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
-import { FormTextField } from '@/components/ui/form-fields';
+import { FormChoiceField, FormTextField } from '@/components/ui/form-fields';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
-import { Text, UserText } from '@/components/ui/text';
+import { UserText } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { i18n } from '@/i18n';
@@ -19,7 +19,7 @@ import { navigateBack } from '@/utils/navigation';
 
 const DEFAULT_MAX_REASON_LENGTH = 500;
 
-export type DecisionOption<Outcome extends string> = {
+type DecisionOption<Outcome extends string> = {
   outcome: Outcome;
   icon: IconName;
   title: string;
@@ -114,24 +114,16 @@ function DecisionFields({ options, maxReasonLength, reasonHint }: DecisionFields
 
   return (
     <>
-      <Section title={t('agent.decision')}>
-        <RowGroup>
-          {options.map(({ outcome, icon, title, description }) => (
-            <Choice
-              key={outcome}
-              {...{ icon, title, description }}
-              variant="row"
-              isSelected={outcome === outcomeField.value}
-              onPress={() => outcomeField.onChange(outcome)}
-            />
-          ))}
-        </RowGroup>
-        {outcomeField.error ? (
-          <Text variant="caption" color="danger">
-            {outcomeField.error}
-          </Text>
-        ) : null}
-      </Section>
+      <FormChoiceField
+        name="outcome"
+        label={t('agent.decision')}
+        options={options.map(({ outcome, title, description, icon }) => ({
+          value: outcome,
+          label: title,
+          description,
+          icon,
+        }))}
+      />
       {selectedOption?.controls}
       {selectedOption?.preview}
       {selectedOption?.requiresReason && (

@@ -107,7 +107,7 @@ function AgentMessageForm({ caseId, onSent, onClose }: AgentMessageFormProps) {
 
   return (
     <Form initialValues={{ text: '' }} validationSchema={MESSAGE_SCHEMA} onSubmit={sendMessage}>
-      {/* It also stands in for the ruling's guard, so that leaving asks once. */}
+      {/* It replaces the ruling's guard, so that leaving asks once. */}
       <DiscardGuard hasUnsentDraft />
       <FormTextField
         name="text"

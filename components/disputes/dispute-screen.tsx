@@ -26,7 +26,7 @@ export function DisputeScreen({ disputeId }: { disputeId: string }) {
           <>
             <ScrollBody onRefresh={query.refetch}>
               <DisputeSummary dispute={dispute} />
-              <Outlook dispute={dispute} />
+              <RulingOrNotice dispute={dispute} />
               <Section title={t('disputes.timeline.title')}>
                 <DisputeTimeline dispute={dispute} />
               </Section>
@@ -45,7 +45,7 @@ export function DisputeScreen({ disputeId }: { disputeId: string }) {
 }
 
 /** The ruling, or what has to happen before it. */
-function Outlook({ dispute }: { dispute: Dispute }) {
+function RulingOrNotice({ dispute }: { dispute: Dispute }) {
   const { t } = useTranslation();
   const { settlement, status } = dispute;
 

@@ -8,10 +8,10 @@ import { OpenChatButton } from '@/components/chat/open-chat-button';
 import { SubjectCard } from '@/components/disputes/dispute-summary';
 import { MAX_MESSAGE_LENGTH, StatementFields } from '@/components/disputes/statement-fields';
 import { Button } from '@/components/ui/button';
-import { Card, RowGroup, Section } from '@/components/ui/card';
-import { Choice } from '@/components/ui/choices';
+import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { DiscardGuard, Form, FormError, useFormField } from '@/components/ui/form';
+import { DiscardGuard, Form, FormError } from '@/components/ui/form';
+import { FormChoiceField } from '@/components/ui/form-fields';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -103,37 +103,19 @@ function OpeningForm({ subject, terms }: { subject: DisputeSubject; terms: Dispu
             when: t('contracts.timeline.inDays', { count: terms.reply_days }),
           })}
         />
-        <ReasonField reasons={terms.reasons} />
+        <FormChoiceField
+          name="reason"
+          label={t('disputes.reason')}
+          options={terms.reasons.map((reason) => ({
+            value: reason,
+            label: t(`disputes.reasons.${reason}.title`),
+            description: t(`disputes.reasons.${reason}.description`),
+          }))}
+        />
         <StatementFields name="description" label={t('disputes.open.description')} />
       </ScrollBody>
       <OpeningFooter terms={terms} />
     </Form>
-  );
-}
-
-function ReasonField({ reasons }: Pick<DisputeTerms, 'reasons'>) {
-  const { t } = useTranslation();
-  const { value, error, onChange } = useFormField<string>('reason');
-  return (
-    <Section title={t('disputes.reason')}>
-      <RowGroup>
-        {reasons.map((reason) => (
-          <Choice
-            key={reason}
-            variant="row"
-            title={t(`disputes.reasons.${reason}.title`)}
-            description={t(`disputes.reasons.${reason}.description`)}
-            isSelected={reason === value}
-            onPress={() => onChange(reason)}
-          />
-        ))}
-      </RowGroup>
-      {error ? (
-        <Text variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
-    </Section>
   );
 }
 

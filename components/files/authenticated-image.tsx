@@ -2,8 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { renewAccessToken } from '@/api/client';
-import { createAuthorizationHeaders } from '@/api/file-transfer';
+import { createAuthorizationHeaders, renewAccessToken } from '@/api/client';
 import { sessionStore } from '@/api/session';
 import { getApiUrl } from '@/api/transport';
 import { Icon } from '@/components/ui/icon';

@@ -5,14 +5,11 @@ import { object, string } from 'yup';
 
 import type { ReportSubject } from '@/components/moderation/open-report';
 import { Button } from '@/components/ui/button';
-import { RowGroup, Section } from '@/components/ui/card';
-import { Choice } from '@/components/ui/choices';
-import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
-import { FormTextField } from '@/components/ui/form-fields';
+import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
+import { FormChoiceField, FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { NotFoundState, StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
 import { i18n } from '@/i18n';
 import { createTextRule } from '@/i18n/validation';
 import { submitReport, type ReportInput } from '@/repositories/moderation-repository';
@@ -71,7 +68,7 @@ function ReportForm({ kind, id }: ReportSubject) {
           message={t('moderation.report.sentBody')}
         />
         <Footer>
-          <Button label={t('moderation.report.done')} onPress={navigateBack} />
+          <Button label={t('common.actions.done')} onPress={navigateBack} />
         </Footer>
       </>
     );
@@ -82,10 +79,15 @@ function ReportForm({ kind, id }: ReportSubject) {
       <DiscardGuard />
       <ScrollBody>
         <Notice icon="lock-closed-outline" message={t('moderation.report.anonymity')} />
-        <ReasonField />
+        <FormChoiceField
+          name="reason"
+          label={t('moderation.report.question')}
+          options={REASONS.map((value) => ({ value, label: t(`moderation.reasons.${value}`) }))}
+        />
         <FormTextField
           name="note"
           kind="textArea"
+          isOptional
           label={t('moderation.report.note')}
           characterLimit={MAX_NOTE_LENGTH}
         />
@@ -94,30 +96,5 @@ function ReportForm({ kind, id }: ReportSubject) {
         <SubmitButton label={t('moderation.report.submit')} />
       </Footer>
     </Form>
-  );
-}
-
-function ReasonField() {
-  const { t } = useTranslation();
-  const field = useFormField<ReportValues['reason']>('reason');
-  return (
-    <Section title={t('moderation.report.question')}>
-      {field.error ? (
-        <Text variant="caption" color="danger">
-          {field.error}
-        </Text>
-      ) : null}
-      <RowGroup>
-        {REASONS.map((reason) => (
-          <Choice
-            key={reason}
-            variant="row"
-            title={t(`moderation.reasons.${reason}`)}
-            isSelected={reason === field.value}
-            onPress={() => field.onChange(reason)}
-          />
-        ))}
-      </RowGroup>
-    </Section>
   );
 }

@@ -6,7 +6,7 @@ import { layoutDirection } from '@/adapters/device/layout-direction';
 import { getAdapters, setAdapters } from '@/adapters/registry';
 import { WelcomeScreen } from '@/components/onboarding/welcome-screen';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
-import { takeResumeRoute } from '@/hooks/use-locale';
+import { consumeResumeRoute } from '@/hooks/use-locale';
 
 const reloadApp = jest.fn();
 jest.spyOn(I18nManager, 'allowRTL');
@@ -33,7 +33,7 @@ it('resumes on the route of a link after the reload', async () => {
 
   await startInLanguage({ ...ARABIC, startLabel: 'متابعة' });
 
-  expect(await takeResumeRoute()).toBe('/jobs/job-1');
+  expect(await consumeResumeRoute()).toBe('/jobs/job-1');
 });
 
 it('preselects Arabic on an English phone', () => {
@@ -70,7 +70,7 @@ describe.each([
     await startInLanguage(language);
 
     expect(reloadApp).toHaveBeenCalledTimes(1);
-    expect([await takeResumeRoute(), await takeResumeRoute()]).toEqual(['/sign-in', null]);
+    expect([await consumeResumeRoute(), await consumeResumeRoute()]).toEqual(['/sign-in', null]);
   });
 });
 

@@ -3,9 +3,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useFileCacheCleanup } from '@/components/files/use-file-cache-cleanup';
-import { usePushNotifications } from '@/components/notifications/use-push-notifications';
+import { LaunchServices } from '@/components/shell/launch-services';
 import { renderGuardedRoute } from '@/components/shell/route-guard';
-import { RouteResumption } from '@/components/shell/route-resumption';
 import { SessionServices } from '@/components/shell/session-services';
 import { RunningTimerBar } from '@/components/timesheets/running-timer-bar';
 import { ScreenBannerContext } from '@/components/ui/screen';
@@ -19,7 +18,6 @@ const SCREEN_BANNER = <RunningTimerBar />;
 export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
   const colors = useColors();
   const user = useOptionalUser();
-  usePushNotifications();
   useFileCacheCleanup();
 
   useEffect(() => {
@@ -47,7 +45,7 @@ export function RootNavigator({ resumeRoute }: { resumeRoute: Href | null }) {
           <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         </Stack>
       </SheetUnderlay>
-      {resumeRoute && <RouteResumption route={resumeRoute} />}
+      <LaunchServices resumeRoute={resumeRoute} />
       {user && <SessionServices key={user.id} />}
     </ScreenBannerContext>
   );

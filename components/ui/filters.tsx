@@ -12,16 +12,16 @@ import { Divider, Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
-import type { useDisclosure } from '@/hooks/use-disclosure';
+import type { Disclosure } from '@/hooks/use-disclosure';
 import { createStylesHook } from '@/hooks/use-theme';
 
 type FilterButtonProps = PropsWithChildren<{
   title: string;
   activeCount: number;
-  sheet: ReturnType<typeof useDisclosure>;
+  sheet: Disclosure;
 }>;
 
-/** Stands beside a SearchField, and opens `children` in a sheet. */
+/** Renders beside a SearchField, and opens `children` in a sheet. */
 export function FilterButton({ title, activeCount, sheet, children }: FilterButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -16,14 +16,14 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 
-/** The server's refusal of a submission. A field shows its error until its value changes. */
-type Refusal = {
+/** The error of a failed submission. A field shows its error until its value changes. */
+type SubmitError = {
   submittedValues: FormikValues;
   fieldErrors: Record<string, string>;
   message?: string;
 };
 
-function createRefusal(error: unknown, submittedValues: FormikValues): Refusal {
+function createSubmitError(error: unknown, submittedValues: FormikValues): SubmitError {
   const details = error instanceof ApiError ? error.details : [];
   const fieldErrors: Record<string, string> = {};
   for (const detail of details) {
@@ -58,7 +58,7 @@ export function Form<Values extends FormikValues>({
       await onSubmit(values);
       helpers.resetForm({ values });
     } catch (error) {
-      helpers.setStatus(createRefusal(error, values));
+      helpers.setStatus(createSubmitError(error, values));
     }
   }
 
@@ -70,14 +70,19 @@ export function Form<Values extends FormikValues>({
 export function useFormField<Value>(name: string) {
   const { getFieldMeta, setFieldValue, setFieldTouched, submitCount, status } = useFormikContext();
   const { value, error, touched } = getFieldMeta<Value>(name);
-  const refusal: Refusal | undefined = status;
-  const isRefusedValue = refusal && getIn(refusal.submittedValues, name) === value;
-  // Leaving a field that is still empty is not yet a mistake.
-  const showsOwnError = typeof error === 'string' && (submitCount > 0 || (touched && value !== ''));
+  const submitError: SubmitError | undefined = status;
+  const isSubmittedValue = submitError && getIn(submitError.submittedValues, name) === value;
+  // Leaving a field that is still empty is not yet an error.
+  const showsValidationError =
+    typeof error === 'string' && (submitCount > 0 || (touched && value !== ''));
 
   return {
     value,
-    error: showsOwnError ? error : isRefusedValue ? refusal.fieldErrors[name] : undefined,
+    error: showsValidationError
+      ? error
+      : isSubmittedValue
+        ? submitError.fieldErrors[name]
+        : undefined,
     onChange: useCallback(
       (nextValue: Value) => void setFieldValue(name, nextValue),
       [name, setFieldValue],
@@ -89,11 +94,12 @@ export function useFormField<Value>(name: string) {
 export function FormError() {
   const { t } = useTranslation();
   const { status, submitCount, isValid, values } = useFormikContext<FormikValues>();
-  const refusal: Refusal | undefined = status;
-  if (refusal?.message && isValid) return <Notice tone="danger" message={refusal.message} />;
+  const submitError: SubmitError | undefined = status;
+  if (submitError?.message && isValid)
+    return <Notice tone="danger" message={submitError.message} />;
   // The field in error can be scrolled out of view, unless it is the only one.
   if (Object.keys(values).length === 1) return null;
-  const hasFieldErrors = (submitCount > 0 && !isValid) || refusal?.submittedValues === values;
+  const hasFieldErrors = (submitCount > 0 && !isValid) || submitError?.submittedValues === values;
   return hasFieldErrors ? <Notice tone="danger" message={t('common.form.reviewFields')} /> : null;
 }
 

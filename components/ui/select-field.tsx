@@ -1,28 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '@/components/ui/card';
-import { Choice, type Option } from '@/components/ui/choices';
-import { FieldFrame, PickerBox, type FieldProps } from '@/components/ui/field-frame';
+import { ChoiceList, type ChoiceFieldProps } from '@/components/ui/choice-field';
+import { FieldFrame, PickerBox } from '@/components/ui/field-frame';
 import { Sheet } from '@/components/ui/sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
-
-export type SelectFieldProps<Value extends string> = FieldProps & {
-  options: readonly (Option<Value> & { description?: string })[];
-  value: Value | '';
-  onChange: (value: Value) => void;
-};
 
 export function SelectField<Value extends string>({
   options,
   value,
   onChange,
   ...field
-}: SelectFieldProps<Value>) {
+}: ChoiceFieldProps<Value>) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
 
-  function selectOption(option: Option<Value>) {
-    onChange(option.value);
+  function selectOption(nextValue: Value) {
+    onChange(nextValue);
     sheet.close();
   }
 
@@ -37,18 +30,7 @@ export function SelectField<Value extends string>({
         onPress={sheet.open}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={field.label}>
-        <RowGroup>
-          {options.map((option) => (
-            <Choice
-              key={option.value}
-              variant="row"
-              title={option.label}
-              description={option.description}
-              isSelected={option.value === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </RowGroup>
+        <ChoiceList label={field.label} options={options} value={value} onChange={selectOption} />
       </Sheet>
     </FieldFrame>
   );

@@ -20,7 +20,7 @@ export function DocumentImage({ image }: { image: Schemas['IdentityImage'] }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const viewer = useDisclosure();
-  const picture = (
+  const imageElement = (
     <Image
       source={image.data_url}
       accessibilityLabel=""
@@ -37,7 +37,7 @@ export function DocumentImage({ image }: { image: Schemas['IdentityImage'] }) {
         onPress={viewer.open}
         style={styles.preview}
       >
-        {picture}
+        {imageElement}
       </Touchable>
       <Modal
         visible={viewer.isOpen}
@@ -47,7 +47,7 @@ export function DocumentImage({ image }: { image: Schemas['IdentityImage'] }) {
       >
         <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top }]}>
           <IconAction icon="close" label={t('common.actions.close')} onPress={viewer.close} />
-          <ZoomView>{picture}</ZoomView>
+          <ZoomView>{imageElement}</ZoomView>
         </GestureHandlerRootView>
       </Modal>
     </>

@@ -18,7 +18,7 @@ export async function sendReport(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('radio', { name: t('moderation.reasons.off_platform') }).click();
   await getButton(page, t('moderation.report.submit')).click();
   await getText(page, t('moderation.report.sentTitle')).waitFor();
-  await getButton(page, t('moderation.report.done')).click();
+  await getButton(page, t('common.actions.done')).click();
 }
 
 export async function reportJob(jobId: string): Promise<void> {
