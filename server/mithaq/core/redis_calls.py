@@ -24,7 +24,7 @@ class CircuitBreaker:
             return
         try:
             call()
-        except (redis.exceptions.RedisError, kombu.exceptions.OperationalError):
+        except (redis.exceptions.RedisError, kombu.exceptions.OperationalError, TimeoutError):
             self.retry_time = time.monotonic() + RETRY_DELAY_SECONDS
             logger.exception("Redis is unreachable; skipping calls for %s s.", RETRY_DELAY_SECONDS)
 

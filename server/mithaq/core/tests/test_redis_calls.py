@@ -8,7 +8,7 @@ from mithaq.core.redis_calls import RETRY_DELAY_SECONDS, CircuitBreaker
 
 
 @pytest.mark.parametrize(
-    "error", [redis.exceptions.TimeoutError, kombu.exceptions.OperationalError]
+    "error", [redis.exceptions.TimeoutError, kombu.exceptions.OperationalError, TimeoutError]
 )
 def test_call_after_a_failure_is_skipped(error):
     breaker, next_call = CircuitBreaker(), Mock()
