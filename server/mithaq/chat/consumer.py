@@ -15,6 +15,7 @@ from mithaq.accounts.authentication import AccessGrant, authenticate_access_toke
 from mithaq.chat.client_events import handle_chat_event
 from mithaq.chat.frame_rate import reserve_frame_slot
 from mithaq.chat.frames import describe_error, parse_frame
+from mithaq.chat.outage_monitor import outage_monitor
 from mithaq.core.sockets import get_user_group
 
 logger = logging.getLogger(__name__)
@@ -39,6 +40,7 @@ class DeviceConsumer(AsyncWebsocketConsumer):
     token = ""
     grant: AccessGrant | None = None
     verification_timer: asyncio.Task[None] | None = None
+    outage_task: asyncio.Task[None] | None = None
     is_closed = False
 
     async def dispatch(self, message: dict[str, Any]) -> None:
@@ -52,6 +54,8 @@ class DeviceConsumer(AsyncWebsocketConsumer):
     async def disconnect(self, code: int) -> None:
         if self.verification_timer:
             self.verification_timer.cancel()
+        if self.outage_task:
+            self.outage_task.cancel()
         if self.grant:
             group = get_user_group(self.grant.user.id)
             await self.channel_layer.group_discard(group, self.channel_name)
@@ -87,7 +91,13 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             return
         await self.channel_layer.group_add(get_user_group(self.grant.user.id), self.channel_name)
         self.schedule_next_verification(self.grant)
+        self.outage_task = asyncio.create_task(self.close_after_outage())
         await self.send_frame("session.ready", {})
+
+    async def close_after_outage(self) -> None:
+        """The app reconnects and refetches. During the outage the socket still stores messages."""
+        await outage_monitor.wait_for_recovery()
+        await self.close_socket(TRY_AGAIN_LATER_CLOSE_CODE)
 
     async def forward_event(self, message: dict[str, Any]) -> None:
         await self.send_frame(message["event"], message["data"])

@@ -1,6 +1,6 @@
 import json
 from datetime import timedelta
-from unittest.mock import patch
+from unittest.mock import AsyncMock, patch
 from uuid import uuid4
 
 import pytest
@@ -8,9 +8,11 @@ from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 from django.db import OperationalError
+from redis.exceptions import RedisError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from config.asgi import application
+from config.settings import base as base_settings
 from mithaq.accounts.services.sessions import end_all_sessions, start_session
 from mithaq.accounts.services.standing import suspend_user
 from mithaq.chat.models import Message
@@ -49,7 +51,9 @@ def create_token(user, lifetime=timedelta(minutes=15)):
 
 
 @pytest.fixture
-async def open_socket():
+async def open_socket(settings):
+    # The in-memory layer is not thread-safe, and events are published from another thread.
+    settings.CHANNEL_LAYERS = base_settings.CHANNEL_LAYERS
     devices = []
 
     async def open_unauthenticated_socket():
@@ -262,3 +266,40 @@ async def test_socket_closes_on_suspension(connect_user, user):
     await database_sync_to_async(suspend_user)(user=user, reason="احتيال")
 
     assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
+
+
+@pytest.fixture
+def ping_redis(monkeypatch):
+    ping = AsyncMock()
+    monkeypatch.setattr("mithaq.chat.outage_monitor.Redis.ping", ping)
+    monkeypatch.setattr("mithaq.chat.outage_monitor.PING_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr("mithaq.chat.outage_monitor.RETRY_DELAY_SECONDS", 0)
+    return ping
+
+
+async def test_socket_stays_open_during_a_redis_outage(ping_redis, connect_user, user):
+    device = await connect_user(user)
+
+    ping_redis.side_effect = RedisError
+
+    assert await device.receive_nothing()
+
+
+async def test_every_socket_closes_after_a_redis_outage(ping_redis, connect_user, user):
+    devices = [await connect_user(user), await connect_user(user)]
+
+    ping_redis.side_effect = [RedisError, True]
+
+    codes = [(await device.receive_output(TIMEOUT_SECONDS))["code"] for device in devices]
+    assert codes == [1013, 1013]
+
+
+async def test_socket_opened_after_a_redis_outage_stays_open(ping_redis, connect_user, user):
+    closed_device = await connect_user(user)
+    ping_redis.side_effect = [RedisError, True]
+    await closed_device.receive_output(TIMEOUT_SECONDS)
+    ping_redis.side_effect = None
+
+    device = await connect_user(user)
+
+    assert await device.receive_nothing()

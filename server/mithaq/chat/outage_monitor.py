@@ -1,0 +1,54 @@
+"""Detects a Redis outage, during which open sockets miss events.
+
+channels-redis resubscribes by itself and reports neither the loss nor the recovery.
+"""
+
+import asyncio
+from typing import Any
+
+from django.conf import settings
+from redis.asyncio import Redis
+from redis.exceptions import RedisError
+
+from mithaq.core.redis_calls import RETRY_DELAY_SECONDS
+
+PING_INTERVAL_SECONDS = 1
+
+
+async def is_reachable(client: Redis) -> bool:
+    try:
+        await client.ping()
+    except RedisError:
+        return False
+    return True
+
+
+async def wait_for_outage_and_recovery() -> None:
+    timeouts: dict[str, Any] = settings.REDIS_TIMEOUTS
+    # A pool would replace a broken connection silently, and hide a restart between two pings.
+    client = Redis.from_url(settings.REDIS_URL, single_connection_client=True, **timeouts)
+    try:
+        while await is_reachable(client):
+            await asyncio.sleep(PING_INTERVAL_SECONDS)
+        while not await is_reachable(client):
+            await asyncio.sleep(PING_INTERVAL_SECONDS)
+    finally:
+        await client.aclose()
+    # The circuit breaker of a publishing process drops events for this much longer.
+    await asyncio.sleep(RETRY_DELAY_SECONDS)
+
+
+class OutageMonitor:
+    """Shares one Redis connection among all the sockets of a process."""
+
+    def __init__(self) -> None:
+        self.task: asyncio.Task[None] | None = None
+
+    async def wait_for_recovery(self) -> None:
+        """Return once the current or next outage has ended and events are delivered again."""
+        if self.task is None or self.task.done():
+            self.task = asyncio.create_task(wait_for_outage_and_recovery())
+        await asyncio.shield(self.task)
+
+
+outage_monitor = OutageMonitor()
