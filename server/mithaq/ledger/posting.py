@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from itertools import groupby
 from uuid import UUID
 
 from django.db import transaction
@@ -49,7 +50,7 @@ def lock_wallet(*, user_id: UUID, currency: str) -> Wallet:
     return wallet
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def post_transaction(
     *,
     event: str,
@@ -66,13 +67,17 @@ def post_transaction(
     )
     if not is_new:
         return
+    nonzero_lines = [line for line in lines if line.amount != 0]
     entries = [
-        _apply_wallet_line(ledger_transaction, line)
-        if isinstance(line, WalletLine)
-        else _apply_account_line(ledger_transaction, line)
-        for line in lines
-        if line.amount != 0
+        _apply_account_line(ledger_transaction, line)
+        for line in nonzero_lines
+        if isinstance(line, AccountLine)
     ]
+    wallet_lines = [line for line in nonzero_lines if isinstance(line, WalletLine)]
+    for user_id, user_lines in groupby(wallet_lines, key=lambda line: line.user_id):
+        wallet = lock_wallet(user_id=user_id, currency=currency)
+        entries += [_apply_wallet_line(ledger_transaction, wallet, line) for line in user_lines]
+        wallet.save(update_fields=["balance", "withdrawn_total", "entry_count"])
     LedgerEntry.objects.bulk_create(entries)
     if label is not None:
         TransactionLabel.objects.create(transaction=ledger_transaction, **asdict(label))
@@ -80,22 +85,27 @@ def post_transaction(
 
 def _apply_account_line(ledger_transaction: LedgerTransaction, line: AccountLine) -> LedgerEntry:
     if line.account == Account.ESCROW:
-        if ledger_transaction.contract_id is None:
-            raise ValueError("An escrow line requires contract_id.")
-        escrow, _ = EscrowAccount.objects.get_or_create(
-            contract_id=ledger_transaction.contract_id, currency=ledger_transaction.currency
-        )
-        EscrowAccount.objects.filter(pk=escrow.pk).update(balance=F("balance") + line.amount)
+        _add_to_escrow(ledger_transaction, line.amount)
     return LedgerEntry(transaction=ledger_transaction, account=line.account, amount=line.amount)
 
 
-def _apply_wallet_line(ledger_transaction: LedgerTransaction, line: WalletLine) -> LedgerEntry:
-    wallet = lock_wallet(user_id=line.user_id, currency=ledger_transaction.currency)
+def _add_to_escrow(ledger_transaction: LedgerTransaction, amount: Decimal) -> None:
+    contract_id, currency = ledger_transaction.contract_id, ledger_transaction.currency
+    if contract_id is None:
+        raise ValueError("An escrow line requires contract_id.")
+    escrow = EscrowAccount.objects.filter(contract_id=contract_id, currency=currency)
+    if not escrow.update(balance=F("balance") + amount):
+        EscrowAccount.objects.create(contract_id=contract_id, currency=currency, balance=amount)
+
+
+def _apply_wallet_line(
+    ledger_transaction: LedgerTransaction, wallet: Wallet, line: WalletLine
+) -> LedgerEntry:
+    """Change the totals of the locked `wallet`, which the caller saves."""
     wallet.balance += line.amount
     wallet.entry_count += 1
     if line.type in (WalletEntryType.WITHDRAWAL, WalletEntryType.WITHDRAWAL_REVERSAL):
         wallet.withdrawn_total -= line.amount
-    wallet.save(update_fields=["balance", "withdrawn_total", "entry_count"])
     return LedgerEntry(
         transaction=ledger_transaction,
         account=Account.WALLET,

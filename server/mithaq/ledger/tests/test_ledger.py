@@ -82,6 +82,11 @@ def test_database_refuses_release_over_escrow_balance(contract_id, user):
         release_escrow(contract_id, user, gross="300.01")
 
 
+def test_database_refuses_release_without_a_charge(user):
+    with pytest.raises(IntegrityError, match="escrow_balance_not_negative"):
+        release_escrow(uuid4(), user)
+
+
 def test_database_refuses_negative_wallet(user):
     with pytest.raises(IntegrityError, match="wallet_balance_not_negative"):
         record_withdrawal(withdrawal_id=uuid4(), user_id=user.id, currency="SAR", amount=Decimal(1))
