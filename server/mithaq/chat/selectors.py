@@ -7,7 +7,6 @@ from mithaq.accounts.models import Block, User
 from mithaq.chat.models import ChatMember, Message
 from mithaq.files.models import StoredFile
 from mithaq.ledger.models import EscrowAccount
-from mithaq.proposals.models import Proposal
 
 MEMBER_BLOCKS = Block.objects.filter(
     Q(blocker=OuterRef("user"), blocked=OuterRef("peer"))
@@ -48,11 +47,6 @@ def list_chats(*, user: User) -> QuerySet[ChatMember]:
 
 def get_chat(*, user: User, chat_id: UUID) -> ChatMember:
     return get_object_or_404(get_memberships(user_id=user.id), chat_id=chat_id)
-
-
-def get_party_proposal(*, user: User, proposal_id: UUID) -> Proposal:
-    proposals = Proposal.objects.filter(Q(freelancer=user) | Q(job__employer=user))
-    return get_object_or_404(proposals.select_related("job"), id=proposal_id)
 
 
 def get_reachable_peer_id(*, user_id: UUID, chat_id: UUID) -> UUID | None:

@@ -33,17 +33,31 @@ LOCKED_SENDERS = (
     .select_for_update(of=["chat"], no_key=True)
     .only("peer_id", "chat__last_seq")
 )
+# Takes the lock of `lock_chat`, and reads what a contract event needs of the proposal and job.
+LOCKED_EVENT_CHATS = (
+    Chat.objects.select_related("proposal__job")
+    .select_for_update(of=["self"], no_key=True)
+    .only(
+        "contract_id",
+        "is_contract_running",
+        "last_seq",
+        "proposal__freelancer_id",
+        "proposal__job__employer_id",
+        "proposal__job__currency",
+    )
+)
 
 
 def open_chat(*, user: User, proposal: Proposal) -> Chat:
     """Return the proposal's chat. Starting one needs good standing and no block."""
-    if not Chat.objects.filter(proposal=proposal).exists():
-        require_good_standing(user)
-        require_no_block(proposal.job.employer_id, proposal.freelancer_id)
+    if chat := Chat.objects.filter(proposal=proposal).first():
+        return chat
+    require_good_standing(user)
+    require_no_block(proposal.job.employer_id, proposal.freelancer_id)
     return get_or_create_chat(proposal=proposal)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def get_or_create_chat(*, proposal: Proposal) -> Chat:
     chat, is_created = Chat.objects.get_or_create(proposal=proposal)
     if is_created:
@@ -146,7 +160,16 @@ def publish_typing(*, user_id: UUID, chat_id: UUID, event: str) -> None:
         publish_event(user_ids=[peer_id], event=event, data={"chat_id": str(chat_id)})
 
 
-@transaction.atomic
+def lock_proposal_chat(proposal_id: UUID) -> Chat:
+    """Create the proposal's chat if the parties have not opened it."""
+    chats = LOCKED_EVENT_CHATS.filter(proposal_id=proposal_id)
+    if chat := chats.first():
+        return chat
+    get_or_create_chat(proposal=Proposal.objects.select_related("job").get(id=proposal_id))
+    return chats.get()
+
+
+@transaction.atomic(savepoint=False)
 def post_contract_event(
     *,
     proposal_id: UUID,
@@ -156,17 +179,14 @@ def post_contract_event(
     amount: Decimal | None = None,
 ) -> None:
     """Add an event to the proposal's chat. `title` names the milestone, if there is one."""
-    proposal = Proposal.objects.select_related("job").get(id=proposal_id)
-    chat = lock_chat(
-        chat_id=get_or_create_chat(proposal=proposal).id, user_id=proposal.freelancer_id
-    )
-    if chat.contract_id != contract_id:
+    chat = lock_proposal_chat(proposal_id)
+    is_ending = kind in ENDING_EVENT_KINDS
+    if chat.contract_id != contract_id or is_ending:
         chat.contract_id = contract_id
-        chat.is_contract_running = True
-    if kind in ENDING_EVENT_KINDS:
-        chat.is_contract_running = False
-    chat.save(update_fields=["contract_id", "is_contract_running"])
+        chat.is_contract_running = not is_ending
+        chat.save(update_fields=["contract_id", "is_contract_running"])
 
+    proposal = chat.proposal
     event = {
         "kind": kind.value,
         "title": title,

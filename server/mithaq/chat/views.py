@@ -23,6 +23,7 @@ from mithaq.chat.serializers import (
 )
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
+from mithaq.proposals.selectors import get_party_proposal
 
 
 class ChatListView(ListAPIView):
@@ -36,7 +37,7 @@ class ChatListView(ListAPIView):
         """Return the proposal's chat, which the first call creates."""
         user = get_user(request)
         data = validate_input(OpenChatSerializer, request.data)
-        proposal = selectors.get_party_proposal(user=user, proposal_id=data["proposal_id"])
+        proposal = get_party_proposal(user=user, proposal_id=data["proposal_id"])
         chat = services.open_chat(user=user, proposal=proposal)
         return Response(ChatSerializer(selectors.get_chat(user=user, chat_id=chat.id)).data)
 

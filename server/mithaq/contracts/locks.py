@@ -2,6 +2,11 @@ from uuid import UUID
 
 from mithaq.contracts.models import Amendment, Contract, Milestone
 
+# Every change of a milestone or an amendment sends a notification that names the job.
+LOCKED_CONTRACTS = Contract.objects.select_for_update(of=["self"], no_key=True).select_related(
+    "job"
+)
+
 
 def lock_contract(contract_id: UUID) -> Contract:
     """The contract is second in the lock order: job, contract, wallet.
@@ -13,11 +18,9 @@ def lock_contract(contract_id: UUID) -> Contract:
 
 def lock_milestone(milestone_id: UUID) -> Milestone:
     """Lock the milestone's contract, then reread it. `milestone.contract` is the locked row."""
-    contract_id = Milestone.objects.values_list("contract_id", flat=True).get(id=milestone_id)
-    return lock_contract(contract_id).milestones.get(id=milestone_id)
+    return LOCKED_CONTRACTS.get(milestones=milestone_id).milestones.get(id=milestone_id)
 
 
 def lock_amendment(amendment_id: UUID) -> Amendment:
     """Lock the amendment's contract, then reread it. `amendment.contract` is the locked row."""
-    contract_id = Amendment.objects.values_list("contract_id", flat=True).get(id=amendment_id)
-    return lock_contract(contract_id).amendments.get(id=amendment_id)
+    return LOCKED_CONTRACTS.get(amendments=amendment_id).amendments.get(id=amendment_id)

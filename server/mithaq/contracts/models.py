@@ -9,7 +9,13 @@ from django.db.models import F, Q
 from mithaq.accounts.models import User
 from mithaq.core.business_time import get_business_date
 from mithaq.core.models import BaseModel
-from mithaq.core.money import ZERO, Currency, create_amount_column, create_rate_column
+from mithaq.core.money import (
+    ZERO,
+    Currency,
+    create_amount_column,
+    create_optional_amount_column,
+    create_rate_column,
+)
 from mithaq.files.models import StoredFile
 from mithaq.jobs.models import BudgetType, Job
 from mithaq.proposals.models import Proposal
@@ -73,7 +79,7 @@ class Contract(BaseModel):
     type = models.CharField(max_length=6, choices=BudgetType)
     currency = models.CharField(max_length=3, choices=Currency)
     commission_rate = create_rate_column()
-    hourly_rate = create_amount_column(null=True)
+    hourly_rate = create_optional_amount_column()
     weekly_limit_hours = models.PositiveSmallIntegerField(null=True)
     status = models.CharField(
         max_length=20, choices=ContractStatus, default=ContractStatus.AWAITING_PAYMENT

@@ -133,7 +133,9 @@ def get_milestone_actions(milestone: Milestone, user_id: UUID) -> list[Milestone
         if amendment.milestone_id == milestone.id
     }
     conditions = {
-        MilestoneAction.FUND: is_employer and milestone == get_fundable_milestone(contract),
+        MilestoneAction.FUND: (
+            is_employer and is_pending and milestone == get_fundable_milestone(contract)
+        ),
         MilestoneAction.SUBMIT: not is_employer and is_in_progress,
         MilestoneAction.APPROVE: is_employer and is_submitted,
         MilestoneAction.REQUEST_CHANGES: is_employer and is_submitted,

@@ -53,6 +53,10 @@ class MilestoneEarningsSerializer(serializers.Serializer):
     commission = AmountField()
 
 
+# DRF copies every field for each new serializer, so all rows share one.
+serialize_earnings = MilestoneEarningsSerializer().to_representation
+
+
 class MilestoneSerializer(serializers.ModelSerializer):
     earnings = serializers.SerializerMethodField(
         help_text="Of released_amount once settled, and of amount before."
@@ -91,7 +95,7 @@ class MilestoneSerializer(serializers.ModelSerializer):
     def get_earnings(self, milestone: Milestone) -> dict[str, Any]:
         gross = milestone.released_amount if milestone.settled_at else milestone.amount
         split = split_commission(gross, milestone.contract.commission_rate)
-        return MilestoneEarningsSerializer(split).data
+        return serialize_earnings(split)
 
     @extend_schema_field(describe_actions(rules.MilestoneAction.choices))
     def get_allowed_actions(self, milestone: Milestone) -> list[rules.MilestoneAction]:
@@ -135,6 +139,10 @@ class ContractNextStepSerializer(serializers.Serializer):
     milestone_title = serializers.CharField()
 
 
+serialize_totals = ContractTotalsSerializer().to_representation
+serialize_next_step = ContractNextStepSerializer().to_representation
+
+
 class ContractSummarySerializer(serializers.ModelSerializer):
     job_id = serializers.UUIDField()
     title = serializers.CharField(source="job.title")
@@ -170,12 +178,12 @@ class ContractSummarySerializer(serializers.ModelSerializer):
 
     @extend_schema_field(ContractTotalsSerializer)
     def get_totals(self, contract: Contract) -> dict[str, Any]:
-        return ContractTotalsSerializer(get_contract_totals(contract)).data
+        return serialize_totals(get_contract_totals(contract))
 
     @extend_schema_field(ContractNextStepSerializer(allow_null=True))
     def get_next_step(self, contract: Contract) -> dict[str, Any] | None:
         next_step = get_next_step(contract, get_viewer_id(self))
-        return ContractNextStepSerializer(next_step).data if next_step else None
+        return serialize_next_step(next_step) if next_step else None
 
 
 class ContractDetailSerializer(ContractSummarySerializer):

@@ -8,9 +8,12 @@ from mithaq.contracts.models import Contract, Milestone
 from mithaq.escrow.models import Payment
 from mithaq.proposals.models import Proposal
 
+# With the rows that `check_hireable` reads.
+HIRE_PROPOSALS = Proposal.objects.select_related("job__employer", "freelancer")
+
 
 def get_employer_proposal(*, user: User, proposal_id: UUID) -> Proposal:
-    return get_object_or_404(Proposal, id=proposal_id, job__employer=user)
+    return get_object_or_404(HIRE_PROPOSALS, id=proposal_id, job__employer=user)
 
 
 def get_employer_contract(*, user: User, contract_id: UUID) -> Contract:

@@ -48,15 +48,30 @@ def notify_users(
     deduplication_key: str | None = None,
 ) -> None:
     """Do what `notify_user` does for each user, with one insert per INSERT_BATCH_SIZE rows."""
-    recipient_ids = list(dict.fromkeys(user_ids))
+    notify_users_individually(
+        payload_by_user_id=dict.fromkeys(user_ids, payload),
+        notification_type=notification_type,
+        deduplication_key=deduplication_key,
+    )
+
+
+def notify_users_individually(
+    *,
+    payload_by_user_id: dict[UUID, dict[str, Any]],
+    notification_type: NotificationType,
+    deduplication_key: str | None = None,
+) -> None:
+    """Do what `notify_users` does, with a different payload for each user."""
+    if not payload_by_user_id:
+        return
     if notification_type.is_security_alert:
-        all_channels = [NotificationSettings(user_id=user_id) for user_id in recipient_ids]
+        all_channels = [NotificationSettings(user_id=user_id) for user_id in payload_by_user_id]
     else:
-        all_channels = list_notification_settings(user_ids=recipient_ids)
+        all_channels = list_notification_settings(user_ids=list(payload_by_user_id))
     if notification_type.is_bulk:
         for channels in all_channels:
             channels.email = False
-    create_notifications(all_channels, notification_type, payload, deduplication_key)
+    create_notifications(all_channels, notification_type, payload_by_user_id, deduplication_key)
 
 
 def send_push_only(
@@ -65,23 +80,26 @@ def send_push_only(
     """Send a push, if the user accepts pushes, with no email and no entry in their list."""
     if get_notification_settings(user_id=user_id).push:
         channels = NotificationSettings(user_id=user_id, email=False, in_app=False)
-        create_notifications([channels], notification_type, payload, deduplication_key=None)
+        create_notifications(
+            [channels], notification_type, {user_id: payload}, deduplication_key=None
+        )
+
+
+def serialize_payload(payload: dict[str, Any]) -> dict[str, str]:
+    return {name: "" if value is None else str(value) for name, value in payload.items()}
 
 
 def create_notifications(
     all_channels: list[NotificationSettings],
     notification_type: NotificationType,
-    payload: dict[str, Any],
+    payload_by_user_id: dict[UUID, dict[str, Any]],
     deduplication_key: str | None,
 ) -> None:
-    stored_payload = {name: "" if value is None else str(value) for name, value in payload.items()}
-    # A payload that lacks a placeholder fails here, in its caller, not in the recipient's list.
-    render_notification(notification_type, stored_payload, settings.LANGUAGE_CODE)
     notifications = [
         Notification(
             user_id=channels.user_id,
             type=notification_type.code,
-            payload=stored_payload,
+            payload=serialize_payload(payload_by_user_id[channels.user_id]),
             deduplication_key=deduplication_key,
             is_in_app=channels.in_app,
             push_state=DeliveryState.PENDING if channels.push else DeliveryState.SKIPPED,
@@ -90,6 +108,8 @@ def create_notifications(
         )
         for channels in all_channels
     ]
+    # A payload that lacks a placeholder fails here, in its caller, not in the recipient's list.
+    render_notification(notification_type, notifications[0].payload, settings.LANGUAGE_CODE)
     Notification.objects.bulk_create(notifications, INSERT_BATCH_SIZE, ignore_conflicts=True)
 
     pending_ids = [row.id for row in notifications if row.next_attempt_at]

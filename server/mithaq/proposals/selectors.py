@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import models
 from django.db.models import Avg, Case, Count, Exists, OuterRef, Q, QuerySet, When
 from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import User
 from mithaq.accounts.selectors import select_blocked_user_ids
@@ -56,8 +57,16 @@ def select_proposals() -> QuerySet[Proposal]:
     )
 
 
-def select_visible_proposals(user: User) -> QuerySet[Proposal]:
-    return select_proposals().filter(Q(freelancer=user) | Q(job__employer=user))
+def build_party_filter(user: User) -> Q:
+    return Q(freelancer=user) | Q(job__employer=user)
+
+
+def get_party_proposal(*, user: User, proposal_id: UUID) -> Proposal:
+    return get_object_or_404(Proposal, build_party_filter(user), id=proposal_id)
+
+
+def get_proposal_detail(*, user: User, proposal_id: UUID) -> Proposal:
+    return get_object_or_404(select_proposals(), build_party_filter(user), id=proposal_id)
 
 
 def select_sent_proposals(*, freelancer: User, status: str | None) -> QuerySet[Proposal]:
@@ -91,11 +100,12 @@ def summarize_job_proposals(job: Job) -> dict[str, Any]:
 
 
 def select_published_jobs(viewer: User) -> QuerySet[Job]:
-    return (
-        get_visible_jobs(viewer)
-        .exclude(status=JobStatus.DRAFT)
-        .select_related("employer__employer_profile")
-    )
+    return get_visible_jobs(viewer).exclude(status=JobStatus.DRAFT)
+
+
+def select_job_summaries(viewer: User) -> QuerySet[Job]:
+    """Published jobs, with the rows that ProposalJobSerializer reads."""
+    return select_published_jobs(viewer).select_related("employer__employer_profile")
 
 
 def select_pending_invitations(freelancer: User) -> QuerySet[Invitation]:

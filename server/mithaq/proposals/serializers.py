@@ -75,6 +75,10 @@ class ProposalEarningsSerializer(serializers.Serializer):
     commission_rate = serializers.DecimalField(max_digits=5, decimal_places=4)
 
 
+# DRF copies every field for each new serializer, so all rows share one.
+serialize_earnings = ProposalEarningsSerializer().to_representation
+
+
 class ProposalJobSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     title = serializers.CharField()
@@ -116,7 +120,7 @@ class ProposalSerializer(serializers.Serializer):
 
     @extend_schema_field(ProposalEarningsSerializer)
     def get_earnings(self, proposal: Proposal) -> dict[str, Any]:
-        return ProposalEarningsSerializer(compute_proposal_earnings(proposal)).data
+        return serialize_earnings(compute_proposal_earnings(proposal))
 
     def get_is_author(self, proposal: Proposal) -> bool:
         return proposal.freelancer_id == get_user(self.context["request"]).id

@@ -2,7 +2,6 @@
 
 from django.utils import timezone
 
-from mithaq.contracts.locks import lock_contract
 from mithaq.contracts.models import Contract, ContractStatus, Milestone, MilestoneStatus
 from mithaq.contracts.rules import get_fundable_milestone
 from mithaq.contracts.services.events import publish_contract_change
@@ -15,38 +14,34 @@ def prepare_contract(*, proposal: Proposal) -> Contract:
 
     The caller holds the job's lock.
     """
-    terms = {
-        "proposal_version": proposal.version,
-        "type": proposal.job.budget_type,
-        "currency": proposal.job.currency,
-        "commission_rate": proposal.commission_rate,
-        "hourly_rate": proposal.hourly_rate,
-        "weekly_limit_hours": proposal.weekly_limit_hours,
-        "status": ContractStatus.AWAITING_PAYMENT,
-        "ended_at": None,
-    }
-    contract, _ = Contract.objects.get_or_create(
-        proposal=proposal,
-        defaults={
-            "job": proposal.job,
-            "employer_id": proposal.job.employer_id,
-            "freelancer_id": proposal.freelancer_id,
-            **terms,
-        },
-    )
-    contract = lock_contract(contract.id)
-    if contract.started_at is not None:
+    job = proposal.job
+    contract = Contract.objects.select_for_update(no_key=True).filter(proposal=proposal).first()
+    if contract is None:
+        contract = Contract(
+            proposal=proposal,
+            job=job,
+            employer_id=job.employer_id,
+            freelancer_id=proposal.freelancer_id,
+        )
+    elif contract.started_at is None:
+        contract.milestones.exclude(seq__in=proposal.milestones.values("seq")).delete()
+    else:
         raise ActionNotAllowedError(action="hire", status=contract.status)
-    Contract.objects.filter(id=contract.id).update(**terms)
-    contract.refresh_from_db()
+    contract.proposal_version = proposal.version
+    contract.type = job.budget_type
+    contract.currency = job.currency
+    contract.commission_rate = proposal.commission_rate
+    contract.hourly_rate = proposal.hourly_rate
+    contract.weekly_limit_hours = proposal.weekly_limit_hours
+    contract.status = ContractStatus.AWAITING_PAYMENT
+    contract.ended_at = None
+    contract.save()
     copy_milestones(proposal=proposal, contract=contract)
     return contract
 
 
 def copy_milestones(*, proposal: Proposal, contract: Contract) -> None:
     """Update by `seq`, so that an earlier payment of the first milestone keeps its reference."""
-    proposed_milestones = list(proposal.milestones.all())
-    contract.milestones.exclude(seq__in=[item.seq for item in proposed_milestones]).delete()
     Milestone.objects.bulk_create(
         [
             Milestone(
@@ -56,7 +51,7 @@ def copy_milestones(*, proposal: Proposal, contract: Contract) -> None:
                 amount=item.amount,
                 due_date=item.due_date,
             )
-            for item in proposed_milestones
+            for item in proposal.milestones.all()
         ],
         update_conflicts=True,
         unique_fields=["contract", "seq"],
@@ -70,7 +65,6 @@ def activate_contract(*, contract: Contract) -> None:
     contract.status = ContractStatus.ACTIVE
     contract.started_at = timezone.now()
     contract.save(update_fields=["status", "started_at"])
-    publish_contract_change(contract)
 
 
 def mark_milestone_funded(*, contract: Contract, milestone: Milestone) -> None:
@@ -79,7 +73,6 @@ def mark_milestone_funded(*, contract: Contract, milestone: Milestone) -> None:
     milestone.status = MilestoneStatus.FUNDED
     milestone.funded_at = timezone.now()
     milestone.save(update_fields=["status", "funded_at"])
-    publish_contract_change(contract)
 
 
 def discard_unpaid_contract(*, contract: Contract) -> None:

@@ -37,7 +37,8 @@ def submit_work(
         raise EmptySubmissionError
 
     submission = milestone.submissions.create(note=note, links=list(dict.fromkeys(links)))
-    submission.files.set(get_owned_files(owner_id=user.id, file_ids=file_ids))
+    if file_ids:
+        submission.files.add(*get_owned_files(owner_id=user.id, file_ids=file_ids))
     milestone.status = MilestoneStatus.SUBMITTED
     milestone.submitted_at = submission.created_at
     milestone.reminder_count = 0

@@ -10,7 +10,7 @@ from mithaq.chat.services import post_contract_event
 from mithaq.contracts.models import Amendment, Contract, Milestone
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.registry import NotificationType
-from mithaq.notifications.services import notify_user
+from mithaq.notifications.services import notify_users
 
 
 def publish_contract_change(contract: Contract) -> None:
@@ -41,8 +41,7 @@ def notify_parties(
         "currency": contract.currency,
         **details,
     }
-    for user_id in user_ids:
-        notify_user(user_id=user_id, notification_type=notification_type, payload=payload)
+    notify_users(user_ids=user_ids, notification_type=notification_type, payload=payload)
 
 
 def notify_about_milestone(

@@ -107,8 +107,10 @@ def _update_contract_status(contract: Contract) -> None:
     milestones = list(contract.milestones.all())
     if any(item.is_in_escrow or item.status == MilestoneStatus.PENDING for item in milestones):
         is_disputed = any(item.is_frozen for item in milestones)
-        contract.status = ContractStatus.DISPUTED if is_disputed else ContractStatus.ACTIVE
-        contract.save(update_fields=["status"])
+        status = ContractStatus.DISPUTED if is_disputed else ContractStatus.ACTIVE
+        if contract.status != status:
+            contract.status = status
+            contract.save(update_fields=["status"])
         publish_contract_change(contract)
     else:
         is_completed = any(item.released_amount or item.dispute_id for item in milestones)

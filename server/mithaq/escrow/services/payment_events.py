@@ -4,6 +4,7 @@ from typing import Any
 
 from mithaq.chat.models import ContractEventKind
 from mithaq.chat.services import post_contract_event
+from mithaq.contracts.services.events import publish_contract_change
 from mithaq.escrow.models import Payment, PaymentPurpose, Refund, RefundStatus
 from mithaq.escrow.notification_types import payments as types
 from mithaq.notifications.events import publish_change
@@ -36,10 +37,7 @@ def notify_funding(payment: Payment) -> None:
         title=payment.milestone_title,
         amount=payment.amount,
     )
-    publish_change(
-        user_ids=[contract.employer_id, contract.freelancer_id],
-        resources=["contracts", "dashboard"],
-    )
+    publish_contract_change(contract)
 
 
 def notify_failure(payment: Payment) -> None:
@@ -77,7 +75,7 @@ def _build_payload(payment: Payment) -> dict[str, Any]:
         "job_id": payment.job_id,
         "job_title": payment.job.title,
         "milestone_title": payment.milestone_title,
-        "employer_name": payment.contract.employer.name,
+        "employer_name": payment.job.employer.name,
         "amount": payment.amount,
         "currency": payment.currency,
     }

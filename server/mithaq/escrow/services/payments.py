@@ -26,6 +26,7 @@ from mithaq.escrow.models import (
     PaymentMethod,
     PaymentStatus,
 )
+from mithaq.escrow.selectors import HIRE_PROPOSALS
 from mithaq.escrow.services.settlement import abandon_payment, settle_payment
 from mithaq.jobs.locks import lock_job
 from mithaq.proposals.models import Proposal
@@ -47,7 +48,7 @@ def hire_freelancer(
 
     def record_hire_intent() -> UUID:
         lock_job(proposal.job_id)
-        current_proposal = Proposal.objects.get(id=proposal.id)
+        current_proposal = HIRE_PROPOSALS.get(id=proposal.id)
         checkout = get_hire_checkout(proposal=current_proposal, proposal_version=proposal_version)
         contract = prepare_contract(proposal=current_proposal)
         return _record_intent(checkout, contract, contract.milestones.first(), order)
@@ -62,7 +63,7 @@ def fund_contract(
 
     def record_funding_intent() -> UUID:
         current_contract = lock_contract(contract.id)
-        current_milestone = Milestone.objects.get(id=milestone.id) if milestone else None
+        current_milestone = current_contract.milestones.get(id=milestone.id) if milestone else None
         checkout = get_funding_checkout(contract=current_contract, milestone=current_milestone)
         return _record_intent(checkout, current_contract, current_milestone, order)
 

@@ -84,7 +84,8 @@ def _lock_payment(payment_id: UUID) -> Payment:
     contract = lock_contract(contract_id)
     contract.job = job
     # The row lock also excludes the write of gateway_ref, which holds neither of the other locks.
-    payment = Payment.objects.select_for_update(no_key=True).get(id=payment_id)
+    payments = Payment.objects.select_for_update(of=["self"], no_key=True)
+    payment = payments.select_related("milestone").get(id=payment_id)
     payment.job, payment.contract = job, contract
     return payment
 
@@ -135,6 +136,9 @@ def _is_applicable(payment: Payment) -> bool:
     if payment.purpose == PaymentPurpose.MILESTONE:
         milestone = get_fundable_milestone(contract)
         return milestone is not None and milestone.id == payment.milestone_id
+    contract.proposal = payment.job.proposals.select_related("freelancer").get(
+        id=contract.proposal_id
+    )
     try:
         check_hireable(proposal=contract.proposal, proposal_version=contract.proposal_version)
     except DomainError:

@@ -11,7 +11,11 @@ from mithaq.jobs.models import Job, JobStatus
 from mithaq.proposals import notification_types
 from mithaq.proposals.actions import ProposalAction, lock_proposal_for_action
 from mithaq.proposals.models import Proposal, ProposalDeclineReason, ProposalStatus
-from mithaq.proposals.services.events import notify_about_proposal, publish_proposal_change
+from mithaq.proposals.services.events import (
+    notify_about_proposal,
+    notify_authors,
+    publish_proposal_change,
+)
 
 NOTIFICATION_TYPE_BY_DECLINE_REASON = {
     ProposalDeclineReason.EMPLOYER_DECISION: notification_types.PROPOSAL_DECLINED,
@@ -38,12 +42,11 @@ def set_proposal_shortlisted(*, proposal_id: UUID, user: User, is_shortlisted: b
 
 
 @transaction.atomic
-def decline_proposal(*, proposal_id: UUID, user: User) -> Proposal:
+def decline_proposal(*, proposal_id: UUID, user: User) -> None:
     proposal = lock_proposal_for_action(
         proposal_id=proposal_id, user=user, action=ProposalAction.DECLINE
     )
-    mark_proposal_declined(proposal, ProposalDeclineReason.EMPLOYER_DECISION)
-    return proposal
+    mark_proposals_declined([proposal], ProposalDeclineReason.EMPLOYER_DECISION)
 
 
 def mark_proposal_hired(*, proposal: Proposal) -> None:
@@ -66,17 +69,14 @@ def decline_proposals_of_closed_job(job_id: UUID) -> None:
 
 def decline_remaining_proposals(job: Job, reason: ProposalDeclineReason) -> None:
     remaining = job.proposals.filter(status=ProposalStatus.SUBMITTED).select_related("freelancer")
-    for proposal in remaining:
-        mark_proposal_declined(proposal, reason)
+    if proposals := list(remaining):
+        mark_proposals_declined(proposals, reason)
 
 
-def mark_proposal_declined(proposal: Proposal, reason: ProposalDeclineReason) -> None:
-    proposal.status = ProposalStatus.DECLINED
-    proposal.decline_reason = reason
-    proposal.save(update_fields=["status", "decline_reason"])
-    notify_about_proposal(
-        user_id=proposal.freelancer_id,
-        proposal=proposal,
-        notification_type=NOTIFICATION_TYPE_BY_DECLINE_REASON[reason],
+def mark_proposals_declined(proposals: list[Proposal], reason: ProposalDeclineReason) -> None:
+    """`proposals` belong to one job, whose lock the caller holds."""
+    Proposal.objects.filter(id__in=[proposal.id for proposal in proposals]).update(
+        status=ProposalStatus.DECLINED, decline_reason=reason
     )
-    publish_proposal_change(proposal)
+    notify_authors(proposals, NOTIFICATION_TYPE_BY_DECLINE_REASON[reason])
+    publish_proposal_change(*proposals)

@@ -31,8 +31,11 @@ def invite_freelancer(*, job_id: UUID, freelancer: User, message: str = "") -> N
     # The daily limit spans jobs, so the job's lock alone does not cover it.
     lock_employer_profile(job.employer_id)
     check_can_invite(job=job, freelancer=freelancer)
-    job.invitations.create(freelancer=freelancer, message=message, status=InvitationStatus.QUEUED)
-    send_queued_invitations(job.id)
+    is_open = job.status == JobStatus.OPEN
+    status = InvitationStatus.PENDING if is_open else InvitationStatus.QUEUED
+    job.invitations.create(freelancer=freelancer, message=message, status=status)
+    if is_open:
+        notify_invitees(job, [freelancer.id])
 
 
 @transaction.atomic
@@ -43,6 +46,10 @@ def send_queued_invitations(job_id: UUID) -> None:
     queued = job.invitations.filter(status=InvitationStatus.QUEUED)
     freelancer_ids = list(queued.values_list("freelancer_id", flat=True))
     queued.update(status=InvitationStatus.PENDING)
+    notify_invitees(job, freelancer_ids)
+
+
+def notify_invitees(job: Job, freelancer_ids: list[UUID]) -> None:
     notify_users(
         user_ids=freelancer_ids,
         notification_type=notification_types.INVITATION_RECEIVED,

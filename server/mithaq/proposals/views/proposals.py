@@ -24,13 +24,13 @@ document_action = extend_schema(request=None, responses=ProposalSerializer)
 
 
 def get_visible_proposal(request: Request, proposal_id: UUID) -> Proposal:
-    return get_object_or_404(selectors.select_visible_proposals(get_user(request)), id=proposal_id)
+    return selectors.get_party_proposal(user=get_user(request), proposal_id=proposal_id)
 
 
 def create_proposal_response(
     request: Request, proposal_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
-    proposal = get_visible_proposal(request, proposal_id)
+    proposal = selectors.get_proposal_detail(user=get_user(request), proposal_id=proposal_id)
     return Response(ProposalSerializer(proposal, context={"request": request}).data, status_code)
 
 
@@ -62,7 +62,7 @@ class JobProposalsSummaryView(APIView):
     @extend_schema(responses=serializers.JobProposalsSummarySerializer)
     def get(self, request: Request, job_id: UUID) -> Response:
         job = get_object_or_404(
-            selectors.select_published_jobs(get_user(request)),
+            selectors.select_job_summaries(get_user(request)),
             id=job_id,
             employer=get_user(request),
         )
@@ -73,7 +73,7 @@ class JobProposalsSummaryView(APIView):
 class ProposalEligibilityView(APIView):
     @extend_schema(responses=serializers.ProposalEligibilitySerializer)
     def get(self, request: Request, job_id: UUID) -> Response:
-        job = get_object_or_404(selectors.select_published_jobs(get_user(request)), id=job_id)
+        job = get_object_or_404(selectors.select_job_summaries(get_user(request)), id=job_id)
         eligibility = get_eligibility(job=job, freelancer=get_user(request))
         return Response(serializers.ProposalEligibilitySerializer(eligibility).data)
 
