@@ -22,8 +22,14 @@ function createProject(platform) {
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/output/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    setupFiles: ['<rootDir>/dev/testing/mock-native-modules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    setupFiles: [
+      '<rootDir>/dev/testing/wrap-timers.ts',
+      '<rootDir>/dev/testing/mock-native-modules.ts',
+    ],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/setup.ts',
+      '<rootDir>/dev/testing/fail-on-console.ts',
+    ],
     transform: { '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -40,65 +40,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// FlashList sets state in animation frames, which can fire between a test's own steps.
-jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
-  const { useMemo } = jest.requireActual('react');
-  const hooks = jest.requireActual(
-    '@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks',
-  );
-  function runInAct(callback: () => void) {
-    jest.requireActual('@testing-library/react-native/pure').act(callback);
-  }
-  function useUnmountAwareAnimationFrame() {
-    const { requestAnimationFrame: requestFrame } = hooks.useUnmountAwareAnimationFrame();
-    return useMemo(
-      () => ({
-        requestAnimationFrame: (callback: () => void) => requestFrame(() => runInAct(callback)),
-      }),
-      [requestFrame],
-    );
-  }
-  return { ...hooks, useUnmountAwareAnimationFrame };
-});
-
-type SchedulerTask = (didTimeout: boolean) => unknown;
-
-// A render during waitFor schedules its passive effects, which can run after waitFor has returned.
-jest.mock('scheduler', () => {
-  const scheduler = jest.requireActual('scheduler');
-  function wrapTask(task: SchedulerTask): SchedulerTask {
-    return (didTimeout) => {
-      if (!Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) return task(didTimeout);
-      let continuation: unknown;
-      jest.requireActual('react').act(() => {
-        continuation = task(didTimeout);
-      });
-      return continuation;
-    };
-  }
-  return {
-    ...scheduler,
-    unstable_scheduleCallback: (priority: number, task: SchedulerTask, options?: object) =>
-      scheduler.unstable_scheduleCallback(priority, wrapTask(task), options),
-  };
-});
-
-// VirtualizedList sets state from a batching timer, which can fire between a test's own steps.
-jest.mock('react-native/Libraries/Lists/FlatList', () => {
-  const { prototype } = jest.requireActual('react-native/Libraries/Lists/VirtualizedList').default;
-  const { componentDidMount } = prototype;
-  prototype.componentDidMount = function () {
-    const updateCells = this._updateCellsToRender;
-    this._updateCellsToRender = () => {
-      // A high-priority update runs synchronously in a commit, where act must not flush.
-      if (this._hiPriInProgress) updateCells();
-      else jest.requireActual('@testing-library/react-native/pure').act(updateCells);
-    };
-    componentDidMount.call(this);
-  };
-  return jest.requireActual('react-native/Libraries/Lists/FlatList');
-});
-
 // Hermes lacks these, so the app must not depend on Node's.
 Reflect.deleteProperty(Intl, 'PluralRules');
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
