@@ -1,12 +1,13 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/ui/button';
 import { FieldFrame, useInputBoxStyle, type FieldProps } from '@/components/ui/field-frame';
-import { Input, type InputProps } from '@/components/ui/input';
+import { Input, type InputHandle, type InputProps } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useDirection } from '@/hooks/use-locale';
 
 const EXACT_TEXT = { autoCapitalize: 'none', autoCorrect: false, direction: 'ltr' } as const;
 
@@ -23,7 +24,7 @@ const KINDS = {
 } satisfies Record<string, InputProps>;
 
 export type TextFieldProps = FieldProps &
-  InputProps & {
+  Omit<InputProps, 'ref'> & {
     /** Selects the keyboard, direction and autofill. */
     kind?: keyof typeof KINDS;
     /** A unit, such as a currency symbol, or a control. */
@@ -49,6 +50,12 @@ export const TextField = memo(function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError: error !== undefined });
+  const inputRef = useRef<InputHandle>(undefined);
+  // Android treats a right-aligned line as scrollable, so it keeps a drag that should scroll the
+  // form. Until the input has focus, an overlay takes the touches.
+  const isRightAlignedLine =
+    useDirection() === 'rtl' && kind !== 'textArea' && !inputProps.multiline;
+  const hasOverlay = Platform.OS === 'android' && isRightAlignedLine && !isFocused;
   const length = inputProps.value?.length ?? 0;
   const counter = characterLimit && length > 0 ? `${length} / ${characterLimit}` : undefined;
 
@@ -56,6 +63,7 @@ export const TextField = memo(function TextField({
     <FieldFrame {...{ label, hint, error, isOptional, grows, counter }}>
       <View style={boxStyle}>
         <Input
+          ref={inputRef}
           aria-label={label}
           secureTextEntry={kind === 'password' && !isRevealed}
           {...KINDS[kind]}
@@ -69,8 +77,18 @@ export const TextField = memo(function TextField({
             onBlur?.(event);
           }}
         />
+        {hasOverlay && (
+          <Pressable
+            testID="focus-overlay"
+            aria-hidden
+            accessible={false}
+            focusable={false}
+            onPress={() => inputRef.current?.focus()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {typeof suffix === 'string' ? (
-          <Text variant="detail" color="secondary" style={{ flexShrink: 0 }}>
+          <Text variant="detail" color="secondary" style={styles.unit}>
             {suffix}
           </Text>
         ) : (
@@ -87,4 +105,8 @@ export const TextField = memo(function TextField({
       </View>
     </FieldFrame>
   );
+});
+
+const styles = StyleSheet.create({
+  unit: { flexShrink: 0, pointerEvents: 'none' },
 });
