@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MilestoneTerms } from '@/components/contracts/milestone-terms';
 import { StatusPill } from '@/components/ui/badges';
 import { Card } from '@/components/ui/card';
-import { Column, Divider, Row } from '@/components/ui/layout';
+import { Column, Divider, TrailingRow } from '@/components/ui/layout';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { Text, UserText } from '@/components/ui/text';
@@ -40,20 +40,22 @@ export function DisputeSummary({ dispute, children }: PropsWithChildren<{ disput
   const { t } = useTranslation();
   return (
     <Card>
-      <Row align="flex-start">
-        <Column grows>
-          <UserText variant="heading" align="start">
-            {getSubjectTitle(dispute)}
-          </UserText>
-          <UserText variant="caption" color="secondary" align="start">
-            {dispute.job_title}
-          </UserText>
-        </Column>
-        <StatusPill
-          label={t(`disputes.statuses.${dispute.status}`)}
-          tone={STATUS_TONES[dispute.status]}
-        />
-      </Row>
+      <TrailingRow
+        align="flex-start"
+        trailing={
+          <StatusPill
+            label={t(`disputes.statuses.${dispute.status}`)}
+            tone={STATUS_TONES[dispute.status]}
+          />
+        }
+      >
+        <UserText variant="heading" align="start">
+          {getSubjectTitle(dispute)}
+        </UserText>
+        <UserText variant="caption" color="secondary" align="start">
+          {dispute.job_title}
+        </UserText>
+      </TrailingRow>
       <Column accessible align="flex-start">
         <Text variant="caption" color="secondary">
           {t(dispute.resolved_at ? 'disputes.disputedAmount' : 'disputes.frozenAmount')}

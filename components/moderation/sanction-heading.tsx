@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KIND_ICONS } from '@/components/moderation/content-snapshot';
 import { StatusPill } from '@/components/ui/badges';
 import { IconTile } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Row, TrailingRow } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
@@ -33,13 +33,17 @@ export function SanctionHeading({ sanction }: { sanction: Sanction }) {
         name={sanction.includes_suspension ? 'ban-outline' : KIND_ICONS[sanction.kind]}
         tone={STATE_TONES[state]}
       />
-      <Column grows>
+      <TrailingRow
+        grows
+        trailing={
+          <StatusPill label={t(`moderation.sanctions.states.${state}`)} tone={STATE_TONES[state]} />
+        }
+      >
         <Text weight="semibold">{getSanctionTitle(sanction)}</Text>
         <Text variant="caption" color="secondary">
           {formatDate(sanction.created_at)}
         </Text>
-      </Column>
-      <StatusPill label={t(`moderation.sanctions.states.${state}`)} tone={STATE_TONES[state]} />
+      </TrailingRow>
     </Row>
   );
 }

@@ -30,7 +30,7 @@ export type ButtonProps = {
   isDisabled?: boolean;
   /** Disables the button offline and says why. */
   requiresNetwork?: boolean;
-  /** Shares a Row equally with its siblings. */
+  /** Fills a Row. In one that `wraps`, buttons stack when their labels do not fit side by side. */
   grows?: boolean;
 };
 
@@ -53,7 +53,7 @@ export const Button = memo(function Button({
   const { background, label: labelColor } = VARIANTS[variant];
 
   return (
-    <Column gap="xs" grows={grows}>
+    <Column gap="xs" style={grows && styles.grows}>
       <Touchable
         aria-label={accessibleName}
         aria-busy={isLoading}
@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
   },
+  grows: { flexGrow: 1, flexShrink: 1 },
   compact: { minHeight: SIZES.touchTarget, borderRadius: RADIUS.input },
   iconAction: {
     width: SIZES.touchTarget,

@@ -47,7 +47,7 @@ type SectionProps = PropsWithChildren<{ title: string; action?: ReactNode }>;
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Column gap="sm">
-      <Row justify="space-between">
+      <Row wraps justify="space-between">
         <Text role="heading" variant="detail" weight="semibold" color="secondary">
           {title}
         </Text>

@@ -175,6 +175,7 @@ const useStyles = createStylesHook((colors) =>
     },
     selectedSegment: { backgroundColor: colors.surface },
     chip: {
+      flexShrink: 1,
       minHeight: SIZES.touchTarget - 2 * SPACING.xs,
       flexDirection: 'row',
       alignItems: 'center',

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { playErrorHaptic } from '@/utils/haptics';
 
 type ConfirmSheetProps = PropsWithChildren<
   SheetControlProps & {
@@ -35,7 +36,11 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const confirmation = useMutation({ mutationFn: async () => onConfirm(), onSuccess: onClose });
+  const confirmation = useMutation({
+    mutationFn: async () => onConfirm(),
+    onSuccess: onClose,
+    onError: playErrorHaptic,
+  });
 
   function closeSheet() {
     confirmation.reset();

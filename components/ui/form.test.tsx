@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { object } from 'yup';
 
 import { ApiError, createErrorDetail, createTransportError } from '@/api/errors';
@@ -8,6 +9,8 @@ import { FormTextField } from '@/components/ui/form-fields';
 import { renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
 import { createAmountRule } from '@/i18n/validation';
+
+jest.mock('expo-haptics');
 
 function renderAmountForm(onSubmit = jest.fn()) {
   renderScreen(
@@ -51,6 +54,16 @@ it('keeps the values when the request times out', async () => {
 
   await screen.findByText(i18n.t('common.errors.request_timeout'));
   expect(screen.getByLabelText('المبلغ')).toHaveDisplayValue('٣٠٠');
+});
+
+it('gives error haptic feedback when the request fails', async () => {
+  jest.mocked(notificationAsync).mockClear();
+  renderAmountForm(jest.fn().mockRejectedValue(createTransportError('request_timeout')));
+
+  submitAmount('300');
+
+  await screen.findByText(i18n.t('common.errors.request_timeout'));
+  expect(notificationAsync).toHaveBeenCalledWith(NotificationFeedbackType.Error);
 });
 
 it("drops a request's error once a field is invalid", async () => {

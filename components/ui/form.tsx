@@ -15,6 +15,7 @@ import { ApiError, describeError, describeErrorDetail } from '@/api/errors';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
+import { playErrorHaptic } from '@/utils/haptics';
 
 /** The error of a failed submission. A field shows its error until its value changes. */
 type SubmitError = {
@@ -59,6 +60,7 @@ export function Form<Values extends FormikValues>({
       helpers.resetForm({ values });
     } catch (error) {
       helpers.setStatus(createSubmitError(error, values));
+      playErrorHaptic();
     }
   }
 

@@ -1,3 +1,4 @@
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 
 import { SIZES, SPACING, type Spacing } from '@/constants/theme';
@@ -28,6 +29,20 @@ export function Row({
   );
 }
 
+type TrailingRowProps = PropsWithChildren<
+  Pick<StackProps, 'align' | 'grows'> & { trailing: ReactNode }
+>;
+
+/** `trailing` goes beside `children`, or below them when it needs over half of the width. */
+export function TrailingRow({ trailing, children, ...props }: TrailingRowProps) {
+  return (
+    <Row {...props} wraps style={styles.trailingRow}>
+      <View style={styles.mainContent}>{children}</View>
+      {trailing}
+    </Row>
+  );
+}
+
 export function Divider() {
   return <View style={{ height: SIZES.border, backgroundColor: useColors().divider }} />;
 }
@@ -36,4 +51,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wraps: { flexWrap: 'wrap' },
   grows: { flex: 1 },
+  trailingRow: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  mainContent: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { Icon, IconTile, type IconName } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Row, TrailingRow } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
@@ -35,8 +35,19 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column grows>
-        <Text weight="medium" numberOfLines={2}>
+      <TrailingRow
+        grows
+        trailing={
+          hasTextValue ? (
+            <Text variant="detail" color="secondary">
+              {trailing}
+            </Text>
+          ) : (
+            trailing
+          )
+        }
+      >
+        <Text weight="medium" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
@@ -44,14 +55,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </Column>
-      {hasTextValue ? (
-        <Text variant="detail" color="secondary" align="end" style={styles.value}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      </TrailingRow>
       {onPress && (hasTextValue || trailing === undefined) && (
         <Icon name="chevron-forward" color="outline" />
       )}
@@ -93,14 +97,16 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
 
 type SummaryRowProps = { label: string; children: ReactNode; isTotal?: boolean };
 
-/** A label and its value, as on a receipt. */
+/** A label and its value, as on a receipt. The value moves to a second line when both do not fit. */
 export function SummaryRow({ label, children, isTotal }: SummaryRowProps) {
   return (
-    <Row justify="space-between" gap="md">
+    <Row wraps style={styles.summary}>
       <Text color={isTotal ? 'text' : 'secondary'} weight={isTotal ? 'semibold' : 'regular'}>
         {label}
       </Text>
-      {typeof children === 'string' ? <Text align="end">{children}</Text> : children}
+      <Row justify="flex-end" style={styles.summaryValue}>
+        {typeof children === 'string' ? <Text align="end">{children}</Text> : children}
+      </Row>
     </Row>
   );
 }
@@ -113,5 +119,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  value: { maxWidth: '50%' },
+  summary: { columnGap: SPACING.md, rowGap: SPACING.none },
+  summaryValue: { flexGrow: 1, flexShrink: 1 },
 });

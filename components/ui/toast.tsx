@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 import { createStylesHook } from '@/hooks/use-theme';
+import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 import { createStore } from '@/utils/store';
 
 const TOAST_DURATION_MS = 3500;
@@ -22,15 +22,16 @@ export const toastStore = createStore<Toast | null>(null);
 function showToast(toast: Toast): void {
   toastStore.setState(toast);
   AccessibilityInfo.announceForAccessibility(toast.message);
-  void notificationAsync(NotificationFeedbackType[toast.isError ? 'Error' : 'Success']);
 }
 
 export function showSuccessToast(message: string): void {
   showToast({ message, isError: false });
+  playSuccessHaptic();
 }
 
 export function showErrorToast(error: unknown): void {
   showToast({ message: describeError(error), isError: true });
+  playErrorHaptic();
 }
 
 /** A one-tap write outside a form: `mutate` runs it, and a failure shows as a toast. */

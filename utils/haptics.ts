@@ -1,0 +1,9 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export function playSuccessHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}
+
+export function playErrorHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Error);
+}
