@@ -112,7 +112,7 @@ function OwnerFooter({ itemId }: { itemId: string }) {
 
   return (
     <Footer>
-      <Row>
+      <Row wraps>
         <Button
           label={t('common.actions.edit')}
           grows

@@ -86,7 +86,7 @@ function InvitationCard({ invitation, onDecline }: InvitationCardProps) {
           <EmployerLine job={job} time={invitation.created_at} />
         </Column>
       </Touchable>
-      <Row align="flex-start">
+      <Row wraps align="flex-start">
         <Button
           label={t('proposals.actions.propose')}
           isCompact

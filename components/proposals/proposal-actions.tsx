@@ -16,7 +16,7 @@ export function ProposalActions({ proposal, onHire, isCompact }: ProposalActions
   const { t } = useTranslation();
   const { allowed_actions: actions, contract_id: contractId } = proposal;
   return (
-    <Row align="flex-start">
+    <Row wraps align="flex-start">
       {actions.includes('hire') && (
         <Button
           label={t('proposals.actions.hire')}
