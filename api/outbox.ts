@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { PickedFile } from '@/adapters/files';
-import { getAdapters } from '@/adapters/registry';
 import { ApiError, createErrorDetail, isRetryableError, type ErrorDetail } from '@/api/errors';
 import type { UploadOptions } from '@/api/file-transfer';
 import { deliverMessage } from '@/api/message-delivery';
 import { isSocketReadyStore } from '@/api/socket';
+import { persistUserEntries } from '@/api/user-storage';
 import { getBackoffDelay } from '@/utils/backoff';
 import { createStore } from '@/utils/store';
 
@@ -23,15 +23,14 @@ export type OutboxEntry = {
 };
 
 type FileUploader = (file: PickedFile, options: UploadOptions) => Promise<{ id: string }>;
-type StoredOutbox = { userId: string; entries: OutboxEntry[] };
 
 const STORAGE_KEY = 'outbox';
-// An unreadable local file fails like a network error, and must not hold up its chat forever.
+// An unreadable local file fails like a network error, and must not block its chat indefinitely.
 export const MAX_UPLOAD_ATTEMPT_COUNT = 5;
 
 /** Unsent messages of all chats, oldest first. */
 export const outboxStore = createStore<OutboxEntry[]>([]);
-/** The uploaded share of a file, from 0 to 1, by its entry's `clientId`. */
+/** The uploaded fraction of a file, from 0 to 1, by its entry's `clientId`. */
 export const uploadProgressStore = createStore<Record<string, number>>({});
 
 const sendingChatIds = new Set<string>();
@@ -104,44 +103,30 @@ async function sendChatEntries(chatId: string, uploadFile: FileUploader): Promis
   sendingChatIds.delete(chatId);
 }
 
-async function readStoredEntries(userId: string): Promise<OutboxEntry[]> {
-  const stored: StoredOutbox | null = JSON.parse(
-    (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
-  );
-  return stored?.userId === userId ? stored.entries : [];
-}
-
 /**
  * Restores the user's unsent messages, discarding another user's, and sends them whenever the
  * socket is ready. Stopping keeps them in storage, so an ended session loses none.
  */
 export function startOutbox(userId: string, uploadFile: FileUploader): () => void {
-  const { reportError } = getAdapters().crashReporter;
-  let isStopped = false;
   let subscriptions: (() => void)[] = [];
-
-  function saveEntries() {
-    const stored: StoredOutbox = { userId, entries: outboxStore.getState() };
-    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(stored)).catch(reportError);
-  }
 
   function sendEntries() {
     outboxStore.getState().forEach(({ chatId }) => void sendChatEntries(chatId, uploadFile));
   }
 
-  function resumeEntries(storedEntries: OutboxEntry[] | void) {
-    if (isStopped) return;
-    subscriptions = [
-      outboxStore.subscribe(saveEntries),
-      outboxStore.subscribe(sendEntries),
-      isSocketReadyStore.subscribe(sendEntries),
-    ];
-    outboxStore.setState([...(storedEntries ?? []), ...outboxStore.getState()]);
+  // Sending starts after the restore, so that a new message does not precede a stored one.
+  function startSending() {
+    subscriptions = [outboxStore.subscribe(sendEntries), isSocketReadyStore.subscribe(sendEntries)];
+    sendEntries();
   }
 
-  void readStoredEntries(userId).catch(reportError).then(resumeEntries);
+  const stopPersistence = persistUserEntries(outboxStore, {
+    key: STORAGE_KEY,
+    userId,
+    onRestore: startSending,
+  });
   return () => {
-    isStopped = true;
+    stopPersistence();
     subscriptions.forEach((unsubscribe) => unsubscribe());
     removeAllEntries();
   };

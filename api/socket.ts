@@ -46,7 +46,7 @@ export function reconnectSocket(): void {
   scheduleStep(openConnection, getBackoffDelay(failureCount++));
 }
 
-// A mobile link can die without a close event, so silence has to be detected.
+// A mobile connection can fail without a close event, so an idle one is probed.
 function sendHeartbeat(): void {
   sendFrame('ping', {});
   scheduleStep(reconnectSocket, REQUEST_TIMEOUT_MS);

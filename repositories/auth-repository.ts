@@ -1,4 +1,5 @@
 import { api } from '@/api/client';
+import { clearDrafts } from '@/api/drafts';
 import { clearOutbox } from '@/api/outbox';
 import { clearSession, saveSession, sessionStore } from '@/api/session';
 import { queueRevocation } from '@/api/session-revocation';
@@ -48,13 +49,13 @@ export async function resetPassword(body: Schemas['PasswordResetRequest']): Prom
 /** Works offline too: the server's session then ends on reconnection. */
 export async function signOut(): Promise<void> {
   const refresh = sessionStore.getState()?.refresh;
-  await clearOutbox();
+  await Promise.all([clearOutbox(), clearDrafts()]);
   await clearSession();
   if (refresh) await queueRevocation(refresh);
 }
 
 export async function signOutEverywhere(): Promise<void> {
   await unwrapReply(api.POST('/auth/logout-all'));
-  await clearOutbox();
+  await Promise.all([clearOutbox(), clearDrafts()]);
   await clearSession();
 }

@@ -1,3 +1,4 @@
+import { startDraftPersistence } from '@/api/drafts';
 import { startOutbox } from '@/api/outbox';
 import { invalidateResources, queryClient } from '@/api/query-client';
 import { startSocket, subscribeToFrames, type ServerFrame } from '@/api/socket';
@@ -37,11 +38,12 @@ function applyFrame({ event, data }: ServerFrame, userId: string): void {
   }
 }
 
-/** Runs the socket and the outbox for a session. Returns the function that stops them. */
+/** Runs a session's socket, outbox and draft storage. Returns the function that stops them. */
 export function startLiveUpdates(userId: string): () => void {
   const stopFunctions = [
     subscribeToFrames((frame) => applyFrame(frame, userId)),
     startOutbox(userId, uploadFile),
+    startDraftPersistence(userId),
     startSocket(),
   ];
   return () => stopFunctions.forEach((stop) => stop());

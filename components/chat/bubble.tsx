@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MessageText } from '@/components/chat/message-text';
 import { StatusMark } from '@/components/chat/status-mark';
 import type { DeliveryStatus } from '@/components/chat/timeline';
 import { Row } from '@/components/ui/layout';
-import { Text, UserText } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { RADIUS, SIZES, SPACING, type ColorName } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 import { formatTime } from '@/i18n/dates';
@@ -23,7 +24,7 @@ type BubbleProps = PropsWithChildren<{
   time: string;
   /** Null for the peer's message. */
   status: DeliveryStatus | null;
-  /** An image reaches closer to the bubble's edge than text does. */
+  /** Reduces the padding around `children`. */
   hasImage?: boolean;
 }>;
 
@@ -42,11 +43,7 @@ export function Bubble({ text, time, status, hasImage, children }: BubbleProps) 
       ]}
     >
       {children}
-      {text ? (
-        <UserText selectable color={colors.text}>
-          {text}
-        </UserText>
-      ) : null}
+      {text ? <MessageText text={text} color={colors.text} /> : null}
       <Row gap="xs" justify="flex-end" style={hasImage && styles.imageFooter}>
         <Text variant="label" weight="regular" color={colors.secondary}>
           {formatTime(time)}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Composer } from '@/components/chat/composer';
 import { ClosedChatNotice } from '@/components/moderation/closed-chat-notice';
@@ -15,7 +14,7 @@ export function ChatFooter({ chat, reportSelection, onSend }: ChatFooterProps) {
   const { t } = useTranslation();
   return (
     <Footer followsKeyboard={false}>
-      {reportSelection.isOpen && (
+      {reportSelection.isOpen ? (
         <>
           <Notice icon="flag-outline" message={t('moderation.report.selectMessage')} />
           <Button
@@ -25,19 +24,11 @@ export function ChatFooter({ chat, reportSelection, onSend }: ChatFooterProps) {
             onPress={reportSelection.close}
           />
         </>
-      )}
-      {chat.can_send ? (
-        // Hidden and not unmounted, so that a draft survives.
-        <View style={reportSelection.isOpen && styles.hidden}>
-          <Composer chatId={chat.id} onSend={onSend} />
-        </View>
+      ) : chat.can_send ? (
+        <Composer chatId={chat.id} onSend={onSend} />
       ) : (
-        !reportSelection.isOpen && <ClosedChatNotice peer={chat.peer} />
+        <ClosedChatNotice peer={chat.peer} />
       )}
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-});

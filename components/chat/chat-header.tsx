@@ -14,7 +14,7 @@ import type { Chat } from '@/repositories/chat-repository';
 
 // A native header has a fixed height, which larger text would overflow.
 const MAX_HEADER_FONT_SCALE = 1.1;
-// It also does not limit its title's width, so a long name would run under its buttons.
+// It also does not limit its title's width, so a long name would overlap its buttons.
 const HEADER_BUTTONS_WIDTH = 3 * SIZES.touchTarget;
 
 export function ChatHeader({ chat }: { chat: Chat }) {
@@ -33,7 +33,7 @@ export function ChatHeader({ chat }: { chat: Chat }) {
     <ProfileLink userId={chat.peer.id} userRole={chat.peer_role}>
       <Row style={{ maxWidth }}>
         <Avatar person={chat.peer} size="sm" />
-        <Column style={styles.shrinks}>
+        <Column style={styles.titles}>
           <PersonName person={chat.peer} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
           <Text
             aria-live="polite"
@@ -52,5 +52,5 @@ export function ChatHeader({ chat }: { chat: Chat }) {
 }
 
 const styles = StyleSheet.create({
-  shrinks: { flexShrink: 1 },
+  titles: { flexShrink: 1 },
 });

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { clearDrafts, setDraft } from '@/api/drafts';
 import { clearOutbox, enqueueMessage } from '@/api/outbox';
 import { ChatListScreen } from '@/components/chat/chat-list-screen';
 import { apiServer, http } from '@/dev/testing/api-server';
 import { CHAT_ID, createChat, createMessage } from '@/dev/testing/chat';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
+import { recordRenderedTexts } from '@/dev/testing/rendered-texts';
 import { i18n } from '@/i18n';
 import type { Chat } from '@/repositories/chat-repository';
 
@@ -15,7 +18,7 @@ function renderChats(results: Chat[]) {
   renderScreen(<ChatListScreen />);
 }
 
-afterEach(() => act(clearOutbox));
+afterEach(() => act(() => Promise.all([clearOutbox(), clearDrafts()])));
 
 it("shows a chat's unread count", async () => {
   renderChats([chat]);
@@ -38,6 +41,35 @@ it('previews an unsent message in place of the last one', async () => {
 
   expect(await screen.findByText('سأتصل بك')).toBeOnTheScreen();
   expect(screen.getByLabelText(i18n.t('chat.status.queued'))).toBeOnTheScreen();
+});
+
+it('previews the draft after a return from its thread', async () => {
+  renderChats([{ ...chat, unread_count: 0 }]);
+  fireEvent.press(await screen.findByText('أهلًا'));
+  act(() => setDraft(CHAT_ID, 'سأتصل بك'));
+
+  act(() => router.back());
+
+  expect(screen.getByText('سأتصل بك')).toBeOnTheScreen();
+  expect(screen.getByText(i18n.t('chat.list.draft'))).toBeOnTheScreen();
+});
+
+it('previews an unread message in place of the draft', async () => {
+  setDraft(CHAT_ID, 'سأتصل بك');
+
+  renderChats([chat]);
+
+  expect(await screen.findByText('أهلًا')).toBeOnTheScreen();
+});
+
+it('does not re-render on a keystroke in the open thread', async () => {
+  renderChats([{ ...chat, unread_count: 0 }]);
+  fireEvent.press(await screen.findByText('أهلًا'));
+  const getRenderedTexts = recordRenderedTexts();
+
+  act(() => setDraft(CHAT_ID, 'س'));
+
+  expect(getRenderedTexts()).toEqual([]);
 });
 
 it("writes an event's preview in the app's direction, not its title's", async () => {

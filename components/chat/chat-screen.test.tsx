@@ -3,12 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enqueueMessage, outboxStore, uploadProgressStore } from '@/api/outbox';
 import { ChatScreen } from '@/components/chat/chat-screen';
-import * as messageList from '@/components/chat/message-list';
 import { MAX_MESSAGE_LENGTH } from '@/constants/chat';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { CHAT_ID, createChat, createMessage, serveHistory } from '@/dev/testing/chat';
 import { createPickedFile } from '@/dev/testing/files';
 import { getCurrentHref, renderScreen, signInUser } from '@/dev/testing/render';
+import { recordRenderedTexts } from '@/dev/testing/rendered-texts';
 import { getLastSocket, installFakeSocket } from '@/dev/testing/socket';
 import { i18n } from '@/i18n';
 import type { Chat } from '@/repositories/chat-repository';
@@ -42,6 +42,14 @@ function sendText(text: string) {
 
 function getSentClientId(): string {
   return getLastSocket().getSentMessages()[0]?.client_id ?? '';
+}
+
+async function sendRefusedText(text: string) {
+  await getLastSocket().acceptSession();
+  await renderThread();
+  sendText(text);
+  const data = { code: 'chat_closed', client_id: getSentClientId(), is_retryable: false };
+  await getLastSocket().emitFrame({ event: 'error', data });
 }
 
 function getReadMarks() {
@@ -112,13 +120,14 @@ it('shows a message once when it arrives before its acknowledgement', async () =
   expect(screen.getAllByText('مرحبًا')).toHaveLength(1);
 });
 
-it('explains a failed message and lets the user delete it', async () => {
-  await getLastSocket().acceptSession();
-  await renderThread();
-  sendText('مرحبًا');
-  const data = { code: 'chat_closed', client_id: getSentClientId(), is_retryable: false };
-  await getLastSocket().emitFrame({ event: 'error', data });
+it('explains a failed message', async () => {
+  await sendRefusedText('مرحبًا');
+
   expect(screen.getByText(i18n.t('chat.errors.chat_closed'))).toBeOnTheScreen();
+});
+
+it('deletes a failed message on request', async () => {
+  await sendRefusedText('مرحبًا');
 
   fireEvent.press(screen.getByRole('button', { name: i18n.t('chat.discard') }));
 
@@ -167,15 +176,22 @@ it('keeps the draft when the thread is opened again', async () => {
   expect(screen.getByDisplayValue('مسودة')).toBeOnTheScreen();
 });
 
-it('does not re-render the message list on a keystroke', async () => {
-  const renderList = jest.spyOn(messageList, 'MessageList');
+it('clears the draft when it is sent', async () => {
+  await renderThread();
+
+  sendText('مرحبًا');
+
+  expect(screen.queryByDisplayValue('مرحبًا')).toBeNull();
+});
+
+it('re-renders only the composer on a keystroke', async () => {
   await renderThread([createMessage(1)]);
-  const renderCount = renderList.mock.calls.length;
+  const getRenderedTexts = recordRenderedTexts();
 
   typeDraft('م');
 
-  expect(renderCount).toBeGreaterThan(0);
-  expect(renderList).toHaveBeenCalledTimes(renderCount);
+  expect(screen.getByDisplayValue('م')).toBeOnTheScreen();
+  expect(getRenderedTexts()).toEqual([]);
 });
 
 it.each([

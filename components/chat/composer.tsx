@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PickedFile } from '@/adapters/files';
+import { setDraft } from '@/api/drafts';
 import { enqueueMessage } from '@/api/outbox';
+import { useDraft } from '@/components/chat/use-draft';
 import { FilePickerSheet } from '@/components/files/file-picker-sheet';
 import { IconAction } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -14,14 +16,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { CHAT_SIZES, MAX_FILES_PER_PICK, MAX_MESSAGE_LENGTH } from '@/constants/chat';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useCurrentUser } from '@/hooks/use-session';
 import { createStylesHook } from '@/hooks/use-theme';
 import { reportTyping, reportTypingStop } from '@/repositories/typing-repository';
 
 type ComposerProps = { chatId: string; onSend: () => void };
-
-// Leaving a thread keeps what was typed until the app closes.
-const drafts = new Map<string, string>();
 
 export function Composer({ chatId, onSend }: ComposerProps) {
   const { t } = useTranslation();
@@ -47,12 +45,11 @@ export function Composer({ chatId, onSend }: ComposerProps) {
   );
 }
 
-/** Holds the draft, so that a keystroke re-renders nothing else. */
+/** The thread's only subscriber to the draft, so that a keystroke re-renders nothing else. */
 function TextComposer({ chatId, onSend }: ComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const draftKey = `${useCurrentUser().id} ${chatId}`;
-  const [draft, setDraft] = useState(drafts.get(draftKey) ?? '');
+  const draft = useDraft(chatId);
   const text = draft.trim();
   // The server counts code points, so an emoji is one character.
   const isTooLong = [...text].length > MAX_MESSAGE_LENGTH;
@@ -60,8 +57,7 @@ function TextComposer({ chatId, onSend }: ComposerProps) {
   useEffect(() => () => reportTypingStop(chatId), [chatId]);
 
   function changeDraft(value: string) {
-    setDraft(value);
-    drafts.set(draftKey, value);
+    setDraft(chatId, value);
     if (value) reportTyping(chatId);
     else reportTypingStop(chatId);
   }
@@ -105,7 +101,7 @@ function TextComposer({ chatId, onSend }: ComposerProps) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    // The icon's touch target reaches into the gutter.
+    // The icon's touch target extends into the gutter.
     composer: { marginStart: -SPACING.sm },
     field: {
       flex: 1,

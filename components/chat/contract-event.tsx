@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import type { Direction } from '@/constants/locales';
 import { RADIUS, SPACING, type Tone } from '@/constants/theme';
 import { useDirection } from '@/hooks/use-locale';
 import { useColors } from '@/hooks/use-theme';
 import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/money';
-import type { Direction } from '@/constants/locales';
 import { detectTextDirection, isolateText } from '@/utils/bidi';
 
-export type ContractEvent = Schemas['ContractEvent'];
+type ContractEvent = Schemas['ContractEvent'];
 
 const EVENT_TONES: Record<ContractEvent['kind'], Tone> = {
   funded: 'primary',

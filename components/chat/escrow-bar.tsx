@@ -9,12 +9,13 @@ import { Text, UserText } from '@/components/ui/text';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { formatMoney } from '@/i18n/money';
 import type { Chat } from '@/repositories/chat-repository';
+import { isZeroAmount } from '@/utils/amounts';
 
 /** Names the job, shows what escrow holds, and opens the contract or, before one, the proposal. */
 export function EscrowBar({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const { contract_id: contractId, escrow_amount: escrowAmount } = chat;
-  const heldAmount = escrowAmount && Number(escrowAmount) > 0 ? escrowAmount : null;
+  const hasEscrow = escrowAmount !== null && !isZeroAmount(escrowAmount);
 
   function openSubject() {
     if (contractId) router.push(`/contracts/${contractId}`);
@@ -29,9 +30,9 @@ export function EscrowBar({ chat }: { chat: Chat }) {
           {chat.job_title}
         </UserText>
       </Column>
-      <Text variant="detail" weight="semibold" color={heldAmount ? 'text' : 'primary'} align="end">
-        {heldAmount
-          ? t('chat.thread.inEscrow', { amount: formatMoney(heldAmount, chat.currency) })
+      <Text variant="detail" weight="semibold" color={hasEscrow ? 'text' : 'primary'} align="end">
+        {hasEscrow
+          ? t('chat.thread.inEscrow', { amount: formatMoney(escrowAmount, chat.currency) })
           : t(contractId ? 'chat.thread.viewContract' : 'chat.thread.viewProposal')}
       </Text>
     </Card>

@@ -6,7 +6,7 @@ import { useAction } from '@/components/ui/toast';
 import { findProposalChat, openChat } from '@/repositories/chat-repository';
 
 /** `mutate(proposalId)` opens the proposal's thread, which is also its contract's. */
-export function useOpenChat() {
+function useOpenChat() {
   return useAction(async (proposalId: string) => {
     const { id } = findProposalChat(proposalId) ?? (await openChat(proposalId));
     router.push({ pathname: '/chats/[id]', params: { id } });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { Chat } from '@/repositories/chat-repository';
 import { reloadHistory } from '@/repositories/message-repository';
 
-/** The cache only ever gains messages, so a chat with a removed or restored one is read anew. */
+/** The cache is append-only, so a `revision` (a removed or restored message) refetches it. */
 export function useHistoryReload({ id, revision }: Chat): void {
   const { mutate } = useMutation({ mutationFn: reloadHistory, networkMode: 'online' });
   useEffect(() => {

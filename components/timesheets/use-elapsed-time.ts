@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useFocusedSnapshot } from '@/hooks/use-focused-snapshot';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -14,10 +13,6 @@ function subscribeToClock(onChange: () => void): () => void {
   return () => clearInterval(interval);
 }
 
-function subscribeToNothing(): () => void {
-  return () => undefined;
-}
-
 export function getElapsedMs({ start, end, clockOffsetMs }: Interval): number {
   const serverNow = Date.now() + clockOffsetMs;
   return Math.max(Math.min(serverNow, Date.parse(end)) - Date.parse(start), 0);
@@ -25,8 +20,7 @@ export function getElapsedMs({ start, end, clockOffsetMs }: Interval): number {
 
 /** The whole units of `interval` that have passed. The caller re-renders only when they change. */
 export function useElapsedTime(interval: Interval | null, unitMs: number): number {
-  const isTicking = useIsFocused() && interval !== null;
-  return useSyncExternalStore(isTicking ? subscribeToClock : subscribeToNothing, () =>
+  return useFocusedSnapshot(interval && subscribeToClock, () =>
     interval ? Math.floor(getElapsedMs(interval) / unitMs) : 0,
   );
 }

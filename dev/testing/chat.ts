@@ -3,7 +3,7 @@ import type { Chat } from '@/repositories/chat-repository';
 import type { Message } from '@/repositories/message-repository';
 
 export const CHAT_ID = 'chat-1';
-export const PEER_ID = 'user-2';
+const PEER_ID = 'user-2';
 
 export function createMessage(seq: number, overrides: Partial<Message> = {}): Message {
   return {

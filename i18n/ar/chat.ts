@@ -5,6 +5,7 @@ export const chat = {
   connecting: 'جارٍ الاتصال…',
   unreadCount: 'رسائل غير مقروءة: {{total}}',
   list: {
+    draft: 'مسودة:',
     emptyTitle: 'لا رسائل بعد',
     emptyBody: {
       employer: 'حين تصلك العروض يمكنك مراسلة أصحابها قبل أن توظّف.',

@@ -8,6 +8,7 @@ export const chat: EnglishStrings<typeof arabic> = {
   connecting: 'Connecting…',
   unreadCount: 'Unread messages: {{total}}',
   list: {
+    draft: 'Draft:',
     emptyTitle: 'No messages yet',
     emptyBody: {
       employer: 'When proposals arrive, you can message the freelancers before you hire.',
