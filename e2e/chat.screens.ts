@@ -1,4 +1,10 @@
-import { createChat, getBubbles, getComposer, sendMessage } from '@/e2e/support/chat';
+import {
+  createChat,
+  getBubbles,
+  getComposer,
+  getStatusMark,
+  sendMessage,
+} from '@/e2e/support/chat';
 import { getText } from '@/e2e/support/controls';
 import { attachFiles, createPdf } from '@/e2e/support/files';
 import { captureDataStates } from '@/e2e/support/states';
@@ -43,6 +49,19 @@ test('empty, queued and failed', async ({ openApp, capture, t }) => {
   await attachFiles(page, t, [{ ...createPdf('عرض السعر.pdf'), buffer: Buffer.alloc(0) }]);
   await getText(page, t('files.errors.empty_file')).waitFor();
   await capture(page, 'chat-failed');
+});
+
+test('link and draft', async ({ openApp, capture, t }) => {
+  const { freelancer, chatPath } = await createChat();
+  const page = await openApp(freelancer, chatPath);
+  await sendMessage(page, t, 'هذه نماذجي: https://example.com/salma/logos، فما رأيك؟');
+  await getStatusMark(page, 'هذه نماذجي', t('chat.status.sent')).waitFor();
+  await getComposer(page, t).fill('ويمكنني البدء يوم الأحد.');
+  await capture(page, 'chat-link');
+
+  await page.goto('/messages');
+  await getText(page, t('chat.list.draft')).waitFor();
+  await capture(page, 'chat-list-draft');
 });
 
 test('no chats', async ({ openApp, capture, t }) => {

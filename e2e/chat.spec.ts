@@ -44,20 +44,20 @@ test('acceptance check 12: an offline message shows as queued, then is delivered
   expect(await getStoredTexts(employer, chatId)).toEqual([TEXT]);
 });
 
-test('typing shows on the other phone, and expires when the typist loses the network', async ({
+test('typing shows on the other phone, and expires when the sender loses the network', async ({
   openApp,
   t,
 }) => {
   const { employer, freelancer, chatPath } = await createChat();
-  const typist = await openApp(employer, chatPath);
+  const sender = await openApp(employer, chatPath);
   const peer = await openApp(freelancer, chatPath);
-  await getText(typist, t('chat.roles.freelancer')).waitFor();
+  await getText(sender, t('chat.roles.freelancer')).waitFor();
   await getText(peer, t('chat.roles.employer')).waitFor();
 
-  await getComposer(typist, t).fill(TEXT);
+  await getComposer(sender, t).fill(TEXT);
   await expect(getText(peer, t('chat.typing'))).toBeVisible();
 
-  await typist.context().setOffline(true);
+  await sender.context().setOffline(true);
   await expect(getText(peer, t('chat.typing'))).toBeHidden();
 });
 

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { Text, UserText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 import { formatDay, formatTime } from '@/i18n/dates';
 import type { Chat } from '@/repositories/chat-repository';
 
@@ -28,7 +28,12 @@ export function ChatRow({ chat }: { chat: Chat }) {
         <Row justify="space-between">
           <PersonName person={chat.peer} />
           {time && (
-            <Text variant="caption" color={isUnread ? 'primary' : 'secondary'} style={styles.time}>
+            <Text
+              variant="caption"
+              color={isUnread ? 'primary' : 'secondary'}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+              style={styles.time}
+            >
               {isToday(time) ? formatTime(time) : formatDay(time)}
             </Text>
           )}

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enqueueMessage, outboxStore, uploadProgressStore } from '@/api/outbox';
 import { ChatScreen } from '@/components/chat/chat-screen';
 import { MAX_MESSAGE_LENGTH } from '@/constants/chat';
+import { BYTES_PER_MEGABYTE, MAX_UPLOAD_MEGABYTES } from '@/constants/files';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { CHAT_ID, createChat, createMessage, serveHistory } from '@/dev/testing/chat';
 import { createPickedFile } from '@/dev/testing/files';
@@ -132,6 +133,17 @@ it('deletes a failed message on request', async () => {
   fireEvent.press(screen.getByRole('button', { name: i18n.t('chat.discard') }));
 
   expect(screen.queryByText('مرحبًا')).toBeNull();
+});
+
+it('offers no retry for a file over the size limit', async () => {
+  await getLastSocket().acceptSession();
+  await renderThread();
+  const size = MAX_UPLOAD_MEGABYTES * BYTES_PER_MEGABYTE + 1;
+
+  act(() => enqueueMessage(CHAT_ID, { file: { ...createPickedFile(), size } }));
+
+  await screen.findByRole('button', { name: i18n.t('chat.discard') });
+  expect(screen.queryByRole('button', { name: i18n.t('common.actions.retry') })).toBeNull();
 });
 
 it("shows an upload's progress", async () => {

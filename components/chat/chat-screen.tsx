@@ -9,13 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChatFooter } from '@/components/chat/chat-footer';
 import { ChatHeader } from '@/components/chat/chat-header';
+import { ThreadSkeleton } from '@/components/chat/chat-skeletons';
 import { EscrowBar } from '@/components/chat/escrow-bar';
-import {
-  MessageList,
-  MessagesSkeleton,
-  scrollToLatest,
-  type MessageListRef,
-} from '@/components/chat/message-list';
+import { MessageList, scrollToLatest, type MessageListRef } from '@/components/chat/message-list';
 import { openReport } from '@/components/moderation/open-report';
 import { SafetyMenu } from '@/components/moderation/safety-menu';
 import type { MenuItem } from '@/components/ui/overflow-menu';
@@ -28,7 +24,7 @@ export function ChatScreen({ chatId }: { chatId: string }) {
   const query = useQuery(getChatQuery(chatId));
   return (
     <Screen>
-      <QueryView query={query} skeleton={<MessagesSkeleton />}>
+      <QueryView query={query} skeleton={<ThreadSkeleton />}>
         {(chat) => <ChatThread chat={chat} />}
       </QueryView>
     </Screen>

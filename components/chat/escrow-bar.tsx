@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { Text, UserText } from '@/components/ui/text';
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { formatMoney } from '@/i18n/money';
 import type { Chat } from '@/repositories/chat-repository';
 import { isZeroAmount } from '@/utils/amounts';
@@ -26,11 +26,22 @@ export function EscrowBar({ chat }: { chat: Chat }) {
     <Card gap="sm" onPress={openSubject} style={styles.bar}>
       <Icon name={contractId ? 'shield-checkmark' : 'document-text-outline'} color="primary" />
       <Column grows>
-        <UserText variant="detail" align="start" numberOfLines={1}>
+        <UserText
+          variant="detail"
+          align="start"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        >
           {chat.job_title}
         </UserText>
       </Column>
-      <Text variant="detail" weight="semibold" color={hasEscrow ? 'text' : 'primary'} align="end">
+      <Text
+        variant="detail"
+        weight="semibold"
+        color={hasEscrow ? 'text' : 'primary'}
+        align="end"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {hasEscrow
           ? t('chat.thread.inEscrow', { amount: formatMoney(escrowAmount, chat.currency) })
           : t(contractId ? 'chat.thread.viewContract' : 'chat.thread.viewProposal')}

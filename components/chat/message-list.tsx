@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { outboxStore } from '@/api/outbox';
+import { MessagesSkeleton } from '@/components/chat/chat-skeletons';
 import { SentMessage } from '@/components/chat/sent-message';
 import { buildTimeline, getSentStatus, type TimelineItem } from '@/components/chat/timeline';
 import { UnsentMessage } from '@/components/chat/unsent-message';
@@ -12,7 +13,6 @@ import { useReadMark } from '@/components/chat/use-read-mark';
 import { Button, IconAction } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { QueryFallback } from '@/components/ui/query-view';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
@@ -33,22 +33,9 @@ export type MessageListRef = RefObject<FlatList<TimelineItem> | null>;
 
 // Within this distance of the end, the list follows new messages.
 const FOLLOW_DISTANCE = 120;
-const SKELETON_WIDTHS = ['70%', '45%', '60%', '55%'] as const;
 
 export function scrollToLatest(listRef: MessageListRef): void {
   listRef.current?.scrollToOffset({ offset: 0 });
-}
-
-export function MessagesSkeleton() {
-  return (
-    <Skeleton>
-      {SKELETON_WIDTHS.map((width, index) => (
-        <Column key={width} align={index % 2 ? 'flex-end' : 'flex-start'}>
-          <SkeletonBlock width={width} height={SIZES.row} />
-        </Column>
-      ))}
-    </Skeleton>
-  );
 }
 
 type MessageListProps = {

@@ -14,6 +14,9 @@ import { Text } from '@/components/ui/text';
 import { CHAT_SIZES } from '@/constants/chat';
 import { SPACING } from '@/constants/theme';
 
+// The same file would be refused again.
+const INVALID_FILE_CODES = ['empty_file', 'file_too_large', 'image_too_large', 'invalid_image'];
+
 export function UnsentMessage({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
   const { clientId, text, file, failure } = entry;
@@ -56,13 +59,15 @@ export function UnsentMessage({ entry }: { entry: OutboxEntry }) {
               label={t('chat.discard')}
               onPress={() => removeEntry(clientId)}
             />
-            <Button
-              variant="plain"
-              isCompact
-              icon="refresh"
-              label={t('common.actions.retry')}
-              onPress={() => retryEntry(clientId)}
-            />
+            {!INVALID_FILE_CODES.includes(failure.code) && (
+              <Button
+                variant="plain"
+                isCompact
+                icon="refresh"
+                label={t('common.actions.retry')}
+                onPress={() => retryEntry(clientId)}
+              />
+            )}
           </Row>
         </Column>
       )}

@@ -6,7 +6,7 @@ import { postJob } from '@/e2e/support/jobs';
 import { createProposal } from '@/e2e/support/proposals';
 import { registerUser, unwrapReply, type TestUser } from '@/e2e/support/users';
 
-export async function openProposalChat(user: TestUser, proposalId: string) {
+async function openProposalChat(user: TestUser, proposalId: string) {
   const { id } = await unwrapReply(user.api.POST('/chats', { body: { proposal_id: proposalId } }));
   return { chatId: id, chatPath: `/chats/${id}` };
 }
