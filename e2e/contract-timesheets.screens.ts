@@ -61,6 +61,7 @@ test("employer's review", async ({ openApp, capture, t }) => {
   await getButton(page, t('timesheets.query.open')).click();
   await getInput(page, t('timesheets.query.label')).waitFor();
   await capture(page, 'timesheet-query');
+  await captureDataStates(page, capture, 'timesheet-query', { showsOneObject: true });
 });
 
 test('paused contract', async ({ openApp, capture, t }) => {
@@ -89,4 +90,27 @@ test("freelancer's queried week", async ({ openApp, capture, t }) => {
 
   await getButton(page, t('timesheets.delete.action')).click();
   await capture(page, 'timesheet-delete-entry');
+
+  await page.reload();
+  await getButton(page, t('timesheets.delete.action')).waitFor();
+  await captureDataStates(page, capture, 'timesheet-edit-entry', { showsOneObject: true });
+});
+
+test('reply form', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('omar@mithaq.test'), '/contracts');
+  await getText(page, MAINTENANCE_CONTRACT).click();
+  await getText(page, t('timesheets.week.statuses.answered')).click();
+  await getButton(page, t('timesheets.reply.open')).click();
+  await getInput(page, t('timesheets.reply.label')).waitFor();
+  await capture(page, 'timesheet-reply');
+  await captureDataStates(page, capture, 'timesheet-reply', { showsOneObject: true });
+});
+
+test('manual entry form', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/contracts');
+  await getText(page, DESIGN_CONTRACT).click();
+  await getButton(page, t('timesheets.entries.add')).click();
+  await getButton(page, t('timesheets.form.add.action')).click();
+  await capture(page, 'timesheet-add-time-invalid');
+  await captureDataStates(page, capture, 'timesheet-add-time', { showsOneObject: true });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getText } from '@/e2e/support/controls';
 import { createHireableProposal, hireFreelancer, TEST_CARDS } from '@/e2e/support/payments';
 import { captureDataStates } from '@/e2e/support/states';
@@ -28,7 +29,24 @@ test("employer's contracts", async ({ openApp, capture, t }) => {
 
   await getButton(page, t('contracts.actions.add_milestone')).click();
   await capture(page, 'contract-propose-milestone');
+  await captureDataStates(page, capture, 'contract-propose-milestone', { showsOneObject: true });
 });
+
+const MILESTONE_FORMS = [
+  { route: 'request-changes', label: 'contracts.requestChanges.reason' },
+  { route: 'request-cancellation', label: 'contracts.requestCancellation.reason' },
+  { route: 'propose-due-date', label: 'contracts.proposeDueDate.date' },
+] as const;
+
+for (const { route, label } of MILESTONE_FORMS) {
+  test(`${route} form`, async ({ openApp, capture, t }) => {
+    const { employer, milestoneId, path } = await createActiveContract();
+    const page = await openApp(employer, `${path}/${route}?milestoneId=${milestoneId}`);
+    await getText(page, t(label)).waitFor();
+    await capture(page, `contract-${route}`);
+    await captureDataStates(page, capture, `contract-${route}`, { showsOneObject: true });
+  });
+}
 
 test('amendment', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');

@@ -37,7 +37,7 @@ test('an hourly contract runs from hire to Monday payout to ending', async ({
   const freelancerPage = await openApp(freelancer, path);
   const employerPage = await openApp(employer, path);
 
-  await test.step('the timer survives a restart and opens its contract', async () => {
+  await test.step('the timer continues after a restart and opens its contract', async () => {
     await getInput(freelancerPage, t('timesheets.timer.note')).fill('شاشة تتبّع الطلب');
     await getButton(freelancerPage, t('timesheets.timer.start')).click();
     await expect(getText(employerPage, t('timesheets.timer.running'))).toBeVisible();

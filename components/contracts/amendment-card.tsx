@@ -20,7 +20,7 @@ export function AmendmentCard({ amendment, contract, actions }: AmendmentCardPro
   const acceptSheet = useDisclosure();
   const milestone = contract.milestones.find(({ id }) => id === amendment.milestone_id);
   const isOwn = amendment.allowed_actions.includes('retract');
-  const refusal = isOwn ? 'retract' : 'decline';
+  const negativeAnswer = isOwn ? 'retract' : 'decline';
   const title = t(`contracts.amendments.kinds.${amendment.kind}`);
   const description = t(`contracts.amendments.descriptions.${amendment.kind}`, {
     date: formatDate(amendment.due_date),
@@ -32,7 +32,7 @@ export function AmendmentCard({ amendment, contract, actions }: AmendmentCardPro
     showSuccessToast(t(`contracts.amendments.success.${answer}`));
   }
 
-  const refuse = useAction(() => sendAnswer(refusal));
+  const refusal = useAction(() => sendAnswer(negativeAnswer));
 
   function startAcceptance() {
     if (milestone && amendment.allowed_actions.includes('refund')) {
@@ -81,9 +81,9 @@ export function AmendmentCard({ amendment, contract, actions }: AmendmentCardPro
           isCompact
           requiresNetwork
           variant="secondary"
-          label={t(`contracts.amendments.${refusal}`)}
-          isLoading={refuse.isPending}
-          onPress={refuse.mutate}
+          label={t(`contracts.amendments.${negativeAnswer}`)}
+          isLoading={refusal.isPending}
+          onPress={refusal.mutate}
         />
       </Row>
       <ConfirmSheet

@@ -6,6 +6,7 @@ import type { Schema } from 'yup';
 
 import { MilestoneTerms } from '@/components/contracts/milestone-terms';
 import { Card } from '@/components/ui/card';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { ScreenForm } from '@/components/ui/screen-form';
@@ -28,26 +29,32 @@ type FormOptions<Values> = {
   onSubmit: (values: Values) => Promise<unknown>;
 };
 
-/** A screen with a form about one contract. It returns to the contract after a successful submit. */
-export function ContractFormScreen<Values extends FormikValues>({
-  contractId,
-  strings,
-  children,
-  ...formProps
-}: FormOptions<Values> & { children: (contract: Contract) => ReactNode }) {
-  const query = useQuery(getContractQuery(contractId));
+type FrameProps = Pick<FormOptions<unknown>, 'contractId' | 'strings'> & {
+  children: (contract: Contract) => ReactNode;
+};
 
+function ContractFormFrame({ contractId, strings, children }: FrameProps) {
+  const query = useQuery(getContractQuery(contractId));
   return (
     <Screen>
       <Stack.Screen options={{ title: strings.title }} />
-      <QueryView query={query}>
-        {(contract) => (
-          <ScreenForm {...formProps} strings={strings}>
-            {children(contract)}
-          </ScreenForm>
-        )}
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {children}
       </QueryView>
     </Screen>
+  );
+}
+
+/** A screen with a form about one contract. It returns to the contract after a successful submit. */
+export function ContractFormScreen<Values extends FormikValues>({
+  contractId,
+  children,
+  ...formProps
+}: FormOptions<Values> & { children: (contract: Contract) => ReactNode }) {
+  return (
+    <ContractFormFrame contractId={contractId} strings={formProps.strings}>
+      {(contract) => <ScreenForm {...formProps}>{children(contract)}</ScreenForm>}
+    </ContractFormFrame>
   );
 }
 
@@ -55,22 +62,27 @@ type MilestoneFormScreenProps<Values> = FormOptions<Values> &
   MilestoneRouteProps & { children: (milestone: Milestone, contract: Contract) => ReactNode };
 
 export function MilestoneFormScreen<Values extends FormikValues>({
+  contractId,
   milestoneId,
   children,
-  ...options
+  ...formProps
 }: MilestoneFormScreenProps<Values>) {
-  function renderFields(contract: Contract) {
+  function renderForm(contract: Contract) {
     const milestone = contract.milestones.find(({ id }) => id === milestoneId);
     if (!milestone) return <NotFoundState />;
     return (
-      <>
+      <ScreenForm {...formProps}>
         <Card>
           <MilestoneTerms milestone={milestone} currency={contract.currency} />
         </Card>
         {children(milestone, contract)}
-      </>
+      </ScreenForm>
     );
   }
 
-  return <ContractFormScreen {...options}>{renderFields}</ContractFormScreen>;
+  return (
+    <ContractFormFrame contractId={contractId} strings={formProps.strings}>
+      {renderForm}
+    </ContractFormFrame>
+  );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { ContractCard } from '@/components/contracts/contract-card';
+import { ContractListSkeleton } from '@/components/contracts/contract-skeletons';
 import { SegmentedControl } from '@/components/ui/choices';
 import { PagedList } from '@/components/ui/paged-list';
 import { TabScreen, Toolbar } from '@/components/ui/screen';
@@ -40,6 +41,7 @@ export function ContractListScreen() {
       <PagedList
         key={filter}
         query={query}
+        skeleton={<ContractListSkeleton />}
         renderItem={(contract) => <ContractCard contract={contract} />}
         empty={<EmptyContractList filter={filter} role={role} />}
       />

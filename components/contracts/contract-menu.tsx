@@ -1,10 +1,8 @@
 import { router, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useOfflineGuard,
-  type ContractActionProps,
-} from '@/components/contracts/use-milestone-actions';
+import type { ContractActionProps } from '@/components/contracts/use-milestone-actions';
+import { useOfflineGuard } from '@/components/contracts/use-offline-guard';
 import { InviteSheet } from '@/components/proposals/invite-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SummaryRow } from '@/components/ui/list-row';
@@ -19,7 +17,7 @@ type ContractMenuProps = ContractActionProps & { hourlyItems: MenuItem[] };
 /** The header's menu: the current milestone's actions, then those of the whole contract. */
 export function ContractMenu({ contract, actions, hourlyItems }: ContractMenuProps) {
   const { t } = useTranslation();
-  const guardOffline = useOfflineGuard();
+  const disableIfOffline = useOfflineGuard();
   const endSheet = useDisclosure();
   const inviteSheet = useDisclosure();
   const { id, currency, totals, allowed_actions: allowedActions } = contract;
@@ -31,7 +29,7 @@ export function ContractMenu({ contract, actions, hourlyItems }: ContractMenuPro
   items.push(...hourlyItems);
   if (allowedActions.includes('add_milestone')) {
     items.push(
-      guardOffline({
+      disableIfOffline({
         title: t('contracts.actions.add_milestone'),
         icon: 'add-circle-outline',
         onPress: () => router.push(`/contracts/${id}/propose-milestone`),
@@ -40,7 +38,7 @@ export function ContractMenu({ contract, actions, hourlyItems }: ContractMenuPro
   }
   if (allowedActions.includes('end')) {
     items.push(
-      guardOffline({
+      disableIfOffline({
         title: t('contracts.actions.end'),
         icon: 'stop-circle-outline',
         tone: 'danger',
@@ -50,7 +48,7 @@ export function ContractMenu({ contract, actions, hourlyItems }: ContractMenuPro
   }
   if (contract.role === 'employer' && contract.status === 'completed') {
     items.push(
-      guardOffline({
+      disableIfOffline({
         title: t('contracts.actions.rehire'),
         icon: 'person-add-outline',
         onPress: inviteSheet.open,

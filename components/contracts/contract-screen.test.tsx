@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { ContractScreen } from '@/components/contracts/contract-screen';
@@ -10,6 +10,7 @@ import {
   createMilestone,
   serveContract,
 } from '@/dev/testing/contracts';
+import { pressButton } from '@/dev/testing/controls';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import type { Contract } from '@/repositories/contract-repository';
 
@@ -23,10 +24,6 @@ const IN_REVIEW: Partial<Contract> = {
 function renderContract(overrides: Partial<Contract> = {}) {
   serveContract(overrides);
   renderScreen(<ContractScreen contractId="contract-1" />);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('offers no action that the server does not allow', async () => {
@@ -66,7 +63,7 @@ it('retries an unanswered approval with the same idempotency key', async () => {
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
-it('shows the new state after losing to a competing action', async () => {
+it('shows the new state after a conflict with a concurrent action', async () => {
   apiServer.use(
     http.post('/milestones/{milestone_id}/approve', () => {
       serveContract({ role: 'employer', milestones: [createMilestone({ is_frozen: true })] });

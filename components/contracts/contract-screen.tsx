@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ContractMenu } from '@/components/contracts/contract-menu';
 import { ContractOverview } from '@/components/contracts/contract-overview';
+import { ContractSkeleton } from '@/components/contracts/contract-skeletons';
 import { MilestoneFooter } from '@/components/contracts/milestone-footer';
 import { MilestoneSheets } from '@/components/contracts/milestone-sheets';
 import { useMilestoneActions } from '@/components/contracts/use-milestone-actions';
 import { ContractTabs, useContractTab } from '@/components/timesheets/contract-tabs';
-import { HourlySheets, useHourlyActions } from '@/components/timesheets/hourly-actions';
+import { HourlySheets } from '@/components/timesheets/hourly-sheets';
 import { TimesheetTab } from '@/components/timesheets/timesheet-tab';
+import { useHourlyActions } from '@/components/timesheets/use-hourly-actions';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { CardsSkeleton } from '@/components/ui/skeleton';
 import { getContractQuery, type Contract } from '@/repositories/contract-repository';
 
 export function ContractScreen({ contractId }: { contractId: string }) {
@@ -24,7 +25,7 @@ export function ContractScreen({ contractId }: { contractId: string }) {
       <Stack.Screen
         options={{ title: query.data?.type === 'hourly' ? query.data.title : t('contracts.title') }}
       />
-      <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
+      <QueryView query={query} skeleton={<ContractSkeleton />}>
         {(contract) => <ContractContent contract={contract} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>

@@ -15,7 +15,7 @@ const PARTS = [
   { name: 'refunded', barColor: 'outline', textColor: 'secondary' },
 ] as const;
 
-/** Where the contract's money is. An hourly contract also shows its rate and weekly limit. */
+/** The contract's amounts by state. An hourly contract also shows its rate and weekly limit. */
 export function ContractTotals({ contract }: { contract: ContractSummary }) {
   const { t } = useTranslation();
   const { totals, currency } = contract;
@@ -40,28 +40,28 @@ export function ContractTotals({ contract }: { contract: ContractSummary }) {
       )}
       <Row wraps justify="space-between" align="flex-start">
         {parts.map(({ name, textColor }) => (
-          <Figure key={name} label={t(`contracts.totals.${name}`)}>
+          <LabeledValue key={name} label={t(`contracts.totals.${name}`)}>
             <Money amount={totals[name]} currency={currency} color={textColor} />
-          </Figure>
+          </LabeledValue>
         ))}
         {contract.hourly_rate && (
-          <Figure label={t('contracts.totals.hourlyRate')}>
+          <LabeledValue label={t('contracts.totals.hourlyRate')}>
             <Money amount={contract.hourly_rate} currency={currency} />
-          </Figure>
+          </LabeledValue>
         )}
         {contract.weekly_limit_hours !== null && (
-          <Figure label={t('contracts.totals.weeklyLimit')}>
+          <LabeledValue label={t('contracts.totals.weeklyLimit')}>
             <Text weight="semibold">
               {t('contracts.totals.hours', { count: contract.weekly_limit_hours })}
             </Text>
-          </Figure>
+          </LabeledValue>
         )}
       </Row>
     </Column>
   );
 }
 
-function Figure({ label, children }: PropsWithChildren<{ label: string }>) {
+function LabeledValue({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
     <Column accessible>
       <Text variant="caption" color="secondary">

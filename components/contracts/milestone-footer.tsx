@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { ReviewFooter } from '@/components/contracts/review-footer';
 import type {
   ContractActionProps,
   MilestoneActionName,
 } from '@/components/contracts/use-milestone-actions';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
 import { Footer } from '@/components/ui/screen';
 
 export function MilestoneFooter({ contract, actions }: ContractActionProps) {
@@ -20,24 +19,16 @@ export function MilestoneFooter({ contract, actions }: ContractActionProps) {
   const milestoneToReview = findMilestone('approve');
   if (milestoneToReview) {
     return (
-      <Footer>
-        <Row align="flex-start">
-          <Button
-            grows
-            requiresNetwork
-            label={t('contracts.actions.approve')}
-            onPress={() => actions.startAction('approve', milestoneToReview)}
-          />
-          <View style={styles.secondaryAction}>
-            <Button
-              requiresNetwork
-              variant="secondary"
-              label={t('contracts.actions.request_changes')}
-              onPress={() => actions.startAction('request_changes', milestoneToReview)}
-            />
-          </View>
-        </Row>
-      </Footer>
+      <ReviewFooter
+        approval={{
+          label: t('contracts.actions.approve'),
+          onPress: () => actions.startAction('approve', milestoneToReview),
+        }}
+        objection={{
+          label: t('contracts.actions.request_changes'),
+          onPress: () => actions.startAction('request_changes', milestoneToReview),
+        }}
+      />
     );
   }
 
@@ -67,8 +58,3 @@ export function MilestoneFooter({ contract, actions }: ContractActionProps) {
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  // Large text must not squeeze out the main action.
-  secondaryAction: { maxWidth: '50%' },
-});

@@ -8,7 +8,7 @@ import type { Contract, Milestone } from '@/repositories/contract-repository';
 
 export type MilestoneStage = 'upcoming' | 'current' | 'paid' | 'closed';
 
-export type MilestoneDescription = {
+type MilestoneDescription = {
   stage: MilestoneStage;
   pill?: { label: string; tone: Tone };
   caption: string;

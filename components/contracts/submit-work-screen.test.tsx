@@ -5,17 +5,20 @@ import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { createContract, serveContract } from '@/dev/testing/contracts';
 import { renderScreen } from '@/dev/testing/render';
 
+function renderForm(milestoneId = 'milestone-1') {
+  serveContract();
+  renderScreen(<SubmitWorkScreen contractId="contract-1" milestoneId={milestoneId} />);
+}
+
 async function submitForm(label: string, text: string) {
+  renderForm();
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await userEvent.press(screen.getByRole('button', { name: 'أرسل للمراجعة' }));
 }
 
-beforeEach(() => {
-  serveContract();
-  renderScreen(<SubmitWorkScreen contractId="contract-1" milestoneId="milestone-1" />);
-});
-
 it('states the net amount and the review period', async () => {
+  renderForm();
+
   expect(await screen.findByText(/270.*بعد العمولة.*بعد 14 يومًا/)).toBeVisible();
 });
 
@@ -53,4 +56,11 @@ it('keeps the note when the server fails', async () => {
 
   await screen.findByText(/من جهتنا/);
   expect(screen.getByDisplayValue('أنهيت الشعار')).toBeVisible();
+});
+
+it('offers no submit button for an unknown milestone', async () => {
+  renderForm('milestone-2');
+
+  await screen.findByRole('button', { name: 'رجوع' });
+  expect(screen.queryByRole('button', { name: 'أرسل للمراجعة' })).toBeNull();
 });

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOfflineGuard } from '@/components/contracts/use-offline-guard';
 import type { MenuItem } from '@/components/ui/overflow-menu';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { Contract, Milestone } from '@/repositories/contract-repository';
 
 /** An action with a `pathname` opens that form. Any other opens its sheet in MilestoneSheets. */
@@ -52,17 +52,9 @@ export type ContractActionProps = {
   actions: ReturnType<typeof useMilestoneActions>;
 };
 
-/** Returns a function that disables a menu item offline, with the reason as its subtitle. */
-export function useOfflineGuard(): (item: MenuItem) => MenuItem {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  return (item) =>
-    isOnline ? item : { ...item, isDisabled: true, subtitle: t('common.states.offlineAction') };
-}
-
 export function useMilestoneActions(contractId: string) {
   const { t } = useTranslation();
-  const guardOffline = useOfflineGuard();
+  const disableIfOffline = useOfflineGuard();
   const { isOpen, open, close } = useDisclosure();
   // The selection outlives `isOpen`, so that a closing sheet keeps its content.
   const [selection, setSelection] = useState<MilestoneSelection | null>(null);
@@ -81,7 +73,7 @@ export function useMilestoneActions(contractId: string) {
   function getMenuItems(milestone: Milestone, subtitle?: string): MenuItem[] {
     return MILESTONE_ACTIONS.filter(({ name }) => milestone.allowed_actions.includes(name)).map(
       ({ name, icon, tone }) =>
-        guardOffline({
+        disableIfOffline({
           title: t(`contracts.actions.${name}`),
           subtitle,
           icon,

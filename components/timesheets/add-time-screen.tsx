@@ -11,14 +11,17 @@ import {
   EntryFields,
   MAX_NOTE_LENGTH,
 } from '@/components/timesheets/entry-fields';
+import { WeekProgress } from '@/components/timesheets/week-progress';
+import { Card } from '@/components/ui/card';
 import { FormDateField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { ScreenForm } from '@/components/ui/screen-form';
+import { Text } from '@/components/ui/text';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { formatIsoDate } from '@/i18n/dates';
-import { formatMinutes } from '@/i18n/durations';
 import { createRequiredRule, createTextRule } from '@/i18n/validation';
 import {
   addManualEntry,
@@ -40,7 +43,9 @@ export function AddTimeScreen({ contractId }: { contractId: string }) {
   return (
     <Screen>
       <Stack.Screen options={{ title: t('timesheets.form.add.title') }} />
-      <QueryView query={query}>{(timesheet) => <AddTimeForm timesheet={timesheet} />}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {(timesheet) => <AddTimeForm timesheet={timesheet} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -74,6 +79,10 @@ function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
       validationSchema={ENTRY_SCHEMA}
       onSubmit={submitEntry}
     >
+      <Card>
+        <Text weight="medium">{t('timesheets.progress.title')}</Text>
+        <WeekProgress timesheet={timesheet} />
+      </Card>
       <FormDateField
         name="day"
         label={t('timesheets.form.day')}
@@ -82,11 +91,7 @@ function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
       />
       <FormDateField name="time" mode="time" label={t('timesheets.form.startTime')} />
       <EntryFields />
-      <Notice
-        message={t('timesheets.form.remaining', {
-          time: formatMinutes(timesheet.remaining_minutes),
-        })}
-      />
+      <Notice message={t('timesheets.form.manualNotice')} />
     </ScreenForm>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -44,7 +45,7 @@ export function EditEntryScreen({ weekId, entryId }: { weekId: string; entryId: 
   return (
     <Screen>
       <Stack.Screen options={{ title: t('timesheets.form.edit.title') }} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(week) => <EditEntryForm storedEntry={week.entries.find(({ id }) => id === entryId)} />}
       </QueryView>
     </Screen>

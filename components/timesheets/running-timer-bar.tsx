@@ -8,14 +8,14 @@ import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { UserText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SIZES, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '@/constants/theme';
 import { useAppMode } from '@/hooks/use-session';
 import { createStylesHook } from '@/hooks/use-theme';
 import { getTimerQuery } from '@/repositories/timesheet-repository';
 
 const CONTRACT_ROUTE_NAME = 'contracts/[id]/index';
 
-/** Sits above the content of every screen, except the one that shows the timer's own card. */
+/** Renders above the content of every screen, except the one that shows the timer's own card. */
 export function RunningTimerBar() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,11 +43,24 @@ export function RunningTimerBar() {
     >
       <Icon name="timer-outline" color="success" />
       <Column grows>
-        <UserText variant="detail" weight="medium" color="success" align="start" numberOfLines={1}>
+        <UserText
+          variant="detail"
+          weight="medium"
+          color="success"
+          align="start"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        >
           {timer.note || timer.job_title}
         </UserText>
       </Column>
-      <ElapsedTime timer={timer} clockOffsetMs={clockOffsetMs} weight="semibold" color="success" />
+      <ElapsedTime
+        timer={timer}
+        clockOffsetMs={clockOffsetMs}
+        weight="semibold"
+        color="success"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      />
       <Icon name="chevron-forward" size="sm" color="success" />
     </Touchable>
   );

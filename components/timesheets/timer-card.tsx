@@ -4,18 +4,18 @@ import { object } from 'yup';
 
 import { ElapsedTime } from '@/components/timesheets/elapsed-time';
 import { MAX_NOTE_LENGTH } from '@/components/timesheets/entry-fields';
-import { MINUTE_MS, getElapsedMs, useElapsedTime } from '@/components/timesheets/use-elapsed-time';
+import { MINUTE_MS, getElapsedMs } from '@/components/timesheets/use-elapsed-time';
+import { WeekProgress } from '@/components/timesheets/week-progress';
 import { StatusPill } from '@/components/ui/badges';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text, UserText } from '@/components/ui/text';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
-import { describeMinutes, formatMinutes } from '@/i18n/durations';
+import { formatMinutes } from '@/i18n/durations';
 import { createTextRule } from '@/i18n/validation';
 import {
   getTimerQuery,
@@ -28,26 +28,24 @@ import {
 const NOTE_SCHEMA = object({ note: createTextRule({ max: MAX_NOTE_LENGTH, isOptional: true }) });
 
 // Eight digits at a larger scale would not fit a 320-point screen.
-const FIGURE_PROPS = { variant: 'timer', align: 'center', maxFontSizeMultiplier: 1.25 } as const;
+const TIME_TEXT_PROPS = { variant: 'timer', align: 'center', maxFontSizeMultiplier: 1.25 } as const;
 
-type TimerCardProps = { timesheet: Timesheet };
-
-export function TimerCard({ timesheet }: TimerCardProps) {
+export function TimerCard({ timesheet }: { timesheet: Timesheet }) {
   const { t } = useTranslation();
   const { timer, clockOffsetMs, current_week: week, allowed_actions: actions } = timesheet;
 
   return (
     <Card>
-      <Row justify="space-between">
+      <Row wraps justify="space-between">
         <UserText weight="medium" numberOfLines={2}>
           {timer?.note || t('timesheets.progress.title')}
         </UserText>
         {timer && <StatusPill label={t('timesheets.timer.running')} tone="success" />}
       </Row>
       {timer ? (
-        <ElapsedTime timer={timer} clockOffsetMs={clockOffsetMs} {...FIGURE_PROPS} />
+        <ElapsedTime timer={timer} clockOffsetMs={clockOffsetMs} {...TIME_TEXT_PROPS} />
       ) : (
-        <Text {...FIGURE_PROPS}>{formatMinutes(week.minutes)}</Text>
+        <Text {...TIME_TEXT_PROPS}>{formatMinutes(week.minutes)}</Text>
       )}
       {timesheet.cap_minutes > 0 && <WeekProgress timesheet={timesheet} />}
       {actions.includes('start_timer') && <StartTimerForm contractId={week.contract_id} />}
@@ -55,38 +53,6 @@ export function TimerCard({ timesheet }: TimerCardProps) {
         <StopTimerButton timer={timer} clockOffsetMs={clockOffsetMs} />
       )}
     </Card>
-  );
-}
-
-function WeekProgress({ timesheet }: TimerCardProps) {
-  const { t } = useTranslation();
-  const { timer, clockOffsetMs, cap_minutes: capMinutes } = timesheet;
-  const interval = timer && { start: timer.unlogged_since, end: timer.stops_at, clockOffsetMs };
-  const timerMinutes = useElapsedTime(interval, MINUTE_MS);
-  const loggedMinutes = Math.min(timesheet.current_week.minutes + timerMinutes, capMinutes);
-  const loggedText = t('timesheets.progress.logged', {
-    logged: formatMinutes(loggedMinutes),
-    cap: describeMinutes(capMinutes),
-  });
-
-  return (
-    <Column gap="sm">
-      <ProgressBar
-        label={loggedText}
-        segments={[
-          { value: loggedMinutes, color: 'primary' },
-          { value: capMinutes - loggedMinutes, color: 'divider' },
-        ]}
-      />
-      <Row justify="space-between">
-        <Text variant="caption" color="secondary">
-          {loggedText}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {t('timesheets.progress.remaining', { time: formatMinutes(capMinutes - loggedMinutes) })}
-        </Text>
-      </Row>
-    </Column>
   );
 }
 

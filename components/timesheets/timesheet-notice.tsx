@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { HourlyActions } from '@/components/timesheets/hourly-actions';
+import type { HourlyActions } from '@/components/timesheets/use-hourly-actions';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { describeMinutes } from '@/i18n/durations';
@@ -11,7 +11,7 @@ import { isZeroAmount } from '@/utils/amounts';
 
 type TimesheetNoticeProps = { contract: Contract; timesheet: Timesheet; actions: HourlyActions };
 
-/** Says why time cannot be logged, or less than the weekly limit can, and offers the remedy. */
+/** States why the week's cap is reached or below the weekly limit, with the action that lifts it. */
 export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNoticeProps) {
   const { t } = useTranslation();
   const allowedActions = contract.allowed_actions;
@@ -33,7 +33,7 @@ export function TimesheetNotice({ contract, timesheet, actions }: TimesheetNotic
           requiresNetwork
           label={t('timesheets.resume.action')}
           isLoading={actions.isResuming}
-          onPress={actions.resume}
+          onPress={actions.requestResume}
         />
       </Notice>
     );

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateResources } from '@/api/query-client';
 import { EntryList } from '@/components/timesheets/entry-list';
-import type { HourlyActions } from '@/components/timesheets/hourly-actions';
 import { TimerCard } from '@/components/timesheets/timer-card';
 import { TimesheetNotice } from '@/components/timesheets/timesheet-notice';
+import { TimesheetSkeleton } from '@/components/timesheets/timesheet-skeletons';
+import type { HourlyActions } from '@/components/timesheets/use-hourly-actions';
 import { WeekNotice } from '@/components/timesheets/week-notice';
 import { WeekRow } from '@/components/timesheets/week-row';
 import { Button } from '@/components/ui/button';
@@ -15,7 +16,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/screen';
-import { CardsSkeleton } from '@/components/ui/skeleton';
 import { formatDate } from '@/i18n/dates';
 import { isContractClosed, type Contract } from '@/repositories/contract-repository';
 import {
@@ -30,7 +30,7 @@ export function TimesheetTab({ contract, actions }: TimesheetTabProps) {
   const query = useQuery(getTimesheetQuery(contract.id));
 
   return (
-    <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
+    <QueryView query={query} skeleton={<TimesheetSkeleton />}>
       {(timesheet) => (
         <ScrollBody onRefresh={() => invalidateResources(['contracts', 'timer'])}>
           {!contract.ended_at && <TimerCard timesheet={timesheet} />}

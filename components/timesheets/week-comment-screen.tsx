@@ -6,6 +6,7 @@ import { object } from 'yup';
 import { MAX_REASON_LENGTH } from '@/components/contracts/contract-form';
 import { WeekTotals, WeekComments } from '@/components/timesheets/week-details';
 import { FormTextField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -23,7 +24,7 @@ export function WeekCommentScreen({ weekId, kind }: { weekId: string; kind: 'que
   return (
     <Screen>
       <Stack.Screen options={{ title: strings.title }} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={2} />}>
         {(week) => (
           <ScreenForm
             strings={strings}

@@ -18,7 +18,7 @@ export function WeekTotals({ week }: { week: Week }) {
 
   return (
     <Card gap="sm">
-      <Row justify="space-between">
+      <Row wraps justify="space-between">
         <Text variant="heading">{formatWeekRange(week)}</Text>
         <WeekStatusPill week={week} />
       </Row>

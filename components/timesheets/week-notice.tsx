@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import { formatDate } from '@/i18n/dates';
 import type { WeekSummary } from '@/repositories/timesheet-repository';
 
-/** What happens to the week's money next. */
+/** States the next step of the week's payment. */
 export function WeekNotice({ week }: { week: WeekSummary }) {
   const { t } = useTranslation();
   const date = formatDate(week.settled_at ?? week.escalates_at ?? week.payout_date);

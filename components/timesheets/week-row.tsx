@@ -1,3 +1,5 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +30,8 @@ function getShownStatus(week: WeekSummary): keyof typeof STATUS_TONES {
 }
 
 export function formatWeekRange(week: WeekSummary): string {
-  return `${formatDatePattern(week.start_date, 'd MMMM')} – ${formatDate(week.end_date)}`;
+  const isOneMonth = isSameMonth(parseISO(week.start_date), parseISO(week.end_date));
+  return `${formatDatePattern(week.start_date, isOneMonth ? 'd' : 'd MMMM')} – ${formatDate(week.end_date)}`;
 }
 
 export function WeekStatusPill({ week }: { week: WeekSummary }) {

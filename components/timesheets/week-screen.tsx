@@ -1,21 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { ReviewFooter } from '@/components/contracts/review-footer';
 import { WeekDisputeAction } from '@/components/disputes/week-dispute-action';
 import { EntryList } from '@/components/timesheets/entry-list';
+import { WeekSkeleton } from '@/components/timesheets/timesheet-skeletons';
 import { WeekTotals, WeekComments } from '@/components/timesheets/week-details';
 import { WeekNotice } from '@/components/timesheets/week-notice';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Row } from '@/components/ui/layout';
 import { SummaryRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import type { SheetControlProps } from '@/components/ui/sheet';
-import { CardsSkeleton } from '@/components/ui/skeleton';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
@@ -31,7 +30,7 @@ export function WeekScreen({ weekId }: { weekId: string }) {
   return (
     <Screen>
       <Stack.Screen options={{ title: t('timesheets.week.title') }} />
-      <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
+      <QueryView query={query} skeleton={<WeekSkeleton />}>
         {(week) => (
           <>
             <ScrollBody onRefresh={query.refetch}>
@@ -41,6 +40,11 @@ export function WeekScreen({ weekId }: { weekId: string }) {
               <Section title={t('timesheets.entries.title')}>
                 <EntryList week={week} entries={week.entries} />
               </Section>
+              <Button
+                variant="secondary"
+                label={t('timesheets.week.openContract')}
+                onPress={() => router.push(`/contracts/${week.contract_id}`)}
+              />
               <WeekDisputeAction week={week} />
             </ScrollBody>
             <WeekFooter week={week} />
@@ -55,30 +59,18 @@ function WeekFooter({ week }: { week: Week }) {
   const { t } = useTranslation();
   const approveSheet = useDisclosure();
   const actions = week.allowed_actions;
+  const queryAction = {
+    label: t('timesheets.query.open'),
+    onPress: () => router.push(`/weeks/${week.id}/query`),
+  };
 
   return (
     <>
       {actions.includes('approve') && (
-        <Footer>
-          <Row align="flex-start">
-            <Button
-              grows
-              requiresNetwork
-              label={t('timesheets.approve.action')}
-              onPress={approveSheet.open}
-            />
-            {actions.includes('query') && (
-              <View style={styles.secondaryAction}>
-                <Button
-                  requiresNetwork
-                  variant="secondary"
-                  label={t('timesheets.query.open')}
-                  onPress={() => router.push(`/weeks/${week.id}/query`)}
-                />
-              </View>
-            )}
-          </Row>
-        </Footer>
+        <ReviewFooter
+          approval={{ label: t('timesheets.approve.action'), onPress: approveSheet.open }}
+          objection={actions.includes('query') ? queryAction : undefined}
+        />
       )}
       {actions.includes('reply') && (
         <Footer>
@@ -120,8 +112,3 @@ function ApproveSheet({ week, ...sheet }: SheetControlProps & { week: Week }) {
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // Large text must not squeeze out the main action.
-  secondaryAction: { maxWidth: '50%' },
-});

@@ -67,6 +67,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     amount: 'Amount',
     net: 'Your net earnings',
     comments: 'The query',
+    openContract: 'View contract',
     statuses: {
       open: 'In progress',
       logged: 'Awaiting review',
@@ -133,8 +134,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     minutes: 'Minutes',
     note: 'What you worked on',
     durationRequired: 'Enter at least one minute.',
-    remaining:
-      'You have {{time}} left this week. The employer sees that this time was added manually.',
+    manualNotice: 'The employer sees that this time was added manually.',
     reduceOnly: 'You can only shorten an entry. For more time, add it manually.',
   },
   delete: {
