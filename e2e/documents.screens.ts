@@ -25,15 +25,15 @@ test('documents of a new user', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('employer'), '/documents');
   await expect(getText(page, t('documents.emptyTitle'))).toBeVisible();
   await capture(page, 'documents-empty');
+  await captureDataStates(page, capture, 'documents');
+});
 
-  await page.goto('/settings/billing');
+test('billing details', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('employer'), '/settings/billing');
   await getInput(page, t('documents.billing.companyName')).fill('مؤسسة نجد للتجارة');
   await getInput(page, t('documents.vatNumber')).fill('31012239');
   await getButton(page, t('common.actions.save')).click();
   await expect(getText(page, t('documents.errors.invalid_saudi_vat_number'))).toBeVisible();
   await capture(page, 'documents-billing');
-
-  await page.goto('/documents');
-  await expect(getText(page, t('documents.emptyTitle'))).toBeVisible();
-  await captureDataStates(page, capture, 'documents');
+  await captureDataStates(page, capture, 'documents-billing');
 });

@@ -11,13 +11,23 @@ test('wallet with history', async ({ openApp, capture, t }) => {
     .first()
     .waitFor();
   await capture(page, 'wallet');
+  await captureDataStates(page, capture, 'wallet');
+});
 
+test('statement', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('freelancer@mithaq.test'), '/wallet');
   await getButton(page, t('common.actions.more')).click();
   await getButton(page, t('wallet.statement.title')).click();
   await capture(page, 'wallet-statement');
-  await page.reload();
-  await getBalance(page, 'available').waitFor();
-  await captureDataStates(page, capture, 'wallet');
+
+  await page.context().setOffline(true);
+  await capture(page, 'wallet-statement-offline');
+  await page.context().setOffline(false);
+
+  await page.route('**/wallet/statement?*', (route) => route.abort());
+  await getButton(page, t('wallet.statement.export')).click();
+  await getText(page, t('common.errors.network_unreachable')).waitFor();
+  await capture(page, 'wallet-statement-error');
 });
 
 const HISTORY_ROWS = [
@@ -41,7 +51,7 @@ for (const { name, text, capturesStates } of HISTORY_ROWS) {
 test('withdrawal form', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('freelancer@mithaq.test'), '/wallet/withdraw');
   await enterWithdrawalAmount(page, t, '20');
-  await capture(page, 'withdraw-error');
+  await capture(page, 'withdraw-invalid');
   await getInput(page, t('withdrawals.amount')).fill('1500');
   await capture(page, 'withdraw');
   await getButton(page, t('common.actions.continue')).click();
@@ -56,14 +66,18 @@ test('wallet of a new user', async ({ openApp, capture, t }) => {
   await getButton(page, t('wallet.withdraw')).click();
   await capture(page, 'withdraw-blocked');
   await getText(page, t('withdrawals.blockers.no_payout_method.title')).click();
-  await capture(page, 'payout-methods-empty');
-  await getButton(page, t('payoutMethods.add')).click();
   await getInput(page, t('payoutMethods.numbers.iban')).fill('SA03 8000 0000 6080 1016 7518');
   await getButton(page, t('payoutMethods.submit')).click();
   await capture(page, 'payout-method-new');
   await page.getByRole('tab', { name: t('payoutMethods.kinds.ewallet') }).click();
   await capture(page, 'payout-method-new-ewallet');
   await captureDataStates(page, capture, 'payout-method-new');
+});
+
+test('no payout methods', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('freelancer'), '/wallet/payout-methods');
+  await getText(page, t('payoutMethods.emptyTitle')).waitFor();
+  await capture(page, 'payout-methods-empty');
 });
 
 test('payout methods', async ({ openApp, capture, t }) => {

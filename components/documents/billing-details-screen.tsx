@@ -5,9 +5,10 @@ import { object } from 'yup';
 import { finishEditing } from '@/components/account/finish-editing';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { createTextRule } from '@/i18n/validation';
 import {
   getBillingDetailsQuery,
@@ -17,7 +18,7 @@ import {
 
 const MAX_COMPANY_NAME_LENGTH = 120;
 
-const billingSchema = object({
+const BILLING_SCHEMA = object({
   company_name: createTextRule({ isOptional: true, max: MAX_COMPANY_NAME_LENGTH }),
 });
 
@@ -32,11 +33,11 @@ export function BillingDetailsScreen() {
 
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={2} />}>
         {(details) => (
-          <ScrollBody>
-            <Notice message={t('documents.billing.notice')} />
-            <Form initialValues={details} validationSchema={billingSchema} onSubmit={submitDetails}>
+          <Form initialValues={details} validationSchema={BILLING_SCHEMA} onSubmit={submitDetails}>
+            <ScrollBody>
+              <Notice message={t('documents.billing.notice')} />
               <FormTextField
                 name="company_name"
                 label={t('documents.billing.companyName')}
@@ -54,10 +55,12 @@ export function BillingDetailsScreen() {
                 inputMode="text"
                 autoCorrect={false}
               />
+            </ScrollBody>
+            <Footer>
               <SubmitButton label={t('common.actions.save')} />
-              <DiscardGuard />
-            </Form>
-          </ScrollBody>
+            </Footer>
+            <DiscardGuard />
+          </Form>
         )}
       </QueryView>
     </Screen>

@@ -9,7 +9,7 @@ import { formatDate, formatDateTime } from '@/i18n/dates';
 import type { DocumentDetail } from '@/repositories/document-repository';
 
 /** A label above its value, which can be a long title. An empty value renders nothing. */
-function Fact({ label, value }: { label: string; value: string | null }) {
+function DetailField({ label, value }: { label: string; value: string | null }) {
   if (!value) return null;
   return (
     <Column>
@@ -28,17 +28,20 @@ export function DocumentDetails({ document }: { document: DocumentDetail }) {
   return (
     <Section title={t('documents.details')}>
       <Card>
-        <Fact label={t('documents.job')} value={document.job_title} />
-        <Fact label={t('documents.milestone')} value={document.milestone_title} />
-        <Fact label={t('documents.week')} value={week_start && formatDate(week_start)} />
-        <Fact
+        <DetailField label={t('documents.job')} value={document.job_title} />
+        <DetailField label={t('documents.milestone')} value={document.milestone_title} />
+        <DetailField label={t('documents.week')} value={week_start && formatDate(week_start)} />
+        <DetailField
           label={t(isRefund ? 'documents.refundedTo' : 'documents.paidWith')}
           value={
             document.is_wallet_refund ? t('wallet.title') : card && describePaymentSource(card)
           }
         />
-        <Fact label={t('documents.originalReceipt')} value={document.payment_receipt_number} />
-        <Fact label={t('documents.issuedAt')} value={formatDateTime(document.issued_at)} />
+        <DetailField
+          label={t('documents.originalReceipt')}
+          value={document.payment_receipt_number}
+        />
+        <DetailField label={t('documents.issuedAt')} value={formatDateTime(document.issued_at)} />
       </Card>
     </Section>
   );
@@ -49,12 +52,12 @@ export function DocumentParties({ document }: { document: DocumentDetail }) {
   const { seller } = document;
   return (
     <Card>
-      <Fact label={t('documents.customer')} value={document.customer_name} />
-      <Fact label={t('documents.billing.companyName')} value={document.company_name} />
-      <Fact label={t('documents.vatNumber')} value={document.customer_vat_number} />
+      <DetailField label={t('documents.customer')} value={document.customer_name} />
+      <DetailField label={t('documents.billing.companyName')} value={document.company_name} />
+      <DetailField label={t('documents.vatNumber')} value={document.customer_vat_number} />
       <Divider />
-      <Fact label={t('documents.seller')} value={seller[`name_${getLocale()}`]} />
-      <Fact label={t('documents.vatNumber')} value={seller.vat_number} />
+      <DetailField label={t('documents.seller')} value={seller[`name_${getLocale()}`]} />
+      <DetailField label={t('documents.vatNumber')} value={seller.vat_number} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
+import { MonthHeading } from '@/components/wallet/month-heading';
 import { formatDatePattern, formatMonth } from '@/i18n/dates';
 import { getDocumentsQuery, type DocumentSummary } from '@/repositories/document-repository';
 
@@ -22,11 +23,7 @@ export function DocumentListScreen() {
         query={query}
         layout="rows"
         getGroupKey={(document) => formatMonth(document.transacted_at)}
-        renderGroupTitle={(document) => (
-          <Text role="heading" variant="detail" weight="semibold" color="secondary">
-            {formatMonth(document.transacted_at)}
-          </Text>
-        )}
+        renderGroupTitle={(document) => <MonthHeading time={document.transacted_at} />}
         renderItem={(document) => <DocumentRow document={document} />}
         empty={
           <StateMessage

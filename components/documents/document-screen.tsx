@@ -16,6 +16,7 @@ import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/ui/toast';
 import { AmountSummary } from '@/components/wallet/amount-summary';
+import { TransactionSkeleton } from '@/components/wallet/wallet-skeletons';
 import { SIZES } from '@/constants/theme';
 import { formatPercent } from '@/i18n/money';
 import {
@@ -23,6 +24,7 @@ import {
   shareDocument,
   type DocumentDetail,
 } from '@/repositories/document-repository';
+import { isZeroAmount } from '@/utils/amounts';
 
 export function DocumentScreen({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function DocumentScreen({ documentId }: { documentId: string }) {
   return (
     <Screen>
       <Stack.Screen options={{ title }} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TransactionSkeleton />}>
         {(document) => (
           <>
             <ScrollBody>
@@ -73,7 +75,7 @@ function DocumentAmounts({ document }: { document: DocumentDetail }) {
       <SummaryRow label={t(`documents.subtotals.${document.kind}`)}>
         <Money {...moneyProps} amount={document.subtotal} weight="regular" />
       </SummaryRow>
-      {Number(document.gateway_fee) > 0 && (
+      {!isZeroAmount(document.gateway_fee) && (
         <SummaryRow label={t('documents.gatewayFee')}>
           <Money {...moneyProps} amount={document.gateway_fee} weight="regular" />
         </SummaryRow>

@@ -83,7 +83,7 @@ describe('a document', () => {
     expect(button).toBeDisabled();
   });
 
-  it('is not found for a stranger', async () => {
+  it('is not found for another user', async () => {
     apiServer.use(
       http.get('/documents/{document_id}', () => createErrorResponse(404, 'not_found')),
     );

@@ -58,7 +58,7 @@ export function AttachmentRow({ attachment, action }: AttachmentRowProps) {
   );
 }
 
-/** Leaves out the extension, which would land mid-line in a name that mixes scripts. */
+/** Omits the extension, which bidirectional reordering moves mid-line in a mixed-script name. */
 export function FileName({ name }: { name: string }) {
   return (
     <UserText variant="detail" weight="medium" align="start" numberOfLines={1}>

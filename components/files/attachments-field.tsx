@@ -21,7 +21,7 @@ type AttachmentsFieldProps = Omit<FieldProps, 'error'> & {
   imagesOnly?: boolean;
 };
 
-/** Fails the field's validation while `message` is set, so that no file is left behind. */
+/** Fails the field's validation while `message` is set, so that no unfinished upload is omitted. */
 function useSubmissionBlock(name: string, message: string | null): void {
   const { registerField, unregisterField, validateForm } = useFormikContext();
   useEffect(() => {

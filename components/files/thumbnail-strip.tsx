@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AuthenticatedImage } from '@/components/files/authenticated-image';
 import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { OPACITY, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 
 type ThumbnailStripProps = {
@@ -41,7 +41,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     strip: { padding: SPACING.lg },
     thumbnail: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADIUS.input },
-    selected: { borderWidth: SIZES.border * 2, borderColor: colors.onFill },
-    dimmed: { opacity: 0.6 },
+    selected: { borderWidth: SIZES.selectedBorder, borderColor: colors.onFill },
+    dimmed: { opacity: OPACITY.pressed },
   }),
 );

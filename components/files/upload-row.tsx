@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { uploadFile, type Attachment } from '@/repositories/file-repository';
 
 type UploadRowProps = {
@@ -32,21 +33,18 @@ export function UploadRow({ file, onUploaded, onRemove }: UploadRowProps) {
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   // A new callback must not restart the upload.
-  const onUploadedRef = useRef(onUploaded);
-  useEffect(() => {
-    onUploadedRef.current = onUploaded;
-  });
+  const finishUpload = useStableCallback(onUploaded);
 
   useEffect(() => {
     if (failure) return;
     const controller = new AbortController();
     const { signal } = controller;
     uploadFile(file, { onProgress: setProgress, signal }).then(
-      (attachment) => signal.aborted || onUploadedRef.current(attachment),
+      (attachment) => signal.aborted || finishUpload(attachment),
       (error: unknown) => signal.aborted || setFailure({ error }),
     );
     return () => controller.abort();
-  }, [file, failure]);
+  }, [file, failure, finishUpload]);
 
   function retryUpload() {
     setProgress(0);

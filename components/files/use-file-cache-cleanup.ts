@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { getAdapters } from '@/adapters/registry';
 import { getSessionUser, subscribeToUserChange } from '@/api/session';
 
-/** The next account on this phone finds none of the previous one's files. */
+/** Deletes cached files when the signed-in user changes. */
 export function useFileCacheCleanup(): void {
   useEffect(() => {
     const { files, crashReporter } = getAdapters();

@@ -43,10 +43,10 @@ export function getEntrySubtitle(entry: WalletEntry): string {
 
 /** The API lists a commission before its earning, because it was posted after it. */
 export function moveCommissionsAfterEarnings(entries: WalletEntry[]): WalletEntry[] {
-  const isPairAt = (index: number) =>
+  const isCommissionOfNextEntry = (index: number) =>
     entries[index]?.type === 'commission' && entries[index].ref_id === entries[index + 1]?.ref_id;
   return entries.map((entry, index) => {
-    if (isPairAt(index)) return entries[index + 1] ?? entry;
-    return isPairAt(index - 1) ? (entries[index - 1] ?? entry) : entry;
+    if (isCommissionOfNextEntry(index)) return entries[index + 1] ?? entry;
+    return isCommissionOfNextEntry(index - 1) ? (entries[index - 1] ?? entry) : entry;
   });
 }

@@ -14,6 +14,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { AmountSummary } from '@/components/wallet/amount-summary';
 import { ENTRY_ICONS, getEntryTitle } from '@/components/wallet/entries';
 import { EntryAmount } from '@/components/wallet/entry-row';
+import { TransactionSkeleton } from '@/components/wallet/wallet-skeletons';
 import { formatDate, formatDateTime } from '@/i18n/dates';
 import type { Currency } from '@/i18n/money';
 import { getWalletEntryQuery, type WalletEntry } from '@/repositories/wallet-repository';
@@ -24,7 +25,7 @@ export function EntryScreen({ entryId }: { entryId: string }) {
   const query = useQuery(getWalletEntryQuery(entryId));
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TransactionSkeleton />}>
         {(entry) => (
           <ScrollBody onRefresh={query.refetch}>
             <AmountSummary {...ENTRY_ICONS[entry.type]} title={getEntryTitle(entry)}>

@@ -9,10 +9,12 @@ import { ConfirmIdentitySheet } from '@/components/auth/confirm-identity-sheet';
 import { SegmentedControl } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormSelectField, FormTextField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { showSuccessToast } from '@/components/ui/toast';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createRequiredRule, createTextRule } from '@/i18n/validation';
 import {
@@ -28,7 +30,7 @@ type Values = Omit<PayoutAccount, 'provider'> & { provider: PayoutAccount['provi
 
 const KINDS: Kind[] = ['iban', 'ewallet'];
 
-const SCHEMA = object({
+const ACCOUNT_SCHEMA = object({
   provider: string().when('kind', { is: 'ewallet', then: () => createRequiredRule() }),
   number: createRequiredRule(),
   holder_name: createTextRule({ min: 3, max: 120 }),
@@ -38,12 +40,14 @@ export function NewPayoutMethodScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useQuery(getEwalletsQuery());
+  const confirmation = useDisclosure();
   const [checkedAccount, setCheckedAccount] = useState<PayoutAccount | null>(null);
 
   async function checkAccount(values: Values) {
     const account = { ...values, provider: values.provider || undefined };
     await checkPayoutAccount(account);
     setCheckedAccount(account);
+    confirmation.open();
   }
 
   async function addAccount(proof: Schemas['IdentityConfirmationRequest']) {
@@ -55,25 +59,27 @@ export function NewPayoutMethodScreen() {
 
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(ewallets) => (
           <Form<Values>
             initialValues={{ kind: 'iban', provider: '', number: '', holder_name: user.name }}
-            validationSchema={SCHEMA}
+            validationSchema={ACCOUNT_SCHEMA}
             onSubmit={checkAccount}
           >
             <ScrollBody>
               <AccountFields ewallets={ewallets} />
               <Notice tone="success" message={t('payoutMethods.securityNotice')} />
-              <SubmitButton label={t('payoutMethods.submit')} />
             </ScrollBody>
-            <DiscardGuard />
+            <Footer>
+              <SubmitButton label={t('payoutMethods.submit')} />
+            </Footer>
+            <DiscardGuard hasUnsentDraft={checkedAccount !== null && !confirmation.isOpen} />
           </Form>
         )}
       </QueryView>
       <ConfirmIdentitySheet
-        isOpen={checkedAccount !== null}
-        onClose={() => setCheckedAccount(null)}
+        isOpen={confirmation.isOpen}
+        onClose={confirmation.close}
         onConfirm={addAccount}
       />
     </Screen>

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
@@ -33,7 +34,7 @@ export function PayoutMethodsScreen() {
   const query = useQuery(getPayoutMethodsQuery());
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RowsSkeleton count={2} />}>
         {(methods) => (
           <ScrollBody onRefresh={query.refetch}>
             {methods.length === 0 && (

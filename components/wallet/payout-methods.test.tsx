@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { ConfirmIdentitySheet } from '@/components/auth/confirm-identity-sheet';
 import { NewPayoutMethodScreen } from '@/components/wallet/new-payout-method-screen';
 import { PayoutMethodsScreen } from '@/components/wallet/payout-methods-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { pressButton } from '@/dev/testing/controls';
 import { renderScreen } from '@/dev/testing/render';
 import { createPayoutMethod } from '@/dev/testing/wallet';
 import { i18n } from '@/i18n';
@@ -62,4 +65,22 @@ it('keeps a separate number for each kind of method', async () => {
 
   fireEvent.press(screen.getByText(i18n.t('payoutMethods.kinds.iban')));
   expect(await findIbanInput()).toHaveDisplayValue('SA03');
+});
+
+it('asks before discarding a checked account that was not confirmed', async () => {
+  apiServer.use(
+    http.get('/payout-methods/ewallets', ({ response }) => response(200).json([])),
+    http.post('/payout-methods/check', ({ response }) => response(204).empty()),
+  );
+  renderScreen(<></>, { routes: { 'wallet/payout-methods/new': NewPayoutMethodScreen } });
+  act(() => router.push('/wallet/payout-methods/new'));
+  const input = await screen.findByLabelText(i18n.t('payoutMethods.numbers.iban'));
+  fireEvent.changeText(input, 'SA0380000000608010167519');
+  await pressButton(i18n.t('payoutMethods.submit'));
+  await screen.findByText(i18n.t('auth.identity.title'));
+  act(() => screen.UNSAFE_getByType(ConfirmIdentitySheet).props.onClose());
+
+  act(() => router.back());
+
+  expect(await screen.findByText(i18n.t('common.form.discardTitle'))).toBeOnTheScreen();
 });

@@ -36,6 +36,11 @@ export function WalletMenu({ currency }: { currency: Currency }) {
             onPress: statement.open,
           },
           {
+            icon: 'receipt-outline',
+            title: t('documents.title'),
+            onPress: () => router.push('/documents'),
+          },
+          {
             icon: 'business-outline',
             title: t('payoutMethods.title'),
             onPress: () => router.push('/wallet/payout-methods'),

@@ -7,15 +7,15 @@ import { Button } from '@/components/ui/button';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { CardsSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
 import { AvailableAmount, BalanceCard, BalanceTotals } from '@/components/wallet/balance-card';
 import { selectBalance } from '@/components/wallet/balances';
 import { CurrencyTabs } from '@/components/wallet/currency-tabs';
 import { moveCommissionsAfterEarnings } from '@/components/wallet/entries';
 import { EntryRow } from '@/components/wallet/entry-row';
+import { MonthHeading } from '@/components/wallet/month-heading';
 import { WalletMenu } from '@/components/wallet/wallet-menu';
+import { WalletSkeleton } from '@/components/wallet/wallet-skeletons';
 import { useAppMode } from '@/hooks/use-session';
 import { formatMonth } from '@/i18n/dates';
 import {
@@ -31,13 +31,6 @@ export function WalletScreen() {
   const balances = query.data?.balances ?? [];
   const balance = selectBalance(balances, currency);
 
-  const skeleton = (
-    <>
-      <CardsSkeleton count={1} />
-      <RowsSkeleton />
-    </>
-  );
-
   return (
     <Screen>
       <Stack.Screen
@@ -46,7 +39,7 @@ export function WalletScreen() {
           headerRight: () => balance && <WalletMenu currency={balance.currency} />,
         }}
       />
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<WalletSkeleton />}>
         {() => balance && <WalletHistory balance={balance} balances={balances} />}
       </QueryView>
     </Screen>
@@ -86,11 +79,7 @@ function WalletHistory({ balance, balances }: WalletHistoryProps) {
         </>
       }
       getGroupKey={(entry) => formatMonth(entry.created_at)}
-      renderGroupTitle={(entry) => (
-        <Text role="heading" variant="detail" weight="semibold" color="secondary">
-          {formatMonth(entry.created_at)}
-        </Text>
-      )}
+      renderGroupTitle={(entry) => <MonthHeading time={entry.created_at} />}
       renderItem={(entry) => <EntryRow entry={entry} />}
       empty={<EmptyHistory />}
     />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -8,6 +8,7 @@ import { RowGroup, Section } from '@/components/ui/card';
 import { Choice } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { Footer, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { describeDestination } from '@/components/wallet/destination';
 import {
@@ -22,7 +23,7 @@ import type { PayoutMethod } from '@/repositories/payout-method-repository';
 import type { WithdrawalOptions } from '@/repositories/withdrawal-repository';
 import { parseAmount } from '@/utils/typed-input';
 
-function describeRangeProblem(amount: string, options: WithdrawalOptions): string | null {
+function describeRangeError(amount: string, options: WithdrawalOptions): string | null {
   const { currency, minimum_amount: minimum, available_amount: available } = options;
   if (Number(amount) < Number(minimum)) {
     const minimum_amount = formatMoney(minimum, currency);
@@ -39,13 +40,15 @@ function createSchema(options: WithdrawalOptions) {
   return object({
     amount: createAmountRule().test((text, context) => {
       const amount = parseAmount(text ?? '');
-      const message = amount && describeRangeProblem(amount, options);
+      const message = amount && describeRangeError(amount, options);
       return !message || context.createError({ message });
     }),
   });
 }
 
-export function WithdrawForm({ options }: { options: WithdrawalOptions }) {
+type WithdrawFormProps = { options: WithdrawalOptions; header: ReactNode };
+
+export function WithdrawForm({ options, header }: WithdrawFormProps) {
   const { t } = useTranslation();
   const confirmation = useDisclosure();
   const [draft, setDraft] = useState<WithdrawalDraft>();
@@ -66,9 +69,14 @@ export function WithdrawForm({ options }: { options: WithdrawalOptions }) {
       validationSchema={createSchema(options)}
       onSubmit={reviewWithdrawal}
     >
-      <AmountField options={options} />
-      <MethodChoices methods={methods} />
-      <SubmitButton label={t('common.actions.continue')} />
+      <ScrollBody>
+        {header}
+        <AmountField options={options} />
+        <MethodChoices methods={methods} />
+      </ScrollBody>
+      <Footer>
+        <SubmitButton label={t('common.actions.continue')} />
+      </Footer>
       <DiscardGuard />
       {draft && (
         <WithdrawalConfirmation

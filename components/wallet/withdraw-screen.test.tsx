@@ -34,7 +34,7 @@ function renderWithdrawScreen(blockers: WithdrawalOptions['blockers'] = []) {
   return requests;
 }
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -142,4 +142,12 @@ it('leads an unverified user to verification', async () => {
   );
 
   expect(getCurrentHref()).toBe('/settings/verification');
+});
+
+it('leads a user without a payout method directly to its form', async () => {
+  renderWithdrawScreen(['no_payout_method']);
+
+  await pressButton(new RegExp(i18n.t('withdrawals.blockers.no_payout_method.title')));
+
+  expect(getCurrentHref()).toBe('/wallet/payout-methods/new');
 });

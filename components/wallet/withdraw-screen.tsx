@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, RowGroup, Section } from '@/components/ui/card';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow, SummaryRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
@@ -18,39 +19,45 @@ import {
 const BLOCKERS: Record<WithdrawalOptions['blockers'][number], { icon: IconName; href?: Href }> = {
   identity_unverified: { icon: 'id-card-outline', href: '/settings/verification' },
   identity_under_review: { icon: 'hourglass-outline' },
-  no_payout_method: { icon: 'business-outline', href: '/wallet/payout-methods' },
+  no_payout_method: { icon: 'business-outline', href: '/wallet/payout-methods/new' },
   payout_method_under_review: { icon: 'hourglass-outline', href: '/wallet/payout-methods' },
   daily_limit: { icon: 'time-outline' },
   low_balance: { icon: 'wallet-outline' },
 };
 
 export function WithdrawScreen({ currency }: { currency: Currency }) {
-  const { t } = useTranslation();
   const query = useQuery(getWithdrawalOptionsQuery(currency));
   return (
     <Screen>
-      <QueryView query={query}>
-        {(options) => (
-          <ScrollBody onRefresh={query.refetch}>
-            <Card>
-              <SummaryRow label={t('wallet.available')}>
-                <Money
-                  amount={options.available_amount}
-                  currency={currency}
-                  variant="title"
-                  color="primary"
-                />
-              </SummaryRow>
-            </Card>
-            {options.blockers.length > 0 ? (
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {(options) =>
+          options.blockers.length > 0 ? (
+            <ScrollBody onRefresh={query.refetch}>
+              <AvailableSummary options={options} />
               <BlockerList options={options} />
-            ) : (
-              <WithdrawForm options={options} />
-            )}
-          </ScrollBody>
-        )}
+            </ScrollBody>
+          ) : (
+            <WithdrawForm options={options} header={<AvailableSummary options={options} />} />
+          )
+        }
       </QueryView>
     </Screen>
+  );
+}
+
+function AvailableSummary({ options }: { options: WithdrawalOptions }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <SummaryRow label={t('wallet.available')}>
+        <Money
+          amount={options.available_amount}
+          currency={options.currency}
+          variant="title"
+          color="primary"
+        />
+      </SummaryRow>
+    </Card>
   );
 }
 

@@ -14,6 +14,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { AmountSummary } from '@/components/wallet/amount-summary';
 import { describeDestination } from '@/components/wallet/destination';
+import { TransactionSkeleton } from '@/components/wallet/wallet-skeletons';
 import type { Tone } from '@/constants/theme';
 import { formatDateTime } from '@/i18n/dates';
 import { getWithdrawalQuery, type Withdrawal } from '@/repositories/withdrawal-repository';
@@ -30,7 +31,7 @@ export function WithdrawalScreen({ withdrawalId }: { withdrawalId: string }) {
   const query = useQuery(getWithdrawalQuery(withdrawalId));
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TransactionSkeleton />}>
         {(withdrawal) => (
           <ScrollBody onRefresh={query.refetch}>
             <WithdrawalSummary withdrawal={withdrawal} />

@@ -16,14 +16,14 @@ import { verifyIdentity } from '@/e2e/support/verification';
 
 type Account = Omit<Schemas['PayoutAccountRequest'], 'holder_name'>;
 
-export const BANK_ACCOUNT: Account = { kind: 'iban', number: 'SA0380000000608010167519' };
+const BANK_ACCOUNT: Account = { kind: 'iban', number: 'SA0380000000608010167519' };
 export const FAILING_EWALLET: Account = {
   kind: 'ewallet',
   provider: 'stc_pay',
   number: '0551230000',
 };
 
-export async function addVerifiedPayoutMethod(user: TestUser, account = BANK_ACCOUNT) {
+async function addVerifiedPayoutMethod(user: TestUser, account = BANK_ACCOUNT) {
   const details = { ...account, holder_name: user.name, password: TEST_PASSWORD };
   const method = await unwrapReply(user.api.POST('/payout-methods', { body: details }));
   const agent = await signInAgent();

@@ -21,7 +21,7 @@ export const documents = {
   job: 'المشروع',
   milestone: 'المرحلة',
   week: 'بداية الأسبوع',
-  paidWith: 'وسيلة الدفع',
+  paidWith: 'طريقة الدفع',
   refundedTo: 'أُعيد إلى',
   originalReceipt: 'إيصال الدفع الأصلي',
   customer: 'العميل',

@@ -20,7 +20,7 @@ export const withdrawals = {
       body: 'سننبّهك فور صدور القرار.',
     },
     no_payout_method: {
-      title: 'جهّز وسيلة سحب معتمدة',
+      title: 'أضف وسيلة سحب',
       body: 'حساب بنكي أو محفظة إلكترونية باسمك تقبل هذه العملة.',
     },
     payout_method_under_review: {

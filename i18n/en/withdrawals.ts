@@ -24,7 +24,7 @@ export const withdrawals: EnglishStrings<typeof arabic> = {
       body: 'We will notify you as soon as it is decided.',
     },
     no_payout_method: {
-      title: 'Set up an approved payout method',
+      title: 'Add a payout method',
       body: 'A bank account or e-wallet in your name that accepts this currency.',
     },
     payout_method_under_review: {
