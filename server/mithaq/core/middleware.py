@@ -2,7 +2,6 @@ from collections.abc import Callable
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
-from django.utils.cache import add_never_cache_headers
 
 from mithaq.core.errors import BodyTooLargeError
 from mithaq.core.views import render_error
@@ -34,7 +33,7 @@ def forbid_caching_by_default(get_response: Handler) -> Handler:
     def handle_request(request: HttpRequest) -> HttpResponse:
         response = get_response(request)
         if not response.has_header("Cache-Control"):
-            add_never_cache_headers(response)
+            response["Cache-Control"] = "no-store"
         return response
 
     return handle_request

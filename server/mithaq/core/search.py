@@ -68,21 +68,34 @@ def build_search_document(*texts: str) -> str:
     return " ".join(f"'{term}'" for term in sorted(terms))
 
 
+def get_stems(word: str) -> set[str]:
+    """Return the prefixes of the terms that `word` matches."""
+    return {strip_suffix(form) for form in add_singulars(get_article_forms(word))}
+
+
 def build_word_query(word: str) -> str:
     if len(word) == 1:
         return f"'{word}'"
-    stems = {strip_suffix(form) for form in add_singulars(get_article_forms(word))}
     # A guessed particle must leave a whole word: as a prefix, لوجو without ل would find وجود.
     whole_words = add_singulars(get_particle_forms(word))
-    alternatives = [f"'{stem}':*" for stem in stems] + [f"'{form}'" for form in whole_words]
+    alternatives = [f"'{stem}':*" for stem in get_stems(word)]
+    alternatives += [f"'{form}'" for form in whole_words]
     return f"({' | '.join(sorted(alternatives))})"
+
+
+def get_query_words(text: str) -> list[str]:
+    words = split_words(text)
+    significant_words = [word for word in words if word not in STOP_WORDS] or words
+    return significant_words[:MAX_QUERY_WORD_COUNT]
+
+
+def build_all_words_query(words: list[str]) -> str:
+    return " & ".join(map(build_word_query, words))
 
 
 def build_search_query(text: str) -> str:
     """Return a `tsquery` literal that requires each word of `text`, or "" if it has no word."""
-    words = split_words(text)
-    significant_words = [word for word in words if word not in STOP_WORDS] or words
-    return " & ".join(map(build_word_query, significant_words[:MAX_QUERY_WORD_COUNT]))
+    return build_all_words_query(get_query_words(text))
 
 
 class SearchDocumentField(SearchVectorField):

@@ -7,6 +7,11 @@ from mithaq.core.pagination import KeysetPagination
 WINDOW_ROW_COUNT = 2000
 
 
+def build_unindexed_condition(condition: Q) -> Case:
+    """Equals `condition`, in a form that no index can serve."""
+    return Case(When(condition, then=True), default=False)
+
+
 class SparsePagination(KeysetPagination):
     """Pages a descending list under a `condition` that may match nearly every row or nearly none.
 
@@ -28,7 +33,7 @@ class SparsePagination(KeysetPagination):
         sort_column = ordering[0].removeprefix("-")
         sort_keys = self.indexed_rows.filter(after_cursor).order_by(ordering[0]).values(sort_column)
         window_end = Subquery(sort_keys[WINDOW_ROW_COUNT - 1 : WINDOW_ROW_COUNT])
-        unindexed_condition = Case(When(self.condition, then=True), default=False)
+        unindexed_condition = build_unindexed_condition(self.condition)
 
         candidates = queryset.filter(after_cursor)
         window = candidates.filter(unindexed_condition, **{f"{sort_column}__gte": window_end})

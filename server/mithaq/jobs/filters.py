@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
@@ -41,7 +42,7 @@ class JobFilters:
     budget_max: Decimal | None = None
     posted_within_days: int | None = None
 
-    @property
+    @cached_property
     def search_query(self) -> str:
         return build_search_query(self.search)
 

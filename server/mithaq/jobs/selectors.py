@@ -1,6 +1,8 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
+from django.db.models.expressions import RawSQL
 
 from mithaq.accounts.models import User
 from mithaq.accounts.selectors import select_blocked_user_ids
@@ -14,7 +16,8 @@ OWNER_ACTIONS: dict[str, list[JobAction]] = {
 }
 
 # Few users are suspended, so listing them costs less than joining every job to its employer.
-HAS_ACTIVE_EMPLOYER = ~Q(employer__in=User.objects.filter(suspended_at__isnull=False).values("id"))
+SUSPENDED_USER_IDS = RawSQL("SELECT id FROM accounts_user WHERE suspended_at IS NOT NULL", [])
+HAS_ACTIVE_EMPLOYER = ~Q(employer__in=SUSPENDED_USER_IDS)
 PUBLIC_FEED = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
 
 
@@ -28,10 +31,14 @@ def get_visible_jobs(viewer: User | None) -> QuerySet[Job]:
     return Job.objects.filter(is_public | Q(employer=viewer) if viewer else is_public)
 
 
-def get_feed_jobs(viewer: User | None) -> QuerySet[Job]:
+def exclude_blocked_employers(jobs: QuerySet[Job, Any], viewer: User | None) -> QuerySet[Job, Any]:
     if viewer is None:
-        return PUBLIC_FEED.all()
-    return PUBLIC_FEED.exclude(employer_id__in=select_blocked_user_ids(viewer.id))
+        return jobs.all()
+    return jobs.exclude(employer_id__in=select_blocked_user_ids(viewer.id))
+
+
+def get_feed_jobs(viewer: User | None) -> QuerySet[Job]:
+    return exclude_blocked_employers(PUBLIC_FEED, viewer)
 
 
 def get_own_jobs(*, employer: User, status: str) -> QuerySet[Job]:

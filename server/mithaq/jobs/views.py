@@ -14,14 +14,15 @@ from rest_framework.views import APIView
 from mithaq.accounts.request_user import get_optional_user, get_user
 from mithaq.core.idempotency import read_idempotency_key, run_once
 from mithaq.core.pagination import KeysetPagination
+from mithaq.core.serialization import serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
 from mithaq.jobs import selectors, services
 from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
 from mithaq.jobs.details import JobSerializer, get_job_detail
-from mithaq.jobs.filters import JobFilters, JobFiltersSerializer, build_job_condition
+from mithaq.jobs.filters import JobFilters, JobFiltersSerializer
 from mithaq.jobs.models import Category, Job
-from mithaq.jobs.pagination import SparseFeedPagination
+from mithaq.jobs.pagination import choose_feed_pagination
 from mithaq.jobs.serializers import (
     CategorySerializer,
     JobCountsSerializer,
@@ -30,6 +31,8 @@ from mithaq.jobs.serializers import (
 )
 
 OPTIONAL_KEY_HEADER = OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER)
+# Built once, since the feed is the busiest endpoint. Each request evaluates a copy.
+FEED_CARD_ROWS = select_card_rows(selectors.PUBLIC_FEED)
 
 
 def read_job_input(request: Request) -> tuple[services.JobContent, str]:
@@ -38,11 +41,15 @@ def read_job_input(request: Request) -> tuple[services.JobContent, str]:
     return services.JobContent(**values), job_status
 
 
+def paginate_card_rows(request: Request, rows: QuerySet, paginator: KeysetPagination) -> Response:
+    page_rows = paginator.paginate_queryset(rows, request)
+    return paginator.get_paginated_response([serialize_card(row) for row in page_rows])
+
+
 def create_card_page(
     request: Request, jobs: QuerySet[Job], paginator: KeysetPagination
 ) -> Response:
-    rows = paginator.paginate_queryset(select_card_rows(jobs), request)
-    return paginator.get_paginated_response([serialize_card(row) for row in rows])
+    return paginate_card_rows(request, select_card_rows(jobs), paginator)
 
 
 class CategoryListView(APIView):
@@ -51,7 +58,7 @@ class CategoryListView(APIView):
 
     @extend_schema(responses=CategorySerializer(many=True))
     def get(self, request: Request) -> Response:
-        return Response(CategorySerializer(Category.objects.all(), many=True).data)
+        return Response(serialize_objects(CategorySerializer, Category.objects.all()))
 
 
 class JobListView(GenericAPIView):
@@ -60,11 +67,8 @@ class JobListView(GenericAPIView):
     @extend_schema(parameters=[JobFiltersSerializer], responses=JobCardSerializer(many=True))
     def get(self, request: Request) -> Response:
         filters = JobFilters(**validate_input(JobFiltersSerializer, request.query_params))
-        jobs = selectors.get_feed_jobs(get_optional_user(request))
-        condition = build_job_condition(filters)
-        if filters.can_be_sparse:
-            return create_card_page(request, jobs, SparseFeedPagination(condition))
-        return create_card_page(request, jobs.filter(condition), KeysetPagination())
+        rows = selectors.exclude_blocked_employers(FEED_CARD_ROWS, get_optional_user(request))
+        return paginate_card_rows(request, rows, choose_feed_pagination(filters))
 
     @extend_schema(
         parameters=[OPTIONAL_KEY_HEADER], request=JobInputSerializer, responses={201: JobSerializer}
