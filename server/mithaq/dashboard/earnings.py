@@ -2,21 +2,14 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 
-from django.conf import settings
-from django.db.models import DateField, Sum
-from django.db.models.functions import TruncMonth
+from django.db.models import Func, IntegerField, Sum, Value
 
 from mithaq.accounts.models import User
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.money import ZERO
-from mithaq.ledger.models import LedgerEntry, WalletEntryType
+from mithaq.ledger.models import IS_EARNING, LedgerEntry
 
 MONTH_COUNT = 6
-EARNING_ENTRY_TYPES = (
-    WalletEntryType.ESCROW_RELEASE,
-    WalletEntryType.HOURLY_PAYOUT,
-    WalletEntryType.COMMISSION,
-)
 
 
 @dataclass(frozen=True)
@@ -46,18 +39,17 @@ def list_recent_months() -> list[date]:
 def list_earnings(user: User) -> list[Earnings]:
     """Return net earnings by month of release, for each currency that has any."""
     months = list_recent_months()
+    month_starts = [get_day_start(month) for month in months]
+    # Counts from 1. It takes half the time of converting each entry's time to BUSINESS_TIME_ZONE.
+    month_number = Func(
+        "created_at", Value(month_starts), function="WIDTH_BUCKET", output_field=IntegerField()
+    )
     rows = (
-        LedgerEntry.objects.filter(
-            wallet__user=user,
-            type__in=EARNING_ENTRY_TYPES,
-            # Never earlier than created_at, and indexed. Older months are dropped below.
-            available_at__gte=get_day_start(months[0]),
-        )
-        .annotate(month=TruncMonth("created_at", DateField(), settings.BUSINESS_TIME_ZONE))
-        .values_list("wallet__currency", "month")
+        LedgerEntry.objects.filter(IS_EARNING, wallet__user=user, created_at__gte=month_starts[0])
+        .values_list("wallet__currency", month_number)
         .annotate(total=Sum("amount"))
     )
-    totals = {(currency, month): total for currency, month, total in rows if month in months}
+    totals = {(currency, months[number - 1]): total for currency, number, total in rows}
     return [
         Earnings(
             currency=currency,

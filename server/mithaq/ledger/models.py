@@ -27,6 +27,15 @@ class WalletEntryType(models.TextChoices):
     WITHDRAWAL_REVERSAL = "withdrawal_reversal"
 
 
+# Their sum is a freelancer's net earnings.
+EARNING_TYPES = (
+    WalletEntryType.ESCROW_RELEASE,
+    WalletEntryType.HOURLY_PAYOUT,
+    WalletEntryType.COMMISSION,
+)
+IS_EARNING = Q(type__in=EARNING_TYPES)
+
+
 class Wallet(BaseModel):
     """The running total of a user's entries in one currency, and the row that debits lock."""
 
@@ -95,7 +104,15 @@ class LedgerEntry(BaseModel):
     available_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["wallet", "available_at"], name="entry_availability_index")]
+        indexes = [
+            models.Index(fields=["wallet", "available_at"], name="entry_availability_index"),
+            models.Index(
+                fields=["wallet", "created_at"],
+                include=["amount"],
+                condition=IS_EARNING,
+                name="entry_earning_index",
+            ),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["wallet", "sequence"], name="entry_sequence_unique"),
             models.CheckConstraint(

@@ -6,21 +6,14 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet, Sum
-from django.db.models.functions import Coalesce
+from django.db.models import FilteredRelation, Min, Q, QuerySet, Sum
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.core.money import ZERO
-from mithaq.ledger.models import Account, LedgerEntry, WalletEntryType
+from mithaq.ledger.models import EARNING_TYPES, Account, LedgerEntry, Wallet
 from mithaq.wallet.models import Withdrawal
-
-EARNING_TYPES = (
-    WalletEntryType.ESCROW_RELEASE,
-    WalletEntryType.HOURLY_PAYOUT,
-    WalletEntryType.COMMISSION,
-)
 
 
 @dataclass(frozen=True)
@@ -42,24 +35,23 @@ class Earning:
 def list_balances(user: User) -> list[Balance]:
     """Return at least one balance; the currency of the user's country comes first."""
     # One statement reads the total and its pending part, so a concurrent release is in both.
-    pending_entries = LedgerEntry.objects.filter(
-        wallet=OuterRef("id"), available_at__gt=timezone.now()
-    ).values("wallet")
-    wallets = user.wallets.annotate(
-        pending=Coalesce(pending_entries.annotate(total=Sum("amount")).values("total"), ZERO),
-        next_clearing_at=pending_entries.order_by("available_at").values("available_at")[:1],
+    pending_entries = FilteredRelation(
+        "entries", condition=Q(entries__available_at__gt=timezone.now())
+    )
+    wallets = (
+        Wallet.objects.filter(user=user)
+        .alias(pending_entries=pending_entries)
+        .values_list("currency", "balance", "withdrawn_total")
+        .annotate(
+            pending=Sum("pending_entries__amount", default=ZERO),
+            next_clearing_at=Min("pending_entries__available_at"),
+        )
     )
     balances = [
-        Balance(
-            currency=wallet.currency,
-            available=wallet.balance - wallet.pending,
-            pending=wallet.pending,
-            withdrawn=wallet.withdrawn_total,
-            next_clearing_at=wallet.next_clearing_at,
-        )
-        for wallet in wallets.order_by("currency")
+        Balance(currency, total - pending, pending, withdrawn_total, next_clearing_at)
+        for currency, total, withdrawn_total, pending, next_clearing_at in wallets
     ]
-    balances.sort(key=lambda balance: balance.currency != user.default_currency)
+    balances.sort(key=lambda balance: (balance.currency != user.default_currency, balance.currency))
     return balances or [Balance(currency=user.default_currency)]
 
 
