@@ -42,6 +42,16 @@ def create_empty_distribution() -> list[int]:
     return [0] * MAX_STARS
 
 
+def create_search_index(name: str, condition: Q) -> GinIndex:
+    return GinIndex(
+        fields=["search_document", "skill_keys", "country", "currency"],
+        condition=condition,
+        # Every search would scan the pending list that fastupdate keeps.
+        fastupdate=False,
+        name=name,
+    )
+
+
 class RatedProfile(models.Model):
     """Counts visible reviews only."""
 
@@ -68,7 +78,7 @@ class FreelancerProfile(RatedProfile):
     hourly_rate = create_optional_amount_column()
     currency = models.CharField(max_length=3, choices=Currency, default=Currency.SAR)
 
-    # `indexing.save_indexed_profile` derives these five for the directory.
+    # `indexing` derives these five for the directory.
     country = models.CharField(max_length=2, blank=True)
     is_verified = models.BooleanField(default=False)
     rank = models.BigIntegerField(default=0)
@@ -88,13 +98,9 @@ class FreelancerProfile(RatedProfile):
             models.Index(
                 fields=["currency", "hourly_rate"], condition=HAS_HEADLINE, name="directory_rate"
             ),
-            # Every search would scan the pending list that fastupdate keeps.
-            GinIndex(
-                fields=["search_document", "skill_keys"],
-                condition=HAS_HEADLINE,
-                fastupdate=False,
-                name="directory_search",
-            ),
+            create_search_index("directory_filtered_search", HAS_HEADLINE),
+            # PostgreSQL 15 cannot match a boolean condition to a column of a GIN index.
+            create_search_index("directory_verified_search", HAS_HEADLINE & Q(is_verified=True)),
         ]
 
 
