@@ -24,7 +24,8 @@ def calculate_rank(profile: FreelancerProfile) -> int:
     return (score << TIE_BREAKER_BITS) + profile.user_id.int % (1 << TIE_BREAKER_BITS)
 
 
-def index_profile(profile: FreelancerProfile) -> None:
+def save_indexed_profile(profile: FreelancerProfile) -> None:
+    """Call it with the lock of `lock_freelancer_profile` held."""
     profile.country = profile.user.country
     profile.is_verified = profile.user.is_verified
     profile.rank = calculate_rank(profile)
@@ -33,6 +34,7 @@ def index_profile(profile: FreelancerProfile) -> None:
     profile.search_document = build_search_document(
         profile.user.name, profile.headline, profile.bio, *skill_names
     )
+    profile.save()
 
 
 def lock_freelancer_profile(user: User) -> FreelancerProfile:
@@ -40,12 +42,6 @@ def lock_freelancer_profile(user: User) -> FreelancerProfile:
         user_id=user.id, defaults={"currency": user.default_currency}
     )
     return profile
-
-
-def save_indexed_profile(profile: FreelancerProfile) -> None:
-    """Call it with the lock of `lock_freelancer_profile` held."""
-    index_profile(profile)
-    profile.save()
 
 
 @transaction.atomic

@@ -7,6 +7,7 @@ from mithaq.core.models import BaseModel
 from mithaq.profiles.models import MAX_STARS
 
 MAX_COMMENT_LENGTH = 1000
+# Every query whose rows reach anyone but their author applies it.
 IS_VISIBLE = Q(visible_at__isnull=False, removed_at__isnull=True)
 
 

@@ -3,12 +3,49 @@ from datetime import datetime
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from mithaq.accounts.models import Role, User
 from mithaq.contracts.models import Contract, ContractStatus
+from mithaq.contracts.selectors import get_party_contracts
 from mithaq.reviews.models import IS_VISIBLE, Review, ReviewAction
+
+# What UserSummarySerializer, ReviewSerializer and `get_window_end` read of a party.
+PARTY_COLUMNS = ("name", "country", "avatar_url", "verify_status", "deleted_at")
+
+# Querysets without request parameters are built once, which saves most of a query's cost.
+REVIEWED_CONTRACTS = Contract.objects.select_related("job", "employer", "freelancer").only(
+    "status",
+    "ended_at",
+    "currency",
+    "job__title",
+    *(f"{role}__{column}" for role in Role.values for column in PARTY_COLUMNS),
+)
+PROFILE_REVIEWS = (
+    Review.objects.filter(IS_VISIBLE)
+    .select_related("author", "contract__job")
+    .only(
+        "created_at",
+        "visible_at",
+        "target_role",
+        "stars",
+        "comment",
+        "contract__job__title",
+        *(f"author__{column}" for column in PARTY_COLUMNS),
+    )
+    .order_by("-visible_at", "-id")
+)
+RATABLE_CONTRACTS = Contract.objects.filter(
+    status=ContractStatus.COMPLETED, employer__deleted_at=None, freelancer__deleted_at=None
+)
+UNRATED_CONTRACTS_BY_ROLE = {
+    role: RATABLE_CONTRACTS.exclude(
+        Exists(Review.objects.filter(contract=OuterRef("id"), author=OuterRef(role)))
+    ).order_by("ended_at")
+    for role in Role.values
+}
 
 
 @dataclass(frozen=True)
@@ -25,13 +62,15 @@ class ContractReviews:
 
 
 def get_visible_reviews() -> QuerySet[Review]:
-    """Whatever reaches anyone but the author starts from here."""
     return Review.objects.filter(IS_VISIBLE)
 
 
 def list_profile_reviews(*, user_id: UUID, role: str) -> QuerySet[Review]:
-    reviews = get_visible_reviews().filter(target_id=user_id, target_role=role)
-    return reviews.select_related("author", "contract__job").order_by("-visible_at", "-id")
+    return PROFILE_REVIEWS.filter(target_id=user_id, target_role=role)
+
+
+def get_reviewed_contract(*, user: User, contract_id: UUID) -> Contract:
+    return get_object_or_404(REVIEWED_CONTRACTS & get_party_contracts(user=user), id=contract_id)
 
 
 def get_window_end(contract: Contract) -> datetime | None:
@@ -46,42 +85,47 @@ def get_target_role(contract: Contract, author_id: UUID) -> Role:
     return Role.FREELANCER if author_id == contract.employer_id else Role.EMPLOYER
 
 
+def get_party(contract: Contract, role: str) -> User:
+    return contract.employer if role == Role.EMPLOYER else contract.freelancer
+
+
 def get_contract_reviews(*, user: User, contract: Contract) -> ContractReviews:
+    """`contract` comes from REVIEWED_CONTRACTS."""
+    reviews = list(contract.reviews.filter(IS_VISIBLE | Q(author=user)))
+    for review in reviews:
+        review.author = get_party(contract, review.author_role)
+    written = next((review for review in reviews if review.author_id == user.id), None)
     closes_at = get_window_end(contract)
-    written = contract.reviews.filter(author=user).first()
     can_rate = written is None and closes_at is not None and timezone.now() < closes_at
     target_role = get_target_role(contract, user.id)
     return ContractReviews(
         job_title=contract.job.title,
-        target=contract.freelancer if target_role == Role.FREELANCER else contract.employer,
+        target=get_party(contract, target_role),
         target_role=target_role,
         closes_at=closes_at,
         written=written,
-        received=get_visible_reviews().filter(contract=contract, target=user).first(),
+        received=next((review for review in reviews if review.target_id == user.id), None),
         allowed_actions=[ReviewAction.RATE] if can_rate else [],
     )
 
 
-def list_open_window_contracts() -> QuerySet[Contract]:
-    return Contract.objects.filter(
-        status=ContractStatus.COMPLETED,
-        ended_at__gt=timezone.now() - settings.REVIEW_WINDOW,
-        employer__deleted_at=None,
-        freelancer__deleted_at=None,
-    )
+def get_window_cutoff() -> datetime:
+    """The review window of a contract that ended after this time is still open."""
+    return timezone.now() - settings.REVIEW_WINDOW
 
 
 def list_unrated_contracts(*, user: User, role: str) -> QuerySet[Contract]:
     """The contracts that `user` can still rate in `role`, the first to close first."""
-    contracts = list_open_window_contracts().filter(**{role: user}).exclude(reviews__author=user)
-    return contracts.select_related("job", "employer", "freelancer").order_by("ended_at")
+    return UNRATED_CONTRACTS_BY_ROLE[role].filter(ended_at__gt=get_window_cutoff(), **{role: user})
 
 
 def list_reminder_contracts() -> QuerySet[Contract]:
-    cutoff = timezone.now() - settings.REVIEW_REMINDER_DELAY
-    return list_open_window_contracts().filter(ended_at__lte=cutoff, review_reminder=None)
+    return RATABLE_CONTRACTS.filter(
+        ended_at__gt=get_window_cutoff(),
+        ended_at__lte=timezone.now() - settings.REVIEW_REMINDER_DELAY,
+        review_reminder=None,
+    )
 
 
 def list_due_reviews() -> QuerySet[Review]:
-    cutoff = timezone.now() - settings.REVIEW_WINDOW
-    return Review.objects.filter(visible_at=None, contract__ended_at__lte=cutoff)
+    return Review.objects.filter(visible_at=None, contract__ended_at__lte=get_window_cutoff())

@@ -13,11 +13,13 @@ from mithaq.contracts.models import Contract
 from mithaq.contracts.services.events import notify_parties
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.notifications.events import publish_change
-from mithaq.profiles.ratings import lock_rated_profile, set_rating
+from mithaq.profiles.ratings import lock_rated_profile, save_rating
 from mithaq.reviews.errors import AlreadyReviewedError, ReviewWindowClosedError
-from mithaq.reviews.models import Review, ReviewAction, ReviewReminder
+from mithaq.reviews.models import IS_VISIBLE, Review, ReviewAction, ReviewReminder
 from mithaq.reviews.notification_types import REVIEW_PUBLISHED, REVIEW_REMINDER
 from mithaq.reviews.selectors import (
+    REVIEWED_CONTRACTS,
+    get_party,
     get_target_role,
     get_visible_reviews,
     get_window_end,
@@ -30,11 +32,12 @@ RATING_RESOURCES = ["reviews", "contracts", "freelancers", "employers"]
 @transaction.atomic
 def submit_review(*, author: User, contract_id: UUID, stars: int, comment: str = "") -> Review:
     """`author` is a party of the contract. The second review publishes both."""
-    contract = lock_contract(contract_id)
+    contract = _lock_reviewed_contract(contract_id)
     window_end = get_window_end(contract)
     if window_end is None:
         raise ActionNotAllowedError(action=ReviewAction.RATE, status=contract.status)
-    if contract.reviews.filter(author=author).exists():
+    author_ids = _list_author_ids(contract)
+    if author.id in author_ids:
         raise AlreadyReviewedError
     if timezone.now() >= window_end:
         raise ReviewWindowClosedError(days=settings.REVIEW_WINDOW.days)
@@ -47,14 +50,14 @@ def submit_review(*, author: User, contract_id: UUID, stars: int, comment: str =
         comment=comment,
     )
     publish_change(user_ids=[author.id], resources=["contracts", "dashboard"])
-    if contract.reviews.filter(target=author).exists():
+    if review.target_id in author_ids:
         _publish_reviews(contract)
     return review
 
 
 @transaction.atomic
 def publish_due_review(contract_id: UUID) -> None:
-    contract = lock_contract(contract_id)
+    contract = _lock_reviewed_contract(contract_id)
     if list_due_reviews().filter(contract=contract).exists():
         _publish_reviews(contract)
 
@@ -62,11 +65,10 @@ def publish_due_review(contract_id: UUID) -> None:
 @transaction.atomic
 def send_review_reminder(contract_id: UUID) -> None:
     """Remind each party who has not rated, in the same words whether or not the other has."""
-    contract = lock_contract(contract_id)
+    contract = _lock_reviewed_contract(contract_id)
     _, is_created = ReviewReminder.objects.get_or_create(contract=contract)
     if is_created:
-        author_ids = set(contract.reviews.values_list("author_id", flat=True))
-        user_ids = set(contract.party_ids) - author_ids
+        user_ids = set(contract.party_ids).difference(_list_author_ids(contract))
         notify_parties(contract, REVIEW_REMINDER, user_ids, closing_date=get_window_end(contract))
 
 
@@ -76,7 +78,7 @@ def take_down_review(*, review_id: UUID) -> None:
     review = Review.objects.get(id=review_id)
     contract = lock_contract(review.contract_id)
     if contract.reviews.filter(id=review_id, removed_at=None).update(removed_at=timezone.now()):
-        _update_rating(review)
+        _update_rating(review.target, review.target_role)
         publish_change(user_ids=contract.party_ids, resources=RATING_RESOURCES)
 
 
@@ -85,7 +87,7 @@ def restore_review(*, review_id: UUID) -> None:
     review = Review.objects.get(id=review_id)
     contract = lock_contract(review.contract_id)
     contract.reviews.filter(id=review_id).update(removed_at=None)
-    _update_rating(review)
+    _update_rating(review.target, review.target_role)
     publish_change(user_ids=contract.party_ids, resources=RATING_RESOURCES)
 
 
@@ -94,17 +96,27 @@ def erase_review_data(*, user_id: UUID) -> None:
     Review.objects.filter(Q(author_id=user_id) | Q(target_id=user_id)).update(comment="")
 
 
+def _lock_reviewed_contract(contract_id: UUID) -> Contract:
+    # A locking query that waited would return the joined parties as they were before the wait.
+    lock_contract(contract_id)
+    return REVIEWED_CONTRACTS.get(id=contract_id)
+
+
+def _list_author_ids(contract: Contract) -> list[UUID]:
+    return list(contract.reviews.values_list("author_id", flat=True))
+
+
 def _publish_reviews(contract: Contract) -> None:
     contract.reviews.update(visible_at=timezone.now())
-    for review in get_visible_reviews().filter(contract=contract).order_by("target_role"):
-        _update_rating(review)
-        notify_parties(contract, REVIEW_PUBLISHED, [review.target_id])
+    roles = contract.reviews.filter(IS_VISIBLE).values_list("target_role", flat=True)
+    target_by_role = {role: get_party(contract, role) for role in sorted(roles)}
+    for role, target in target_by_role.items():
+        _update_rating(target, role)
+    notify_parties(contract, REVIEW_PUBLISHED, [target.id for target in target_by_role.values()])
     publish_change(user_ids=contract.party_ids, resources=RATING_RESOURCES)
 
 
-def _update_rating(review: Review) -> None:
-    user_id, role = review.target_id, review.target_role
-    lock_rated_profile(user_id=user_id, role=role)
-    reviews = get_visible_reviews().filter(target_id=user_id, target_role=role)
-    count_by_stars = dict(reviews.values_list("stars").annotate(Count("id")))
-    set_rating(user_id=user_id, role=role, count_by_stars=count_by_stars)
+def _update_rating(target: User, role: str) -> None:
+    profile = lock_rated_profile(user=target, role=role)
+    reviews = get_visible_reviews().filter(target=target, target_role=role)
+    save_rating(profile, count_by_stars=dict(reviews.values_list("stars").annotate(Count("id"))))

@@ -13,7 +13,11 @@ from mithaq.accounts.request_user import get_user
 from mithaq.contracts.selectors import get_party_contract
 from mithaq.core.validation import validate_input
 from mithaq.reviews.models import Review
-from mithaq.reviews.selectors import get_contract_reviews, list_profile_reviews
+from mithaq.reviews.selectors import (
+    get_contract_reviews,
+    get_reviewed_contract,
+    list_profile_reviews,
+)
 from mithaq.reviews.serializers import (
     ContractReviewsSerializer,
     ReviewInputSerializer,
@@ -37,7 +41,7 @@ class ContractReviewsView(APIView):
     @extend_schema(responses=ContractReviewsSerializer)
     def get(self, request: Request, contract_id: UUID) -> Response:
         user = get_user(request)
-        contract = get_party_contract(user=user, contract_id=contract_id)
+        contract = get_reviewed_contract(user=user, contract_id=contract_id)
         reviews = get_contract_reviews(user=user, contract=contract)
         return Response(ContractReviewsSerializer(reviews).data)
 

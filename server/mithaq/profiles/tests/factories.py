@@ -1,18 +1,25 @@
 from io import BytesIO
 
+from django.db import transaction
+
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.files.services import store_file
 from mithaq.files.tests.images import create_image_bytes
-from mithaq.profiles.ratings import set_rating
+from mithaq.profiles.ratings import lock_rated_profile, save_rating
 from mithaq.profiles.services.portfolio import PortfolioContent, create_portfolio_item
 from mithaq.profiles.services.profile import update_profile
+
+
+@transaction.atomic
+def set_rating(user, *, role, count_by_stars):
+    save_rating(lock_rated_profile(user=user, role=role), count_by_stars=count_by_stars)
 
 
 def create_freelancer(*, user_fields=None, count_by_stars=None, **profile_fields):
     user = UserFactory(**(user_fields or {}))
     update_profile(user=user, **{"headline": "مصممة هويات بصرية", **profile_fields})
     if count_by_stars:
-        set_rating(user_id=user.id, role="freelancer", count_by_stars=count_by_stars)
+        set_rating(user, role="freelancer", count_by_stars=count_by_stars)
     return user
 
 

@@ -8,8 +8,7 @@ from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.services.users import update_user
 from mithaq.core.tests.support import count_queries, get_error
 from mithaq.profiles.cards import FreelancerCardSerializer
-from mithaq.profiles.ratings import set_rating
-from mithaq.profiles.tests.factories import add_portfolio_item, create_freelancer
+from mithaq.profiles.tests.factories import add_portfolio_item, create_freelancer, set_rating
 
 pytestmark = pytest.mark.django_db
 
@@ -145,7 +144,7 @@ def test_block_in_either_direction_leaves_the_user_out(create_client, user):
 
 
 def test_profile_without_a_headline_is_left_out(guest_client, user):
-    set_rating(user_id=user.id, role="freelancer", count_by_stars={5: 1})
+    set_rating(user, role="freelancer", count_by_stars={5: 1})
 
     assert list_ids(guest_client) == []
 

@@ -7,8 +7,7 @@ from mithaq.core.erased_texts import ERASED_NAME
 from mithaq.core.tests.support import count_queries, get_error
 from mithaq.profiles.erasure import erase_profile_data
 from mithaq.profiles.job_counts import record_closed_job, record_filled_job
-from mithaq.profiles.ratings import set_rating
-from mithaq.profiles.tests.factories import add_portfolio_item, create_freelancer
+from mithaq.profiles.tests.factories import add_portfolio_item, create_freelancer, set_rating
 
 pytestmark = pytest.mark.django_db
 
@@ -113,14 +112,14 @@ def test_blocked_user_cannot_invite(create_client, user):
     ("role", "resource"), [("freelancer", "freelancers"), ("employer", "employers")]
 )
 def test_rating_rounds_half_up(guest_client, user, role, resource):
-    set_rating(user_id=user.id, role=role, count_by_stars={4: 3, 5: 1})
+    set_rating(user, role=role, count_by_stars={4: 3, 5: 1})
 
     expected = {"rating_avg": 4.3, "rating_count": 4, "rating_distribution": [0, 0, 0, 3, 1]}
     assert get_profile(guest_client, user, resource).items() >= expected.items()
 
 
 def test_rating_belongs_to_one_role(guest_client, user):
-    set_rating(user_id=user.id, role="employer", count_by_stars={5: 1})
+    set_rating(user, role="employer", count_by_stars={5: 1})
 
     assert get_profile(guest_client, user)["rating_count"] == 0
 

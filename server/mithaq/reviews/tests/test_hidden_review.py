@@ -62,13 +62,13 @@ def test_directory_order_is_unchanged(contract, guest_client):
 
 def test_proposal_order_by_rating_is_unchanged(contract, create_client):
     job = ProposalFactory(freelancer=contract.freelancer).job
-    rival = create_freelancer(count_by_stars={4: 1})
-    ProposalFactory(job=job, freelancer=rival)
+    other_freelancer = create_freelancer(count_by_stars={4: 1})
+    ProposalFactory(job=job, freelancer=other_freelancer)
 
     rate_freelancer(contract, stars=5)
 
     page = create_client(job.employer).get(f"/jobs/{job.id}/proposals", {"sort": "rating"}).json()
-    assert page["results"][0]["freelancer"]["id"] == str(rival.id)
+    assert page["results"][0]["freelancer"]["id"] == str(other_freelancer.id)
 
 
 @pytest.mark.parametrize(

@@ -46,7 +46,7 @@ def test_ratings_are_separate_per_role(user):
 
 
 @pytest.mark.parametrize(("days", "expected_count"), [(13.99, 0), (14, 1), (60, 1)])
-def test_lone_review_is_published_once_after_the_window(
+def test_single_review_is_published_once_after_the_window(
     contract, time_machine, days, expected_count
 ):
     rate_freelancer(contract)
@@ -94,6 +94,15 @@ def test_query_count_does_not_grow_with_page_size(user, guest_client):
         create_visible_review(freelancer=user)
 
     assert count_queries(lambda: get_review_page(guest_client, user)) == 1
+
+
+def test_publication_raises_the_directory_rank(user):
+    create_visible_review(stars=4, freelancer=user)
+    previous_rank = FreelancerProfile.objects.get(user=user).rank
+
+    create_visible_review(stars=5, freelancer=user)
+
+    assert FreelancerProfile.objects.get(user=user).rank > previous_rank
 
 
 def test_takedown_recomputes_the_rating(user):
