@@ -3,12 +3,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from mithaq.accounts.models import Role, User
+from mithaq.accounts.models import User
 from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
 from mithaq.contracts.selectors import get_contract_totals, list_contracts
+from mithaq.dashboard.activity import get_activity
 from mithaq.dashboard.waiting_items import WaitingItem, WaitingItemKind, list_waiting_items
-from mithaq.jobs.models import JobStatus
-from mithaq.proposals.models import ProposalStatus
 
 APPROVAL_KINDS = (WaitingItemKind.REVIEW_SUBMISSION, WaitingItemKind.REVIEW_WEEK)
 
@@ -39,17 +38,14 @@ def sum_escrow(contracts: Sequence[Contract]) -> list[EscrowTotal]:
 
 def get_overview(*, user: User, role: str) -> Overview:
     contracts = list(list_contracts(user=user, role=role, statuses=ONGOING_CONTRACT_STATUSES))
-    waiting_items = list_waiting_items(user=user, role=role, contracts=contracts)
-    is_employer = role == Role.EMPLOYER
-    history = user.jobs.exclude(status=JobStatus.DRAFT) if is_employer else user.proposals.all()
+    activity = get_activity(user=user, role=role)
+    waiting_items = list_waiting_items(user=user, role=role, contracts=contracts, activity=activity)
     return Overview(
-        has_started=bool(contracts) or history.exists(),
+        has_started=bool(contracts) or activity.has_history,
         waiting_items=waiting_items,
         active_contract_count=len(contracts),
         escrow_totals=sum_escrow(contracts),
         pending_approval_count=sum(item.kind in APPROVAL_KINDS for item in waiting_items),
-        open_job_count=user.jobs.filter(status=JobStatus.OPEN).count() if is_employer else 0,
-        sent_proposal_count=(
-            0 if is_employer else user.proposals.filter(status=ProposalStatus.SUBMITTED).count()
-        ),
+        open_job_count=activity.open_job_count,
+        sent_proposal_count=activity.sent_proposal_count,
     )

@@ -6,11 +6,11 @@ from dataclasses import dataclass
 from django.db import models
 
 from mithaq.accounts.models import Role, User, VerifyStatus
-from mithaq.contracts.models import Contract
+from mithaq.contracts.models import Contract, ContractStatus
 from mithaq.contracts.next_step import get_next_step
+from mithaq.dashboard.activity import Activity
 from mithaq.disputes.selectors import list_disputes_to_answer
 from mithaq.jobs.models import JobStatus
-from mithaq.profiles.selectors import get_freelancer_profile
 from mithaq.proposals.selectors import select_pending_invitations
 from mithaq.reviews.selectors import list_unrated_contracts
 from mithaq.tickets.selectors import list_recently_answered_tickets
@@ -36,6 +36,9 @@ class WaitingItemKind(models.TextChoices):
     RATE_CONTRACT = "rate_contract"
     VERIFY_IDENTITY = "verify_identity"
     COMPLETE_PROFILE = "complete_profile"
+
+
+KIND_PRIORITIES = {kind: index for index, kind in enumerate(WaitingItemKind)}
 
 
 @dataclass(frozen=True)
@@ -110,14 +113,18 @@ def list_invitation_items(freelancer: User) -> list[WaitingItem]:
 
 
 def list_rating_items(user: User, role: str) -> list[WaitingItem]:
+    other_role = Role.FREELANCER if role == Role.EMPLOYER else Role.EMPLOYER
+    contracts = list_unrated_contracts(user=user, role=role).values_list(
+        "id", "job__title", f"{other_role}__name"
+    )
     return [
         WaitingItem(
             kind=WaitingItemKind.RATE_CONTRACT,
-            link=f"/contracts/{contract.id}/rate",
-            subject=contract.job.title,
-            person_name=(contract.freelancer if role == Role.EMPLOYER else contract.employer).name,
+            link=f"/contracts/{contract_id}/rate",
+            subject=title,
+            person_name=other_party_name,
         )
-        for contract in list_unrated_contracts(user=user, role=role)[:MAX_ITEMS_PER_SOURCE]
+        for contract_id, title, other_party_name in contracts[:MAX_ITEMS_PER_SOURCE]
     ]
 
 
@@ -131,30 +138,36 @@ def list_ticket_items(user: User) -> list[WaitingItem]:
     ]
 
 
-def list_verification_items(freelancer: User) -> list[WaitingItem]:
-    """Verification becomes urgent once there is money to withdraw."""
+def list_setup_items(freelancer: User, activity: Activity) -> list[WaitingItem]:
+    items = []
+    # Verification becomes urgent once there is money to withdraw.
     is_unverified = freelancer.verify_status in (VerifyStatus.NONE, VerifyStatus.REJECTED)
-    if is_unverified and freelancer.wallets.filter(balance__gt=0).exists():
-        return [WaitingItem(kind=WaitingItemKind.VERIFY_IDENTITY, link="/settings/verification")]
-    return []
-
-
-def list_profile_items(freelancer: User) -> list[WaitingItem]:
-    """The directory lists only profiles with a headline."""
-    if get_freelancer_profile(freelancer).headline:
-        return []
-    return [WaitingItem(kind=WaitingItemKind.COMPLETE_PROFILE, link="/profile/edit")]
+    if is_unverified and activity.has_balance:
+        items.append(WaitingItem(WaitingItemKind.VERIFY_IDENTITY, link="/settings/verification"))
+    # The directory lists only profiles with a headline.
+    if not activity.has_headline:
+        items.append(WaitingItem(WaitingItemKind.COMPLETE_PROFILE, link="/profile/edit"))
+    return items
 
 
 def list_waiting_items(
-    *, user: User, role: str, contracts: Sequence[Contract]
+    *, user: User, role: str, contracts: Sequence[Contract], activity: Activity
 ) -> list[WaitingItem]:
-    """`contracts` are the user's ongoing ones in `role`, from `list_contracts`."""
-    items = list_contract_items(user, contracts) + list_rating_items(user, role)
-    items += list_dispute_items(user, role) + list_ticket_items(user)
-    if role == Role.EMPLOYER:
+    """`contracts` are the user's ongoing ones in `role`, from `list_contracts`.
+
+    A source is queried only if `contracts` or `activity` shows that it can have items.
+    """
+    items = list_contract_items(user, contracts)
+    if any(contract.status == ContractStatus.DISPUTED for contract in contracts):
+        items += list_dispute_items(user, role)
+    if activity.has_history:
+        items += list_rating_items(user, role)
+    if activity.has_answered_ticket:
+        items += list_ticket_items(user)
+    if activity.open_job_count:
         items += list_proposal_items(user)
-    else:
-        items += list_invitation_items(user) + list_verification_items(user)
-        items += list_profile_items(user)
-    return sorted(items, key=lambda item: WaitingItemKind.values.index(item.kind))
+    if activity.has_pending_invitation:
+        items += list_invitation_items(user)
+    if role == Role.FREELANCER:
+        items += list_setup_items(user, activity)
+    return sorted(items, key=lambda item: KIND_PRIORITIES[item.kind])

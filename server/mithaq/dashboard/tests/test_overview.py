@@ -7,9 +7,12 @@ from mithaq.contracts.next_step import WAITING_STEPS, NextStepKind
 from mithaq.contracts.tests.builders import create_funded_milestone, create_submitted_milestone
 from mithaq.core.tests.support import count_queries
 from mithaq.dashboard.waiting_items import WaitingItemKind
+from mithaq.disputes.tests.builders import create_dispute
 from mithaq.escrow.services.release import approve_milestone
+from mithaq.jobs.tests.factories import JobFactory
 from mithaq.profiles.tests.factories import create_freelancer
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
+from mithaq.reviews.tests.builders import create_completed_contract, rate_employer
 
 
 @pytest.fixture
@@ -28,6 +31,52 @@ def list_kinds(dashboard):
 
 def test_new_account_has_not_started(get_dashboard, user):
     assert get_dashboard(user, "employer")["has_started"] is False
+
+
+@pytest.mark.parametrize(("status", "has_started"), [("draft", False), ("closed", True)])
+def test_employer_starts_with_a_published_job(get_dashboard, user, status, has_started):
+    JobFactory(employer=user, status=status)
+
+    assert get_dashboard(user, "employer")["has_started"] is has_started
+
+
+def test_only_open_jobs_are_counted(get_dashboard, user):
+    for status in ["open", "open", "closed"]:
+        JobFactory(employer=user, status=status)
+
+    assert get_dashboard(user, "employer")["open_job_count"] == 2
+
+
+def test_only_undecided_proposals_are_counted(get_dashboard, user):
+    for status in ["submitted", "submitted", "declined"]:
+        ProposalFactory(freelancer=user, status=status)
+
+    assert get_dashboard(user, "freelancer")["sent_proposal_count"] == 2
+
+
+def test_unanswered_dispute_waits_for_its_respondent(get_dashboard, user):
+    create_dispute(create_funded_milestone(freelancer=user))
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == ["answer_dispute"]
+
+
+@pytest.mark.parametrize(
+    ("role", "other_role"), [("employer", "freelancer"), ("freelancer", "employer")]
+)
+def test_completed_contract_waits_for_a_rating(get_dashboard, db, role, other_role):
+    contract = create_completed_contract()
+
+    items = get_dashboard(getattr(contract, role), role)["waiting_items"]
+
+    [item] = [item for item in items if item["kind"] == "rate_contract"]
+    expected = (f"/contracts/{contract.id}/rate", getattr(contract, other_role).name)
+    assert (item["link"], item["person_name"]) == expected
+
+
+def test_rated_contract_does_not_wait(get_dashboard, user):
+    rate_employer(create_completed_contract(proposal__freelancer=user))
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == []
 
 
 def test_submitted_work_waits_for_the_employer_before_proposals(get_dashboard, user):
@@ -102,6 +151,13 @@ def test_contracts_of_the_other_role_are_left_out(get_dashboard, user):
     create_funded_milestone(job__employer=user)
 
     assert get_dashboard(user, "freelancer")["active_contract_count"] == 0
+
+
+@pytest.mark.parametrize("role", ["employer", "freelancer"])
+def test_account_without_ongoing_work_takes_three_queries(get_dashboard, db, role):
+    user = getattr(create_completed_contract(), role)
+
+    assert count_queries(lambda: get_dashboard(user, role)) == 3
 
 
 def test_query_count_does_not_grow_with_contracts(get_dashboard, user):
