@@ -7,6 +7,7 @@ from mithaq.accounts.models import User
 from mithaq.core.models import BaseModel, create_append_only_trigger
 from mithaq.core.money import ZERO, Currency, create_amount_column
 from mithaq.escrow.models import PaymentMethod
+from mithaq.invoices.zatca import render_qr_svg
 
 
 class DocumentKind(models.TextChoices):
@@ -71,6 +72,8 @@ class Document(BaseModel):
     vat_rate = models.DecimalField(max_digits=5, decimal_places=4, default=ZERO)
     vat_amount = create_amount_column(default=ZERO)
     qr_payload = models.TextField(blank=True)
+    # From `zatca.select_qr_mask`. If it is null, each rendering selects the mask again.
+    qr_mask = models.PositiveSmallIntegerField(null=True)
 
     class Meta:
         indexes = [
@@ -92,6 +95,10 @@ class Document(BaseModel):
     @property
     def total(self) -> Decimal:
         return Decimal(self.subtotal + self.gateway_fee + self.vat_amount)
+
+    @property
+    def qr_svg(self) -> str | None:
+        return render_qr_svg(self.qr_payload, mask=self.qr_mask) if self.qr_payload else None
 
     @property
     def card(self) -> dict[str, str] | None:

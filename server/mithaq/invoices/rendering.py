@@ -10,7 +10,6 @@ from django.utils import timezone, translation
 
 from mithaq.core.money import format_percent
 from mithaq.invoices.models import Document, DocumentKind
-from mithaq.invoices.zatca import render_qr_svg
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_STYLES = {400: "Regular", 600: "SemiBold"}
@@ -41,7 +40,7 @@ def render_document(document: Document) -> str:
         "is_refund": document.kind == DocumentKind.REFUND_RECEIPT,
         "brand_name": BRAND_NAMES.get(document.method),
         "vat_percent": format_percent(document.vat_rate),
-        "qr_svg": document.qr_payload and render_qr_svg(document.qr_payload),
+        "qr_svg": document.qr_svg,
         "time_zone": settings.BUSINESS_TIME_ZONE.key,
         "fonts": {weight: encode_font(style) for weight, style in FONT_STYLES.items()},
     }

@@ -2,8 +2,7 @@ from rest_framework import serializers
 
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.escrow.models import PaymentMethod
-from mithaq.invoices.models import Document, DocumentKind
-from mithaq.invoices.zatca import render_qr_svg
+from mithaq.invoices.models import DocumentKind
 
 
 class BillingDetailsSerializer(serializers.Serializer):
@@ -51,10 +50,7 @@ class DocumentSerializer(DocumentSummarySerializer):
 
 
 class DocumentDetailSerializer(DocumentSerializer):
-    qr_svg = serializers.SerializerMethodField()
-
-    def get_qr_svg(self, document: Document) -> str | None:
-        return render_qr_svg(document.qr_payload) if document.qr_payload else None
+    qr_svg = serializers.CharField(read_only=True, allow_null=True)
 
 
 class PrintableDocumentSerializer(serializers.Serializer):

@@ -16,7 +16,7 @@ from mithaq.escrow.models import Payment, Refund, RefundStatus
 from mithaq.invoices import selectors
 from mithaq.invoices.billing import get_billing_details
 from mithaq.invoices.models import Document, DocumentCounter, DocumentKind
-from mithaq.invoices.zatca import calculate_included_vat, encode_qr_payload
+from mithaq.invoices.zatca import calculate_included_vat, encode_qr_payload, select_qr_mask
 from mithaq.ledger.models import LedgerEntry, TransactionLabel
 from mithaq.legal.operator_details import get_operator_details
 from mithaq.notifications.events import publish_change
@@ -72,6 +72,8 @@ def issue_tax_invoice(entry_id: UUID) -> Document:
 
 def get_or_issue_document(*, owner: User, document_id: UUID) -> Document:
     """Issue the document now if its owner opens it before the periodic task has."""
+    if document := Document.objects.filter(id=document_id, owner=owner).first():
+        return document
     if selectors.list_due_payments().filter(id=document_id, contract__employer=owner).exists():
         return issue_payment_receipt(document_id)
     refunds = selectors.list_due_refunds()
@@ -79,6 +81,7 @@ def get_or_issue_document(*, owner: User, document_id: UUID) -> Document:
         return issue_refund_receipt(document_id)
     if selectors.list_due_commissions().filter(id=document_id, wallet__user=owner).exists():
         return issue_tax_invoice(document_id)
+    # The task can have issued it since the first query.
     return get_object_or_404(Document, id=document_id, owner=owner)
 
 
@@ -124,6 +127,7 @@ def _issue_document(**fields: Any) -> Document:
             total=document.total,
             vat_amount=document.vat_amount,
         )
+        document.qr_mask = select_qr_mask(document.qr_payload)
     document.save(force_insert=True)
     publish_change(user_ids=[document.owner_id], resources=["documents"])
     return document

@@ -8,6 +8,8 @@ import segno
 
 from mithaq.core.money import round_amount
 
+QR_ERROR_CORRECTION_LEVEL = "m"
+
 
 def calculate_included_vat(total: Decimal, rate: Decimal) -> Decimal:
     return round_amount(total * rate / (1 + rate))
@@ -24,6 +26,11 @@ def encode_qr_payload(
     return base64.b64encode(b"".join(fields)).decode()
 
 
-def render_qr_svg(payload: str) -> str:
-    qr_code = segno.make_qr(payload, error="m")
+def select_qr_mask(payload: str) -> int:
+    """Evaluating the eight mask patterns takes three quarters of the time to render a code."""
+    return segno.make_qr(payload, error=QR_ERROR_CORRECTION_LEVEL).mask
+
+
+def render_qr_svg(payload: str, *, mask: int | None) -> str:
+    qr_code = segno.make_qr(payload, error=QR_ERROR_CORRECTION_LEVEL, mask=mask)
     return qr_code.svg_inline(omitsize=True, light="#fff", svgclass=None, lineclass=None)

@@ -95,12 +95,26 @@ def test_list_query_count_does_not_grow_with_page_size(create_client, user):
     assert count_queries(lambda: client.get("/documents?page_size=3")) == short_page_count
 
 
-def test_printable_invoice_is_bilingual_and_named_by_its_number(create_client):
+def test_issued_document_takes_one_query(create_client):
+    owner, entry_id = create_commission_source()
+    issue_due_documents()
+
+    assert count_queries(lambda: create_client(owner).get(f"/documents/{entry_id}")) == 1
+
+
+def test_printable_invoice_is_named_by_its_number(create_client):
     owner, entry_id = create_commission_source()
 
     printable = create_client(owner).get(f"/documents/{entry_id}/printable").json()
 
     assert printable["file_name"] == "mithaq-tax-invoice-INV-000001.pdf"
+
+
+def test_printable_invoice_states_its_amounts_in_both_languages(create_client):
+    owner, entry_id = create_commission_source()
+
+    printable = create_client(owner).get(f"/documents/{entry_id}/printable").json()
+
     for text in ("فاتورة ضريبية", "tax invoice", "26.09 SAR", "3.91 SAR", "15%", "<svg"):
         assert text in printable["html"]
 

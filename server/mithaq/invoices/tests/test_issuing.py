@@ -90,6 +90,13 @@ def test_qr_payload_states_the_invoice_total_and_vat():
     assert base64.b64decode(invoice.qr_payload).endswith(b"\x04\x0530.00\x05\x043.91")
 
 
+def test_invoice_without_a_stored_mask_has_the_same_qr_code():
+    invoice = issue_tax_invoice(create_commission().id)
+    assert invoice.qr_mask is not None
+
+    assert Document(qr_payload=invoice.qr_payload).qr_svg == invoice.qr_svg
+
+
 def test_invoices_are_numbered_in_the_order_of_their_commissions():
     entries = [create_commission() for _ in range(3)]
 
