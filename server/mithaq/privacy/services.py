@@ -16,10 +16,11 @@ from mithaq.jobs.models import Job
 from mithaq.ledger.posting import lock_wallet
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.services import notify_user
-from mithaq.privacy.blockers import list_deletion_blockers, select_party_contracts
+from mithaq.privacy.blockers import list_deletion_blockers
 from mithaq.privacy.erasure.plan import erase_personal_data
 from mithaq.privacy.messages import queue_deletion_notice
 from mithaq.privacy.notification_types import DELETION_REQUESTED
+from mithaq.privacy.ownership import select_party_contracts
 from mithaq.privacy.selectors import get_deletion_due_time, select_users_past_grace_period
 
 DELETION_RESOURCES = ["me", "withdrawals"]

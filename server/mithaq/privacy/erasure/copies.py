@@ -9,7 +9,7 @@ from mithaq.disputes.models import DisputeMessage
 from mithaq.ledger.services import erase_labels
 from mithaq.moderation.models import Report, ReportedItem, ReportedKind
 from mithaq.notifications.models import Notification
-from mithaq.privacy.blockers import select_party_contracts
+from mithaq.privacy.ownership import select_party_contracts
 
 
 def select_reported_items_quoting(user: User) -> QuerySet[ReportedItem]:

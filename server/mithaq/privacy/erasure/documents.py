@@ -1,7 +1,7 @@
 from mithaq.accounts.models import User
 from mithaq.invoices.selectors import list_due_commissions, list_due_payments, list_due_refunds
 from mithaq.invoices.services import issue_payment_receipt, issue_refund_receipt, issue_tax_invoice
-from mithaq.privacy.blockers import select_party_contracts
+from mithaq.privacy.ownership import select_party_contracts
 
 
 def issue_outstanding_documents(user: User) -> None:

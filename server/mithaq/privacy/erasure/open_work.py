@@ -5,7 +5,7 @@ from mithaq.contracts.services.activation import discard_unpaid_contract
 from mithaq.jobs.models import JobStatus
 from mithaq.jobs.services import close_job
 from mithaq.notifications.events import publish_change
-from mithaq.privacy.blockers import select_party_contracts
+from mithaq.privacy.ownership import select_party_contracts
 from mithaq.proposals.models import ProposalStatus
 from mithaq.proposals.services.decisions import decline_proposals_of_closed_job
 from mithaq.proposals.services.submission import withdraw_proposal
@@ -28,7 +28,7 @@ def end_open_work(user: User) -> None:
             decline_proposals_of_closed_job(proposal.job_id)
 
 
-def refresh_other_parties(user: User) -> None:
+def publish_erasure(user: User) -> None:
     publish_change(
         user_ids=set(user.chat_memberships.values_list("peer_id", flat=True)),
         resources=["chats", "contracts", "proposals", "notifications", "dashboard", "wallet"],

@@ -122,4 +122,4 @@ def erase_personal_data(user: User) -> None:
     """The caller holds the locks of the user and of their jobs, contracts and wallets."""
     for step in ERASURE_STEPS:
         step.run(user)
-    open_work.refresh_other_parties(user)
+    open_work.publish_erasure(user)

@@ -5,6 +5,7 @@ from dev.fake_gateway.cards import FakeCard
 from mithaq.accounts.services.users import update_user
 from mithaq.contracts.services.settlement import end_contract
 from mithaq.contracts.tests.builders import create_funded_milestone
+from mithaq.core.tests.support import count_queries
 from mithaq.disputes.tests.builders import create_dispute
 from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.settlement import abandon_payment
@@ -90,6 +91,24 @@ def test_each_currency_links_to_its_own_withdrawal(user, create_client):
         ("270.00", "/wallet/withdraw?currency=SAR"),
         ("9.00", "/wallet/withdraw?currency=EGP"),
     ]
+
+
+@pytest.mark.parametrize(
+    ("add_blocker", "expected_amount"),
+    [(add_abandoned_payment, "307.50"), (add_pending_refund, "300.00")],
+)
+def test_gateway_blocker_states_the_card_amount(user, create_client, add_blocker, expected_amount):
+    add_blocker(user)
+
+    [blocker] = create_client(user).get("/me/deletion").json()["blockers"]
+
+    assert blocker["amount"] == expected_amount
+
+
+def test_status_without_a_contract_takes_five_queries(user, create_client):
+    add_unsettled_withdrawal(user)
+
+    assert count_queries(lambda: create_client(user).get("/me/deletion")) == 5
 
 
 def test_contract_that_never_started_is_no_blocker(user):

@@ -20,11 +20,11 @@ def user(db):
 
 @pytest.fixture
 def submit_form(db, client, django_capture_on_commit_callbacks):
-    def submit(**fields):
+    def post_fields(**fields):
         with django_capture_on_commit_callbacks(execute=True):
             return client.post(PATH, fields)
 
-    return submit
+    return post_fields
 
 
 def list_sent_messages():

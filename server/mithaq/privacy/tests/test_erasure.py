@@ -95,7 +95,7 @@ def test_tokens_stop_working(user, run_deletion, settings):
     assert client.get("/me").status_code == 401
 
 
-def test_former_address_is_told(user, run_deletion, mailoutbox):
+def test_former_address_is_notified(user, run_deletion, mailoutbox):
     email = user.email
 
     run_deletion(user)
