@@ -20,8 +20,8 @@ from mithaq.profiles.selectors import get_visible_users
 @transaction.atomic
 def save_job(*, user: User, job_id: UUID) -> None:
     lock_user(user.id)
-    job = get_object_or_404(get_visible_jobs(user), id=job_id)
-    SavedJob.objects.get_or_create(user=user, job=job)
+    job = get_object_or_404(get_visible_jobs(user).only("id"), id=job_id)
+    SavedJob.objects.bulk_create([SavedJob(user=user, job=job)], ignore_conflicts=True)
     check_item_limit(selectors.list_saved_jobs(user).count())
 
 
@@ -35,7 +35,8 @@ def save_freelancer(*, user: User, freelancer_id: UUID) -> None:
     freelancer = get_object_or_404(get_visible_users(user), id=freelancer_id)
     # A freelancer who has written no profile has no row to refer to until this call.
     profile = lock_freelancer_profile(freelancer)
-    SavedFreelancer.objects.get_or_create(user=user, freelancer=profile)
+    saved_freelancer = SavedFreelancer(user=user, freelancer=profile)
+    SavedFreelancer.objects.bulk_create([saved_freelancer], ignore_conflicts=True)
     check_item_limit(selectors.list_saved_freelancers(user).count())
 
 

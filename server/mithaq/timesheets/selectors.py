@@ -21,6 +21,13 @@ from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Wee
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.rules import TimesheetAction, get_timesheet_actions
 
+TITLED_TIMERS = Timer.objects.select_related("contract__job").only(
+    "note", "started_at", "unlogged_since", "stops_at", "contract__job__title"
+)
+TITLED_WEEKS = Week.objects.select_related("contract__job").defer(
+    "contract__job__description", "contract__job__skills", "contract__job__search_document"
+)
+
 
 @dataclass(frozen=True)
 class Timesheet:
@@ -45,17 +52,22 @@ def get_hourly_contract(*, user: User, contract_id: UUID) -> Contract:
 
 
 def get_party_week(*, user: User, week_id: UUID) -> Week:
-    weeks = Week.objects.select_related("contract__job")
-    return get_object_or_404(weeks, id=week_id, contract__in=get_party_contracts(user=user))
+    """Only a started contract has weeks, so both of its parties can see it."""
+    is_party = Q(contract__employer=user) | Q(contract__freelancer=user)
+    return get_object_or_404(TITLED_WEEKS, is_party, id=week_id)
 
 
 def get_party_entry(*, user: User, entry_id: UUID) -> TimeEntry:
-    contracts = get_party_contracts(user=user)
-    return get_object_or_404(TimeEntry, id=entry_id, week__contract__in=contracts)
+    is_party = Q(week__contract__employer=user) | Q(freelancer=user)
+    return get_object_or_404(TimeEntry, is_party, id=entry_id)
 
 
 def get_running_timer(*, user: User) -> Timer | None:
-    return Timer.objects.select_related("contract__job").filter(freelancer=user).first()
+    return TITLED_TIMERS.filter(freelancer=user).first()
+
+
+def get_timer_contract_id(freelancer: User) -> UUID | None:
+    return Timer.objects.filter(freelancer=freelancer).values_list("contract_id", flat=True).first()
 
 
 def get_contract_timer(contract: Contract) -> Timer | None:
@@ -84,7 +96,7 @@ def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
     unpaid_weeks = [item for item in weeks if item.settled_at is None and item.minutes]
     stored_week = next((item for item in weeks if item.start_date == week_start), None)
     week = stored_week or Week(contract=contract, start_date=week_start)
-    timer = get_contract_timer(contract)
+    timer = TITLED_TIMERS.filter(contract=contract).first()
     capacity = build_capacity(contract, unpaid_weeks).add_timer(timer)
     remaining_minutes = 0 if week.is_locked else capacity.get_remaining_minutes(week_start)
     shortfall = get_escrow_shortfall(contract, capacity.escrow_balance)

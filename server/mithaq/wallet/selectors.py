@@ -9,8 +9,8 @@ from django.shortcuts import get_object_or_404
 from mithaq.accounts.models import User, VerifyStatus
 from mithaq.core.business_time import get_business_date, get_day_start
 from mithaq.core.money import MINOR_UNIT, ZERO
-from mithaq.ledger.selectors import get_available_balance
 from mithaq.wallet.destinations import accepts_currency
+from mithaq.wallet.history import list_balances
 from mithaq.wallet.models import (
     UNSETTLED_STATUSES,
     PayoutMethod,
@@ -66,13 +66,13 @@ def get_withdrawal(*, user: User, withdrawal_id: UUID) -> Withdrawal:
 
 
 def get_withdrawal_options(*, user: User, currency: str) -> WithdrawalOptions:
-    wallet = user.wallets.filter(currency=currency).first()
+    available_amounts = {balance.currency: balance.available for balance in list_balances(user)}
     todays_withdrawals = user.withdrawals.filter(created_at__gte=get_day_start(get_business_date()))
     used_count = todays_withdrawals.exclude(status=WithdrawalStatus.FAILED).count()
     methods = [method for method in list_payout_methods(user) if accepts_currency(method, currency)]
     return WithdrawalOptions(
         currency=currency,
-        available_amount=get_available_balance(wallet) if wallet else ZERO,
+        available_amount=available_amounts.get(currency, ZERO),
         # A deletion waits for an empty wallet, so any remainder must be able to leave.
         minimum_amount=MINOR_UNIT if user.deletion_requested_at else settings.MIN_WITHDRAWAL_AMOUNT,
         remaining_count=max(settings.MAX_WITHDRAWALS_PER_DAY - used_count, 0),

@@ -6,14 +6,12 @@ import pytest
 import time_machine
 from celery import current_app
 from django.core import mail
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from dev.models import SentMessage
 from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.tests.factories import UserFactory
-from mithaq.core.tests.support import run_concurrently
+from mithaq.core.tests.support import count_queries, run_concurrently
 from mithaq.discovery.services import save_search, set_search_alerts
 from mithaq.discovery.tasks import send_due_job_alerts
 from mithaq.jobs.filters import JobFilters, build_job_condition
@@ -219,10 +217,7 @@ def test_query_count_does_not_grow_with_the_recipients(deliver_alerts):
         for user in UserFactory.create_batch(user_count):
             subscribe_user(user)
         JobFactory()
-
-        with CaptureQueriesContext(connection) as queries:
-            deliver_alerts()
-        query_counts.append(len(queries))
+        query_counts.append(count_queries(deliver_alerts))
 
     assert query_counts[0] == query_counts[1]
 

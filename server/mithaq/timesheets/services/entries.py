@@ -53,7 +53,7 @@ def add_manual_entry(
 
     entry = record_entry(contract=contract, start=start, minutes=minutes, note=note, is_manual=True)
     if timer:
-        schedule_timer(contract, timer)
+        schedule_timer(timer, get_capacity(contract))
     update_contract_summary(contract)
     return entry
 
@@ -87,7 +87,7 @@ def _require_no_overlap(user: User, start: datetime, end: datetime) -> None:
 
 
 def _lock_editable_entry(user: User, entry_id: UUID) -> TimeEntry:
-    week = lock_updated_week(get_object_or_404(TimeEntry, id=entry_id).week_id)
+    week = lock_updated_week(get_object_or_404(TimeEntry.objects.only("week"), id=entry_id).week_id)
     require_week_action(week, user.id, WeekAction.EDIT_ENTRIES)
     return get_object_or_404(week.entries, id=entry_id)
 
@@ -100,8 +100,8 @@ def _remove_minutes(week: Week, removed_minutes: int) -> None:
         week.queried_at = week.approved_at = None
     elif removed_minutes and week.status in UNDER_QUERY_STATUSES:
         mark_week_answered(week)
-    week.save()
+    week.save(update_fields=["minutes", "status", "queried_at", "approved_at"])
     if timer := get_contract_timer(week.contract):
-        schedule_timer(week.contract, timer)
+        schedule_timer(timer, get_capacity(week.contract))
     update_contract_summary(week.contract)
     complete_ended_contract(week.contract)

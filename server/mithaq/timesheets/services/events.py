@@ -1,4 +1,4 @@
-"""Tells the parties about a timesheet's changes."""
+"""The socket events, chat events and notifications of a timesheet's changes."""
 
 from decimal import Decimal
 from typing import Any

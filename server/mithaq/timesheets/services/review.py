@@ -8,7 +8,7 @@ from django.utils import timezone
 from mithaq.accounts.models import User
 from mithaq.timesheets import notification_types
 from mithaq.timesheets.errors import WeekChangedError
-from mithaq.timesheets.locks import lock_week
+from mithaq.timesheets.locks import lock_week_contract
 from mithaq.timesheets.models import Week, WeekStatus
 from mithaq.timesheets.rules import WeekAction, require_week_action
 from mithaq.timesheets.services.events import notify_about_week
@@ -19,7 +19,7 @@ from mithaq.timesheets.services.weeks import update_contract_summary
 
 def lock_updated_week(week_id: UUID) -> Week:
     """Like `lock_week`, after logging the time that the contract's timer owes to the week."""
-    contract = lock_week(week_id).contract
+    contract = lock_week_contract(week_id)
     advance_timer(contract)
     return contract.weeks.get(id=week_id)
 
@@ -34,7 +34,7 @@ def approve_week(*, user: User, week_id: UUID, expected_minutes: int) -> Week:
     week.status = WeekStatus.APPROVED
     week.approved_at = timezone.now()
     week.queried_at = None
-    week.save()
+    week.save(update_fields=["status", "approved_at", "queried_at"])
     if week.is_payout_due:
         pay_week(week)
     else:
@@ -51,7 +51,7 @@ def query_week(*, user: User, week_id: UUID, text: str) -> None:
     week.comments.create(author=user, text=text)
     week.status = WeekStatus.QUERIED
     week.queried_at = week.queried_at or timezone.now()
-    week.save()
+    week.save(update_fields=["status", "queried_at"])
     notify_about_week(week, notification_types.WEEK_QUERIED, week.contract.freelancer_id)
     update_contract_summary(week.contract)
 
@@ -62,7 +62,7 @@ def reply_to_query(*, user: User, week_id: UUID, text: str) -> None:
     require_week_action(week, user.id, WeekAction.REPLY)
     week.comments.create(author=user, text=text)
     mark_week_answered(week)
-    week.save()
+    week.save(update_fields=["status"])
     update_contract_summary(week.contract)
 
 

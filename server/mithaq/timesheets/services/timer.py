@@ -11,7 +11,7 @@ from mithaq.contracts.models import Contract
 from mithaq.contracts.services.events import notify_parties
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.timesheets import notification_types
-from mithaq.timesheets.capacity import get_capacity, get_timer_deadline, split_at_week_end
+from mithaq.timesheets.capacity import Capacity, get_capacity, get_timer_deadline, split_at_week_end
 from mithaq.timesheets.errors import (
     TimerAlreadyRunningError,
     WeekClosedError,
@@ -20,7 +20,8 @@ from mithaq.timesheets.errors import (
 from mithaq.timesheets.models import Timer, TimerLimit
 from mithaq.timesheets.periods import count_minutes, get_week_end, get_week_start
 from mithaq.timesheets.rules import TimesheetAction, require_time_logging
-from mithaq.timesheets.selectors import get_contract_timer, get_running_timer
+from mithaq.timesheets.selectors import get_contract_timer, get_timer_contract_id
+from mithaq.timesheets.services.events import publish_timesheet_change
 from mithaq.timesheets.services.weeks import record_entry, update_contract_summary
 
 NOTIFICATION_TYPE_BY_LIMIT = {
@@ -31,10 +32,10 @@ NOTIFICATION_TYPE_BY_LIMIT = {
 
 def start_timer(*, user: User, contract_id: UUID, note: str) -> None:
     """Starting the timer that already runs on `contract_id` changes nothing."""
-    if earlier_timer := get_running_timer(user=user):
+    if earlier_contract_id := get_timer_contract_id(user):
         # Its own transaction, so that no transaction holds the locks of two contracts.
         with transaction.atomic():
-            advance_timer(lock_contract(earlier_timer.contract_id))
+            advance_timer(lock_contract(earlier_contract_id))
     _create_timer(user=user, contract_id=contract_id, note=note)
 
 
@@ -82,12 +83,12 @@ def finish_timer(contract: Contract) -> None:
 def extend_timer(contract: Contract) -> None:
     """Move the deadline of the locked contract's timer to its new cap, unless it has passed."""
     if timer := advance_timer(contract):
-        schedule_timer(contract, timer)
+        schedule_timer(timer, get_capacity(contract))
         update_contract_summary(contract)
 
 
-def schedule_timer(contract: Contract, timer: Timer) -> None:
-    timer.stops_at, timer.limit = get_timer_deadline(timer, get_capacity(contract))
+def schedule_timer(timer: Timer, capacity: Capacity) -> None:
+    timer.stops_at, timer.limit = get_timer_deadline(timer, capacity)
     timer.save()
 
 
@@ -103,17 +104,18 @@ def _create_timer(*, user: User, contract_id: UUID, note: str) -> None:
     contract = lock_contract(contract_id)
     require_time_logging(contract, user.id, TimesheetAction.START_TIMER)
     lock_user(user.id)
-    if running_timer := get_running_timer(user=user):
-        if running_timer.contract_id == contract.id:
+    if running_contract_id := get_timer_contract_id(user):
+        if running_contract_id == contract.id:
             return
         raise TimerAlreadyRunningError
     now = timezone.now()
     require_open_week(contract, now)
-    if get_capacity(contract).get_remaining_minutes(get_week_start(now)) == 0:
+    capacity = get_capacity(contract)
+    if capacity.get_remaining_minutes(get_week_start(now)) == 0:
         raise WeeklyCapExceededError(remaining_minutes=0)
     timer = Timer(freelancer=user, contract=contract, note=note, started_at=now, unlogged_since=now)
-    schedule_timer(contract, timer)
-    update_contract_summary(contract)
+    schedule_timer(timer, capacity)
+    publish_timesheet_change(contract)
 
 
 def _log_until(contract: Contract, timer: Timer, end: datetime) -> None:

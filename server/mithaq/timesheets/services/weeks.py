@@ -1,4 +1,4 @@
-"""Keeps a week's total and its contract's summary in step. The caller holds the contract's lock."""
+"""Updates a week's total and its contract's summary. The caller holds the contract's lock."""
 
 from datetime import datetime
 
@@ -19,7 +19,7 @@ def record_entry(
         # An approval covers only the time that the employer saw.
         week.status = WeekStatus.LOGGED
         week.approved_at = None
-    week.save()
+    week.save(update_fields=["minutes", "status", "approved_at"])
     return week.entries.create(
         freelancer_id=contract.freelancer_id,
         start=start,
@@ -30,7 +30,7 @@ def record_entry(
 
 
 def update_contract_summary(contract: Contract) -> None:
-    """Ends every write: copies the state of the unpaid weeks to the contract and publishes it."""
+    """Copy the state of the unpaid weeks to the contract, and publish the change."""
     weeks = list(contract.weeks.filter(settled_at=None, minutes__gt=0))
     statuses = {week.status for week in weeks}
     ended_weeks = [week for week in weeks if week.has_ended]

@@ -21,7 +21,7 @@ def run_task(move_clock):
 
 @pytest.fixture
 def contract(db, move_clock):
-    """10 hours a week at 100 SAR, with 1,000 in escrow. The clock stands on Wednesday."""
+    """10 hours a week at 100 SAR, with 1,000 in escrow. The clock is frozen at WEDNESDAY."""
     move_clock(SUNDAY)
     contract = create_funded_hourly_contract()
     move_clock(WEDNESDAY)

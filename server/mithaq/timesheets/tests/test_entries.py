@@ -3,9 +3,7 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from mithaq.core.tests.support import count_queries, get_error
-from mithaq.timesheets.errors import (
-    TimeEntryOverlapError,
-)
+from mithaq.timesheets.errors import TimeEntryOverlapError
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.tests.support import (
     MONDAY,
@@ -31,12 +29,17 @@ def test_week_starts_on_sunday_in_riyadh(moment, expected_start):
     assert get_week_start(moment) == expected_start
 
 
-def test_manual_entry_is_marked_and_counts_toward_cap(contract, freelancer_client):
+def test_manual_entry_is_marked_as_manual(contract, freelancer_client):
     post_entry(freelancer_client, contract, "٩٠")
 
-    timesheet = fetch_timesheet(freelancer_client, contract)
-    assert [(item["minutes"], item["is_manual"]) for item in timesheet["entries"]] == [(90, True)]
-    assert timesheet["remaining_minutes"] == 510
+    entries = fetch_timesheet(freelancer_client, contract)["entries"]
+    assert [(item["minutes"], item["is_manual"]) for item in entries] == [(90, True)]
+
+
+def test_manual_entry_counts_toward_cap(contract, freelancer_client):
+    post_entry(freelancer_client, contract, 90)
+
+    assert fetch_timesheet(freelancer_client, contract)["remaining_minutes"] == 510
 
 
 def test_week_amount_is_rounded_once(contract, freelancer_client):
@@ -63,6 +66,11 @@ def test_entry_may_fill_cap_exactly(contract, freelancer_client):
     post_entry(freelancer_client, contract, 30, SUNDAY)
 
     assert list_week_minutes(contract) == [600]
+
+
+def test_full_week_allows_no_action(contract, freelancer_client):
+    log_time(contract, 600)
+
     assert fetch_timesheet(freelancer_client, contract)["allowed_actions"] == []
 
 

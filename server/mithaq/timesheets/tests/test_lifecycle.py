@@ -27,6 +27,11 @@ def test_pausing_blocks_new_time(contract, employer_client, freelancer_client):
     post_contract_action(employer_client, contract, "pause")
 
     assert get_error(post_entry(freelancer_client, contract, 60))["code"] == "action_not_allowed"
+
+
+def test_other_party_sees_paused_status(contract, employer_client, freelancer_client):
+    post_contract_action(employer_client, contract, "pause")
+
     assert fetch_contract(freelancer_client, contract)["status"] == "paused"
 
 
@@ -69,6 +74,12 @@ def test_ending_refunds_unreserved_escrow(contract, employer_client):
 
     detail = fetch_contract(employer_client, contract)
     assert (detail["totals"]["refunded"], detail["totals"]["in_escrow"]) == ("700.00", "300.00")
+
+
+def test_ended_contract_awaits_last_payout(contract, week, employer_client):
+    post_contract_action(employer_client, contract, "end-hourly")
+
+    detail = fetch_contract(employer_client, contract)
     assert (detail["next_step"]["kind"], detail["allowed_actions"]) == ("await_last_payout", [])
 
 
@@ -110,5 +121,5 @@ def test_ruling_completes_ended_contract(contract, week, employer_client):
     assert fetch_contract(employer_client, contract)["status"] == "completed"
 
 
-def test_fixed_ending_is_refused(contract, employer_client):
+def test_end_action_of_fixed_price_contracts_is_refused(contract, employer_client):
     assert post_contract_action(employer_client, contract, "end").status_code == 409

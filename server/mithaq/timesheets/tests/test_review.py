@@ -23,6 +23,10 @@ def post_query(client, week, text="Why six hours?"):
     return post_action(client, f"/weeks/{week.id}/query", {"text": text})
 
 
+def post_reply(client, week):
+    return post_action(client, f"/weeks/{week.id}/reply", {"text": "The API changed."})
+
+
 def fetch_week(client, week):
     return client.get(f"/weeks/{week.id}").json()
 
@@ -34,7 +38,7 @@ def test_employer_is_asked_once_to_review_ended_week(contract, week, run_task):
     assert count_notifications(contract.employer, "week_ready_for_review") == 1
 
 
-def test_ended_week_waits_on_home(week, employer_client, run_task):
+def test_ended_week_is_a_pending_approval_on_the_dashboard(week, employer_client, run_task):
     run_task(NEXT_SUNDAY)
 
     dashboard = employer_client.get("/dashboard?role=employer").json()
@@ -98,16 +102,28 @@ def test_query_becomes_next_step_of_freelancer(contract, week, employer_client, 
     post_query(employer_client, week)
 
     assert fetch_contract(freelancer_client, contract)["next_step"]["kind"] == "answer_query"
+
+
+def test_query_notifies_freelancer(contract, week, employer_client):
+    post_query(employer_client, week)
+
     assert count_notifications(contract.freelancer, "week_queried") == 1
+
+
+def test_reply_follows_query_in_comments(week, employer_client, freelancer_client):
+    post_query(employer_client, week)
+
+    post_reply(freelancer_client, week)
+
+    comments = fetch_week(employer_client, week)["comments"]
+    assert [item["text"] for item in comments] == ["Why six hours?", "The API changed."]
 
 
 def test_reply_returns_week_to_employer(contract, week, employer_client, freelancer_client):
     post_query(employer_client, week)
 
-    post_action(freelancer_client, f"/weeks/{week.id}/reply", {"text": "The API changed."})
+    post_reply(freelancer_client, week)
 
-    comments = fetch_week(employer_client, week)["comments"]
-    assert [item["text"] for item in comments] == ["Why six hours?", "The API changed."]
     assert fetch_contract(employer_client, contract)["next_step"]["kind"] == "review_week"
 
 

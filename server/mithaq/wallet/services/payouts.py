@@ -44,7 +44,7 @@ def settle_withdrawal(*, withdrawal_id: UUID, outcome: PayoutOutcome) -> Withdra
     if isinstance(outcome, PayoutPaid):
         withdrawal.status = WithdrawalStatus.PAID
         withdrawal.reference = outcome.reference
-        announce_withdrawal(withdrawal, WITHDRAWAL_PAID)
+        notify_about_withdrawal(withdrawal, WITHDRAWAL_PAID)
     else:
         withdrawal.status = WithdrawalStatus.FAILED
         withdrawal.failure_reason = outcome.reason
@@ -54,13 +54,13 @@ def settle_withdrawal(*, withdrawal_id: UUID, outcome: PayoutOutcome) -> Withdra
             currency=withdrawal.currency,
             amount=withdrawal.amount,
         )
-        announce_withdrawal(withdrawal, WITHDRAWAL_FAILED)
+        notify_about_withdrawal(withdrawal, WITHDRAWAL_FAILED)
     withdrawal.settled_at = timezone.now()
     withdrawal.save()
     return withdrawal
 
 
-def announce_withdrawal(withdrawal: Withdrawal, notification_type: NotificationType) -> None:
+def notify_about_withdrawal(withdrawal: Withdrawal, notification_type: NotificationType) -> None:
     notify_user(
         user_id=withdrawal.user_id,
         notification_type=notification_type,

@@ -15,10 +15,10 @@ from mithaq.wallet.errors import (
     WithdrawalBelowMinimumError,
     WithdrawalLimitError,
 )
-from mithaq.wallet.models import Withdrawal
+from mithaq.wallet.models import PayoutMethod, Withdrawal
 from mithaq.wallet.notification_types import WITHDRAWAL_REQUESTED
 from mithaq.wallet.selectors import WithdrawalOptions, get_withdrawal_options
-from mithaq.wallet.services.payouts import announce_withdrawal
+from mithaq.wallet.services.payouts import notify_about_withdrawal
 from mithaq.wallet.tasks import send_withdrawal
 
 
@@ -30,27 +30,29 @@ def request_withdrawal(
     user = lock_user(user_id)
     lock_wallet(user_id=user_id, currency=currency)
     options = get_withdrawal_options(user=user, currency=currency)
-    _check_withdrawal(options, payout_method_id=payout_method_id, amount=amount)
+    if not options.is_identity_verified:
+        raise IdentityUnverifiedError
+    method = _get_usable_method(options, payout_method_id)
+    _check_limits(options, amount)
 
-    withdrawal = user.withdrawals.create(
-        payout_method_id=payout_method_id, amount=amount, currency=currency
-    )
+    withdrawal = user.withdrawals.create(payout_method=method, amount=amount, currency=currency)
     record_withdrawal(
         withdrawal_id=withdrawal.id, user_id=user_id, currency=currency, amount=amount
     )
-    announce_withdrawal(withdrawal, WITHDRAWAL_REQUESTED)
+    notify_about_withdrawal(withdrawal, WITHDRAWAL_REQUESTED)
     enqueue_on_commit(send_withdrawal, withdrawal.id)
     return withdrawal
 
 
-def _check_withdrawal(
-    options: WithdrawalOptions, *, payout_method_id: UUID, amount: Decimal
-) -> None:
+def _get_usable_method(options: WithdrawalOptions, payout_method_id: UUID) -> PayoutMethod:
+    for method in options.payout_methods:
+        if method.id == payout_method_id:
+            return method
+    raise PayoutMethodUnusableError(currency=options.currency)
+
+
+def _check_limits(options: WithdrawalOptions, amount: Decimal) -> None:
     currency = options.currency
-    if not options.is_identity_verified:
-        raise IdentityUnverifiedError
-    if all(method.id != payout_method_id for method in options.payout_methods):
-        raise PayoutMethodUnusableError(currency=currency)
     if options.remaining_count == 0:
         raise WithdrawalLimitError(limit=settings.MAX_WITHDRAWALS_PER_DAY)
     if amount < options.minimum_amount:

@@ -1,13 +1,12 @@
 import pytest
 from django.db import connection
 
+from mithaq.accounts.tests.support import PASSWORD
 from mithaq.audit.models import Case
 from mithaq.audit.tests.factories import claim_subject_case
 from mithaq.core.tests.support import get_error
 from mithaq.notifications.models import Notification
 from mithaq.wallet.tests.factories import IBAN, PayoutMethodFactory, withdraw_amount
-
-PASSWORD = "correct-horse-battery"
 
 
 @pytest.fixture(autouse=True)

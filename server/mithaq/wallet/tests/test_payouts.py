@@ -65,7 +65,7 @@ def test_each_unsettled_withdrawal_gets_a_task_that_expires_at_the_next_run(with
     assert apply_async.call_args_list == [call((item.id,), expires=60) for item in withdrawals]
 
 
-def test_failure_leaves_withdrawn_total(user, withdraw_an_hour_ago):
+def test_failure_is_excluded_from_withdrawn_total(user, withdraw_an_hour_ago):
     withdraw_an_hour_ago("0000")
 
     process_unsettled_withdrawals()

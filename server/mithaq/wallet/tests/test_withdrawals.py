@@ -5,7 +5,12 @@ import pytest
 from django.utils import timezone
 
 from mithaq.accounts.models import User
-from mithaq.core.tests.support import create_idempotency_header, get_error, run_concurrently
+from mithaq.core.tests.support import (
+    count_queries,
+    create_idempotency_header,
+    get_error,
+    run_concurrently,
+)
 from mithaq.wallet.errors import InsufficientBalanceError, WithdrawalLimitError
 from mithaq.wallet.history import list_balances
 from mithaq.wallet.models import PayoutFailureReason, Withdrawal
@@ -144,6 +149,10 @@ def test_options_name_what_is_under_review(create_client, db):
 
 def test_options_have_no_blocker_when_ready(client, method):
     assert get_blockers(client) == []
+
+
+def test_options_take_three_queries(client, method):
+    assert count_queries(lambda: get_blockers(client)) == 3
 
 
 @pytest.mark.parametrize(("password", "expected_status"), [("the-password", 204), ("other", 400)])
