@@ -7455,8 +7455,8 @@ components:
           type: string
         qr_svg:
           type: string
-          nullable: true
           readOnly: true
+          nullable: true
       required:
       - card
       - company_name
@@ -8318,11 +8318,6 @@ components:
       - rating_count
     JobFiltersRequest:
       type: object
-      description: |-
-        Optional query parameters. The view supplies the default of an absent one.
-
-        DRF copies every declared field for each request, which costs a list more than its SQL does.
-        This class copies only the fields that the request names.
       properties:
         search:
           type: string
