@@ -75,9 +75,10 @@ def run_experiment(*, stack: Stack, operation_count: int, outage_interval: float
         call_command("compile_translations")
         call_command("migrate", verbosity=0)
         groups = create_client_groups(operation_count)
-        clock = WeeklyClock()
 
         with run_services(*stack.web_servers, stack.worker, stack.beat):
+            wait_until(stack.is_api_ready, "the web servers", START_TIMEOUT_SECONDS)
+            clock = WeeklyClock()
             start_time = time.monotonic()
             record = asyncio.run(
                 run_load(

@@ -63,12 +63,22 @@ class Service:
 
 @dataclass(frozen=True, kw_only=True)
 class Stack:
-    api_url: str
+    api_port: int
     postgresql: Service
     redis: Service
     web_servers: list[Service]
     worker: Service
     beat: Service
+
+    @property
+    def api_url(self) -> str:
+        return f"http://{HOST}:{self.api_port}"
+
+    def is_api_ready(self) -> bool:
+        with suppress(OSError):
+            socket.create_connection((HOST, self.api_port)).close()
+            return True
+        return False
 
 
 def find_postgresql_program(name: str) -> str:
@@ -118,7 +128,7 @@ def define_stack(*, directory: Path, first_port: int, web_worker_count: int) -> 
         f"--workers={web_worker_count} --no-control-socket"
     )
     return Stack(
-        api_url=f"http://{HOST}:{api_port}",
+        api_port=api_port,
         postgresql=define_postgresql(directory, postgresql_port),
         redis=Service(
             name="Redis",
