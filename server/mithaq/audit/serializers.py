@@ -8,6 +8,7 @@ from mithaq.accounts.request_user import get_user
 from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.audit.models import ApprovalOutcome, AuditAction, Case, CaseAction, CaseQueue
 from mithaq.audit.selectors import get_allowed_actions
+from mithaq.core.serialization import serialize_objects
 
 MAX_REASON_LENGTH = 500
 MAX_HISTORY_LENGTH = 50
@@ -52,11 +53,11 @@ class CaseDetailSerializer(CaseSerializer):
     history = serializers.SerializerMethodField()
 
     @extend_schema_field(AuditRecordSerializer(many=True))
-    def get_history(self, case: Case) -> Any:
+    def get_history(self, case: Case) -> list[dict[str, Any]]:
         records = case.records.order_by("-created_at").values(
             "id", "action", "created_at", actor_name=F("actor__name")
         )
-        return AuditRecordSerializer(records[:MAX_HISTORY_LENGTH], many=True).data
+        return serialize_objects(AuditRecordSerializer, records[:MAX_HISTORY_LENGTH])
 
 
 class ApprovalDecisionSerializer(serializers.Serializer):

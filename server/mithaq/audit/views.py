@@ -20,6 +20,7 @@ from mithaq.audit.serializers import (
     QueueSummarySerializer,
 )
 from mithaq.audit.services import claim_case, unclaim_case
+from mithaq.core.serialization import serialize_objects
 from mithaq.core.validation import validate_input
 
 
@@ -37,7 +38,9 @@ def render_case(request: Request, case_id: UUID) -> Response:
 class QueueListView(AgentView):
     @extend_schema(responses=QueueSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
-        return Response(QueueSummarySerializer(summarize_queues(get_user(request)), many=True).data)
+        return Response(
+            serialize_objects(QueueSummarySerializer, summarize_queues(get_user(request)))
+        )
 
 
 @extend_schema(parameters=[CaseQuerySerializer])

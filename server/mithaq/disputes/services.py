@@ -11,7 +11,7 @@ from mithaq.audit.errors import CaseClosedError
 from mithaq.audit.models import CaseQueue
 from mithaq.audit.selectors import get_claimed_case
 from mithaq.audit.services import access_case, decide_case, open_case
-from mithaq.contracts.locks import lock_contract
+from mithaq.contracts.locks import LOCKED_CONTRACTS
 from mithaq.contracts.services.events import notify_parties
 from mithaq.contracts.services.settlement import freeze_milestone
 from mithaq.core.business_time import get_business_date
@@ -162,8 +162,7 @@ def send_reply_reminder(dispute_id: UUID) -> None:
 
 
 def _lock_dispute(dispute_id: UUID) -> Dispute:
-    contract_id = Dispute.objects.values_list("contract_id", flat=True).get(id=dispute_id)
-    return lock_contract(contract_id).disputes.get(id=dispute_id)
+    return LOCKED_CONTRACTS.get(disputes=dispute_id).disputes.get(id=dispute_id)
 
 
 def _start_dispute(dispute: Dispute, description: str, file_ids: Sequence[UUID]) -> None:

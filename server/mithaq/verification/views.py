@@ -11,6 +11,7 @@ from mithaq.accounts.models import User
 from mithaq.accounts.request_user import get_user
 from mithaq.audit.serializers import ApprovalDecisionSerializer, CaseDetailSerializer
 from mithaq.audit.views import AgentView, render_case
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.verification.models import REQUIRED_SIDES, Verification
 from mithaq.verification.selectors import get_latest_verification
@@ -37,7 +38,7 @@ def render_verification_state(user: User, latest_verification: Verification | No
             for document_type, sides in REQUIRED_SIDES.items()
         ],
     }
-    return Response(VerificationStateSerializer(state).data)
+    return Response(serialize_object(VerificationStateSerializer, state))
 
 
 class VerificationView(APIView):
@@ -69,7 +70,7 @@ class VerificationCaseView(AgentView):
     @extend_schema(responses=VerificationCaseSerializer)
     def get(self, request: Request, case_id: UUID) -> Response:
         verification = access_verification(agent=get_user(request), case_id=case_id)
-        return Response(VerificationCaseSerializer(verification).data)
+        return Response(serialize_object(VerificationCaseSerializer, verification))
 
     @extend_schema(request=ApprovalDecisionSerializer, responses=CaseDetailSerializer)
     def post(self, request: Request, case_id: UUID) -> Response:

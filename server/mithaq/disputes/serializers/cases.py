@@ -9,6 +9,7 @@ from mithaq.chat.models import Message
 from mithaq.chat.serializers import MessageSerializer
 from mithaq.contracts.models import Contract, Submission
 from mithaq.contracts.serializers import MilestoneSerializer, SubmissionSerializer
+from mithaq.core.serialization import serialize_objects
 from mithaq.disputes.models import Dispute
 from mithaq.disputes.serializers.disputes import DisputeSerializer, DisputeSettlementSerializer
 from mithaq.disputes.settlement import compute_settlement
@@ -52,9 +53,9 @@ class CaseFileSerializer(DisputeSerializer):
     )
 
     @extend_schema_field(DisputeSettlementSerializer(many=True))
-    def get_previews(self, dispute: Dispute) -> Any:
+    def get_previews(self, dispute: Dispute) -> list[dict[str, Any]]:
         settlements = [compute_settlement(dispute, percent) for percent in range(101)]
-        return DisputeSettlementSerializer(settlements, many=True).data
+        return serialize_objects(DisputeSettlementSerializer, settlements)
 
 
 class CaseChatMessageSerializer(MessageSerializer):

@@ -9,6 +9,7 @@ from rest_framework import serializers
 from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.contracts.serializers import describe_actions, get_viewer_id
 from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.serialization import serialize_object
 from mithaq.disputes.models import (
     Dispute,
     DisputeMessage,
@@ -100,7 +101,7 @@ class DisputeSerializer(serializers.Serializer):
         if dispute.percent_to_freelancer is None:
             return None
         settlement = compute_settlement(dispute, dispute.percent_to_freelancer)
-        return DisputeSettlementSerializer(settlement).data
+        return serialize_object(DisputeSettlementSerializer, settlement)
 
     @extend_schema_field(describe_actions(DisputeAction.choices))
     def get_allowed_actions(self, dispute: Dispute) -> list[DisputeAction]:

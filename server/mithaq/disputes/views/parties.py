@@ -13,6 +13,7 @@ from mithaq.accounts.request_user import get_user
 from mithaq.contracts.models import Contract
 from mithaq.contracts.rules import MilestoneAction, get_milestone_actions
 from mithaq.contracts.selectors import get_party_milestone
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.disputes import selectors, services
 from mithaq.disputes.rules import get_suggested_reasons
@@ -38,7 +39,7 @@ def render_terms(request: Request, contract: Contract, **subject: Any) -> Respon
         "reasons": get_suggested_reasons(contract, get_user(request).id),
         **subject,
     }
-    return Response(DisputeTermsSerializer(terms).data)
+    return Response(serialize_object(DisputeTermsSerializer, terms))
 
 
 class MilestoneDisputeView(APIView):

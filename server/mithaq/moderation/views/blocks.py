@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 from mithaq.accounts.models import Block
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.selectors import list_blocks
+from mithaq.core.serialization import serialize_object
 from mithaq.moderation.selectors import get_block_state
 from mithaq.moderation.serializers import BlockSerializer, BlockStateSerializer
 from mithaq.moderation.services.blocks import set_block
@@ -26,7 +27,7 @@ class BlockView(APIView):
     @extend_schema(responses=BlockStateSerializer)
     def get(self, request: Request, user_id: UUID) -> Response:
         state = get_block_state(user=get_user(request), other_user_id=user_id)
-        return Response(BlockStateSerializer(state).data)
+        return Response(serialize_object(BlockStateSerializer, state))
 
     @extend_schema(request=None, responses=BlockStateSerializer)
     def put(self, request: Request, user_id: UUID) -> Response:

@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.audit.views import AgentView
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.moderation.models import Sanction
 from mithaq.moderation.selectors import list_sanctions
@@ -28,14 +29,14 @@ class SanctionView(APIView):
     @extend_schema(responses=SanctionSerializer)
     def get(self, request: Request, sanction_id: UUID) -> Response:
         sanction = get_object_or_404(list_sanctions(user_id=get_user(request).id), id=sanction_id)
-        return Response(SanctionSerializer(sanction).data)
+        return Response(serialize_object(SanctionSerializer, sanction))
 
 
 class CaseSanctionListView(AgentView):
     @extend_schema(responses=SanctionSerializer(many=True))
     def get(self, request: Request, case_id: UUID) -> Response:
         sanctions = access_appealable_sanctions(agent=get_user(request), case_id=case_id)
-        return Response(SanctionSerializer(sanctions, many=True).data)
+        return Response(serialize_objects(SanctionSerializer, sanctions))
 
 
 class SanctionReversalView(AgentView):
@@ -45,4 +46,4 @@ class SanctionReversalView(AgentView):
         sanction = reverse_sanction(
             agent=get_user(request), case_id=case_id, sanction_id=sanction_id, **reversal
         )
-        return Response(SanctionSerializer(sanction).data)
+        return Response(serialize_object(SanctionSerializer, sanction))
