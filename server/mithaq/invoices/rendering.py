@@ -40,7 +40,7 @@ def render_document(document: Document) -> str:
         "is_refund": document.kind == DocumentKind.REFUND_RECEIPT,
         "brand_name": BRAND_NAMES.get(document.method),
         "vat_percent": format_percent(document.vat_rate),
-        "qr_svg": document.qr_svg,
+        "qr_svg": document.qr_svg or "",
         "time_zone": settings.BUSINESS_TIME_ZONE.key,
         "fonts": {weight: encode_font(style) for weight, style in FONT_STYLES.items()},
     }

@@ -128,6 +128,15 @@ def test_printable_document_loads_nothing_from_the_network(create_client, create
     assert set(re.findall(r"(?:url\(|src=|href=)(.{15})", html)) == {"data:font/woff2"}
 
 
+@pytest.mark.parametrize("create_source", SOURCE_BUILDERS)
+def test_printable_document_leaves_absent_values_blank(create_client, create_source):
+    owner, source_id = create_source()
+
+    html = create_client(owner).get(f"/documents/{source_id}/printable").json()["html"]
+
+    assert not re.search(r"\bNone\b", html)
+
+
 def test_markup_in_names_and_titles_stays_text(create_client):
     payment = create_payment(job__title=MARKUP)
     payment.contract.milestones.update(title=MARKUP)
