@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.dashboard.earnings import list_earnings
 from mithaq.dashboard.overview import get_overview
@@ -19,10 +20,12 @@ class DashboardView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(DashboardQuerySerializer, request.query_params)
         overview = get_overview(user=get_user(request), role=query["role"])
-        return Response(DashboardSerializer(overview).data)
+        return Response(serialize_object(DashboardSerializer, overview))
 
 
 class EarningsView(APIView):
     @extend_schema(responses=MonthlyEarningsSerializer(many=True))
     def get(self, request: Request) -> Response:
-        return Response(MonthlyEarningsSerializer(list_earnings(get_user(request)), many=True).data)
+        return Response(
+            serialize_objects(MonthlyEarningsSerializer, list_earnings(get_user(request)))
+        )

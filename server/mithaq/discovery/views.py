@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.core.pagination import KeysetPagination
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.discovery import selectors, services
 from mithaq.discovery.serializers import (
@@ -48,7 +49,7 @@ class SavedIdsView(APIView):
             "jobs": selectors.list_saved_jobs(user).values_list("pk", flat=True),
             "freelancers": selectors.list_saved_freelancers(user).values_list("pk", flat=True),
         }
-        return Response(SavedIdsSerializer(saved_ids).data)
+        return Response(serialize_object(SavedIdsSerializer, saved_ids))
 
 
 class SavedJobListView(GenericAPIView):
@@ -95,13 +96,13 @@ class SavedSearchListView(APIView):
     @extend_schema(responses=SavedSearchSerializer(many=True))
     def get(self, request: Request) -> Response:
         searches = selectors.list_saved_searches(get_user(request))
-        return Response(SavedSearchSerializer(searches, many=True).data)
+        return Response(serialize_objects(SavedSearchSerializer, searches))
 
     @extend_schema(request=JobFiltersSerializer, responses={201: SavedSearchSerializer})
     def post(self, request: Request) -> Response:
         filters = JobFilters(**validate_input(JobFiltersSerializer, request.data))
         search = services.save_search(user=get_user(request), filters=filters)
-        return Response(SavedSearchSerializer(search).data, status.HTTP_201_CREATED)
+        return Response(serialize_object(SavedSearchSerializer, search), status.HTTP_201_CREATED)
 
 
 class SavedSearchView(APIView):
@@ -109,7 +110,7 @@ class SavedSearchView(APIView):
     def put(self, request: Request, search_id: UUID) -> Response:
         values = validate_input(SearchAlertsSerializer, request.data)
         search = services.set_search_alerts(user=get_user(request), search_id=search_id, **values)
-        return Response(SavedSearchSerializer(search).data)
+        return Response(serialize_object(SavedSearchSerializer, search))
 
     @document_empty_reply
     def delete(self, request: Request, search_id: UUID) -> Response:

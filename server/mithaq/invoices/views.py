@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.invoices.billing import get_billing_details, save_billing_details
 from mithaq.invoices.models import Document
@@ -33,7 +34,7 @@ class DocumentView(APIView):
     @extend_schema(responses=DocumentDetailSerializer)
     def get(self, request: Request, document_id: UUID) -> Response:
         document = get_or_issue_document(owner=get_user(request), document_id=document_id)
-        return Response(DocumentDetailSerializer(document).data)
+        return Response(serialize_object(DocumentDetailSerializer, document))
 
 
 class PrintableDocumentView(APIView):
@@ -47,9 +48,11 @@ class BillingDetailsView(APIView):
     serializer_class = BillingDetailsSerializer
 
     def get(self, request: Request) -> Response:
-        return Response(BillingDetailsSerializer(get_billing_details(get_user(request))).data)
+        return Response(
+            serialize_object(BillingDetailsSerializer, get_billing_details(get_user(request)))
+        )
 
     def put(self, request: Request) -> Response:
         values = validate_input(BillingDetailsSerializer, request.data)
         details = save_billing_details(user=get_user(request), **values)
-        return Response(BillingDetailsSerializer(details).data)
+        return Response(serialize_object(BillingDetailsSerializer, details))

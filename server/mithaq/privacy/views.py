@@ -12,6 +12,7 @@ from mithaq.accounts.rate_limits import consume_rate_limit
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.serializers import IdentityConfirmationSerializer
 from mithaq.accounts.services.identity import confirm_identity
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.privacy.export.document import stream_export
 from mithaq.privacy.selectors import get_deletion_status
@@ -20,7 +21,7 @@ from mithaq.privacy.services import cancel_deletion, request_deletion
 
 
 def create_status_response(user: User) -> Response:
-    return Response(DeletionStatusSerializer(get_deletion_status(user)).data)
+    return Response(serialize_object(DeletionStatusSerializer, get_deletion_status(user)))
 
 
 class DeletionView(APIView):

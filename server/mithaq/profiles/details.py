@@ -10,6 +10,7 @@ from mithaq.accounts.models import User
 from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.core.erased_texts import ERASED_TEXT
 from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.serialization import serialize_object
 from mithaq.files.attachments import AttachmentSerializer
 from mithaq.profiles import selectors
 from mithaq.profiles.models import PortfolioItem, ProfileAction
@@ -49,7 +50,7 @@ class EmployerProfileSerializer(RatedProfileSerializer):
 
 
 def describe_user(user: User) -> dict[str, Any]:
-    return {**UserSummarySerializer(user).data, "member_since": user.created_at}
+    return {**serialize_object(UserSummarySerializer, user), "member_since": user.created_at}
 
 
 def get_freelancer_detail(*, user_id: UUID, viewer: User | None) -> dict[str, Any]:
@@ -64,7 +65,7 @@ def get_freelancer_detail(*, user_id: UUID, viewer: User | None) -> dict[str, An
     # The owner's reply prefills the edit form, which would save the takedown marker as a bio.
     if viewer == user and detail["bio"] == ERASED_TEXT:
         detail["bio"] = ""
-    return FreelancerProfileSerializer(detail).data
+    return serialize_object(FreelancerProfileSerializer, detail)
 
 
 def get_employer_detail(*, user_id: UUID, viewer: User | None) -> dict[str, Any]:
@@ -76,4 +77,4 @@ def get_employer_detail(*, user_id: UUID, viewer: User | None) -> dict[str, Any]
         **describe_user(user),
         "hire_rate_percent": profile.hire_rate_percent,
     }
-    return EmployerProfileSerializer(detail).data
+    return serialize_object(EmployerProfileSerializer, detail)

@@ -13,6 +13,7 @@ from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_optional_user, get_user
 from mithaq.core.pagination import KeysetPagination
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
 from mithaq.profiles import details, directory, selectors
@@ -59,7 +60,7 @@ class SkillListView(APIView):
 
     @extend_schema(responses=CatalogSkillSerializer(many=True))
     def get(self, request: Request) -> Response:
-        return Response(CatalogSkillSerializer(CATALOG, many=True).data)
+        return Response(serialize_objects(CatalogSkillSerializer, CATALOG))
 
 
 class FreelancerView(APIView):
@@ -121,7 +122,9 @@ class PortfolioItemListView(APIView):
     def post(self, request: Request) -> Response:
         content = read_portfolio_content(request)
         item = portfolio.create_portfolio_item(user=get_user(request), content=content)
-        return Response(details.PortfolioItemSerializer(item).data, status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(details.PortfolioItemSerializer, item), status.HTTP_201_CREATED
+        )
 
 
 class PortfolioItemView(APIView):
@@ -130,7 +133,7 @@ class PortfolioItemView(APIView):
         item = portfolio.update_portfolio_item(
             user=get_user(request), item_id=item_id, content=read_portfolio_content(request)
         )
-        return Response(details.PortfolioItemSerializer(item).data)
+        return Response(serialize_object(details.PortfolioItemSerializer, item))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, item_id: UUID) -> Response:

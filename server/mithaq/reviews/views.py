@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.contracts.selectors import get_party_contract
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.reviews.models import Review
 from mithaq.reviews.selectors import (
@@ -43,7 +44,7 @@ class ContractReviewsView(APIView):
         user = get_user(request)
         contract = get_reviewed_contract(user=user, contract_id=contract_id)
         reviews = get_contract_reviews(user=user, contract=contract)
-        return Response(ContractReviewsSerializer(reviews).data)
+        return Response(serialize_object(ContractReviewsSerializer, reviews))
 
     @extend_schema(request=ReviewInputSerializer, responses={201: ContractReviewsSerializer})
     def post(self, request: Request, contract_id: UUID) -> Response:
@@ -52,4 +53,6 @@ class ContractReviewsView(APIView):
         data = validate_input(ReviewInputSerializer, request.data)
         review = submit_review(author=user, contract_id=contract.id, **data)
         reviews = get_contract_reviews(user=user, contract=review.contract)
-        return Response(ContractReviewsSerializer(reviews).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(ContractReviewsSerializer, reviews), status=status.HTTP_201_CREATED
+        )

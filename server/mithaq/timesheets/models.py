@@ -1,5 +1,6 @@
 from datetime import date, datetime, timedelta
 from decimal import Decimal
+from uuid import UUID
 
 from django.conf import settings
 from django.db import models
@@ -60,6 +61,9 @@ class Week(BaseModel):
     settled_at = models.DateTimeField(null=True)
     released_amount = create_amount_column(default=ZERO)
     refunded_amount = create_amount_column(default=ZERO)
+
+    # Not a column. The selectors set it for the serializers, which then need no context.
+    viewer_id: UUID
 
     class Meta:
         indexes = [

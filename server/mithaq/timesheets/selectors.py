@@ -4,7 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Q, QuerySet
+from django.db.models import Prefetch, Q, QuerySet, Value, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -17,7 +17,7 @@ from mithaq.core.money import ZERO
 from mithaq.escrow.checkout import accepts_top_up
 from mithaq.jobs.models import BudgetType
 from mithaq.timesheets.capacity import Capacity, build_capacity
-from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week
+from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week, WeekComment
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.rules import TimesheetAction, get_timesheet_actions
 
@@ -27,6 +27,7 @@ TITLED_TIMERS = Timer.objects.select_related("contract__job").only(
 TITLED_WEEKS = Week.objects.select_related("contract__job").defer(
     "contract__job__description", "contract__job__skills", "contract__job__search_document"
 )
+AUTHORED_COMMENTS = WeekComment.objects.select_related("author")
 
 
 @dataclass(frozen=True)
@@ -57,6 +58,13 @@ def get_party_week(*, user: User, week_id: UUID) -> Week:
     return get_object_or_404(TITLED_WEEKS, is_party, id=week_id)
 
 
+def get_week_detail(*, user: User, week_id: UUID) -> Week:
+    week = get_party_week(user=user, week_id=week_id)
+    week.viewer_id = user.id
+    prefetch_related_objects([week], Prefetch("comments", AUTHORED_COMMENTS.all()))
+    return week
+
+
 def get_party_entry(*, user: User, entry_id: UUID) -> TimeEntry:
     is_party = Q(week__contract__employer=user) | Q(freelancer=user)
     return get_object_or_404(TimeEntry, is_party, id=entry_id)
@@ -74,9 +82,9 @@ def get_contract_timer(contract: Contract) -> Timer | None:
     return Timer.objects.filter(contract=contract).first()
 
 
-def list_previous_weeks(contract: Contract) -> QuerySet[Week]:
+def list_previous_weeks(*, user: User, contract: Contract) -> QuerySet[Week]:
     weeks = contract.weeks.filter(start_date__lt=get_week_start(), minutes__gt=0)
-    return weeks.order_by("-start_date")
+    return weeks.annotate(viewer_id=Value(user.id)).order_by("-start_date")
 
 
 def list_overdue_queried_weeks() -> QuerySet[Week]:
@@ -96,6 +104,8 @@ def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
     unpaid_weeks = [item for item in weeks if item.settled_at is None and item.minutes]
     stored_week = next((item for item in weeks if item.start_date == week_start), None)
     week = stored_week or Week(contract=contract, start_date=week_start)
+    for item in [week, *unpaid_weeks]:
+        item.viewer_id = user.id
     timer = TITLED_TIMERS.filter(contract=contract).first()
     capacity = build_capacity(contract, unpaid_weeks).add_timer(timer)
     remaining_minutes = 0 if week.is_locked else capacity.get_remaining_minutes(week_start)

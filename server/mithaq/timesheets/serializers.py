@@ -1,4 +1,4 @@
-"""Replies. Each serializer reads the viewer from `context["request"]`."""
+"""Replies. Each week comes from a selector that has set its `viewer_id`."""
 
 from decimal import Decimal
 
@@ -7,7 +7,7 @@ from rest_framework import serializers
 
 from mithaq.accounts.models import Role
 from mithaq.accounts.summaries import UserSummarySerializer
-from mithaq.contracts.serializers import describe_actions, get_viewer_id
+from mithaq.contracts.serializers import describe_actions
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.core.money import split_commission
 from mithaq.timesheets.models import TimeEntry, Timer, Week, WeekComment
@@ -64,7 +64,7 @@ class WeekSummarySerializer(serializers.ModelSerializer):
 
     @extend_schema_field(serializers.ChoiceField(Role.choices))
     def get_role(self, week: Week) -> Role:
-        is_employer = week.contract.employer_id == get_viewer_id(self)
+        is_employer = week.contract.employer_id == week.viewer_id
         return Role.EMPLOYER if is_employer else Role.FREELANCER
 
     def get_net_amount(self, week: Week) -> str:
@@ -73,7 +73,7 @@ class WeekSummarySerializer(serializers.ModelSerializer):
 
     @extend_schema_field(describe_actions(WeekAction.choices))
     def get_allowed_actions(self, week: Week) -> list[WeekAction]:
-        return get_week_actions(week, get_viewer_id(self))
+        return get_week_actions(week, week.viewer_id)
 
 
 class WeekDetailSerializer(WeekSummarySerializer):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db.models import QuerySet, prefetch_related_objects
+from django.db.models import QuerySet
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -13,6 +13,7 @@ from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.timesheets import selectors
 from mithaq.timesheets.input_serializers import (
@@ -40,25 +41,23 @@ class TimesheetView(APIView):
         user = get_user(request)
         contract = selectors.get_hourly_contract(user=user, contract_id=contract_id)
         timesheet = selectors.get_timesheet(user=user, contract=contract)
-        return Response(TimesheetSerializer(timesheet, context={"request": request}).data)
+        return Response(serialize_object(TimesheetSerializer, timesheet))
 
 
 class PreviousWeekListView(ListAPIView):
     serializer_class = WeekSummarySerializer
 
     def get_queryset(self) -> QuerySet[Week]:
-        contract = selectors.get_hourly_contract(
-            user=get_user(self.request), contract_id=self.kwargs["contract_id"]
-        )
-        return selectors.list_previous_weeks(contract)
+        user = get_user(self.request)
+        contract = selectors.get_hourly_contract(user=user, contract_id=self.kwargs["contract_id"])
+        return selectors.list_previous_weeks(user=user, contract=contract)
 
 
 class WeekDetailView(APIView):
     @extend_schema(responses=WeekDetailSerializer)
     def get(self, request: Request, week_id: UUID) -> Response:
-        week = selectors.get_party_week(user=get_user(request), week_id=week_id)
-        prefetch_related_objects([week], "comments__author")
-        return Response(WeekDetailSerializer(week, context={"request": request}).data)
+        week = selectors.get_week_detail(user=get_user(request), week_id=week_id)
+        return Response(serialize_object(WeekDetailSerializer, week))
 
 
 class TimerView(APIView):
@@ -66,7 +65,7 @@ class TimerView(APIView):
     def get(self, request: Request) -> Response:
         running_timer = selectors.get_running_timer(user=get_user(request))
         state = {"timer": running_timer, "server_time": timezone.now()}
-        return Response(TimerStateSerializer(state).data)
+        return Response(serialize_object(TimerStateSerializer, state))
 
 
 class StartTimerView(APIView):

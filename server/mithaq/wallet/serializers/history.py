@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.serialization import serialize_object
 from mithaq.ledger.models import LedgerEntry, WalletEntryType
 from mithaq.wallet.history import get_earning
 from mithaq.wallet.serializers.withdrawals import WithdrawalSerializer
@@ -58,7 +59,7 @@ class WalletEntrySerializer(serializers.Serializer):
     @extend_schema_field(WithdrawalSerializer(allow_null=True))
     def get_withdrawal(self, entry: LedgerEntry) -> Any:
         withdrawal = self.context["withdrawals"].get(entry.transaction.ref_id)
-        return WithdrawalSerializer(withdrawal).data if withdrawal else None
+        return serialize_object(WithdrawalSerializer, withdrawal) if withdrawal else None
 
 
 class WalletEarningSerializer(serializers.Serializer):
@@ -73,4 +74,4 @@ class WalletEntryDetailSerializer(WalletEntrySerializer):
     @extend_schema_field(WalletEarningSerializer(allow_null=True))
     def get_earning(self, entry: LedgerEntry) -> Any:
         earning = get_earning(entry)
-        return WalletEarningSerializer(earning).data if earning else None
+        return serialize_object(WalletEarningSerializer, earning) if earning else None

@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.wallet.history import get_entry, get_entry_withdrawals, list_balances, list_entries
 from mithaq.wallet.serializers.history import (
@@ -25,7 +26,9 @@ from mithaq.wallet.statement import stream_statement
 class WalletView(APIView):
     @extend_schema(responses=WalletSerializer)
     def get(self, request: Request) -> Response:
-        return Response(WalletSerializer({"balances": list_balances(get_user(request))}).data)
+        return Response(
+            serialize_object(WalletSerializer, {"balances": list_balances(get_user(request))})
+        )
 
 
 class WalletEntryListView(GenericAPIView):

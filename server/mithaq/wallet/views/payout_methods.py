@@ -10,6 +10,7 @@ from mithaq.accounts.request_user import get_user
 from mithaq.accounts.services.identity import confirm_identity
 from mithaq.audit.serializers import ApprovalDecisionSerializer, CaseDetailSerializer
 from mithaq.audit.views import AgentView, render_case
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.wallet.destinations import get_provider_currency
 from mithaq.wallet.models import EwalletProvider
@@ -33,7 +34,7 @@ class PayoutMethodListView(APIView):
     @extend_schema(responses=PayoutMethodSerializer(many=True))
     def get(self, request: Request) -> Response:
         methods = list_payout_methods(get_user(request))
-        return Response(PayoutMethodSerializer(methods, many=True).data)
+        return Response(serialize_objects(PayoutMethodSerializer, methods))
 
     @extend_schema(request=NewPayoutMethodSerializer, responses={201: PayoutMethodSerializer})
     def post(self, request: Request) -> Response:
@@ -43,7 +44,9 @@ class PayoutMethodListView(APIView):
             user=user, password=data.pop("password", None), code=data.pop("code", None)
         )
         method = add_payout_method(user_id=user.id, **data)
-        return Response(PayoutMethodSerializer(method).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(PayoutMethodSerializer, method), status=status.HTTP_201_CREATED
+        )
 
 
 class PayoutAccountCheckView(APIView):
@@ -68,14 +71,14 @@ class EwalletListView(APIView):
             {"provider": provider, "currency": get_provider_currency(provider)}
             for provider in EwalletProvider
         ]
-        return Response(EwalletSerializer(ewallets, many=True).data)
+        return Response(serialize_objects(EwalletSerializer, ewallets))
 
 
 class PayoutMethodCaseView(AgentView):
     @extend_schema(responses=PayoutMethodCaseSerializer)
     def get(self, request: Request, case_id: UUID) -> Response:
         method = access_payout_method(agent=get_user(request), case_id=case_id)
-        return Response(PayoutMethodCaseSerializer(method).data)
+        return Response(serialize_object(PayoutMethodCaseSerializer, method))
 
     @extend_schema(request=ApprovalDecisionSerializer, responses=CaseDetailSerializer)
     def post(self, request: Request, case_id: UUID) -> Response:

@@ -10,6 +10,7 @@ from mithaq.accounts.request_user import get_user
 from mithaq.accounts.serializers import IdentityConfirmationSerializer
 from mithaq.accounts.services.identity import confirm_identity
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.wallet.selectors import get_withdrawal, get_withdrawal_options
 from mithaq.wallet.serializers.history import CurrencyQuerySerializer
@@ -26,7 +27,7 @@ class WithdrawalOptionsView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(CurrencyQuerySerializer, request.query_params)
         options = get_withdrawal_options(user=get_user(request), **query)
-        return Response(WithdrawalOptionsSerializer(options).data)
+        return Response(serialize_object(WithdrawalOptionsSerializer, options))
 
 
 class WithdrawalConfirmationView(APIView):
@@ -54,11 +55,13 @@ class WithdrawalCreateView(APIView):
             read_idempotency_key(request), lambda: request_withdrawal(user_id=user.id, **terms).id
         )
         withdrawal = get_withdrawal(user=user, withdrawal_id=withdrawal_id)
-        return Response(WithdrawalSerializer(withdrawal).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(WithdrawalSerializer, withdrawal), status=status.HTTP_201_CREATED
+        )
 
 
 class WithdrawalView(APIView):
     @extend_schema(responses=WithdrawalSerializer)
     def get(self, request: Request, withdrawal_id: UUID) -> Response:
         withdrawal = get_withdrawal(user=get_user(request), withdrawal_id=withdrawal_id)
-        return Response(WithdrawalSerializer(withdrawal).data)
+        return Response(serialize_object(WithdrawalSerializer, withdrawal))
