@@ -1,7 +1,7 @@
 import { createPhoneNumber, enterCode, waitForCode } from '@/e2e/support/accounts';
 import { getButton, getInput, getText } from '@/e2e/support/controls';
 import { test } from '@/e2e/support/test';
-import { registerUser, signInUser } from '@/e2e/support/users';
+import { registerUnverifiedUser, registerUser, signInUser } from '@/e2e/support/users';
 
 test('welcome and sign-in', async ({ openApp, capture, t }) => {
   const page = await openApp(null, '/welcome');
@@ -58,6 +58,25 @@ test('registration', async ({ openApp, capture, t }) => {
   await getButton(page, t('auth.register.submit')).click();
   await getText(page, t('onboarding.role.title')).waitFor();
   await capture(page, 'accounts-role');
+});
+
+test('email verification', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUnverifiedUser('freelancer'), '/role');
+  await getButton(page, t('common.actions.continue')).click();
+  await enterCode(page, '482');
+  await capture(page, 'accounts-verify-email');
+
+  await getButton(page, t('onboarding.skip')).click();
+  await getText(page, t('account.emailVerification.prompt')).waitFor();
+  await capture(page, 'accounts-unverified-home');
+
+  await page.goto('/account');
+  await getText(page, t('account.emailVerification.unverified')).scrollIntoViewIfNeeded();
+  await capture(page, 'accounts-unverified-mark');
+
+  await page.goto('/wallet/payout-methods/new');
+  await getButton(page, t('auth.code.send')).waitFor();
+  await capture(page, 'accounts-verify-email-gate');
 });
 
 test('account', async ({ openApp, capture, t }) => {

@@ -114,19 +114,21 @@ test('a guest returns to the job after signing in', async ({ openApp, t }) => {
   await expect(getText(page, t('auth.signIn.title'))).toBeHidden();
 });
 
-test('registering by email leads through the role choice to that role’s tabs', async ({
+test('registering by email leads through the role choice and the emailed code to that role’s tabs', async ({
   openApp,
 }) => {
+  const email = `dina-${randomUUID()}@example.com`;
   const page = await openApp(null, '/register');
 
   await getInput(page, 'الاسم الكامل').fill('دينا الشاذلي');
-  await getInput(page, 'البريد الإلكتروني').fill(` Dina-${randomUUID()}@Example.com `);
+  await getInput(page, 'البريد الإلكتروني').fill(` ${email.toUpperCase()} `);
   await getInput(page, 'كلمة المرور').fill(TEST_PASSWORD);
   await selectOption(page, 'الدولة', 'مصر');
   await page.getByRole('checkbox').click();
   await getButton(page, 'إنشاء الحساب').click();
   await page.getByRole('radio', { name: 'أريد توظيف مستقل' }).click();
   await getButton(page, 'متابعة').click();
+  await enterCode(page, await waitForCode('email', email));
 
   await expect(getTab(page, 'مشاريعي')).toBeVisible();
 });
@@ -159,7 +161,7 @@ test('an emailed code resets the password and signs in', async ({ openApp }) => 
   await getInput(page, 'البريد الإلكتروني').fill(user.email);
   await getButton(page, 'نسيت كلمة المرور؟').click();
   await getButton(page, 'إرسال الرمز').click();
-  await enterCode(page, await waitForCode('email', user.email));
+  await enterCode(page, await waitForCode('email', user.email, 'كلمة المرور'));
   await getInput(page, 'كلمة المرور الجديدة').fill(NEW_PASSWORD);
   await getButton(page, 'حفظ كلمة المرور').click();
 

@@ -59,6 +59,7 @@ test('a saved search pushes a matching job, reopens and is deleted', async ({
 }) => {
   const keyword = createKeyword();
   const freelancer = await registerUser('freelancer');
+  const earlierEmails = await getSentMessages('email', freelancer.email);
   const page = await openApp(freelancer, '/jobs');
   await restartWithPushPermission(page, 'undetermined');
   await page.getByRole('searchbox').fill(keyword);
@@ -69,7 +70,7 @@ test('a saved search pushes a matching job, reopens and is deleted', async ({
   const job = await postJob(await registerUser('employer'), { skills: [keyword] });
   await advanceClock(1);
   expect((await waitForMessage('push', freelancer)).data.link).toBe(`/jobs/${job.id}`);
-  expect(await getSentMessages('email', freelancer.email)).toEqual([]);
+  expect(await getSentMessages('email', freelancer.email)).toEqual(earlierEmails);
 
   await page.goto('/saved');
   await page.getByRole('tab', { name: t('discovery.searches.segment') }).click();

@@ -46,6 +46,6 @@ test('email', async ({ page, capture }) => {
   const job = await postJob(employer, { title: 'React Native مطوّر لتطبيق توصيل' });
   await createProposal(await registerUser('freelancer'), job.id);
 
-  await page.setContent((await waitForMessage('email', employer)).html);
+  await page.setContent((await waitForMessage('email', employer, 'React Native')).html);
   await capture(page, 'notifications-email');
 });

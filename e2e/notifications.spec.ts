@@ -48,6 +48,7 @@ test('a tapped push opens its item from a cold start', async ({ openApp }) => {
 
 test('switching email off leaves push on', async ({ openApp, t }) => {
   const employer = await registerUser('employer');
+  const earlierEmails = await getSentMessages('email', employer.email);
   const page = await openApp(employer, '/account');
   await waitForPushRegistration(page);
   await page.getByRole('button', { name: t('notifications.settings.title') }).click();
@@ -58,7 +59,7 @@ test('switching email off leaves push on', async ({ openApp, t }) => {
   await receiveProposal(employer);
 
   expect((await waitForMessage('push', employer)).body).toContain(JOB_TITLE);
-  expect(await getSentMessages('email', employer.email)).toEqual([]);
+  expect(await getSentMessages('email', employer.email)).toEqual(earlierEmails);
 });
 
 test('a signed-out phone gets no push', async ({ openApp, t }) => {
@@ -74,7 +75,7 @@ test('a signed-out phone gets no push', async ({ openApp, t }) => {
   await receiveProposal(employer);
 
   // The worker sends a notification's push before its email.
-  await waitForMessage('email', employer);
+  await waitForMessage('email', employer, JOB_TITLE);
   expect(await getSentMessages('push', employer.email)).toEqual([]);
 });
 

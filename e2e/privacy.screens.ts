@@ -67,7 +67,7 @@ test('deletion web page', async ({ page, locale, capture }) => {
   await page.getByRole('textbox').fill('12');
   await page.getByRole('button').click();
   await capture(page, 'privacy-web-code');
-  await page.getByRole('textbox').fill(await waitForCode('email', freelancer.email));
+  await page.getByRole('textbox').fill(await waitForCode('email', freelancer.email, 'حذف'));
   await page.getByRole('button').click();
   await capture(page, 'privacy-web-requested');
 });

@@ -67,7 +67,7 @@ test('the web page requests a deletion with an emailed code', async ({ page }) =
 
   await page.getByLabel('البريد الإلكتروني أو رقم الجوال').fill(user.email);
   await getButton(page, 'أرسل لي رمزًا').click();
-  await page.getByLabel('رمز التحقق').fill(await waitForCode('email', user.email));
+  await page.getByLabel('رمز التحقق').fill(await waitForCode('email', user.email, 'حذف'));
   await getButton(page, 'احذف حسابي').click();
 
   await expect(page.getByRole('heading', { name: 'استلمنا طلبك' })).toBeVisible();

@@ -26,6 +26,14 @@ export function changePassword(body: Schemas['PasswordChangeRequest']): Promise<
   return saveUser(unwrapReply(api.POST('/me/password', { body })));
 }
 
+export function requestEmailVerification(): Promise<SentCode> {
+  return unwrapReply(api.POST('/me/email-verification/request'));
+}
+
+export function verifyEmail(code: string): Promise<void> {
+  return saveUser(unwrapReply(api.POST('/me/email-verification/verify', { body: { code } })));
+}
+
 export function requestEmailChange(body: Schemas['EmailChangeRequest']): Promise<SentCode> {
   return unwrapReply(api.POST('/me/email/request', { body }));
 }

@@ -3405,6 +3405,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /me/email-verification/request:
+    post:
+      operationId: me_email_verification_request_create
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
+  /me/email-verification/verify:
+    post:
+      operationId: me_email_verification_verify_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /me/email/request:
     post:
       operationId: me_email_request_create
@@ -6724,6 +6770,14 @@ components:
       - session.start
       - typing.start
       - typing.stop
+    CodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
     ContractAction:
       enum:
       - fund
@@ -10693,6 +10747,8 @@ components:
         email:
           type: string
           nullable: true
+        has_unverified_email:
+          type: boolean
         phone:
           type: string
           nullable: true
@@ -10735,6 +10791,7 @@ components:
       - deletion_requested_at
       - email
       - has_password
+      - has_unverified_email
       - id
       - is_agent
       - locale
@@ -11525,6 +11582,7 @@ components:
       - max_value
       - min_length
       - min_value
+      - no_unverified_email
       - not_authenticated
       - not_found
       - nothing_to_fund

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { VerifiedEmailGate } from '@/components/account/verified-email-gate';
 import { VerificationScreen } from '@/components/verification/verification-screen';
 
 export default function VerificationRoute() {
@@ -8,7 +9,9 @@ export default function VerificationRoute() {
   return (
     <>
       <Stack.Screen options={{ title: t('verification.title') }} />
-      <VerificationScreen />
+      <VerifiedEmailGate reason="identity">
+        <VerificationScreen />
+      </VerifiedEmailGate>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { HttpResponse } from 'msw';
 import { getSessionUser } from '@/api/session';
 import { AccountScreen } from '@/components/account/account-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
-import { renderScreen } from '@/dev/testing/render';
+import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { createUser } from '@/dev/testing/users';
 import { i18n } from '@/i18n';
 
@@ -57,6 +57,14 @@ it('offers no password to an account without an email', () => {
   renderScreen(<AccountScreen />, { user: createUser({ email: null, has_password: false }) });
 
   expect(screen.queryByText('كلمة المرور')).toBeNull();
+});
+
+it('opens the verification from the mark of an unverified email', async () => {
+  renderScreen(<AccountScreen />, { user: createUser({ has_unverified_email: true }) });
+
+  await userEvent.press(screen.getByText(i18n.t('account.emailVerification.unverified')));
+
+  expect(getCurrentHref()).toBe('/verify-email');
 });
 
 it('switches the role', async () => {

@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { User } from '@/api/session';
+import { EmailRow } from '@/components/account/email-row';
 import { LanguageRow } from '@/components/account/language-row';
 import { SignOutEverywhereRow, SignOutRow } from '@/components/account/sign-out-rows';
 import { OwnProfileRow } from '@/components/profiles/own-profile-row';
@@ -28,10 +29,6 @@ export type Visibility = {
 type AccountEntry = Visibility & (AccountLink | { Row: ComponentType });
 
 type AccountSection = Visibility & { title?: ParseKeys; entries: AccountEntry[] };
-
-function describeAddress(address: string | null): string {
-  return address ? isolateLeftToRight(address) : i18n.t('account.notSet');
-}
 
 const MARKETPLACE_MODES: AppMode[] = ['freelancer', 'employer'];
 
@@ -95,17 +92,12 @@ export const ACCOUNT_SECTIONS: AccountSection[] = [
         modes: MARKETPLACE_MODES,
         getSubtitle: (user) => i18n.t(`verification.statuses.${user.verify_status}`),
       },
-      {
-        title: 'account.email.title',
-        icon: 'mail-outline',
-        href: '/settings/email',
-        getSubtitle: (user) => describeAddress(user.email),
-      },
+      { Row: EmailRow },
       {
         title: 'account.phone.title',
         icon: 'call-outline',
         href: '/settings/phone',
-        getSubtitle: (user) => describeAddress(user.phone),
+        getSubtitle: ({ phone }) => (phone ? isolateLeftToRight(phone) : i18n.t('account.notSet')),
       },
       {
         title: 'account.password.title',

@@ -4,5 +4,6 @@ import { showSuccessToast } from '@/components/ui/toast';
 
 export function finishEditing(message: string): void {
   showSuccessToast(message);
-  router.dismissTo('/account');
+  if (router.canGoBack()) router.back();
+  else router.replace('/account');
 }

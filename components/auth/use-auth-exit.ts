@@ -16,7 +16,7 @@ export function useAuthExit() {
   const navigation = useNavigation();
 
   /** Returns to the screen that the guest was reading, or else to Home. */
-  function resetStack(nextRoutes: { name: string }[] = []) {
+  function resetStack(nextRoutes: { name: string; params?: object }[] = []) {
     navigation.dispatch((state) => {
       const keptRoutes = state.routes.filter(({ name }) => !AUTH_ROUTES.has(name));
       const hasOpenScreen = keptRoutes.some(({ name }) => name !== '(tabs)');
@@ -25,5 +25,10 @@ export function useAuthExit() {
     });
   }
 
-  return { exitAuth: () => resetStack(), openRoleChoice: () => resetStack([{ name: 'role' }]) };
+  return {
+    exitAuth: () => resetStack(),
+    openRoleChoice: () => resetStack([{ name: 'role' }]),
+    openEmailVerification: () =>
+      resetStack([{ name: 'verify-email', params: { step: 'onboarding' } }]),
+  };
 }

@@ -53,6 +53,15 @@ it('shows a new account how to start', async () => {
   expect(await screen.findByText(i18n.t('home.start.freelancer.title'))).toBeOnTheScreen();
 });
 
+it('opens the verification of an unverified email', async () => {
+  serveDashboard();
+  renderScreen(<HomeScreen />, { user: createUser({ has_unverified_email: true }) });
+
+  fireEvent.press(await screen.findByText(i18n.t('account.emailVerification.title')));
+
+  expect(getCurrentHref()).toBe('/verify-email');
+});
+
 it.each([
   ['wallet.withdrawShort', '/wallet/withdraw?currency=EGP'],
   ['wallet.title', '/wallet?currency=EGP'],

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateResources } from '@/api/query-client';
 import { SuspensionNotice } from '@/components/account/suspension-notice';
+import { UnverifiedEmailRow } from '@/components/account/unverified-email-row';
 import { EmployerOverview } from '@/components/home/employer-overview';
 import { FreelancerOverview } from '@/components/home/freelancer-overview';
 import { GettingStarted } from '@/components/home/getting-started';
@@ -57,6 +58,7 @@ export function HomeScreen() {
           <ScrollBody onRefresh={() => invalidateResources(['dashboard', 'wallet'])}>
             <SuspensionNotice />
             <DeletionNotice />
+            <UnverifiedEmailRow />
             {dashboard.has_started ? (
               <Overview dashboard={dashboard} />
             ) : (

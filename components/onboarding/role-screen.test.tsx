@@ -9,9 +9,15 @@ import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { createUser } from '@/dev/testing/users';
 import { i18n } from '@/i18n';
 
-function renderAboveHome() {
+function renderAboveHome(user = createUser()) {
   renderScreen(<></>, {
-    routes: { role: RoleScreen, '(tabs)/_layout': Slot, '(tabs)/jobs': () => null },
+    user,
+    routes: {
+      role: RoleScreen,
+      'verify-email': () => null,
+      '(tabs)/_layout': Slot,
+      '(tabs)/jobs': () => null,
+    },
   });
   act(() => router.push('/role'));
 }
@@ -43,6 +49,16 @@ it('saves the role and closes', async () => {
 
   await waitFor(() => expect(getCurrentHref()).not.toBe('/role'));
   expect(getSessionUser()?.active_role).toBe('employer');
+});
+
+it('continues to the verification of an unverified email', async () => {
+  const user = createUser({ has_unverified_email: true });
+  apiServer.use(http.patch('/me', () => HttpResponse.json(user)));
+  renderAboveHome(user);
+
+  await chooseEmployer();
+
+  await waitFor(() => expect(getCurrentHref()).toBe('/verify-email?step=onboarding'));
 });
 
 it('keeps the choice when saving fails', async () => {

@@ -49,13 +49,14 @@ function BackBlocker() {
 
 export function RoleScreen() {
   const { t } = useTranslation();
-  const { active_role } = useCurrentUser();
-  const { exitAuth } = useAuthExit();
+  const { active_role, has_unverified_email } = useCurrentUser();
+  const { exitAuth, openEmailVerification } = useAuthExit();
+  const openNextStep = has_unverified_email ? openEmailVerification : exitAuth;
   return (
     <Screen>
       <Form
         initialValues={{ active_role }}
-        onSubmit={(values) => updateAccount(values).then(exitAuth)}
+        onSubmit={(values) => updateAccount(values).then(openNextStep)}
       >
         <ScrollBody>
           <Column>

@@ -5,6 +5,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     id: 'user-1',
     name: 'سلمى عادل',
     email: 'salma@example.com',
+    has_unverified_email: false,
     phone: null,
     country: 'SA',
     locale: 'ar',

@@ -1,8 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 
 import { getInput } from '@/e2e/support/controls';
-import { getSentMessages } from '@/e2e/support/dev-server';
+import { waitForSentMessage } from '@/e2e/support/dev-server';
 import { i18n } from '@/i18n';
 
 export function createPhoneNumber() {
@@ -10,11 +10,12 @@ export function createPhoneNumber() {
   return { local: `0${subscriberNumber}`, international: `+966${subscriberNumber}` };
 }
 
-/** Waits for the first message to `recipient`, and returns its six-digit code. */
-export async function waitForCode(channel: 'email' | 'sms', recipient: string): Promise<string> {
-  await expect.poll(() => getSentMessages(channel, recipient)).not.toEqual([]);
-  const [message] = await getSentMessages(channel, recipient);
-  return message?.body.match(/\d{6}/)?.[0] ?? '';
+/** Waits for a message to `recipient` whose subject contains `subject`, and returns its code. */
+export async function waitForCode(channel: 'email' | 'sms', recipient: string, subject = '') {
+  const { body } = await waitForSentMessage(channel, recipient, (message) =>
+    message.subject.includes(subject),
+  );
+  return body.match(/\d{6}/)?.[0] ?? '';
 }
 
 export async function enterCode(page: Page, code: string): Promise<void> {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { API_URL } from '@/e2e/support/environment';
 
 export const MINUTE = 60;
@@ -24,13 +26,29 @@ export async function advanceServerClock(seconds: number): Promise<void> {
   if (!response.ok) throw new Error(`POST /dev/clock answered ${response.status}.`);
 }
 
+const OUTBOX_POLL_INTERVAL_MS = 25;
+
+type Channel = 'email' | 'sms' | 'push';
 type SentMessage = { subject: string; body: string; html: string; data: Record<string, string> };
 
 /** Newest first. Delivery is asynchronous, so read it inside `expect.poll`. */
-export async function getSentMessages(channel: 'email' | 'sms' | 'push', recipient: string) {
+export async function getSentMessages(channel: Channel, recipient: string) {
   const response = await fetch(
     `${API_URL}/dev/outbox.json?${new URLSearchParams({ channel, recipient })}`,
   );
   const messages: SentMessage[] = await response.json();
   return messages;
+}
+
+/** Returns the newest message that satisfies `isMatch`. */
+export async function waitForSentMessage(
+  channel: Channel,
+  recipient: string,
+  isMatch: (message: SentMessage) => boolean,
+) {
+  const findMessage = async () => (await getSentMessages(channel, recipient)).find(isMatch);
+  await expect.poll(findMessage, { intervals: [OUTBOX_POLL_INTERVAL_MS] }).toBeDefined();
+  const message = await findMessage();
+  if (!message) throw new Error(`No matching ${channel} was sent to ${recipient}.`);
+  return message;
 }

@@ -1,7 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { PushPermission } from '@/adapters/push';
-import { getSentMessages } from '@/e2e/support/dev-server';
+import { waitForSentMessage } from '@/e2e/support/dev-server';
 import type { TestUser } from '@/e2e/support/users';
 
 /** Restarts the app on a phone whose system has this answer stored. */
@@ -18,9 +18,6 @@ export async function waitForPushRegistration(page: Page): Promise<void> {
   ]);
 }
 
-export async function waitForMessage(channel: 'email' | 'push', user: TestUser) {
-  await expect.poll(() => getSentMessages(channel, user.email)).not.toEqual([]);
-  const [message] = await getSentMessages(channel, user.email);
-  if (!message) throw new Error(`No ${channel} was sent to ${user.email}.`);
-  return message;
+export function waitForMessage(channel: 'email' | 'push', user: TestUser, bodyText = '') {
+  return waitForSentMessage(channel, user.email, ({ body }) => body.includes(bodyText));
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import createClient from 'openapi-fetch';
 
 import type { paths } from '@/api/schema';
+import { waitForCode } from '@/e2e/support/accounts';
 import { API_URL } from '@/e2e/support/environment';
 
 export const TEST_PASSWORD = 'mithaq-dev-2027';
@@ -50,7 +51,9 @@ export type TestUser = Awaited<ReturnType<typeof signInUser>>;
 
 const DEFAULT_NAMES = { employer: 'مقهى نجد', freelancer: 'سلمى عادل' };
 
-export async function registerUser(role: 'employer' | 'freelancer', name = DEFAULT_NAMES[role]) {
+type Role = keyof typeof DEFAULT_NAMES;
+
+export async function registerUnverifiedUser(role: Role, name = DEFAULT_NAMES[role]) {
   const email = `${role}-${randomUUID()}@example.com`;
   const body = {
     name,
@@ -62,5 +65,13 @@ export async function registerUser(role: 'employer' | 'freelancer', name = DEFAU
   await unwrapReply(guestApi.POST('/auth/register', { body }));
   const user = await signInUser(email);
   await unwrapReply(user.api.PATCH('/me', { body: { active_role: role } }));
+  return user;
+}
+
+/** A new user with a verified email. The outbox already holds the email with that code. */
+export async function registerUser(role: Role, name?: string) {
+  const user = await registerUnverifiedUser(role, name);
+  const body = { code: await waitForCode('email', user.email) };
+  await unwrapReply(user.api.POST('/me/email-verification/verify', { body }));
   return user;
 }

@@ -68,6 +68,7 @@ export const auth = {
     invalid_name: 'اكتب اسمك بحرفين على الأقل.',
     invalid_phone: 'ليس رقم جوال صحيحًا. راجع الرقم والدولة.',
     malformed_code: 'أدخل الأرقام الستة كاملة.',
+    no_unverified_email: 'بريدك مؤكَّد من قبل.',
     password_entirely_numeric: 'أضف حروفًا؛ الأرقام وحدها لا تكفي.',
     password_too_common: 'كلمة المرور هذه شائعة وسهلة التخمين. اختر غيرها.',
     password_too_short: 'اكتب 8 أحرف على الأقل.',

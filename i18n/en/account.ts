@@ -36,6 +36,19 @@ export const account: EnglishStrings<typeof arabic> = {
     hint: 'We will send it a verification code.',
     saved: 'Your email is saved.',
   },
+  emailVerification: {
+    title: 'Confirm your email',
+    prompt: 'So you lose nothing if you forget your password.',
+    reasons: {
+      account: 'It gets your whole account back if you forget your password.',
+      phone: 'This protects your account. Then you can add your mobile number.',
+      identity: 'This protects your account. Then you can verify your identity.',
+      payoutMethod: 'This protects your money. Then you can add a payout method.',
+    },
+    unverified: 'Unconfirmed',
+    wrongAddress: 'Wrong address?',
+    done: 'Your email is confirmed.',
+  },
   phone: {
     title: 'Mobile number',
     current: 'Your current number is {{address}}',

@@ -72,6 +72,7 @@ export const auth: EnglishStrings<typeof arabic> = {
     invalid_name: 'Enter a name of at least two letters.',
     invalid_phone: 'This is not a valid mobile number. Check the number and the country.',
     malformed_code: 'Enter all six digits.',
+    no_unverified_email: 'Your email is already confirmed.',
     password_entirely_numeric: 'Add some letters. Digits alone are not enough.',
     password_too_common: 'This password is common and easy to guess. Choose another.',
     password_too_short: 'Use at least 8 characters.',

@@ -6,6 +6,7 @@ export const onboarding: EnglishStrings<typeof arabic> = {
   language: 'Language',
   start: 'Get started',
   browse: 'Browse jobs first',
+  skip: 'Later',
   role: {
     title: 'How will you use Mithaq?',
     subtitle: 'One account does both. Switch from Account at any time.',

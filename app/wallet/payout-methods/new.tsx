@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { VerifiedEmailGate } from '@/components/account/verified-email-gate';
 import { NewPayoutMethodScreen } from '@/components/wallet/new-payout-method-screen';
 
 export default function NewPayoutMethodRoute() {
@@ -8,7 +9,9 @@ export default function NewPayoutMethodRoute() {
   return (
     <>
       <Stack.Screen options={{ title: t('payoutMethods.add') }} />
-      <NewPayoutMethodScreen />
+      <VerifiedEmailGate reason="payoutMethod">
+        <NewPayoutMethodScreen />
+      </VerifiedEmailGate>
     </>
   );
 }

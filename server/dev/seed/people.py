@@ -73,6 +73,7 @@ def seed_people() -> None:
         update_user(
             user=user,
             password=password_hash,
+            is_email_verified=True,
             active_role=Role.EMPLOYER if person in EMPLOYERS else Role.FREELANCER,
             is_agent=person in AGENTS,
             is_staff=person == OPERATOR,

@@ -45,6 +45,11 @@ class EmailRequiredError(ConflictError):
     message = "A password signs in with an email address, and the account has none."
 
 
+class NoUnverifiedEmailError(ConflictError):
+    code = "no_unverified_email"
+    message = "The account has no email address, or is_email_verified is already true."
+
+
 class PasswordTooShortError(DomainError):
     code = "password_too_short"
     message = "The password must hold at least 8 characters."

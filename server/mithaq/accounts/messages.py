@@ -11,6 +11,7 @@ from mithaq.core.email import send_branded_email
 CODE_SUBJECTS = {
     CodePurpose.SIGN_IN: gettext_lazy("Your Mithaq sign-in code"),
     CodePurpose.RESET_PASSWORD: gettext_lazy("Your Mithaq password reset code"),
+    CodePurpose.VERIFY_EMAIL: gettext_lazy("Confirm your email address on Mithaq"),
     CodePurpose.CHANGE_ADDRESS: gettext_lazy("Your Mithaq verification code"),
     CodePurpose.CONFIRM_IDENTITY: gettext_lazy("Your Mithaq confirmation code"),
     CodePurpose.DELETE_ACCOUNT: gettext_lazy("Your code to delete your Mithaq account"),

@@ -32,6 +32,7 @@ class VerifyStatus(models.TextChoices):
 class CodePurpose(models.TextChoices):
     SIGN_IN = "sign_in"
     RESET_PASSWORD = "reset_password"  # noqa: S105
+    VERIFY_EMAIL = "verify_email"
     CHANGE_ADDRESS = "change_address"
     CONFIRM_IDENTITY = "confirm_identity"
     DELETE_ACCOUNT = "delete_account"
@@ -89,6 +90,10 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     @property
     def is_verified(self) -> bool:
         return self.verify_status == VerifyStatus.VERIFIED
+
+    @property
+    def has_unverified_email(self) -> bool:
+        return self.email is not None and not self.is_email_verified
 
     @property
     def has_password(self) -> bool:

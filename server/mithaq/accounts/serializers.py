@@ -21,6 +21,7 @@ class UserSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     email = serializers.CharField(allow_null=True)
+    has_unverified_email = serializers.BooleanField()
     phone = serializers.CharField(allow_null=True)
     country = serializers.CharField()
     locale = serializers.ChoiceField(Locale.choices)
@@ -114,12 +115,16 @@ class SignInCodeSerializer(PhoneSerializer):
     locale = serializers.ChoiceField(Locale.choices, default=Locale.ARABIC.value)
 
 
-class PhoneVerificationSerializer(PhoneSerializer):
+class CodeSerializer(serializers.Serializer):
     code = fields.CodeField()
 
 
-class EmailVerificationSerializer(EmailSerializer):
-    code = fields.CodeField()
+class PhoneVerificationSerializer(PhoneSerializer, CodeSerializer):
+    pass
+
+
+class EmailVerificationSerializer(EmailSerializer, CodeSerializer):
+    pass
 
 
 class PasswordResetSerializer(EmailVerificationSerializer):

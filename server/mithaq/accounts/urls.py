@@ -16,6 +16,8 @@ urlpatterns = [
     path("me", me.MeView.as_view()),
     path("me/confirmation-code", me.ConfirmationCodeView.as_view()),
     path("me/password", me.PasswordView.as_view()),
+    path("me/email-verification/request", me.EmailVerificationCodeView.as_view()),
+    path("me/email-verification/verify", me.EmailVerificationView.as_view()),
     path("me/email/request", me.EmailCodeView.as_view()),
     path("me/email/verify", me.EmailView.as_view()),
     path("me/phone/request", me.PhoneCodeView.as_view()),

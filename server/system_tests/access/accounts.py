@@ -9,6 +9,7 @@ from django.test import TestCase
 from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.services.credentials import request_address_change
 from mithaq.accounts.services.email_sign_in import request_password_reset
+from mithaq.accounts.services.email_verification import request_email_verification
 from mithaq.accounts.services.phone_sign_in import request_sign_in_code, sign_in_by_phone
 from mithaq.accounts.services.sessions import start_session
 from mithaq.accounts.tests.factories import UserFactory
@@ -93,6 +94,9 @@ def create_own_values(user):
     """Return the values that differ by caller."""
     new_email, new_phone = f"{user.id}@example.org", user.phone.replace("+96650", "+96655")
     with TestCase.captureOnCommitCallbacks(execute=True):
+        request_email_verification(user=user, client_ip=CLIENT_IP)
+    verification_code = get_last_email_code()
+    with TestCase.captureOnCommitCallbacks(execute=True):
         for address in (new_email, new_phone):
             request_address_change(
                 user=user, address=address, client_ip=CLIENT_IP, password=PASSWORD
@@ -101,6 +105,7 @@ def create_own_values(user):
         store_identity_image(user_id=user.id, side="front", source=BytesIO(create_image_bytes()))
     return {
         "own_image": str(upload_image(user).id),
+        "own_verification_code": verification_code,
         "own_new_email": new_email,
         "own_email_code": get_last_email_code(),
         "own_new_phone": new_phone,

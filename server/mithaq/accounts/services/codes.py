@@ -29,12 +29,8 @@ def hash_code(code: str, *, code_id: UUID) -> str:
 
 
 @transaction.atomic
-def request_code(
-    *, purpose: CodePurpose, address: str, user: User | None, locale: str, client_ip: str
-) -> CodeRequest:
-    """Replace the address's code for `purpose`."""
-    consume_rate_limit(key=f"code_ip:{client_ip}", limits=settings.CODE_LIMITS_PER_IP)
-    consume_rate_limit(key=f"code:{address}", limits=settings.CODE_LIMITS_PER_ADDRESS)
+def issue_code(*, purpose: CodePurpose, address: str, user: User | None, locale: str) -> None:
+    """Replace the address's code for `purpose`. The caller applies a rate limit."""
     OneTimeCode.objects.filter(purpose=purpose, address=address).delete()
     record = OneTimeCode.objects.create(
         purpose=purpose,
@@ -46,6 +42,15 @@ def request_code(
         expires_at=timezone.now() + settings.ONE_TIME_CODE_LIFETIME,
     )
     enqueue_on_commit(deliver_code, record.id)
+
+
+@transaction.atomic
+def request_code(
+    *, purpose: CodePurpose, address: str, user: User | None, locale: str, client_ip: str
+) -> CodeRequest:
+    consume_rate_limit(key=f"code_ip:{client_ip}", limits=settings.CODE_LIMITS_PER_IP)
+    consume_rate_limit(key=f"code:{address}", limits=settings.CODE_LIMITS_PER_ADDRESS)
+    issue_code(purpose=purpose, address=address, user=user, locale=locale)
     resend_interval = min(settings.CODE_LIMITS_PER_ADDRESS)
     return CodeRequest(address=address, resend_after_seconds=int(resend_interval.total_seconds()))
 

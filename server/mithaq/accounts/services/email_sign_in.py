@@ -8,7 +8,7 @@ from mithaq.accounts.errors import CodeExpiredError, InvalidCredentialsError
 from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import CodePurpose, User
 from mithaq.accounts.rate_limits import consume_rate_limit, reset_rate_limit
-from mithaq.accounts.services.codes import CodeRequest, consume_code, request_code
+from mithaq.accounts.services.codes import CodeRequest, consume_code, issue_code, request_code
 from mithaq.accounts.services.notices import queue_credentials_notice, queue_email_claim_notice
 from mithaq.accounts.services.sessions import SessionTokens, end_all_sessions, start_session
 from mithaq.accounts.services.users import register_user, update_user
@@ -27,6 +27,8 @@ def register_by_email(
 ) -> SessionTokens:
     consume_rate_limit(key=f"register_ip:{client_ip}", limits=settings.REGISTRATION_LIMITS_PER_IP)
     user = register_user(name=name, email=email, password=password, country=country, locale=locale)
+    # Outside the code limits, which a third party could exhaust to block the registration.
+    issue_code(purpose=CodePurpose.VERIFY_EMAIL, address=email, user=user, locale=locale)
     return start_session(user=user)
 
 
@@ -55,7 +57,7 @@ def request_password_reset(*, email: str, client_ip: str) -> CodeRequest:
     )
 
 
-def verify_email(user: User) -> None:
+def claim_email(user: User) -> None:
     """Remove what was added while the email was unverified: a stranger may have registered it."""
     if user.is_email_verified:
         return
@@ -75,7 +77,7 @@ def reset_password(*, email: str, code: str, new_password: str) -> SessionTokens
     password_hash = make_password(new_password)
     with transaction.atomic():
         user = lock_user(user.id)
-        verify_email(user)
+        claim_email(user)
         update_user(user=user, password=password_hash)
         end_all_sessions(user=user)
         reset_rate_limit(key=get_sign_in_limit_key(email))

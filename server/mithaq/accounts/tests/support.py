@@ -8,6 +8,13 @@ from mithaq.accounts.services.sessions import start_session
 PASSWORD = "correct-horse-7"
 NEW_PASSWORD = "battery-staple-8"
 PHONE = "+966501234567"
+REGISTRATION = {
+    "name": "سلمى الحربي",
+    "email": "salma@example.com",
+    "password": PASSWORD,
+    "country": "SA",
+    "accepts_terms": True,
+}
 
 
 def list_messages(channel, recipient):

@@ -5,16 +5,8 @@ from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.accounts.services.standing import suspend_user
-from mithaq.accounts.tests.support import PASSWORD, create_token_client
+from mithaq.accounts.tests.support import PASSWORD, REGISTRATION, create_token_client
 from mithaq.core.tests.support import get_error
-
-REGISTRATION = {
-    "name": "سلمى الحربي",
-    "email": "salma@example.com",
-    "password": PASSWORD,
-    "country": "SA",
-    "accepts_terms": True,
-}
 
 
 def register_user(client, **overrides):

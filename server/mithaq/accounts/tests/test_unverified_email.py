@@ -80,6 +80,17 @@ def test_phone_added_after_a_reset_survives_the_next_reset(email_user, reset_pas
     assert reset_password(email_user.email)["phone"] == PHONE
 
 
+def test_reset_keeps_the_phone_added_before_the_email_was_verified(
+    email_user, reset_password, mailoutbox
+):
+    add_phone(email_user)
+    client = create_session_client(email_user)
+    client.post("/me/email-verification/request")
+    client.post("/me/email-verification/verify", {"code": find_code(mailoutbox[-1].body)})
+
+    assert reset_password(email_user.email)["phone"] == PHONE
+
+
 def test_reset_keeps_the_phone_when_the_email_was_added_by_code(
     phone_user, reset_password, mailoutbox
 ):

@@ -8,6 +8,7 @@ from mithaq.accounts.rate_limits import get_client_ip
 from mithaq.accounts.request_user import get_session_id, get_user
 from mithaq.accounts.serializers import SentCodeSerializer, UserSerializer
 from mithaq.accounts.services import credentials
+from mithaq.accounts.services.email_verification import request_email_verification, verify_email
 from mithaq.accounts.services.identity import request_confirmation_code
 from mithaq.accounts.services.users import update_user
 from mithaq.core.validation import validate_input
@@ -41,6 +42,22 @@ class PasswordView(APIView):
             user=get_user(request), current_session_id=get_session_id(request), **data
         )
         return Response(UserSerializer(user).data)
+
+
+class EmailVerificationCodeView(APIView):
+    @extend_schema(request=None, responses=SentCodeSerializer)
+    def post(self, request: Request) -> Response:
+        sent_code = request_email_verification(
+            user=get_user(request), client_ip=get_client_ip(request)
+        )
+        return Response(SentCodeSerializer(sent_code).data)
+
+
+class EmailVerificationView(APIView):
+    @extend_schema(request=serializers.CodeSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        data = validate_input(serializers.CodeSerializer, request.data)
+        return Response(UserSerializer(verify_email(user=get_user(request), **data)).data)
 
 
 class EmailCodeView(APIView):
