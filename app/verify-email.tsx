@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { VerifyEmailScreen } from '@/components/account/verify-email-screen';
 import { Button } from '@/components/ui/button';
-import { navigateBack } from '@/components/ui/state-message';
+import { navigateBack } from '@/utils/navigation';
 
 export default function VerifyEmailRoute() {
   const { t } = useTranslation();

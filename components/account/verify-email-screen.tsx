@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { VerifiedEmailGate } from '@/components/account/verified-email-gate';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { navigateBack, StateMessage } from '@/components/ui/state-message';
+import { StateMessage } from '@/components/ui/state-message';
+import { navigateBack } from '@/utils/navigation';
 
 export function VerifyEmailScreen({ isCodeSent }: { isCodeSent: boolean }) {
   const { t } = useTranslation();
