@@ -8,6 +8,7 @@ from mithaq.accounts.errors import TermsNotAcceptedError
 from mithaq.accounts.models import Locale, Role, User, VerifyStatus
 from mithaq.accounts.parsing import parse_phone
 from mithaq.core.fields import CurrencyField
+from mithaq.core.serialization import serialize_object
 
 
 class SuspensionSerializer(serializers.Serializer):
@@ -38,7 +39,7 @@ class UserSerializer(serializers.Serializer):
 
     @extend_schema_field(SuspensionSerializer(allow_null=True))
     def get_suspension(self, user: User) -> dict[str, Any] | None:
-        return SuspensionSerializer(user).data if user.suspended_at else None
+        return serialize_object(SuspensionSerializer, user) if user.suspended_at else None
 
 
 class UserUpdateSerializer(serializers.Serializer):

@@ -3,6 +3,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from mithaq.accounts.models import Locale, User
+from mithaq.core.serialization import serialize_objects
 from mithaq.legal.acceptance import has_accepted_current_terms, list_acceptances
 
 
@@ -40,4 +41,4 @@ class TermsStatusSerializer(serializers.Serializer):
 
     @extend_schema_field(TermsAcceptanceSerializer(many=True))
     def get_acceptances(self, user: User) -> object:
-        return TermsAcceptanceSerializer(list_acceptances(user), many=True).data
+        return serialize_objects(TermsAcceptanceSerializer, list_acceptances(user))

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.legal.acceptance import accept_terms
 from mithaq.legal.pages import build_page, load_texts
@@ -26,18 +27,20 @@ class LegalPageView(APIView):
     @extend_schema(parameters=[LegalPageQuerySerializer], responses=LegalPageSerializer)
     def get(self, request: Request, slug: str) -> Response:
         query = validate_input(LegalPageQuerySerializer, request.query_params)
-        return Response(LegalPageSerializer(build_page(slug=slug, **query)).data)
+        return Response(serialize_object(LegalPageSerializer, build_page(slug=slug, **query)))
 
 
 class TermsAcceptanceView(APIView):
     @extend_schema(responses=TermsStatusSerializer)
     def get(self, request: Request) -> Response:
-        return Response(TermsStatusSerializer(get_user(request)).data)
+        return Response(serialize_object(TermsStatusSerializer, get_user(request)))
 
     @extend_schema(request=TermsAcceptanceSerializer, responses=TermsStatusSerializer)
     def post(self, request: Request) -> Response:
         values = validate_input(TermsAcceptanceSerializer, request.data)
-        return Response(TermsStatusSerializer(accept_terms(user=get_user(request), **values)).data)
+        return Response(
+            serialize_object(TermsStatusSerializer, accept_terms(user=get_user(request), **values))
+        )
 
 
 @require_safe

@@ -6,10 +6,11 @@ from django.contrib.auth.hashers import make_password
 from django.core import mail
 from django.test import TestCase
 
+from mithaq.accounts.models import CodePurpose
 from mithaq.accounts.services.blocks import block_user
+from mithaq.accounts.services.codes import issue_code
 from mithaq.accounts.services.credentials import request_address_change
 from mithaq.accounts.services.email_sign_in import request_password_reset
-from mithaq.accounts.services.email_verification import request_email_verification
 from mithaq.accounts.services.phone_sign_in import request_sign_in_code, sign_in_by_phone
 from mithaq.accounts.services.sessions import start_session
 from mithaq.accounts.tests.factories import UserFactory
@@ -94,7 +95,7 @@ def create_own_values(user):
     """Return the values that differ by caller."""
     new_email, new_phone = f"{user.id}@example.org", user.phone.replace("+96650", "+96655")
     with TestCase.captureOnCommitCallbacks(execute=True):
-        request_email_verification(user=user, client_ip=CLIENT_IP)
+        issue_code(purpose=CodePurpose.VERIFY_EMAIL, address=user.email, user=user, locale="ar")
     verification_code = get_last_email_code()
     with TestCase.captureOnCommitCallbacks(execute=True):
         for address in (new_email, new_phone):

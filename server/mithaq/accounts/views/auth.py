@@ -11,6 +11,7 @@ from mithaq.accounts.rate_limits import get_client_ip
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.serializers import SentCodeSerializer, SessionSerializer
 from mithaq.accounts.services import email_sign_in, phone_sign_in, sessions
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 
 
@@ -32,7 +33,7 @@ class RegisterView(PublicView):
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.EmailRegistrationSerializer, request.data)
         tokens = email_sign_in.register_by_email(client_ip=get_client_ip(request), **data)
-        return Response(SessionSerializer(tokens).data, status.HTTP_201_CREATED)
+        return Response(serialize_object(SessionSerializer, tokens), status.HTTP_201_CREATED)
 
 
 class LoginView(PublicView):
@@ -40,7 +41,7 @@ class LoginView(PublicView):
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.EmailSignInSerializer, request.data)
         tokens = email_sign_in.sign_in_by_email(client_ip=get_client_ip(request), **data)
-        return Response(SessionSerializer(tokens).data)
+        return Response(serialize_object(SessionSerializer, tokens))
 
 
 class SignInCodeView(PublicView):
@@ -48,7 +49,7 @@ class SignInCodeView(PublicView):
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.SignInCodeSerializer, request.data)
         sent_code = phone_sign_in.request_sign_in_code(client_ip=get_client_ip(request), **data)
-        return Response(SentCodeSerializer(sent_code).data)
+        return Response(serialize_object(SentCodeSerializer, sent_code))
 
 
 class PhoneSignInView(PublicView):
@@ -61,9 +62,9 @@ class PhoneSignInView(PublicView):
         data = validate_input(serializers.PhoneVerificationSerializer, request.data)
         result = phone_sign_in.sign_in_by_phone(**data)
         if isinstance(result, phone_sign_in.PendingRegistration):
-            reply = serializers.PendingRegistrationSerializer(result).data
+            reply = serialize_object(serializers.PendingRegistrationSerializer, result)
             return Response(reply, status.HTTP_202_ACCEPTED)
-        return Response(SessionSerializer(result).data)
+        return Response(serialize_object(SessionSerializer, result))
 
 
 class PhoneRegisterView(PublicView):
@@ -73,7 +74,7 @@ class PhoneRegisterView(PublicView):
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.PhoneRegistrationSerializer, request.data)
         tokens = phone_sign_in.register_by_phone(**data)
-        return Response(SessionSerializer(tokens).data, status.HTTP_201_CREATED)
+        return Response(serialize_object(SessionSerializer, tokens), status.HTTP_201_CREATED)
 
 
 class PasswordResetCodeView(PublicView):
@@ -81,14 +82,14 @@ class PasswordResetCodeView(PublicView):
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.EmailSerializer, request.data)
         sent_code = email_sign_in.request_password_reset(client_ip=get_client_ip(request), **data)
-        return Response(SentCodeSerializer(sent_code).data)
+        return Response(serialize_object(SentCodeSerializer, sent_code))
 
 
 class PasswordResetView(PublicView):
     @extend_schema(request=serializers.PasswordResetSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.PasswordResetSerializer, request.data)
-        return Response(SessionSerializer(email_sign_in.reset_password(**data)).data)
+        return Response(serialize_object(SessionSerializer, email_sign_in.reset_password(**data)))
 
 
 class RefreshView(PublicView):
@@ -97,7 +98,9 @@ class RefreshView(PublicView):
     )
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.RefreshTokenSerializer, request.data)
-        return Response(serializers.TokenPairSerializer(sessions.refresh_session(**data)).data)
+        return Response(
+            serialize_object(serializers.TokenPairSerializer, sessions.refresh_session(**data))
+        )
 
 
 class LogoutView(PublicView):

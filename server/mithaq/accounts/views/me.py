@@ -11,18 +11,21 @@ from mithaq.accounts.services import credentials
 from mithaq.accounts.services.email_verification import request_email_verification, verify_email
 from mithaq.accounts.services.identity import request_confirmation_code
 from mithaq.accounts.services.users import update_user
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 
 
 class MeView(APIView):
     @extend_schema(responses=UserSerializer)
     def get(self, request: Request) -> Response:
-        return Response(UserSerializer(get_user(request)).data)
+        return Response(serialize_object(UserSerializer, get_user(request)))
 
     @extend_schema(request=serializers.UserUpdateSerializer, responses=UserSerializer)
     def patch(self, request: Request) -> Response:
         changes = validate_input(serializers.UserUpdateSerializer, request.data)
-        return Response(UserSerializer(update_user(user=get_user(request), **changes)).data)
+        return Response(
+            serialize_object(UserSerializer, update_user(user=get_user(request), **changes))
+        )
 
 
 class ConfirmationCodeView(APIView):
@@ -31,7 +34,7 @@ class ConfirmationCodeView(APIView):
         sent_code = request_confirmation_code(
             user=get_user(request), client_ip=get_client_ip(request)
         )
-        return Response(SentCodeSerializer(sent_code).data)
+        return Response(serialize_object(SentCodeSerializer, sent_code))
 
 
 class PasswordView(APIView):
@@ -41,7 +44,7 @@ class PasswordView(APIView):
         user = credentials.change_password(
             user=get_user(request), current_session_id=get_session_id(request), **data
         )
-        return Response(UserSerializer(user).data)
+        return Response(serialize_object(UserSerializer, user))
 
 
 class EmailVerificationCodeView(APIView):
@@ -50,14 +53,16 @@ class EmailVerificationCodeView(APIView):
         sent_code = request_email_verification(
             user=get_user(request), client_ip=get_client_ip(request)
         )
-        return Response(SentCodeSerializer(sent_code).data)
+        return Response(serialize_object(SentCodeSerializer, sent_code))
 
 
 class EmailVerificationView(APIView):
     @extend_schema(request=serializers.CodeSerializer, responses=UserSerializer)
     def post(self, request: Request) -> Response:
         data = validate_input(serializers.CodeSerializer, request.data)
-        return Response(UserSerializer(verify_email(user=get_user(request), **data)).data)
+        return Response(
+            serialize_object(UserSerializer, verify_email(user=get_user(request), **data))
+        )
 
 
 class EmailCodeView(APIView):
@@ -70,7 +75,7 @@ class EmailCodeView(APIView):
             client_ip=get_client_ip(request),
             **data,
         )
-        return Response(SentCodeSerializer(sent_code).data)
+        return Response(serialize_object(SentCodeSerializer, sent_code))
 
 
 class EmailView(APIView):
@@ -80,7 +85,7 @@ class EmailView(APIView):
         user = credentials.change_address(
             user=get_user(request), address=data["email"], code=data["code"]
         )
-        return Response(UserSerializer(user).data)
+        return Response(serialize_object(UserSerializer, user))
 
 
 class PhoneCodeView(APIView):
@@ -93,7 +98,7 @@ class PhoneCodeView(APIView):
             client_ip=get_client_ip(request),
             **data,
         )
-        return Response(SentCodeSerializer(sent_code).data)
+        return Response(serialize_object(SentCodeSerializer, sent_code))
 
 
 class PhoneView(APIView):
@@ -103,4 +108,4 @@ class PhoneView(APIView):
         user = credentials.change_address(
             user=get_user(request), address=data["phone"], code=data["code"]
         )
-        return Response(UserSerializer(user).data)
+        return Response(serialize_object(UserSerializer, user))
