@@ -10,6 +10,7 @@ import { SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
 import {
   changeEmail,
@@ -19,6 +20,7 @@ import {
 } from '@/repositories/account-repository';
 import type { SentCode } from '@/repositories/auth-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
+import { navigateBack } from '@/utils/navigation';
 
 function CurrentAddress({ kind }: { kind: 'email' | 'phone' }) {
   const { t } = useTranslation();
@@ -35,7 +37,8 @@ export function EmailScreen() {
 
   async function saveEmail(email: string, code: string) {
     await changeEmail({ email, code });
-    finishEditing(t('account.email.saved'));
+    showSuccessToast(t('account.email.saved'));
+    navigateBack();
   }
 
   return (

@@ -4,6 +4,5 @@ import { showSuccessToast } from '@/components/ui/toast';
 
 export function finishEditing(message: string): void {
   showSuccessToast(message);
-  if (router.canGoBack()) router.back();
-  else router.replace('/account');
+  router.dismissTo('/account');
 }
