@@ -4,7 +4,7 @@ import { JOB_TITLE } from '@/e2e/support/jobs';
 import { restartWithPushPermission } from '@/e2e/support/push';
 import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
-import { registerUser, signInUser } from '@/e2e/support/users';
+import { registerUser, signInUser, unwrapReply } from '@/e2e/support/users';
 
 test('saved jobs and searches', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('freelancer@mithaq.test'), '/jobs');
@@ -25,6 +25,20 @@ test('saved jobs and searches', async ({ openApp, capture, t }) => {
   await capture(page, 'discovery-job-detail');
   await page.goto(`${API_URL}/share${new URL(page.url()).pathname}`);
   await capture(page, 'discovery-share-page');
+});
+
+test('saved search states', async ({ openApp, capture, t }) => {
+  const freelancer = await registerUser('freelancer');
+  const body = { search: 'زرافة', budget_type: 'hourly' } as const;
+  const search = await unwrapReply(freelancer.api.POST('/saved-searches', { body }));
+  const page = await openApp(freelancer, `/saved/searches/${search.id}`);
+  await getText(page, t('discovery.searches.noJobsTitle')).waitFor();
+  await capture(page, 'discovery-search-empty');
+
+  await getButton(page, t('discovery.searches.delete')).click();
+  await capture(page, 'discovery-search-delete');
+  await getButton(page, t('common.actions.cancel')).click();
+  await captureDataStates(page, capture, 'discovery-search', { showsOneObject: true });
 });
 
 test('saved freelancers', async ({ openApp, capture, t }) => {

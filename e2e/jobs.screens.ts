@@ -1,5 +1,7 @@
 import { getButton, getInput, getText, selectOption } from '@/e2e/support/controls';
 import { JOB_DESCRIPTION, JOB_TITLE, postJob } from '@/e2e/support/jobs';
+import { hireFreelancer } from '@/e2e/support/payments';
+import { createProposal } from '@/e2e/support/proposals';
 import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
@@ -47,6 +49,23 @@ test('own jobs', async ({ openApp, capture, t }) => {
   await capture(page, 'job-detail-owner');
   await getButton(page, t('jobs.actions.close')).click();
   await capture(page, 'job-close');
+});
+
+test('a new job and a filled job', async ({ openApp, capture, t }) => {
+  const employer = await registerUser('employer');
+  const job = await postJob(employer);
+  const page = await openApp(employer, `/jobs/${job.id}`);
+  await getButton(page, t('jobs.actions.inviteFreelancers')).waitFor();
+  await capture(page, 'job-new');
+
+  await getButton(page, t('jobs.actions.inviteFreelancers')).click();
+  await getButton(page, t('discovery.freelancers.save')).first().waitFor();
+  await capture(page, 'job-directory');
+
+  await hireFreelancer(employer, await createProposal(await registerUser('freelancer'), job.id));
+  await page.goBack();
+  await getButton(page, t('proposals.actions.openContract')).waitFor();
+  await capture(page, 'job-filled');
 });
 
 test('job draft', async ({ openApp, capture, t }) => {

@@ -52,7 +52,7 @@ test('a draft is completed and published with an attachment', async ({ openApp, 
   await expect(getButton(page, t('files.open', { name: 'دليل الهوية.pdf' }))).toBeVisible();
   await getButton(page, t('jobs.form.publish')).click();
 
-  await expect(getButton(page, t('jobs.actions.viewProposals'))).toBeVisible();
+  await expect(getButton(page, t('jobs.actions.inviteFreelancers'))).toBeVisible();
   await expect(getText(page, 'دليل الهوية')).toBeVisible();
 });
 

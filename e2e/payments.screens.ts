@@ -5,13 +5,14 @@ import {
   createHireableProposal,
   enterCardNumber,
   fillCard,
+  getPaymentResult,
   hireFreelancer,
   openHireSheet,
   payForHire,
   refundMilestone,
   TEST_CARDS,
 } from '@/e2e/support/payments';
-import { createHourlyProposal } from '@/e2e/support/proposals';
+import { createHourlyProposal, createProposal } from '@/e2e/support/proposals';
 import { test } from '@/e2e/support/test';
 import { registerUser } from '@/e2e/support/users';
 
@@ -23,7 +24,7 @@ test('payment sheet', async ({ openApp, capture, t }) => {
   async function captureResult(cardNumber: string, expectedText: string, name: string) {
     await enterCardNumber(sheet, t, cardNumber);
     await getButton(sheet, t('payments.actions.hire')).click();
-    await getText(sheet, expectedText).waitFor();
+    await getPaymentResult(sheet, expectedText).waitFor();
     await capture(page, name);
   }
 
@@ -43,6 +44,16 @@ test('payment sheet', async ({ openApp, capture, t }) => {
   );
   await getButton(sheet, t('payments.actions.cancelPayment')).click();
   await captureResult(TEST_CARDS.madaApproved, t('payments.success.hire'), 'payment-success');
+});
+
+test("a hire while the job's other payment is pending", async ({ openApp, capture, t }) => {
+  const { employer, proposal } = await createHireableProposal();
+  const otherProposal = await createProposal(await registerUser('freelancer'), proposal.job.id);
+  await hireFreelancer(employer, proposal, TEST_CARDS.successAfterExpiry);
+  const page = await openApp(employer, `/proposals/${otherProposal.id}`);
+  await openHireSheet(page, t);
+  await getText(page, t('payments.unavailableTitle')).waitFor();
+  await capture(page, 'payment-unavailable');
 });
 
 test('confirming payment', async ({ openApp, capture, t }) => {

@@ -7,6 +7,7 @@ import {
   enterCardNumber,
   fillCard,
   getContract,
+  getPaymentResult,
   hireFreelancer,
   openHireSheet,
   payForHire,
@@ -76,7 +77,21 @@ test('another card, typed in Arabic digits, succeeds after a decline', async ({ 
   await enterCardNumber(sheet, t, '٤٢٠١ ٣٢٠١ ١١١١ ١٠١٠');
   await getButton(sheet, t('payments.actions.hire')).click();
 
-  await expect(getText(sheet, t('payments.success.hire'))).toBeVisible();
+  await expect(getPaymentResult(sheet, t('payments.success.hire'))).toBeVisible();
+});
+
+test('Back from a new contract skips the proposal screens', async ({ openApp, t }) => {
+  const { employer } = await createHireableProposal();
+  const page = await openApp(employer);
+  await getText(page, t('home.waiting.kinds.compare_proposals')).click();
+  const sheet = await openHireSheet(page, t);
+  await payForHire(sheet, t, TEST_CARDS.madaApproved);
+  await getButton(sheet, t('payments.actions.viewContract')).click();
+  await page.waitForURL(/\/contracts\//);
+
+  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+  await expect(page).toHaveURL('/');
 });
 
 test('Pay stays in view after a decline on a small phone', async ({ openApp, t }) => {
@@ -107,7 +122,7 @@ for (const [decision, expectedKey] of [
 
     await getButton(await bankPage, decision).click();
 
-    await expect(getText(sheet, t(expectedKey))).toBeVisible();
+    await expect(getPaymentResult(sheet, t(expectedKey))).toBeVisible();
   });
 }
 
@@ -119,7 +134,7 @@ test('a timeout shows as confirming until a status check', async ({ openApp, adv
 
   await advanceClock(MINUTE);
 
-  await expect(getText(sheet, t('payments.success.hire'))).toBeVisible();
+  await expect(getPaymentResult(sheet, t('payments.success.hire'))).toBeVisible();
 });
 
 test('a success after expiry is refunded with its fee', async ({ openApp, advanceClock, t }) => {
@@ -144,7 +159,7 @@ test('the employer funds the next milestone', async ({ openApp, t }) => {
   await fillCard(sheet, t, TEST_CARDS.madaApproved);
   await getButton(sheet, t('payments.actions.milestone')).click();
 
-  await expect(getText(sheet, t('payments.success.milestone'))).toBeVisible();
+  await expect(getPaymentResult(sheet, t('payments.success.milestone'))).toBeVisible();
   expect(await listPaymentStatuses(employer, contractId)).toEqual(['succeeded', 'succeeded']);
 });
 

@@ -3,7 +3,7 @@ import { openInviteSheet } from '@/e2e/support/invitations';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { createHireableProposal } from '@/e2e/support/payments';
 import { addMilestone, fillMilestone } from '@/e2e/support/proposal-form';
-import { COVER_LETTER, MILESTONE_TITLES } from '@/e2e/support/proposals';
+import { COVER_LETTER, createProposal, MILESTONE_TITLES } from '@/e2e/support/proposals';
 import { createCompletedContract } from '@/e2e/support/reviews';
 import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
@@ -60,6 +60,7 @@ test('sent proposal', async ({ openApp, capture, t }) => {
   await getButton(page, t('proposals.actions.withdraw')).click();
   await getSheet(page, t('proposals.detail.withdrawTitle')).waitFor();
   await capture(page, 'proposal-withdraw');
+  await getButton(page, t('common.actions.cancel')).click();
   await captureDataStates(page, capture, 'proposal-detail', { showsOneObject: true });
 });
 
@@ -80,18 +81,44 @@ test('received proposals and their comparison', async ({ openApp, capture, t }) 
 
   await page.goBack();
   await getButton(page, t('proposals.comparison.start')).click();
-  for (const index of [2, 1, 0]) {
-    await page
-      .getByRole('checkbox', { name: t('proposals.comparison.select') })
-      .nth(index)
-      .click();
-  }
-  await capture(page, 'proposals-selection');
-
-  await getButton(page, t('proposals.comparison.open', { total: 3 })).click();
   await getText(page, t('proposals.comparison.earliest')).waitFor();
   await capture(page, 'proposals-comparison');
   await captureDataStates(page, capture, 'proposals-comparison', { showsOneObject: true });
+});
+
+test('selecting proposals to compare', async ({ openApp, capture, t }) => {
+  const employer = await registerUser('employer');
+  const job = await postJob(employer);
+  for (const name of [
+    'فهد العتيبي',
+    'سلمى عادل',
+    'هبة مصطفى',
+    'عبد الرحمن بن عبد العزيز القحطاني',
+  ]) {
+    await createProposal(await registerUser('freelancer', name), job.id);
+  }
+  const page = await openApp(employer, `/jobs/${job.id}/proposals`);
+  await getButton(page, t('proposals.comparison.start')).click();
+  await page
+    .getByRole('checkbox', { name: t('proposals.comparison.select') })
+    .first()
+    .click();
+  await capture(page, 'proposals-selection');
+});
+
+test('editing a proposal', async ({ openApp, capture }) => {
+  const { freelancer, proposal } = await createHireableProposal();
+  const page = await openApp(freelancer, `/proposals/${proposal.id}/edit`);
+  await page.getByTestId('net-amount').waitFor();
+  await capture(page, 'proposal-edit');
+  await captureDataStates(page, capture, 'proposal-edit', { showsOneObject: true });
+});
+
+test('no invitations', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('freelancer'), '/invitations');
+  await getText(page, t('proposals.invitations.emptyBody')).waitFor();
+  await capture(page, 'invitations-empty');
+  await captureDataStates(page, capture, 'invitations');
 });
 
 test('no received proposals', async ({ openApp, capture, t }) => {

@@ -115,13 +115,6 @@ test('an employer compares three proposals side by side', async ({ openApp, t })
   const page = await openApp(employer, path);
 
   await getButton(page, t('proposals.comparison.start')).click();
-  for (const index of [0, 1, 2]) {
-    await page
-      .getByRole('checkbox', { name: t('proposals.comparison.select') })
-      .nth(index)
-      .click();
-  }
-  await getButton(page, t('proposals.comparison.open', { total: 3 })).click();
 
   await expect(getText(page, t('proposals.comparison.earliest'))).toBeVisible();
   await expect(

@@ -1,3 +1,4 @@
+import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getText } from '@/e2e/support/controls';
 import { createCompletedContract, submitReview } from '@/e2e/support/reviews';
 import { captureDataStates } from '@/e2e/support/states';
@@ -28,6 +29,19 @@ test('rating a contract', async ({ openApp, capture, t }) => {
   await submitReview(freelancer, contractId, 'طلبات واضحة وردود سريعة.');
   await getText(page, t('reviews.received', { name: freelancer.name })).waitFor();
   await capture(page, 'review-published');
+});
+
+test('rating form states', async ({ openApp, capture, t }) => {
+  const { employer, path } = await createCompletedContract();
+  const page = await openApp(employer, `${path}/rate`);
+  await getButton(page, t('reviews.submit')).click();
+  await capture(page, 'review-form-errors');
+  await captureDataStates(page, capture, 'review-form', { showsOneObject: true });
+
+  const activeContract = await createActiveContract();
+  const earlyPage = await openApp(activeContract.employer, `${activeContract.path}/rate`);
+  await getText(earlyPage, t('reviews.closedTitle')).waitFor();
+  await capture(earlyPage, 'review-unavailable');
 });
 
 test("a freelancer's reviews", async ({ openApp, capture, t }) => {

@@ -19,6 +19,11 @@ import {
 
 const SEGMENTS = ['jobs', 'searches', 'freelancers'] as const;
 
+const BROWSE_ACTIONS: Record<SavedKind, () => void> = {
+  jobs: () => router.dismissTo('/jobs'),
+  freelancers: () => router.push('/directory'),
+};
+
 export function SavedScreen() {
   const { t } = useTranslation();
   const isEmployer = useAppMode() === 'employer';
@@ -67,7 +72,7 @@ function EmptyState({ kind }: { kind: SavedKind }) {
       icon="bookmark-outline"
       title={t(`discovery.${kind}.emptyTitle`)}
       message={t(`discovery.${kind}.emptyBody`)}
-      action={{ label: t(`discovery.${kind}.browse`), onPress: () => router.dismissTo(`/${kind}`) }}
+      action={{ label: t(`discovery.${kind}.browse`), onPress: BROWSE_ACTIONS[kind] }}
     />
   );
 }

@@ -8,6 +8,7 @@ import { TagList } from '@/components/ui/badges';
 import { IconAction } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { DetailSkeleton } from '@/components/ui/detail-skeleton';
 import { Column, Row } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
@@ -32,7 +33,7 @@ export function SavedSearchScreen({ searchId }: { searchId: string }) {
   const query = useQuery(getSavedSearchesQuery());
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(searches) => {
           const search = searches.find(({ id }) => id === searchId);
           return search ? <SearchResults search={search} /> : <NotFoundState />;

@@ -19,11 +19,15 @@ export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] })
           <Avatar person={employer} />
           <Column grows>
             <PersonName person={employer} />
-            <Text variant="caption" color="secondary">
-              {getCountryName(employer.country)}
-            </Text>
+            <Row wraps>
+              <Text variant="caption" color="secondary">
+                {getCountryName(employer.country)}
+              </Text>
+              {employer.rating_count > 0 && (
+                <Rating average={employer.rating_avg} count={employer.rating_count} />
+              )}
+            </Row>
           </Column>
-          <Rating average={employer.rating_avg} count={employer.rating_count} />
           <Icon name="chevron-forward" color="outline" />
         </Row>
         <Divider />

@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { JobDetailScreen } from '@/components/jobs/job-detail-screen';
-import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { apiServer, createErrorResponse, createPageResponse, http } from '@/dev/testing/api-server';
+import { pressButton } from '@/dev/testing/controls';
 import { createAttachment } from '@/dev/testing/files';
 import { createJob, serveCategories, serveJob } from '@/dev/testing/jobs';
+import { createReceivedProposal } from '@/dev/testing/proposals';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
 import type { Job } from '@/repositories/job-repository';
@@ -19,7 +21,7 @@ function renderAsOwner(overrides: Partial<Job>) {
 }
 
 async function confirmAction(label: string, sheetTitle: string) {
-  fireEvent.press(await screen.findByRole('button', { name: label }));
+  await pressButton(label);
   fireEvent.press(within(screen.getByLabelText(sheetTitle)).getByRole('button', { name: label }));
 }
 
@@ -103,7 +105,33 @@ it('deletes a draft after its owner confirms', async () => {
 it('opens the form to repost a closed job', async () => {
   renderAsOwner({ status: 'closed', allowed_actions: ['repost'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: i18n.t('jobs.actions.repost') }));
+  await pressButton(i18n.t('jobs.actions.repost'));
 
   expect(getCurrentHref()).toBe('/jobs/new?repost=job-1');
+});
+
+it('leads the owner of a job without proposals to the directory', async () => {
+  renderAsOwner({ proposal_count: 0 });
+
+  await pressButton(i18n.t('jobs.actions.inviteFreelancers'));
+
+  expect(getCurrentHref()).toBe('/directory');
+});
+
+it('leads the owner of a job with proposals to their list', async () => {
+  renderAsOwner({ proposal_count: 2 });
+
+  await pressButton(i18n.t('jobs.actions.viewProposals'));
+
+  expect(getCurrentHref()).toBe('/jobs/job-1/proposals');
+});
+
+it('leads the owner of a filled job to its contract', async () => {
+  const hiredProposal = createReceivedProposal({ status: 'hired', contract_id: 'contract-1' });
+  apiServer.use(http.get('/jobs/{job_id}/proposals', () => createPageResponse([hiredProposal])));
+  renderAsOwner({ status: 'filled', proposal_count: 2 });
+
+  await pressButton(i18n.t('proposals.actions.openContract'));
+
+  expect(getCurrentHref()).toBe('/contracts/contract-1');
 });

@@ -12,6 +12,7 @@ import { PushPermissionPrompt } from '@/components/notifications/push-permission
 import { JobProposalAction } from '@/components/proposals/job-proposal-action';
 import { TagList } from '@/components/ui/badges';
 import { Card, Section } from '@/components/ui/card';
+import { DetailSkeleton } from '@/components/ui/detail-skeleton';
 import { Column, Divider, Row } from '@/components/ui/layout';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -25,7 +26,7 @@ export function JobDetailScreen({ jobId }: { jobId: string }) {
   const query = useQuery(getJobQuery(jobId));
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(job) => (
           <>
             <JobHeaderActions job={job} />
@@ -96,24 +97,15 @@ function JobTerms({ job }: { job: Job }) {
   );
 }
 
-function JobRequirements({ job }: { job: Job }) {
+function JobRequirements({ job: { description, skills } }: { job: Job }) {
   const { t } = useTranslation();
+  if (description === '' && skills.length === 0) return null;
   return (
-    <>
-      {job.description !== '' && (
-        <Section title={t('jobs.fields.description')}>
-          <Card>
-            <UserText selectable>{job.description}</UserText>
-          </Card>
-        </Section>
-      )}
-      {job.skills.length > 0 && (
-        <Section title={t('jobs.fields.skills')}>
-          <Card>
-            <TagList tags={job.skills} />
-          </Card>
-        </Section>
-      )}
-    </>
+    <Section title={t('jobs.fields.description')}>
+      <Card>
+        {description !== '' && <UserText selectable>{description}</UserText>}
+        <TagList tags={skills} />
+      </Card>
+    </Section>
   );
 }

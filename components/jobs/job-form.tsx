@@ -1,29 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentsField } from '@/components/files/attachments-field';
 import { JobBudgetSection } from '@/components/jobs/job-budget-section';
+import { JobDescriptionSection } from '@/components/jobs/job-description-section';
 import {
   createJobInput,
-  DESCRIPTION_LENGTH,
   JOB_SCHEMA,
   MAX_ATTACHMENT_COUNT,
-  MAX_SKILL_COUNT,
-  TITLE_LENGTH,
   type JobFormValues,
 } from '@/components/jobs/job-form-values';
-import { useCategoryOptions } from '@/components/jobs/use-category-options';
-import { useSkillSuggestions } from '@/components/profiles/use-skill-suggestions';
 import { Button } from '@/components/ui/button';
+import { Card, Section } from '@/components/ui/card';
 import { DiscardGuard, Form, FormError, SubmitButton } from '@/components/ui/form';
-import {
-  FormDateField,
-  FormSelectField,
-  FormTagsField,
-  FormTextField,
-} from '@/components/ui/form-fields';
+import { FormDateField } from '@/components/ui/form-fields';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -54,33 +45,24 @@ export function JobForm({ initialValues, isPublished = false, saveJob, onSaved }
       {() => (
         <Form initialValues={initialValues} validationSchema={JOB_SCHEMA} onSubmit={submitJob}>
           <ScrollBody>
-            <FormTextField
-              name="title"
-              label={t('jobs.fields.title')}
-              placeholder={t('jobs.form.titlePlaceholder')}
-              characterLimit={TITLE_LENGTH.max}
-            />
-            <CategoryAndSkillFields />
-            <FormTextField
-              name="description"
-              kind="textArea"
-              label={t('jobs.fields.description')}
-              placeholder={t('jobs.form.descriptionPlaceholder')}
-              characterLimit={DESCRIPTION_LENGTH.max}
-            />
+            <JobDescriptionSection />
             <JobBudgetSection isPricingLocked={isPublished} />
-            <FormDateField
-              name="deadline"
-              label={t('jobs.fields.deadline')}
-              minimumDate={new Date()}
-              isOptional
-            />
-            <AttachmentsField
-              name="attachments"
-              label={t('jobs.fields.attachments')}
-              maxCount={MAX_ATTACHMENT_COUNT}
-              isOptional
-            />
+            <Section title={t('jobs.form.sections.delivery')}>
+              <Card gap="lg">
+                <FormDateField
+                  name="deadline"
+                  label={t('jobs.fields.deadline')}
+                  minimumDate={new Date()}
+                  isOptional
+                />
+                <AttachmentsField
+                  name="attachments"
+                  label={t('jobs.fields.attachments')}
+                  maxCount={MAX_ATTACHMENT_COUNT}
+                  isOptional
+                />
+              </Card>
+            </Section>
             {!isPublished && <Notice tone="success" message={t('jobs.form.free')} />}
           </ScrollBody>
           <Footer>
@@ -92,37 +74,6 @@ export function JobForm({ initialValues, isPublished = false, saveJob, onSaved }
     </QueryView>
   );
 }
-
-function CategoryAndSkillFields() {
-  const { values } = useFormikContext<JobFormValues>();
-  return <CategoryAndSkillControls categoryId={values.category_id} skills={values.skills} />;
-}
-
-// Memoized, so that a keystroke in another field does not sort the skill catalog again.
-const CategoryAndSkillControls = memo(function CategoryAndSkillControls({
-  categoryId,
-  skills,
-}: {
-  categoryId: string;
-  skills: string[];
-}) {
-  const { t } = useTranslation();
-  const categories = useCategoryOptions();
-  const category = categories.find(({ value }) => value === categoryId);
-  const suggestions = useSkillSuggestions({ chosenSkills: skills, categorySlug: category?.slug });
-  return (
-    <>
-      <FormSelectField name="category_id" label={t('jobs.fields.category')} options={categories} />
-      <FormTagsField
-        name="skills"
-        label={t('jobs.fields.skills')}
-        placeholder={t('jobs.form.skillsPlaceholder')}
-        suggestions={skills.length < MAX_SKILL_COUNT ? suggestions : undefined}
-        isOptional
-      />
-    </>
-  );
-});
 
 function PublishButtons() {
   const { t } = useTranslation();

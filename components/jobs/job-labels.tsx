@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { StatusPill } from '@/components/ui/badges';
 import { Row } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
 import { Text } from '@/components/ui/text';
-import type { TextVariant, Tone } from '@/constants/theme';
+import { SPACING, type TextVariant, type Tone } from '@/constants/theme';
 import type { JobStatus, JobSummary } from '@/repositories/job-repository';
 
 const STATUS_TONES: Record<JobStatus, Tone> = {
@@ -31,7 +32,7 @@ export function JobBudget({ job, variant }: { job: JobSummary; variant?: TextVar
     );
   }
   return (
-    <Row gap="xs" align="baseline" wraps>
+    <Row align="baseline" wraps style={styles.budget}>
       <Money
         amount={amount}
         maxAmount={job.budget_max ?? amount}
@@ -40,8 +41,12 @@ export function JobBudget({ job, variant }: { job: JobSummary; variant?: TextVar
         color="primary"
       />
       <Text variant="caption" color="secondary">
-        {`· ${t(`jobs.budgetTypes.${job.budget_type}`)}`}
+        {t(`jobs.budgetTypes.${job.budget_type}`)}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  budget: { flexShrink: 1, rowGap: SPACING.none },
+});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { JobNextStep } from '@/components/jobs/job-next-step';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/layout';
@@ -45,12 +46,7 @@ export function JobOwnerActions({ job }: { job: Job }) {
 
   return (
     <Footer>
-      {!isDraft && (
-        <Button
-          label={t('jobs.actions.viewProposals')}
-          onPress={() => router.push(`/jobs/${job.id}/proposals`)}
-        />
-      )}
+      <JobNextStep job={job} />
       <Row>
         {job.allowed_actions.map((action) => (
           <Button key={action} {...buttons[action]} isCompact grows />

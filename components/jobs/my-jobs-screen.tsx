@@ -30,7 +30,15 @@ export function MyJobsScreen() {
   return (
     <TabScreen
       title={t(`common.tabs.${section}`)}
-      action={<Button label={t('jobs.form.newTitle')} icon="add" isCompact onPress={openJobForm} />}
+      action={
+        <Button
+          label={t('jobs.mine.new')}
+          accessibleName={t('jobs.form.newTitle')}
+          icon="add"
+          isCompact
+          onPress={openJobForm}
+        />
+      }
     >
       <Toolbar>
         <SegmentedControl

@@ -15,6 +15,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Column, Divider } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { formatMoney } from '@/i18n/money';
 import type { Checkout, Payment, PaymentOrder } from '@/repositories/payment-repository';
 
@@ -63,8 +64,12 @@ export function CheckoutForm({ checkout, onSubmit, children }: CheckoutFormProps
 
 type StepProps = { checkout: Checkout };
 
-export function CheckoutSteps(props: StepProps & { failureReason?: Payment['failure_reason'] }) {
-  const { checkout, failureReason } = props;
+type CheckoutStepsProps = StepProps & {
+  description?: string;
+  failureReason?: Payment['failure_reason'];
+};
+
+export function CheckoutSteps({ checkout, description, failureReason }: CheckoutStepsProps) {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<CheckoutValues>();
   const isReadyToPay = values.step === 'card' || values.method === 'applepay';
@@ -74,7 +79,7 @@ export function CheckoutSteps(props: StepProps & { failureReason?: Payment['fail
       {values.step === 'card' ? (
         <CardStep checkout={checkout} isCompact={Boolean(failureReason)} />
       ) : (
-        <MethodStep checkout={checkout} />
+        <MethodStep checkout={checkout} description={description} />
       )}
       {failureReason && (
         <Notice
@@ -97,11 +102,16 @@ export function CheckoutSteps(props: StepProps & { failureReason?: Payment['fail
   );
 }
 
-function MethodStep({ checkout }: StepProps) {
+function MethodStep({ checkout, description }: StepProps & { description?: string }) {
   const { t } = useTranslation();
   const { values, isSubmitting, setFieldValue } = useFormikContext<CheckoutValues>();
   return (
     <>
+      {description ? (
+        <Text variant="detail" color="secondary">
+          {description}
+        </Text>
+      ) : null}
       <EscrowRule checkout={checkout} />
       <Column role="radiogroup" aria-label={t('payments.methodLabel')}>
         <RowGroup>

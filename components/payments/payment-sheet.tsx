@@ -11,13 +11,18 @@ import { RowsSkeleton } from '@/components/ui/skeleton';
 import { StateMessage } from '@/components/ui/state-message';
 import type { Checkout, PaymentTarget } from '@/repositories/payment-repository';
 
-type PaymentSheetProps = { target: PaymentTarget | null; onClose: () => void };
+type PaymentSheetProps = {
+  target: PaymentTarget | null;
+  /** What the payment does besides funding escrow. It shows above the payment methods. */
+  description?: string;
+  onClose: () => void;
+};
 
 /**
  * Open while `target` is set. Render it outside any row or button that the payment removes, since
  * the screen beneath refreshes while the sheet shows the result.
  */
-export function PaymentSheet({ target, onClose }: PaymentSheetProps) {
+export function PaymentSheet({ target, ...props }: PaymentSheetProps) {
   const isOpen = target !== null;
   // A new `index` remounts the checkout on each opening. `target` is kept for the closing animation.
   const [opening, setOpening] = useState({ index: 0, isOpen, target });
@@ -26,9 +31,7 @@ export function PaymentSheet({ target, onClose }: PaymentSheetProps) {
   }
 
   if (!opening.target) return null;
-  return (
-    <CheckoutSheet key={opening.index} target={opening.target} isOpen={isOpen} onClose={onClose} />
-  );
+  return <CheckoutSheet key={opening.index} target={opening.target} isOpen={isOpen} {...props} />;
 }
 
 function getTitleKey(checkout: Checkout | undefined) {
@@ -37,7 +40,9 @@ function getTitleKey(checkout: Checkout | undefined) {
   return checkout.weekly_limit_hours === null ? 'firstMilestone' : 'firstWeek';
 }
 
-function CheckoutSheet({ target, isOpen, onClose }: SheetControlProps & { target: PaymentTarget }) {
+type CheckoutSheetProps = SheetControlProps & { target: PaymentTarget; description?: string };
+
+function CheckoutSheet({ target, description, isOpen, onClose }: CheckoutSheetProps) {
   const { t } = useTranslation();
   const flow = usePaymentFlow(target, isOpen);
   const { payment } = flow;
@@ -50,7 +55,13 @@ function CheckoutSheet({ target, isOpen, onClose }: SheetControlProps & { target
       case 'succeeded':
         return <PaymentSuccess payment={payment} onClose={onClose} />;
       default:
-        return <CheckoutSteps checkout={loadedCheckout} failureReason={payment?.failure_reason} />;
+        return (
+          <CheckoutSteps
+            checkout={loadedCheckout}
+            description={description}
+            failureReason={payment?.failure_reason}
+          />
+        );
     }
   }
 

@@ -75,6 +75,8 @@ export function PaymentSuccess({ payment, onClose }: { payment: Payment; onClose
 
   function openContract() {
     onClose();
+    // The proposal screens no longer apply, so Back from the contract skips them.
+    if (router.canDismiss()) router.dismissAll();
     router.navigate(`/contracts/${payment.contract_id}`);
   }
 

@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Avatar } from '@/components/ui/person';
 import { QueryFallback } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { NotFoundState } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
@@ -28,7 +29,11 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
     return (
       <Screen>
         <ScrollBody>
-          {missingQuery ? <QueryFallback query={missingQuery} /> : <NotFoundState />}
+          {missingQuery ? (
+            <QueryFallback query={missingQuery} skeleton={<RowsSkeleton />} />
+          ) : (
+            <NotFoundState />
+          )}
         </ScrollBody>
       </Screen>
     );

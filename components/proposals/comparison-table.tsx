@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Rating } from '@/components/ui/person';
 import { Text, UserText, type TextProps } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
 import { formatMoney } from '@/i18n/money';
 import type { Proposal } from '@/repositories/proposal-repository';
@@ -63,7 +63,9 @@ export function ComparisonTable({ proposals }: { proposals: Proposal[] }) {
         label={t(isHourly ? 'proposals.terms.hourlyRate' : 'proposals.comparison.price')}
         proposals={proposals}
         renderCell={({ price, currency }) => (
-          <CellText weight="semibold">{formatMoney(price, currency)}</CellText>
+          <CellText weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+            {formatMoney(price, currency)}
+          </CellText>
         )}
         ranking={{
           label: t('proposals.comparison.lowest'),

@@ -12,12 +12,14 @@ export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freela
       <Row gap="md">
         <Avatar person={freelancer} />
         <Column grows>
-          <PersonName person={freelancer} />
+          <Row justify="space-between" gap="xs" wraps>
+            <PersonName person={freelancer} />
+            <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
+          </Row>
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {joinDetails(freelancer.headline, getCountryName(freelancer.country))}
           </Text>
         </Column>
-        <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
       </Row>
     </ProfileLink>
   );

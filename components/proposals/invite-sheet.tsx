@@ -93,6 +93,7 @@ function InviteContent({ freelancer, onClose }: InviteProps) {
       <FormTextField
         name="message"
         label={t('proposals.invite.message')}
+        placeholder={t('proposals.invite.messagePlaceholder')}
         multiline
         isOptional
         characterLimit={MAX_MESSAGE_LENGTH}

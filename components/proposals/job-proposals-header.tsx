@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { joinDetails } from '@/components/proposals/descriptions';
-import { JobHeading } from '@/components/proposals/job-heading';
+import { JobLink } from '@/components/proposals/job-heading';
 import { Chip, ChipBar, SegmentedControl } from '@/components/ui/choices';
 import { formatMoney } from '@/i18n/money';
 import type { JobProposalsFilter } from '@/repositories/proposal-repository';
@@ -31,7 +31,7 @@ export function JobProposalsHeader({ summary, filter, onChange }: JobProposalsHe
 
   return (
     <>
-      <JobHeading title={job.title} caption={caption} />
+      <JobLink job={job} caption={caption} />
       {summary[`${filter.group}_count`] > 1 && (
         <SegmentedControl
           options={SORTS.map((value) => ({ value, label: t(`proposals.received.sort.${value}`) }))}

@@ -26,6 +26,10 @@ import {
   type Proposal,
 } from '@/repositories/proposal-repository';
 
+function openComparison(proposalIds: string[]) {
+  router.push(`/proposals/compare?ids=${proposalIds.join(',')}`);
+}
+
 export function JobProposalsScreen({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<JobProposalsFilter>({ sort: 'newest', group: 'active' });
@@ -33,8 +37,16 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
   const proposals = useInfiniteQuery(getJobProposalsQuery(jobId, filter));
   const hireSheet = useHireSheet();
   // Null outside the mode that selects proposals to compare.
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const canCompare = (summary?.active_count ?? 0) >= MIN_COMPARED_COUNT;
+  const [selection, setSelection] = useState<string[] | null>(null);
+  const listedIds = proposals.data?.map(({ id }) => id) ?? [];
+  const canCompare = summary?.job.status === 'open' && listedIds.length >= MIN_COMPARED_COUNT;
+  const selectedIds = canCompare ? selection : null;
+
+  function toggleComparison() {
+    if (selectedIds) setSelection(null);
+    else if (listedIds.length > MAX_COMPARED_COUNT) setSelection([]);
+    else openComparison(listedIds);
+  }
 
   function renderControls(proposal: Proposal) {
     if (!selectedIds) {
@@ -46,7 +58,7 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
       <Checkbox
         label={t('proposals.comparison.select')}
         value={selectedIds.includes(proposal.id)}
-        onChange={() => setSelectedIds(toggleComparedId(selectedIds, proposal.id))}
+        onChange={() => setSelection(toggleComparedId(selectedIds, proposal.id))}
       />
     );
   }
@@ -57,27 +69,14 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
         label={t(selectedIds ? 'common.actions.cancel' : 'proposals.comparison.start')}
         variant="plain"
         isCompact
-        onPress={() => setSelectedIds(selectedIds ? null : [])}
+        onPress={toggleComparison}
       />
     );
   }
 
   const empty =
     filter.group === 'active' ? (
-      <StateMessage
-        icon="documents-outline"
-        title={t('proposals.received.emptyTitle')}
-        message={t(
-          summary?.job.status === 'closed'
-            ? 'proposals.received.closedBody'
-            : 'proposals.received.emptyBody',
-        )}
-        action={{
-          label: t('proposals.received.openJob'),
-          variant: 'secondary',
-          onPress: () => router.dismissTo(`/jobs/${jobId}`),
-        }}
-      />
+      <NoProposalsState isJobOpen={summary?.job.status !== 'closed'} />
     ) : (
       <StateMessage
         icon="funnel-outline"
@@ -93,9 +92,7 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
 
   return (
     <Screen>
-      <Stack.Screen
-        options={{ headerRight: canCompare || selectedIds ? renderCompareToggle : undefined }}
-      />
+      <Stack.Screen options={{ headerRight: canCompare ? renderCompareToggle : undefined }} />
       <PagedList
         query={proposals}
         onRefresh={() => Promise.all([refetchSummary(), proposals.refetch()])}
@@ -115,6 +112,22 @@ export function JobProposalsScreen({ jobId }: { jobId: string }) {
   );
 }
 
+function NoProposalsState({ isJobOpen }: { isJobOpen: boolean }) {
+  const { t } = useTranslation();
+  const inviteAction = {
+    label: t('jobs.actions.inviteFreelancers'),
+    onPress: () => router.push('/directory'),
+  };
+  return (
+    <StateMessage
+      icon="documents-outline"
+      title={t('proposals.received.emptyTitle')}
+      message={t(isJobOpen ? 'proposals.received.emptyBody' : 'proposals.received.closedBody')}
+      action={isJobOpen ? inviteAction : undefined}
+    />
+  );
+}
+
 function ComparisonFooter({ proposalIds }: { proposalIds: string[] }) {
   const { t } = useTranslation();
   const isFull = proposalIds.length === MAX_COMPARED_COUNT;
@@ -126,7 +139,7 @@ function ComparisonFooter({ proposalIds }: { proposalIds: string[] }) {
       <Button
         label={t('proposals.comparison.open', { total: proposalIds.length })}
         isDisabled={proposalIds.length < MIN_COMPARED_COUNT}
-        onPress={() => router.push(`/proposals/compare?ids=${proposalIds.join(',')}`)}
+        onPress={() => openComparison(proposalIds)}
       />
     </Footer>
   );

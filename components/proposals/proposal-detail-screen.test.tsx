@@ -46,7 +46,7 @@ it('tells the author why the proposal was declined', async () => {
 it('opens the contract of a hired proposal', async () => {
   renderDetail(createProposal({ status: 'hired', contract_id: 'contract-1', allowed_actions: [] }));
 
-  await pressButton('فتح العقد');
+  await pressButton('عرض العقد');
 
   expect(getCurrentHref()).toBe('/contracts/contract-1');
 });

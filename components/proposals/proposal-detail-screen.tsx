@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PushPermissionPrompt } from '@/components/notifications/push-permission';
@@ -12,21 +11,20 @@ import {
 import { EarningsSummary } from '@/components/proposals/earnings-summary';
 import { EndProposalAction } from '@/components/proposals/end-proposal-action';
 import { FreelancerHeading } from '@/components/proposals/freelancer-heading';
-import { JobHeading } from '@/components/proposals/job-heading';
+import { JobLink } from '@/components/proposals/job-heading';
 import { MilestoneRow } from '@/components/proposals/milestone-row';
 import { ProposalActions } from '@/components/proposals/proposal-actions';
 import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
 import { useHireSheet } from '@/components/proposals/use-hire-sheet';
 import { Card, RowGroup, Section } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Column, Divider, Row } from '@/components/ui/layout';
+import { DetailSkeleton } from '@/components/ui/detail-skeleton';
+import { Divider, Row } from '@/components/ui/layout';
 import { SummaryRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { Text, UserText } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { formatTimeAgo } from '@/i18n/dates';
 import { getProposalQuery, type Proposal } from '@/repositories/proposal-repository';
 
@@ -35,7 +33,7 @@ export function ProposalDetailScreen({ proposalId }: { proposalId: string }) {
   const hireSheet = useHireSheet();
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(proposal) => (
           <>
             <ScrollBody onRefresh={query.refetch}>
@@ -63,7 +61,7 @@ function ProposalOverview({ proposal }: { proposal: Proposal }) {
   return (
     <>
       <Card>
-        <Row justify="space-between">
+        <Row justify="space-between" wraps>
           <ProposalStatusPill proposal={proposal} />
           <Text variant="caption" color="secondary">
             {joinDetails(
@@ -74,14 +72,7 @@ function ProposalOverview({ proposal }: { proposal: Proposal }) {
         </Row>
         {!proposal.is_author && <FreelancerHeading freelancer={proposal.freelancer} />}
         {!proposal.is_author && <Divider />}
-        <Touchable onPress={() => router.push(`/jobs/${job.id}`)}>
-          <Row>
-            <Column grows>
-              <JobHeading title={job.title} caption={describeBudget(job)} />
-            </Column>
-            <Icon name="chevron-forward" color="outline" />
-          </Row>
-        </Touchable>
+        <JobLink job={job} caption={describeBudget(job)} />
       </Card>
       {proposal.allowed_actions.includes('withdraw') && (
         <Notice tone="success" message={t('proposals.detail.awaitingDecision')} />

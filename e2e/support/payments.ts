@@ -87,6 +87,11 @@ export async function openHireSheet(page: Page, t: TFunction) {
   return getSheet(page, t('payments.titles.firstMilestone'));
 }
 
+/** Matches from the start, since the Arabic label of Pay contains the title of a successful hire. */
+export function getPaymentResult(sheet: Locator, text: string): Locator {
+  return sheet.getByText(new RegExp(`^\\p{Cf}*${text}`, 'u'));
+}
+
 export async function enterCardNumber(sheet: Locator, t: TFunction, number: string) {
   await sheet.getByLabel(t('payments.card.number')).fill(number);
 }

@@ -19,7 +19,7 @@ export const discovery = {
     browse: 'تصفّح المستقلين',
   },
   searches: {
-    segment: 'البحث',
+    segment: 'عمليات البحث',
     title: 'بحث محفوظ',
     save: 'احفظ البحث ونبّهني بالجديد',
     saved: 'حُفظ البحث',

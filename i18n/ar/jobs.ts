@@ -33,8 +33,8 @@ export const jobs = {
     description: 'وصف المشروع',
     budgetType: 'نوع الميزانية',
     currency: 'العملة',
-    budgetMin: 'أقل مبلغ',
-    budgetMax: 'أعلى مبلغ',
+    budgetMin: 'الحد الأدنى',
+    budgetMax: 'الحد الأعلى',
     deadline: 'موعد التسليم',
     attachments: 'المرفقات',
   },
@@ -57,12 +57,13 @@ export const jobs = {
   actions: {
     post: 'نشر مشروع',
     viewProposals: 'استعراض العروض',
+    inviteFreelancers: 'دعوة مستقلين',
     completeDraft: 'إكمال المسودة',
     repost: 'إعادة النشر',
     close: 'إغلاق المشروع',
     closeTitle: 'إغلاق المشروع؟',
     closeBody:
-      'سيختفي من قائمة المشاريع، وتُرفض عروضه القائمة ونبلغ أصحابها. يمكنك إعادة نشره لاحقًا مشروعًا جديدًا.',
+      'سيختفي من قائمة المشاريع، ونعتذر لأصحاب العروض. يمكنك إعادة نشره لاحقًا مشروعًا جديدًا.',
     closed: 'أُغلق المشروع',
     delete: 'حذف المسودة',
     deleteTitle: 'حذف المسودة؟',
@@ -72,8 +73,10 @@ export const jobs = {
   form: {
     newTitle: 'مشروع جديد',
     editTitle: 'تعديل المشروع',
+    sections: { description: 'ماذا تحتاج؟', delivery: 'الموعد والمرفقات' },
     titlePlaceholder: 'مثال: تصميم هوية بصرية لمقهى',
     descriptionPlaceholder: 'ما الذي تريد إنجازه؟ وماذا تتوقع أن تستلم؟',
+    descriptionHint: '{{limit}} حرفًا على الأقل. الوصف الواضح يجلب عروضًا أدق.',
     skillsPlaceholder: 'اكتب مهارة ثم أضفها',
     budgetHints: {
       fixed: 'ميزانية المشروع كاملًا، وتدفعها على مراحل.',
@@ -89,6 +92,7 @@ export const jobs = {
     changesSaved: 'حُفظت التعديلات',
   },
   mine: {
+    new: 'جديد',
     sections: { myJobs: 'المشاريع', freelancers: 'دليل المستقلين' },
     tabs: { open: 'المفتوحة', draft: 'المسودات', filled: 'تم التوظيف', closed: 'المغلقة' },
     emptyTitles: {
@@ -106,7 +110,7 @@ export const jobs = {
   },
   errors: {
     budget_currency_required: 'اختر عملة الميزانية.',
-    budget_range_reversed: 'أدخل مبلغًا لا يقل عن الأول.',
+    budget_range_reversed: 'يجب ألا يقل عن الحد الأدنى.',
     daily_job_limit: 'بلغت الحد اليومي للمشاريع ({{limit}}). يمكنك النشر غدًا.',
     job_deadline_passed: 'مضى هذا التاريخ. اختر اليوم أو يومًا بعده.',
     job_pricing_locked: 'لا يمكن تغيير نوع الميزانية أو العملة بعد النشر.',

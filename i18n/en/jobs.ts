@@ -58,6 +58,7 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
   actions: {
     post: 'Post a job',
     viewProposals: 'View proposals',
+    inviteFreelancers: 'Invite freelancers',
     completeDraft: 'Finish draft',
     repost: 'Post again',
     close: 'Close job',
@@ -73,8 +74,10 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
   form: {
     newTitle: 'New job',
     editTitle: 'Edit job',
+    sections: { description: 'What do you need?', delivery: 'Deadline and files' },
     titlePlaceholder: 'e.g. Brand identity for a café',
     descriptionPlaceholder: 'What needs doing, and what do you expect to receive?',
+    descriptionHint: 'At least {{limit}} characters. A clear brief gets better proposals.',
     skillsPlaceholder: 'Type a skill, then add it',
     budgetHints: {
       fixed: 'For the whole job, paid by milestone.',
@@ -90,6 +93,7 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
     changesSaved: 'Changes saved',
   },
   mine: {
+    new: 'New',
     sections: { myJobs: 'Jobs', freelancers: 'Find freelancers' },
     tabs: { open: 'Open', draft: 'Drafts', filled: 'Filled', closed: 'Closed' },
     emptyTitles: {

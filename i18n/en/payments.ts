@@ -7,8 +7,9 @@ export const payments: EnglishStrings<typeof arabic> = {
     firstMilestone: 'Fund the first milestone',
     firstWeek: 'Fund the first week',
     milestone: 'Fund the next milestone',
-    top_up: 'Fund this week’s hours',
+    top_up: 'Top up escrow',
   },
+  hireDescription: 'Paying hires {{name}} and declines any other proposals.',
   fixedRule_one:
     'The money stays in escrow until you approve the work, or a day passes after delivery with no reply from you.',
   fixedRule_other:
@@ -39,7 +40,7 @@ export const payments: EnglishStrings<typeof arabic> = {
     changeMethod: 'Change',
     hire: 'Pay and start the contract',
     milestone: 'Pay and fund the milestone',
-    top_up: 'Pay and fund the hours',
+    top_up: 'Pay and top up',
     openPage: 'Open the confirmation page',
     cancelPayment: 'Cancel and pay another way',
     viewContract: 'View contract',
@@ -59,8 +60,8 @@ export const payments: EnglishStrings<typeof arabic> = {
   success: {
     hire: 'The contract has started',
     milestone: 'Milestone funded',
-    top_up: 'Hours funded',
-    body: '{{amount}} is held in escrow, and we’ve told the freelancer to start.',
+    top_up: 'Escrow topped up',
+    body: '{{amount}} is held in escrow, and we’ve told the freelancer.',
     paid: 'Amount paid',
   },
   failureTitle: 'The payment didn’t go through',
