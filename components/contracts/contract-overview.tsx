@@ -7,7 +7,7 @@ import { ContractTitle, OtherPartyLink } from '@/components/contracts/contract-h
 import { ContractTotals } from '@/components/contracts/contract-totals';
 import { MilestoneTimeline } from '@/components/contracts/milestone-timeline';
 import type { ContractActionProps } from '@/components/contracts/use-milestone-actions';
-import { ContractPayments } from '@/components/payments';
+import { ContractPayments } from '@/components/payments/contract-payments';
 import { ContractReviews } from '@/components/reviews/contract-reviews';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MilestoneTerms } from '@/components/contracts/milestone-terms';
 import type { MilestoneSelection } from '@/components/contracts/use-milestone-actions';
-import { PaymentSheet } from '@/components/payments';
+import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';

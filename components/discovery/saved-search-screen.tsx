@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getSearchFilters } from '@/components/discovery/search-filters';
 import { useSearchDescription } from '@/components/discovery/use-search-description';
 import { JobCard } from '@/components/jobs/job-card';
-import { TagList } from '@/components/ui/badges';
 import { IconAction } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -15,7 +14,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { NotFoundState, StateMessage } from '@/components/ui/state-message';
-import { UserText } from '@/components/ui/text';
+import { Text, UserText } from '@/components/ui/text';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { getJobFeedQuery } from '@/repositories/job-repository';
@@ -70,11 +69,15 @@ function SearchSettings({ search }: SearchProps) {
   return (
     <>
       <Row align="flex-start">
-        <Column grows gap="sm">
+        <Column grows>
           <UserText role="heading" variant="title" align="start">
             {title}
           </UserText>
-          <TagList tags={details} />
+          {details.length > 0 && (
+            <Text variant="detail" color="secondary">
+              {details.join(' · ')}
+            </Text>
+          )}
         </Column>
         <DeleteSearchAction search={search} />
       </Row>

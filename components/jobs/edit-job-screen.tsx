@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { JobForm } from '@/components/jobs/job-form';
 import { createJobValues } from '@/components/jobs/job-form-values';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { NotFoundState } from '@/components/ui/state-message';
@@ -13,7 +14,9 @@ export function EditJobScreen({ jobId }: { jobId: string }) {
   const query = useQuery(getJobQuery(jobId));
   return (
     <Screen>
-      <QueryView query={query}>{(job) => <EditJobForm loadedJob={job} />}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {(job) => <EditJobForm loadedJob={job} />}
+      </QueryView>
     </Screen>
   );
 }

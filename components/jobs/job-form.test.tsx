@@ -4,7 +4,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EditJobScreen } from '@/components/jobs/edit-job-screen';
 import { PostJobScreen } from '@/components/jobs/post-job-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
-import { pressButton } from '@/dev/testing/controls';
 import { createJob, DESIGN_CATEGORY, serveCategories, serveJob } from '@/dev/testing/jobs';
 import { renderScreen } from '@/dev/testing/render';
 import { createUser } from '@/dev/testing/users';
@@ -33,17 +32,21 @@ function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
 async function saveJob(buttonName: string) {
-  await pressButton(buttonName);
+  pressButton(buttonName);
   await screen.findByText(i18n.t('jobs.form.published'));
 }
 
-async function fillRequiredFields() {
+function fillRequiredFields() {
   typeText(i18n.t('jobs.fields.title'), job.title);
   typeText(i18n.t('jobs.fields.description'), job.description);
   typeText(i18n.t('jobs.fields.budgetMin'), '٥٠٠');
   typeText(i18n.t('jobs.fields.budgetMax'), '1,200');
-  await pressButton(new RegExp(`^${i18n.t('jobs.fields.category')}:`));
+  pressButton(new RegExp(`^${i18n.t('jobs.fields.category')}:`));
   fireEvent.press(screen.getByText(DESIGN_CATEGORY.name_ar));
 }
 
@@ -52,7 +55,7 @@ beforeEach(serveCategories);
 it("publishes parsed amounts in the currency of the user's country", async () => {
   const recordBody = serveJobCreation();
   await renderPostForm();
-  await fillRequiredFields();
+  fillRequiredFields();
 
   await saveJob(i18n.t('jobs.form.publish'));
 
@@ -63,7 +66,7 @@ it("publishes parsed amounts in the currency of the user's country", async () =>
 it('marks each missing field when publishing', async () => {
   await renderPostForm();
 
-  await pressButton(i18n.t('jobs.form.publish'));
+  pressButton(i18n.t('jobs.form.publish'));
 
   expect(await screen.findAllByText(i18n.t('common.validation.required'))).toHaveLength(5);
 });
@@ -72,7 +75,7 @@ it('saves as a draft what was too incomplete to publish', async () => {
   const recordBody = serveJobCreation();
   await renderPostForm();
   typeText(i18n.t('jobs.fields.title'), 'شعار');
-  await pressButton(i18n.t('jobs.form.publish'));
+  pressButton(i18n.t('jobs.form.publish'));
   await screen.findByText(i18n.t('common.form.reviewFields'));
 
   await saveJob(i18n.t('jobs.form.saveDraft'));
@@ -85,7 +88,7 @@ it('refuses an eleventh skill', async () => {
   await renderPostForm();
   typeText(i18n.t('jobs.fields.skills'), 'أ،ب،ت،ث،ج،ح،خ،د،ذ،ر،ز');
 
-  await pressButton(i18n.t('jobs.form.saveDraft'));
+  pressButton(i18n.t('jobs.form.saveDraft'));
 
   const message = i18n.t('common.validation.tooManySkills', { limit: 10 });
   expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -99,9 +102,9 @@ it('keeps the form when the daily limit is reached', async () => {
     ),
   );
   await renderPostForm();
-  await fillRequiredFields();
+  fillRequiredFields();
 
-  await pressButton(i18n.t('jobs.form.publish'));
+  pressButton(i18n.t('jobs.form.publish'));
 
   expect(await screen.findByText(i18n.t('jobs.errors.daily_job_limit', params))).toBeOnTheScreen();
   expect(screen.getByDisplayValue(job.title)).toBeOnTheScreen();

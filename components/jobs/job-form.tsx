@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { DiscardGuard, Form, FormError, SubmitButton } from '@/components/ui/form';
 import { FormDateField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -41,7 +42,7 @@ export function JobForm({ initialValues, isPublished = false, saveJob, onSaved }
   }
 
   return (
-    <QueryView query={categoriesQuery}>
+    <QueryView query={categoriesQuery} skeleton={<FormSkeleton />}>
       {() => (
         <Form initialValues={initialValues} validationSchema={JOB_SCHEMA} onSubmit={submitJob}>
           <ScrollBody>
@@ -92,7 +93,7 @@ function PublishButtons() {
   return (
     <>
       <FormError />
-      <Row align="flex-start">
+      <Row wraps align="flex-start">
         <Button label={t('jobs.form.publish')} {...getButtonProps('open')} />
         <Button label={t('jobs.form.saveDraft')} variant="secondary" {...getButtonProps('draft')} />
       </Row>

@@ -47,7 +47,7 @@ export function JobOwnerActions({ job }: { job: Job }) {
   return (
     <Footer>
       <JobNextStep job={job} />
-      <Row>
+      <Row wraps>
         {job.allowed_actions.map((action) => (
           <Button key={action} {...buttons[action]} isCompact grows />
         ))}

@@ -6,6 +6,7 @@ import {
   createJobValues,
   type JobFormValues,
 } from '@/components/jobs/job-form-values';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
@@ -35,7 +36,7 @@ export function PostJobScreen({ repostedJobId, onSaved }: PostJobScreenProps) {
 function RepostForm({ jobId, onSaved }: SaveProps & { jobId: string }) {
   const query = useQuery(getJobQuery(jobId));
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<FormSkeleton />}>
       {(job) => (
         <NewJobForm initialValues={{ ...createJobValues(job), deadline: '' }} onSaved={onSaved} />
       )}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ContractPayments } from '@/components/payments';
+import { ContractPayments } from '@/components/payments/contract-payments';
 import { apiServer, createPageResponse, http } from '@/dev/testing/api-server';
 import { createPayment } from '@/dev/testing/payments';
 import { renderScreen } from '@/dev/testing/render';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { getAdapters } from '@/adapters/registry';
-import { PaymentSheet } from '@/components/payments';
+import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { createCheckout, createPayment } from '@/dev/testing/payments';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';

@@ -2,7 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PaymentSheet } from '@/components/payments';
+import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { ProfileLink } from '@/components/profiles/profile-link';
 import { ComparisonTable } from '@/components/proposals/comparison-table';
 import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';

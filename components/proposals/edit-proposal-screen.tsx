@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProposalForm } from '@/components/proposals/proposal-form';
 import { useHasBeenTrue } from '@/components/proposals/use-has-been-true';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -19,7 +20,9 @@ export function EditProposalScreen({ proposalId }: { proposalId: string }) {
   const query = useQuery(getProposalQuery(proposalId));
   return (
     <Screen>
-      <QueryView query={query}>{(proposal) => <ProposalEditor proposal={proposal} />}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {(proposal) => <ProposalEditor proposal={proposal} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { ProfileLink } from '@/components/profiles/profile-link';
-import { joinDetails } from '@/components/proposals/descriptions';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName, Rating } from '@/components/ui/person';
-import { Text } from '@/components/ui/text';
+import { Text, UserText } from '@/components/ui/text';
 import { getCountryName } from '@/i18n/countries';
 import type { Proposal } from '@/repositories/proposal-repository';
 
@@ -16,11 +17,20 @@ export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freela
             <PersonName person={freelancer} />
             <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
           </Row>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {joinDetails(freelancer.headline, getCountryName(freelancer.country))}
-          </Text>
+          <Row justify="space-between">
+            {freelancer.headline !== '' && (
+              <UserText variant="caption" color="secondary" align="start" numberOfLines={1}>
+                {freelancer.headline}
+              </UserText>
+            )}
+            <Text variant="caption" color="secondary" style={styles.country}>
+              {getCountryName(freelancer.country)}
+            </Text>
+          </Row>
         </Column>
       </Row>
     </ProfileLink>
   );
 }
+
+const styles = StyleSheet.create({ country: { flexShrink: 0 } });

@@ -22,7 +22,8 @@ export function JobProposalsHeader({ summary, filter, onChange }: JobProposalsHe
   const averageKey = job.budget_type === 'hourly' ? 'averageRate' : 'averagePrice';
   const caption = joinDetails(
     t('jobs.proposalCount', { count: summary.active_count }),
-    averagePrice &&
+    summary.active_count > 1 &&
+      averagePrice &&
       t(`proposals.received.${averageKey}`, { price: formatMoney(averagePrice, job.currency) }),
   );
   const groups = GROUPS.filter(

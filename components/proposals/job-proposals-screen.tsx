@@ -3,7 +3,7 @@ import { router, Stack } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaymentSheet } from '@/components/payments';
+import { PaymentSheet } from '@/components/payments/payment-sheet';
 import {
   MAX_COMPARED_COUNT,
   MIN_COMPARED_COUNT,

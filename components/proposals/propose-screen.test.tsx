@@ -31,6 +31,11 @@ async function fillHourlyForm() {
   fireEvent.changeText(screen.getByLabelText('رسالتك لصاحب المشروع'), COVER_LETTER);
 }
 
+/** Waits out the debounce, whose timer would otherwise update the form outside `act`. */
+async function waitForPreview() {
+  await screen.findByText(/900/);
+}
+
 it("shows the server's net amount for the typed terms", async () => {
   renderProposeScreen(createEligibility({ job: HOURLY_JOB }));
 
@@ -49,6 +54,7 @@ it('submits normalized terms and opens the proposal', async () => {
   );
   renderProposeScreen(createEligibility({ job: HOURLY_JOB }));
   await fillHourlyForm();
+  await waitForPreview();
 
   await pressButton('إرسال العرض');
 
@@ -65,6 +71,7 @@ it('keeps the values when the job closes before submission', async () => {
   const code = 'job_not_accepting_proposals';
   renderProposeScreen(createEligibility({ job: HOURLY_JOB }));
   await fillHourlyForm();
+  await waitForPreview();
   apiServer.use(
     http.post('/jobs/{job_id}/proposals', ({ response }) =>
       response.untyped(createErrorResponse(409, code)),

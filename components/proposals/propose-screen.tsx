@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { describeRefusal } from '@/components/proposals/descriptions';
 import { ProposalForm } from '@/components/proposals/proposal-form';
 import { useHasBeenTrue } from '@/components/proposals/use-has-been-true';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -21,7 +22,7 @@ export function ProposeScreen({ jobId }: { jobId: string }) {
   const query = useQuery(getEligibilityQuery(jobId));
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(eligibility) => <NewProposal eligibility={eligibility} />}
       </QueryView>
     </Screen>

@@ -2,14 +2,13 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { EmployerLine } from '@/components/proposals/employer-line';
 import { ProposalStatusPill } from '@/components/proposals/proposal-status-pill';
 import { TermsPanel } from '@/components/proposals/terms-panel';
 import { Card, RowGroup } from '@/components/ui/card';
 import { Chip, ChipBar } from '@/components/ui/choices';
-import { Row } from '@/components/ui/layout';
+import { TrailingRow } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen, Toolbar } from '@/components/ui/screen';
@@ -90,19 +89,13 @@ export function SentProposalsScreen() {
 function SentProposalCard({ proposal }: { proposal: Proposal }) {
   return (
     <Card onPress={() => router.push(`/proposals/${proposal.id}`)}>
-      <Row align="flex-start" wraps>
-        <UserText weight="semibold" align="start" numberOfLines={2} style={styles.title}>
+      <TrailingRow align="flex-start" trailing={<ProposalStatusPill proposal={proposal} />}>
+        <UserText weight="semibold" align="start" numberOfLines={2}>
           {proposal.job.title}
         </UserText>
-        <ProposalStatusPill proposal={proposal} />
-      </Row>
+      </TrailingRow>
       <TermsPanel proposal={proposal} />
       <EmployerLine job={proposal.job} time={proposal.created_at} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // A status pill that needs more than the remaining width wraps below the title.
-  title: { flexGrow: 1, flexBasis: '55%' },
-});

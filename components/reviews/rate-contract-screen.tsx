@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ReviewForm } from '@/components/reviews/review-form';
 import { SubmittedReviews } from '@/components/reviews/submitted-reviews';
 import { Button } from '@/components/ui/button';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Column } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
@@ -16,7 +17,7 @@ export function RateContractScreen({ contractId }: { contractId: string }) {
   const query = useQuery(getContractReviewsQuery(contractId));
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(reviews) =>
           reviews.allowed_actions.includes('rate') ? (
             <ReviewForm contractId={contractId} reviews={reviews} />

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { PaymentSheet } from '@/components/payments';
+import { PaymentSheet } from '@/components/payments/payment-sheet';
 import type { HourlyActions } from '@/components/timesheets/use-hourly-actions';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
