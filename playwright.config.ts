@@ -11,6 +11,12 @@ import {
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 const SCREENSHOT_TEST_TIMEOUT_MS = 300_000;
+const BENCHMARK_TIMEOUT_MS = 900_000;
+
+// The screens are timed on the jobs that the last `npm run benchmark` generated.
+const database = process.env.USE_BENCHMARK_DATABASE
+  ? { suffix: 'benchmark', option: '--no-seed' }
+  : { suffix: 'e2e', option: '--reset' };
 
 const python = 'poetry -C server run';
 const apiCommand = `${python} uvicorn config.asgi:application --port ${API_PORT} --log-level warning`;
@@ -39,6 +45,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: BENCHMARK_TIMEOUT_MS },
     ...['ar', 'en'].map((locale) => ({
       name: locale,
       testMatch: '*.screens.ts',
@@ -48,11 +55,11 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `${python} python manage.py prepare_database --reset && concurrently --raw --kill-others "${apiCommand}" "${workerCommand}"`,
+      command: `${python} python manage.py prepare_database ${database.option} && concurrently --raw --kill-others "${apiCommand}" "${workerCommand}"`,
       url: `${API_URL}/health`,
       env: {
         DJANGO_SETTINGS_MODULE: 'dev.settings',
-        DATABASE_SUFFIX: 'e2e',
+        DATABASE_SUFFIX: database.suffix,
         PUBLIC_URL: API_URL,
         MEDIA_ROOT: 'var/e2e-media',
         DEV_LOG_LEVEL: 'WARNING',
