@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from mithaq.contracts.locks import lock_contract
+from mithaq.contracts.locks import LOCKED_CONTRACTS
 from mithaq.contracts.models import Contract
 from mithaq.timesheets.models import Week
 
 
 def lock_week_contract(week_id: UUID) -> Contract:
-    return lock_contract(Week.objects.values_list("contract_id", flat=True).get(id=week_id))
+    return LOCKED_CONTRACTS.get(weeks=week_id)
 
 
 def lock_week(week_id: UUID) -> Week:

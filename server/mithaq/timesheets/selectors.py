@@ -4,7 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Prefetch, Q, QuerySet, Value, prefetch_related_objects
+from django.db.models import Q, QuerySet, Value, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -17,7 +17,7 @@ from mithaq.core.money import ZERO
 from mithaq.escrow.checkout import accepts_top_up
 from mithaq.jobs.models import BudgetType
 from mithaq.timesheets.capacity import Capacity, build_capacity
-from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week, WeekComment
+from mithaq.timesheets.models import UNDER_QUERY_STATUSES, TimeEntry, Timer, Week
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.rules import TimesheetAction, get_timesheet_actions
 
@@ -27,7 +27,6 @@ TITLED_TIMERS = Timer.objects.select_related("contract__job").only(
 TITLED_WEEKS = Week.objects.select_related("contract__job").defer(
     "contract__job__description", "contract__job__skills", "contract__job__search_document"
 )
-AUTHORED_COMMENTS = WeekComment.objects.select_related("author")
 
 
 @dataclass(frozen=True)
@@ -61,7 +60,7 @@ def get_party_week(*, user: User, week_id: UUID) -> Week:
 def get_week_detail(*, user: User, week_id: UUID) -> Week:
     week = get_party_week(user=user, week_id=week_id)
     week.viewer_id = user.id
-    prefetch_related_objects([week], Prefetch("comments", AUTHORED_COMMENTS.all()))
+    prefetch_related_objects([week], "comments__author")
     return week
 
 

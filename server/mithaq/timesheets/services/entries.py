@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import User
-from mithaq.contracts.locks import lock_contract
+from mithaq.contracts.locks import LOCKED_CONTRACTS, lock_contract
 from mithaq.timesheets.capacity import get_capacity
 from mithaq.timesheets.errors import (
     TimeEntryBeforeContractError,
@@ -26,7 +26,7 @@ from mithaq.timesheets.rules import (
 )
 from mithaq.timesheets.selectors import get_contract_timer, get_first_entry_start
 from mithaq.timesheets.services.payouts import complete_ended_contract
-from mithaq.timesheets.services.review import lock_updated_week, mark_week_answered
+from mithaq.timesheets.services.review import mark_week_answered
 from mithaq.timesheets.services.timer import advance_timer, require_open_week, schedule_timer
 from mithaq.timesheets.services.weeks import record_entry, update_contract_summary
 
@@ -87,9 +87,13 @@ def _require_no_overlap(user: User, start: datetime, end: datetime) -> None:
 
 
 def _lock_editable_entry(user: User, entry_id: UUID) -> TimeEntry:
-    week = lock_updated_week(get_object_or_404(TimeEntry.objects.only("week"), id=entry_id).week_id)
-    require_week_action(week, user.id, WeekAction.EDIT_ENTRIES)
-    return get_object_or_404(week.entries, id=entry_id)
+    """Lock the entry's contract and advance its timer, then reread the entry and its week."""
+    contract = get_object_or_404(LOCKED_CONTRACTS.all(), weeks__entries=entry_id)
+    advance_timer(contract)
+    entry = get_object_or_404(TimeEntry.objects.select_related("week"), id=entry_id)
+    entry.week.contract = contract
+    require_week_action(entry.week, user.id, WeekAction.EDIT_ENTRIES)
+    return entry
 
 
 def _remove_minutes(week: Week, removed_minutes: int) -> None:

@@ -6,7 +6,7 @@ from django.db import transaction
 
 from mithaq.accounts.models import User
 from mithaq.chat.models import ContractEventKind
-from mithaq.contracts.locks import lock_contract
+from mithaq.contracts.locks import LOCKED_CONTRACTS
 from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
 from mithaq.contracts.rules import ContractAction, require_contract_action
 from mithaq.contracts.services.events import notify_parties
@@ -21,7 +21,7 @@ from mithaq.timesheets.services.weeks import update_contract_summary
 
 @transaction.atomic
 def pause_contract(*, user: User, contract_id: UUID) -> None:
-    contract = lock_contract(contract_id)
+    contract = LOCKED_CONTRACTS.get(id=contract_id)
     require_contract_action(contract, user.id, ContractAction.PAUSE)
     finish_timer(contract)
     set_paused_by(contract=contract, user_id=user.id)
@@ -32,7 +32,7 @@ def pause_contract(*, user: User, contract_id: UUID) -> None:
 
 @transaction.atomic
 def resume_contract(*, user: User, contract_id: UUID) -> None:
-    contract = lock_contract(contract_id)
+    contract = LOCKED_CONTRACTS.get(id=contract_id)
     require_contract_action(contract, user.id, ContractAction.RESUME)
     set_paused_by(contract=contract, user_id=None)
     update_contract_summary(contract)
@@ -43,7 +43,7 @@ def resume_contract(*, user: User, contract_id: UUID) -> None:
 @transaction.atomic
 def end_hourly_contract(*, user: User, contract_id: UUID) -> Contract:
     """The contract stays ongoing, with `ended_at` set, until its last week is settled."""
-    contract = lock_contract(contract_id)
+    contract = LOCKED_CONTRACTS.get(id=contract_id)
     require_contract_action(contract, user.id, ContractAction.END_HOURLY)
     finish_timer(contract)
     mark_contract_ended(contract=contract)

@@ -2,6 +2,7 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from django.http import Http404
 
 from mithaq.core.tests.support import run_concurrently
 from mithaq.timesheets.errors import (
@@ -10,6 +11,7 @@ from mithaq.timesheets.errors import (
     WeeklyCapExceededError,
 )
 from mithaq.timesheets.services.due_work import advance_timesheet
+from mithaq.timesheets.services.entries import delete_entry
 from mithaq.timesheets.services.timer import start_timer
 from mithaq.timesheets.tests.support import (
     PAYOUT_MONDAY,
@@ -73,3 +75,13 @@ def test_concurrent_tasks_pay_logged_week_once(contract, week, move_clock):
 
     assert get_earnings(contract) == "540.00"
     assert count_notifications(contract.freelancer, "week_paid") == 1
+
+
+def test_concurrent_deletions_subtract_entry_once(contract, week):
+    entry = log_time(contract, 60, SUNDAY)
+    delete = partial(delete_entry, user=contract.freelancer, entry_id=entry.id)
+
+    results = run_concurrently(delete, delete)
+
+    assert count_errors(results, Http404) == 1
+    assert list_week_minutes(contract) == [360]

@@ -110,8 +110,9 @@ def test_query_notifies_freelancer(contract, week, employer_client):
     assert count_notifications(contract.freelancer, "week_queried") == 1
 
 
-def test_reply_follows_query_in_comments(week, employer_client, freelancer_client):
+def test_reply_follows_query_in_comments(week, employer_client, freelancer_client, move_clock):
     post_query(employer_client, week)
+    move_clock(WEDNESDAY + timedelta(minutes=1))
 
     post_reply(freelancer_client, week)
 
