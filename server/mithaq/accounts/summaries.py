@@ -9,3 +9,8 @@ class UserSummarySerializer(serializers.Serializer):
     country = serializers.CharField()
     avatar_url = serializers.CharField(allow_blank=True)
     is_verified = serializers.BooleanField()
+
+
+def get_user_summary_columns(relation: str) -> list[str]:
+    """Return the arguments of `QuerySet.only` that load UserSummarySerializer's `relation`."""
+    return [f"{relation}__{name}" for name in ("name", "country", "avatar_url", "verify_status")]

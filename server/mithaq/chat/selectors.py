@@ -1,10 +1,12 @@
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, Subquery, Sum, Value, When
 from django.shortcuts import get_object_or_404
 
-from mithaq.accounts.models import Block, User
+from mithaq.accounts.models import Block, Role, User
+from mithaq.accounts.summaries import get_user_summary_columns
 from mithaq.chat.models import ChatMember, Message
+from mithaq.core.models import get_column_names
 from mithaq.files.models import StoredFile
 from mithaq.ledger.models import EscrowAccount
 
@@ -19,34 +21,44 @@ CAN_SEND = Q(chat__is_contract_running=True) | Q(
     peer__suspended_at=None,
     peer__deleted_at=None,
 )
-# Built once, since resolving CAN_SEND costs more than its SQL.
+# These querysets are built once, since resolving CAN_SEND costs more than its SQL.
 REACHABLE_PEER_IDS = ChatMember.objects.filter(CAN_SEND).values_list("peer_id", flat=True)
-
-
-def get_memberships(*, user_id: UUID) -> QuerySet[ChatMember]:
-    """The user's side of each chat, with everything that ChatSerializer reads."""
-    peers = ChatMember.objects.filter(chat=OuterRef("chat"), user=OuterRef("peer"))
-    escrows = EscrowAccount.objects.filter(contract_id=OuterRef("chat__contract_id"))
-    return (
-        ChatMember.objects.filter(user_id=user_id)
-        .select_related("chat__proposal__job", "peer", "last_message__file")
-        .defer("chat__proposal__cover_letter", "chat__proposal__job__description")
-        .annotate(
-            can_send=CAN_SEND,
-            peer_read_seq=Subquery(peers.values("read_seq")),
-            escrow_amount=Subquery(escrows.values("balance")),
-        )
+PEER_READ_SEQ = ChatMember.objects.filter(chat=OuterRef("chat"), user=OuterRef("peer")).values(
+    "read_seq"
+)
+ESCROW_BALANCE = EscrowAccount.objects.filter(contract_id=OuterRef("chat__contract_id")).values(
+    "balance"
+)
+# One user's side of each chat, with everything that ChatSerializer reads.
+MEMBERSHIPS = (
+    ChatMember.objects.select_related("peer", "last_message__file")
+    .only(*get_column_names(ChatMember), *get_user_summary_columns("peer"))
+    .annotate(
+        proposal_id=F("chat__proposal_id"),
+        contract_id=F("chat__contract_id"),
+        revision=F("chat__revision"),
+        job_id=F("chat__proposal__job_id"),
+        job_title=F("chat__proposal__job__title"),
+        currency=F("chat__proposal__job__currency"),
+        peer_role=Case(
+            When(peer=F("chat__proposal__freelancer"), then=Value(Role.FREELANCER)),
+            default=Value(Role.EMPLOYER),
+        ),
+        can_send=CAN_SEND,
+        peer_read_seq=Subquery(PEER_READ_SEQ),
+        escrow_amount=Subquery(ESCROW_BALANCE),
     )
+)
 
 
 def list_chats(*, user: User) -> QuerySet[ChatMember]:
     """Chats that hold a message, newest first."""
-    memberships = get_memberships(user_id=user.id).filter(last_message_at__isnull=False)
+    memberships = MEMBERSHIPS.filter(user=user, last_message_at__isnull=False)
     return memberships.order_by("-last_message_at", "-id")
 
 
 def get_chat(*, user: User, chat_id: UUID) -> ChatMember:
-    return get_object_or_404(get_memberships(user_id=user.id), chat_id=chat_id)
+    return get_object_or_404(MEMBERSHIPS, user=user, chat_id=chat_id)
 
 
 def get_reachable_peer_id(*, user_id: UUID, chat_id: UUID) -> UUID | None:

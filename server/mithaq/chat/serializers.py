@@ -5,8 +5,9 @@ from rest_framework import serializers
 
 from mithaq.accounts.models import Role
 from mithaq.accounts.summaries import UserSummarySerializer
-from mithaq.chat.models import ChatMember, ContractEventKind, Message
+from mithaq.chat.models import ContractEventKind, Message
 from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.serialization import serialize_object
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
 
 
@@ -40,33 +41,28 @@ class MessageSerializer(serializers.Serializer):
         return serialize_attachments([message.file], base_path=f"/chats/{message.chat_id}/files")[0]
 
 
-# DRF copies every field for each new serializer, so all frames share one.
-serialize_message = MessageSerializer().to_representation
+def serialize_message(message: Message) -> dict[str, Any]:
+    return serialize_object(MessageSerializer, message)
 
 
 class ChatSerializer(serializers.Serializer):
     """A chat as one member sees it."""
 
     id = serializers.UUIDField(source="chat_id")
-    proposal_id = serializers.UUIDField(source="chat.proposal_id")
-    contract_id = serializers.UUIDField(source="chat.contract_id", allow_null=True)
-    job_id = serializers.UUIDField(source="chat.proposal.job_id")
-    job_title = serializers.CharField(source="chat.proposal.job.title")
+    proposal_id = serializers.UUIDField()
+    contract_id = serializers.UUIDField(allow_null=True)
+    job_id = serializers.UUIDField()
+    job_title = serializers.CharField()
     peer = UserSummarySerializer()
-    peer_role = serializers.SerializerMethodField()
+    peer_role = serializers.ChoiceField(Role.choices, read_only=True)
     escrow_amount = AmountField(allow_null=True, help_text="Null until the contract is funded.")
-    currency = CurrencyField(source="chat.proposal.job.currency")
+    currency = CurrencyField()
     can_send = serializers.BooleanField()
-    revision = serializers.IntegerField(source="chat.revision")
+    revision = serializers.IntegerField()
     last_message = MessageSerializer(allow_null=True)
     read_seq = serializers.IntegerField()
     peer_read_seq = serializers.IntegerField()
     unread_count = serializers.IntegerField()
-
-    @extend_schema_field(serializers.ChoiceField(Role.choices))
-    def get_peer_role(self, member: ChatMember) -> Role:
-        is_freelancer = member.peer_id == member.chat.proposal.freelancer_id
-        return Role.FREELANCER if is_freelancer else Role.EMPLOYER
 
 
 class OpenChatSerializer(serializers.Serializer):

@@ -3,7 +3,6 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.http import FileResponse
 from drf_spectacular.utils import OpenApiResponse, extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -21,12 +20,19 @@ from mithaq.chat.serializers import (
     OpenChatSerializer,
     UnreadMessagesSerializer,
 )
+from mithaq.core.list_views import SharedSerializerListView
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
 from mithaq.proposals.selectors import get_party_proposal
 
 
-class ChatListView(ListAPIView):
+def create_chat_response(request: Request, chat_id: UUID) -> Response:
+    member = selectors.get_chat(user=get_user(request), chat_id=chat_id)
+    return Response(serialize_object(ChatSerializer, member))
+
+
+class ChatListView(SharedSerializerListView):
     serializer_class = ChatSerializer
 
     def get_queryset(self) -> QuerySet[ChatMember]:
@@ -39,13 +45,13 @@ class ChatListView(ListAPIView):
         data = validate_input(OpenChatSerializer, request.data)
         proposal = get_party_proposal(user=user, proposal_id=data["proposal_id"])
         chat = services.open_chat(user=user, proposal=proposal)
-        return Response(ChatSerializer(selectors.get_chat(user=user, chat_id=chat.id)).data)
+        return create_chat_response(request, chat.id)
 
 
 class ChatDetailView(APIView):
     @extend_schema(responses=ChatSerializer)
     def get(self, request: Request, id: UUID) -> Response:
-        return Response(ChatSerializer(selectors.get_chat(user=get_user(request), chat_id=id)).data)
+        return create_chat_response(request, id)
 
 
 class UnreadMessagesView(APIView):
@@ -55,7 +61,7 @@ class UnreadMessagesView(APIView):
 
 
 @extend_schema_view(get=extend_schema(parameters=[MessageRangeSerializer]))
-class MessageListView(ListAPIView):
+class MessageListView(SharedSerializerListView):
     serializer_class = MessageSerializer
 
     def get_queryset(self) -> QuerySet[Message]:

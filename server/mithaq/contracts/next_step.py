@@ -11,8 +11,12 @@ from mithaq.contracts.models import (
     ContractStatus,
     MilestoneStatus,
 )
-from mithaq.contracts.rules import get_escrow_shortfall, get_open_amendments
-from mithaq.contracts.selectors import get_contract_totals
+from mithaq.contracts.rules import get_escrow_shortfall
+from mithaq.contracts.summaries import (
+    get_contract_totals,
+    get_milestone_rows,
+    get_open_amendment_rows,
+)
 from mithaq.jobs.models import BudgetType
 
 
@@ -38,6 +42,7 @@ class NextStepKind(models.TextChoices):
     AWAIT_TOP_UP = "await_top_up"
 
 
+STEPS_BY_PRIORITY = list(NextStepKind)
 EMPLOYER_STEPS: dict[str, NextStepKind] = {
     MilestoneStatus.PENDING: NextStepKind.FUND_MILESTONE,
     MilestoneStatus.FUNDED: NextStepKind.AWAIT_DELIVERY,
@@ -66,7 +71,7 @@ WAITING_STEPS = (
 @dataclass(frozen=True)
 class NextStep:
     kind: NextStepKind
-    milestone_id: UUID | None
+    milestone_id: str | None
     milestone_title: str
 
     @property
@@ -95,28 +100,28 @@ def get_hourly_step(contract: Contract, user_id: UUID) -> NextStep | None:
 
 
 def get_next_step(contract: Contract, user_id: UUID) -> NextStep | None:
-    """`contract` comes from `select_summary_data`."""
+    """`contract` comes from `select_summaries`."""
     if contract.status not in ONGOING_CONTRACT_STATUSES:
         return None
     if contract.type == BudgetType.HOURLY:
         return get_hourly_step(contract, user_id)
     kind_by_status = EMPLOYER_STEPS if user_id == contract.employer_id else FREELANCER_STEPS
     amendment_steps = [
-        NextStep(NextStepKind.ANSWER_AMENDMENT, amendment.milestone_id, amendment.title)
-        for amendment in get_open_amendments(contract)
-        if amendment.proposer_id != user_id
+        NextStep(NextStepKind.ANSWER_AMENDMENT, row["milestone_id"], row["title"])
+        for row in get_open_amendment_rows(contract)
+        if row["proposer_id"] != str(user_id)
     ]
     milestone_steps = [
         NextStep(
-            NextStepKind.AWAIT_RULING if milestone.is_frozen else kind_by_status[milestone.status],
-            milestone.id,
-            milestone.title,
+            NextStepKind.AWAIT_RULING if row["dispute_id"] else kind_by_status[row["status"]],
+            row["id"],
+            row["title"],
         )
-        for milestone in contract.milestones.all()
-        if milestone.status in kind_by_status
+        for row in get_milestone_rows(contract)
+        if row["status"] in kind_by_status
     ]
     return min(
         [*amendment_steps, *milestone_steps],
-        key=lambda step: NextStepKind.values.index(step.kind),
+        key=lambda step: STEPS_BY_PRIORITY.index(step.kind),
         default=None,
     )

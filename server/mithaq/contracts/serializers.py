@@ -1,4 +1,4 @@
-"""Replies. Each serializer reads the viewer from `context["request"]`."""
+"""Replies. Each contract comes from `select_summaries`, and so carries its viewer."""
 
 from typing import Any
 from uuid import UUID
@@ -13,9 +13,10 @@ from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.contracts import rules
 from mithaq.contracts.models import Amendment, Contract, Milestone, Submission
 from mithaq.contracts.next_step import NextStepKind, get_next_step
-from mithaq.contracts.selectors import get_contract_totals
+from mithaq.contracts.summaries import get_contract_totals, get_contract_viewer_id
 from mithaq.core.fields import AmountField
 from mithaq.core.money import split_commission
+from mithaq.core.serialization import serialize_object
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
 
 
@@ -51,10 +52,6 @@ class SubmissionSerializer(serializers.ModelSerializer):
 class MilestoneEarningsSerializer(serializers.Serializer):
     net = AmountField()
     commission = AmountField()
-
-
-# DRF copies every field for each new serializer, so all rows share one.
-serialize_earnings = MilestoneEarningsSerializer().to_representation
 
 
 class MilestoneSerializer(serializers.ModelSerializer):
@@ -95,11 +92,11 @@ class MilestoneSerializer(serializers.ModelSerializer):
     def get_earnings(self, milestone: Milestone) -> dict[str, Any]:
         gross = milestone.released_amount if milestone.settled_at else milestone.amount
         split = split_commission(gross, milestone.contract.commission_rate)
-        return serialize_earnings(split)
+        return serialize_object(MilestoneEarningsSerializer, split)
 
     @extend_schema_field(describe_actions(rules.MilestoneAction.choices))
     def get_allowed_actions(self, milestone: Milestone) -> list[rules.MilestoneAction]:
-        return rules.get_milestone_actions(milestone, get_viewer_id(self))
+        return rules.get_milestone_actions(milestone, get_contract_viewer_id(milestone.contract))
 
 
 class AmendmentSerializer(serializers.ModelSerializer):
@@ -122,7 +119,7 @@ class AmendmentSerializer(serializers.ModelSerializer):
 
     @extend_schema_field(describe_actions(rules.AmendmentAction.choices))
     def get_allowed_actions(self, amendment: Amendment) -> list[rules.AmendmentAction]:
-        return rules.get_amendment_actions(amendment, get_viewer_id(self))
+        return rules.get_amendment_actions(amendment, get_contract_viewer_id(amendment.contract))
 
 
 class ContractTotalsSerializer(serializers.Serializer):
@@ -137,10 +134,6 @@ class ContractNextStepSerializer(serializers.Serializer):
     is_action_required = serializers.BooleanField()
     milestone_id = serializers.UUIDField(allow_null=True)
     milestone_title = serializers.CharField()
-
-
-serialize_totals = ContractTotalsSerializer().to_representation
-serialize_next_step = ContractNextStepSerializer().to_representation
 
 
 class ContractSummarySerializer(serializers.ModelSerializer):
@@ -174,16 +167,17 @@ class ContractSummarySerializer(serializers.ModelSerializer):
 
     @extend_schema_field(serializers.ChoiceField(Role.choices))
     def get_role(self, contract: Contract) -> Role:
-        return Role.EMPLOYER if contract.employer_id == get_viewer_id(self) else Role.FREELANCER
+        is_employer = contract.employer_id == get_contract_viewer_id(contract)
+        return Role.EMPLOYER if is_employer else Role.FREELANCER
 
     @extend_schema_field(ContractTotalsSerializer)
     def get_totals(self, contract: Contract) -> dict[str, Any]:
-        return serialize_totals(get_contract_totals(contract))
+        return serialize_object(ContractTotalsSerializer, get_contract_totals(contract))
 
     @extend_schema_field(ContractNextStepSerializer(allow_null=True))
     def get_next_step(self, contract: Contract) -> dict[str, Any] | None:
-        next_step = get_next_step(contract, get_viewer_id(self))
-        return serialize_next_step(next_step) if next_step else None
+        next_step = get_next_step(contract, get_contract_viewer_id(contract))
+        return serialize_object(ContractNextStepSerializer, next_step) if next_step else None
 
 
 class ContractDetailSerializer(ContractSummarySerializer):
@@ -209,4 +203,4 @@ class ContractDetailSerializer(ContractSummarySerializer):
 
     @extend_schema_field(describe_actions(rules.ContractAction.choices))
     def get_allowed_actions(self, contract: Contract) -> list[rules.ContractAction]:
-        return rules.get_contract_actions(contract, get_viewer_id(self))
+        return rules.get_contract_actions(contract, get_contract_viewer_id(contract))

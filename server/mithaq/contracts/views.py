@@ -5,7 +5,6 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.http import FileResponse
 from drf_spectacular.utils import extend_schema
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -22,17 +21,19 @@ from mithaq.contracts.input_serializers import (
 from mithaq.contracts.models import Contract
 from mithaq.contracts.serializers import ContractDetailSerializer, ContractSummarySerializer
 from mithaq.contracts.services import amendments, delivery, settlement
+from mithaq.core.list_views import SharedSerializerListView
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.files.attachments import create_download_response, document_download
 
 
 def create_contract_response(request: Request, contract_id: UUID) -> Response:
     contract = selectors.get_contract_detail(user=get_user(request), contract_id=contract_id)
-    return Response(ContractDetailSerializer(contract, context={"request": request}).data)
+    return Response(serialize_object(ContractDetailSerializer, contract))
 
 
 @extend_schema(parameters=[ContractListQuerySerializer])
-class ContractListView(ListAPIView):
+class ContractListView(SharedSerializerListView):
     serializer_class = ContractSummarySerializer
 
     def get_queryset(self) -> QuerySet[Contract]:

@@ -14,6 +14,11 @@ class BaseModel(models.Model):
         abstract = True
 
 
+def get_column_names(model: type[models.Model]) -> list[str]:
+    """For `QuerySet.only`, to load all of `model` and a part of its related rows."""
+    return [field.name for field in model._meta.concrete_fields]
+
+
 def create_append_only_trigger() -> pgtrigger.Protect:
     return pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)
 

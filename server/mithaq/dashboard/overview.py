@@ -5,7 +5,8 @@ from decimal import Decimal
 
 from mithaq.accounts.models import User
 from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
-from mithaq.contracts.selectors import get_contract_totals, list_contracts
+from mithaq.contracts.selectors import list_contracts
+from mithaq.contracts.summaries import get_contract_totals
 from mithaq.dashboard.activity import get_activity
 from mithaq.dashboard.waiting_items import WaitingItem, WaitingItemKind, list_waiting_items
 

@@ -11,6 +11,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_session_id, get_user
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.notifications import devices, selectors, services
 from mithaq.notifications.models import Notification
@@ -59,14 +60,14 @@ class NotificationSettingsView(APIView):
 
     def get(self, request: Request) -> Response:
         channels = selectors.get_notification_settings(user_id=get_user(request).id)
-        return Response(NotificationSettingsSerializer(channels).data)
+        return Response(serialize_object(NotificationSettingsSerializer, channels))
 
     def patch(self, request: Request) -> Response:
         changes = validate_input(NotificationSettingsSerializer, request.data, partial=True)
         channels = services.update_notification_settings(
             user_id=get_user(request).id, changes=changes
         )
-        return Response(NotificationSettingsSerializer(channels).data)
+        return Response(serialize_object(NotificationSettingsSerializer, channels))
 
 
 class RegisterDeviceView(APIView):

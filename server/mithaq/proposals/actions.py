@@ -20,12 +20,12 @@ class ProposalAction(models.TextChoices):
     DECLINE = "decline"
 
 
-def get_allowed_actions(proposal: Proposal, user: User) -> list[ProposalAction]:
+def get_allowed_actions(proposal: Proposal, user_id: UUID) -> list[ProposalAction]:
     if proposal.status != ProposalStatus.SUBMITTED or proposal.job.status != JobStatus.OPEN:
         return []
-    if user.id == proposal.freelancer_id:
+    if user_id == proposal.freelancer_id:
         return [ProposalAction.EDIT, ProposalAction.WITHDRAW]
-    if user.id == proposal.job.employer_id:
+    if user_id == proposal.job.employer_id:
         toggle = ProposalAction.UNSHORTLIST if proposal.is_shortlisted else ProposalAction.SHORTLIST
         return [ProposalAction.HIRE, toggle, ProposalAction.DECLINE]
     return []
@@ -35,6 +35,6 @@ def lock_proposal_for_action(*, proposal_id: UUID, user: User, action: ProposalA
     """Lock the proposal's job, reread the proposal and check that `user` may take `action`."""
     job = lock_job(Proposal.objects.values_list("job_id", flat=True).get(id=proposal_id))
     proposal = job.proposals.select_related("freelancer").get(id=proposal_id)
-    if action not in get_allowed_actions(proposal, user):
+    if action not in get_allowed_actions(proposal, user.id):
         raise ActionNotAllowedError(action=action, status=proposal.status)
     return proposal

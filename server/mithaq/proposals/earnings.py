@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from mithaq.core.money import ZERO, split_commission
+from mithaq.proposals.details import get_milestone_terms
 from mithaq.proposals.models import Proposal
 
 
@@ -32,7 +33,7 @@ def compute_earnings(
 
 def compute_proposal_earnings(proposal: Proposal) -> Earnings:
     return compute_earnings(
-        milestone_amounts=[milestone.amount for milestone in proposal.milestones.all()],
+        milestone_amounts=[milestone.amount for milestone in get_milestone_terms(proposal)],
         hourly_rate=proposal.hourly_rate,
         weekly_limit_hours=proposal.weekly_limit_hours,
         commission_rate=proposal.commission_rate,

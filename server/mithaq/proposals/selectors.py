@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Avg, Case, Count, Exists, OuterRef, Q, QuerySet, When
+from django.db.models import Avg, Count, Exists, OuterRef, Q, QuerySet
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
@@ -12,6 +12,7 @@ from mithaq.accounts.selectors import select_blocked_user_ids
 from mithaq.core.money import round_amount
 from mithaq.jobs.models import Job, JobStatus
 from mithaq.jobs.selectors import get_feed_jobs, get_visible_jobs
+from mithaq.proposals.details import select_proposal_details
 from mithaq.proposals.models import Invitation, InvitationStatus, Proposal, ProposalStatus
 
 
@@ -43,20 +44,6 @@ FILTER_BY_GROUP = {
 }
 
 
-def select_proposals() -> QuerySet[Proposal]:
-    is_invited = Invitation.objects.filter(job=OuterRef("job"), freelancer=OuterRef("freelancer"))
-    return (
-        Proposal.objects.select_related(
-            "job__employer__employer_profile", "freelancer__freelancer_profile"
-        )
-        .prefetch_related("milestones")
-        .annotate(
-            is_invited=Exists(is_invited),
-            hired_contract_id=Case(When(status=ProposalStatus.HIRED, then="contract__id")),
-        )
-    )
-
-
 def build_party_filter(user: User) -> Q:
     return Q(freelancer=user) | Q(job__employer=user)
 
@@ -66,11 +53,15 @@ def get_party_proposal(*, user: User, proposal_id: UUID) -> Proposal:
 
 
 def get_proposal_detail(*, user: User, proposal_id: UUID) -> Proposal:
-    return get_object_or_404(select_proposals(), build_party_filter(user), id=proposal_id)
+    return get_object_or_404(
+        select_proposal_details(user.id), build_party_filter(user), id=proposal_id
+    )
 
 
 def select_sent_proposals(*, freelancer: User, status: str | None) -> QuerySet[Proposal]:
-    proposals = select_proposals().filter(freelancer=freelancer).order_by(*NEWEST_FIRST)
+    proposals = (
+        select_proposal_details(freelancer.id).filter(freelancer=freelancer).order_by(*NEWEST_FIRST)
+    )
     return proposals.filter(status=status) if status else proposals
 
 
@@ -78,7 +69,7 @@ def select_job_proposals(
     *, job: Job, group: ProposalGroup, sort: ProposalSort
 ) -> QuerySet[Proposal]:
     return (
-        select_proposals()
+        select_proposal_details(job.employer_id)
         .filter(FILTER_BY_GROUP[group], job=job)
         .annotate(
             sort_price=PRICE,

@@ -4,11 +4,12 @@ from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from mithaq.accounts.request_user import get_user
 from mithaq.core.fields import AmountField, BoundedListField, CurrencyField, TypedIntegerField
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.jobs.models import BudgetType, JobStatus
 from mithaq.profiles.summaries import EmployerSummarySerializer, FreelancerSummarySerializer
 from mithaq.proposals.actions import ProposalAction, get_allowed_actions
+from mithaq.proposals.details import get_milestone_terms, get_proposal_viewer_id
 from mithaq.proposals.earnings import compute_proposal_earnings
 from mithaq.proposals.models import (
     MAX_COVER_LETTER_LENGTH,
@@ -75,10 +76,6 @@ class ProposalEarningsSerializer(serializers.Serializer):
     commission_rate = serializers.DecimalField(max_digits=5, decimal_places=4)
 
 
-# DRF copies every field for each new serializer, so all rows share one.
-serialize_earnings = ProposalEarningsSerializer().to_representation
-
-
 class ProposalJobSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     title = serializers.CharField()
@@ -103,7 +100,7 @@ class ProposalSerializer(serializers.Serializer):
     amount = AmountField(allow_null=True)
     hourly_rate = AmountField(allow_null=True)
     weekly_limit_hours = serializers.IntegerField(allow_null=True)
-    milestones = ProposalMilestoneSerializer(many=True)
+    milestones = serializers.SerializerMethodField()
     earnings = serializers.SerializerMethodField()
     is_shortlisted = serializers.BooleanField()
     is_invited = serializers.BooleanField()
@@ -118,18 +115,22 @@ class ProposalSerializer(serializers.Serializer):
     def get_decline_reason(self, proposal: Proposal) -> str | None:
         return proposal.decline_reason or None
 
+    @extend_schema_field(ProposalMilestoneSerializer(many=True))
+    def get_milestones(self, proposal: Proposal) -> list[dict[str, Any]]:
+        return serialize_objects(ProposalMilestoneSerializer, get_milestone_terms(proposal))
+
     @extend_schema_field(ProposalEarningsSerializer)
     def get_earnings(self, proposal: Proposal) -> dict[str, Any]:
-        return serialize_earnings(compute_proposal_earnings(proposal))
+        return serialize_object(ProposalEarningsSerializer, compute_proposal_earnings(proposal))
 
     def get_is_author(self, proposal: Proposal) -> bool:
-        return proposal.freelancer_id == get_user(self.context["request"]).id
+        return proposal.freelancer_id == get_proposal_viewer_id(proposal)
 
     @extend_schema_field(
         serializers.ListField(child=serializers.ChoiceField(choices=ProposalAction.choices))
     )
     def get_allowed_actions(self, proposal: Proposal) -> list[ProposalAction]:
-        return get_allowed_actions(proposal, get_user(self.context["request"]))
+        return get_allowed_actions(proposal, get_proposal_viewer_id(proposal))
 
 
 class JobProposalsSummarySerializer(serializers.Serializer):

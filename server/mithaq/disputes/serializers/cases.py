@@ -7,8 +7,9 @@ from rest_framework import serializers
 
 from mithaq.chat.models import Message
 from mithaq.chat.serializers import MessageSerializer
-from mithaq.contracts.models import Contract, Submission
-from mithaq.contracts.serializers import MilestoneSerializer, SubmissionSerializer
+from mithaq.contracts.models import Contract, Milestone, Submission
+from mithaq.contracts.rules import MilestoneAction
+from mithaq.contracts.serializers import MilestoneSerializer, SubmissionSerializer, describe_actions
 from mithaq.core.serialization import serialize_objects
 from mithaq.disputes.models import Dispute
 from mithaq.disputes.serializers.disputes import DisputeSerializer, DisputeSettlementSerializer
@@ -25,6 +26,11 @@ class CaseSubmissionSerializer(SubmissionSerializer):
 
 class CaseMilestoneSerializer(MilestoneSerializer):
     submissions = CaseSubmissionSerializer(many=True)
+
+    @extend_schema_field(describe_actions(MilestoneAction.choices))
+    def get_allowed_actions(self, milestone: Milestone) -> list[MilestoneAction]:
+        # An agent never handles a case of their own contract.
+        return []
 
 
 class CaseContractSerializer(serializers.ModelSerializer):

@@ -4,13 +4,14 @@ from django.db.models import QuerySet
 from django.views.decorators.debug import sensitive_variables
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, IdempotencyKey, read_idempotency_key
+from mithaq.core.list_views import SharedSerializerListView
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.escrow.checkout import get_funding_checkout, get_hire_checkout
 from mithaq.escrow.models import Payment
@@ -44,7 +45,9 @@ class HireCheckoutView(APIView):
     def get(self, request: Request, id: UUID) -> Response:
         proposal = get_employer_proposal(user=get_user(request), proposal_id=id)
         target = validate_input(HireTargetSerializer, request.query_params)
-        return Response(CheckoutSerializer(get_hire_checkout(proposal=proposal, **target)).data)
+        return Response(
+            serialize_object(CheckoutSerializer, get_hire_checkout(proposal=proposal, **target))
+        )
 
 
 class HireView(APIView):
@@ -61,7 +64,9 @@ class HireView(APIView):
         payment = hire_freelancer(
             proposal=proposal, key=read_payment_key(request, data["order"]), **data
         )
-        return Response(PaymentSerializer(payment).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(PaymentSerializer, payment), status=status.HTTP_201_CREATED
+        )
 
 
 class FundingCheckoutView(APIView):
@@ -73,10 +78,10 @@ class FundingCheckoutView(APIView):
         )
         milestone = get_optional_milestone(contract=contract, milestone_id=milestone_id)
         checkout = get_funding_checkout(contract=contract, milestone=milestone)
-        return Response(CheckoutSerializer(checkout).data)
+        return Response(serialize_object(CheckoutSerializer, checkout))
 
 
-class ContractPaymentsView(ListAPIView):
+class ContractPaymentsView(SharedSerializerListView):
     serializer_class = PaymentSerializer
 
     def get_queryset(self) -> QuerySet[Payment]:
@@ -102,18 +107,22 @@ class ContractPaymentsView(ListAPIView):
             order=data["order"],
             key=read_payment_key(request, data["order"]),
         )
-        return Response(PaymentSerializer(payment).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(PaymentSerializer, payment), status=status.HTTP_201_CREATED
+        )
 
 
 class PaymentCheckView(APIView):
     @extend_schema(request=None, responses=PaymentSerializer)
     def post(self, request: Request, id: UUID) -> Response:
         payment = get_employer_payment(user=get_user(request), payment_id=id)
-        return Response(PaymentSerializer(check_payment_status(payment_id=payment.id)).data)
+        return Response(
+            serialize_object(PaymentSerializer, check_payment_status(payment_id=payment.id))
+        )
 
 
 class PaymentCancelView(APIView):
     @extend_schema(request=None, responses=PaymentSerializer)
     def post(self, request: Request, id: UUID) -> Response:
         payment = get_employer_payment(user=get_user(request), payment_id=id)
-        return Response(PaymentSerializer(cancel_payment(payment_id=payment.id)).data)
+        return Response(serialize_object(PaymentSerializer, cancel_payment(payment_id=payment.id)))

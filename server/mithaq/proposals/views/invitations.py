@@ -4,13 +4,13 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.models import User
 from mithaq.accounts.request_user import get_user
+from mithaq.core.list_views import SharedSerializerListView
 from mithaq.core.validation import validate_input
 from mithaq.jobs.models import Job
 from mithaq.proposals import selectors
@@ -24,7 +24,7 @@ from mithaq.proposals.serializers import (
 from mithaq.proposals.services.invitations import decline_invitation, invite_freelancer
 
 
-class InvitationListView(ListAPIView):
+class InvitationListView(SharedSerializerListView):
     serializer_class = InvitationSerializer
 
     def get_queryset(self) -> QuerySet[Invitation]:
@@ -40,7 +40,7 @@ class InvitationListView(ListAPIView):
 
 
 @extend_schema_view(get=extend_schema(parameters=[InvitableJobsQuerySerializer]))
-class InvitableJobListView(ListAPIView):
+class InvitableJobListView(SharedSerializerListView):
     serializer_class = InvitableJobSerializer
 
     def get_queryset(self) -> QuerySet[Job]:

@@ -5,12 +5,13 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.core.list_views import SharedSerializerListView
+from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.proposals import selectors, serializers
 from mithaq.proposals.earnings import compute_earnings
@@ -31,7 +32,7 @@ def create_proposal_response(
     request: Request, proposal_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
     proposal = selectors.get_proposal_detail(user=get_user(request), proposal_id=proposal_id)
-    return Response(ProposalSerializer(proposal, context={"request": request}).data, status_code)
+    return Response(serialize_object(ProposalSerializer, proposal), status_code)
 
 
 def parse_terms(request: Request) -> ProposalTerms:
@@ -41,7 +42,7 @@ def parse_terms(request: Request) -> ProposalTerms:
 
 
 @extend_schema_view(get=extend_schema(parameters=[serializers.JobProposalsQuerySerializer]))
-class JobProposalListView(ListAPIView):
+class JobProposalListView(SharedSerializerListView):
     serializer_class = ProposalSerializer
 
     def get_queryset(self) -> QuerySet[Proposal]:
@@ -67,7 +68,7 @@ class JobProposalsSummaryView(APIView):
             employer=get_user(request),
         )
         summary = selectors.summarize_job_proposals(job)
-        return Response(serializers.JobProposalsSummarySerializer(summary).data)
+        return Response(serialize_object(serializers.JobProposalsSummarySerializer, summary))
 
 
 class ProposalEligibilityView(APIView):
@@ -75,11 +76,11 @@ class ProposalEligibilityView(APIView):
     def get(self, request: Request, job_id: UUID) -> Response:
         job = get_object_or_404(selectors.select_job_summaries(get_user(request)), id=job_id)
         eligibility = get_eligibility(job=job, freelancer=get_user(request))
-        return Response(serializers.ProposalEligibilitySerializer(eligibility).data)
+        return Response(serialize_object(serializers.ProposalEligibilitySerializer, eligibility))
 
 
 @extend_schema_view(get=extend_schema(parameters=[serializers.SentProposalsQuerySerializer]))
-class SentProposalListView(ListAPIView):
+class SentProposalListView(SharedSerializerListView):
     serializer_class = ProposalSerializer
 
     def get_queryset(self) -> QuerySet[Proposal]:
@@ -100,7 +101,7 @@ class EarningsPreviewView(APIView):
         if proposal_id := data.pop("proposal_id"):
             commission_rate = get_visible_proposal(request, proposal_id).commission_rate
         earnings = compute_earnings(commission_rate=commission_rate, **data)
-        return Response(serializers.ProposalEarningsSerializer(earnings).data)
+        return Response(serialize_object(serializers.ProposalEarningsSerializer, earnings))
 
 
 class ProposalDetailView(APIView):
