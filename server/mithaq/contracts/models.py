@@ -13,7 +13,6 @@ from mithaq.core.money import (
     ZERO,
     Currency,
     create_amount_column,
-    create_optional_amount_column,
     create_rate_column,
 )
 from mithaq.files.models import StoredFile
@@ -79,7 +78,7 @@ class Contract(BaseModel):
     type = models.CharField(max_length=6, choices=BudgetType)
     currency = models.CharField(max_length=3, choices=Currency)
     commission_rate = create_rate_column()
-    hourly_rate = create_optional_amount_column()
+    hourly_rate = create_amount_column(null=True)
     weekly_limit_hours = models.PositiveSmallIntegerField(null=True)
     status = models.CharField(
         max_length=20, choices=ContractStatus, default=ContractStatus.AWAITING_PAYMENT

@@ -15,27 +15,32 @@ def prepare_contract(*, proposal: Proposal) -> Contract:
     The caller holds the job's lock.
     """
     job = proposal.job
-    contract = Contract.objects.select_for_update(no_key=True).filter(proposal=proposal).first()
+    terms = {
+        "proposal_version": proposal.version,
+        "type": job.budget_type,
+        "currency": job.currency,
+        "commission_rate": proposal.commission_rate,
+        "hourly_rate": proposal.hourly_rate,
+        "weekly_limit_hours": proposal.weekly_limit_hours,
+        "status": ContractStatus.AWAITING_PAYMENT,
+        "ended_at": None,
+    }
+    contracts = Contract.objects.filter(proposal=proposal)
+    contract = contracts.select_for_update(no_key=True).first()
     if contract is None:
-        contract = Contract(
+        contract = Contract.objects.create(
             proposal=proposal,
             job=job,
             employer_id=job.employer_id,
             freelancer_id=proposal.freelancer_id,
+            **terms,
         )
     elif contract.started_at is None:
+        contracts.update(**terms)
+        contract.refresh_from_db()
         contract.milestones.exclude(seq__in=proposal.milestones.values("seq")).delete()
     else:
         raise ActionNotAllowedError(action="hire", status=contract.status)
-    contract.proposal_version = proposal.version
-    contract.type = job.budget_type
-    contract.currency = job.currency
-    contract.commission_rate = proposal.commission_rate
-    contract.hourly_rate = proposal.hourly_rate
-    contract.weekly_limit_hours = proposal.weekly_limit_hours
-    contract.status = ContractStatus.AWAITING_PAYMENT
-    contract.ended_at = None
-    contract.save()
     copy_milestones(proposal=proposal, contract=contract)
     return contract
 
