@@ -8,7 +8,7 @@ from stdnum import luhn
 
 from mithaq.core.business_time import get_business_date
 from mithaq.core.parsing import compact_typed_text, normalize_typed_text
-from mithaq.escrow.errors.payments import (
+from mithaq.escrow.errors import (
     CardExpiredError,
     InvalidCardExpiryError,
     InvalidCardNumberError,

@@ -7,11 +7,11 @@ from django.conf import settings
 
 from mithaq.accounts.services.blocks import require_no_block
 from mithaq.accounts.services.standing import require_good_standing
-from mithaq.contracts.models import Contract, ContractStatus, Milestone
+from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract, Milestone
 from mithaq.contracts.rules import get_escrow_shortfall, get_fundable_milestone, get_weekly_amount
 from mithaq.core.errors import AmountTooLargeError
 from mithaq.core.money import ZERO, Currency, round_amount
-from mithaq.escrow.errors.payments import (
+from mithaq.escrow.errors import (
     FreelancerNotHireableError,
     JobNotHiringError,
     NothingToFundError,
@@ -23,8 +23,6 @@ from mithaq.escrow.models import CheckoutMethod, Payment, PaymentPurpose, Paymen
 from mithaq.jobs.models import BudgetType, Job, JobStatus
 from mithaq.ledger.selectors import get_escrow_balance
 from mithaq.proposals.models import Proposal, ProposalStatus
-
-TOP_UP_STATUSES = (ContractStatus.ACTIVE, ContractStatus.PAUSED, ContractStatus.DISPUTED)
 
 
 @dataclass(frozen=True)
@@ -60,7 +58,7 @@ class Checkout:
 def accepts_top_up(contract: Contract) -> bool:
     return (
         contract.type == BudgetType.HOURLY
-        and contract.status in TOP_UP_STATUSES
+        and contract.status in ONGOING_CONTRACT_STATUSES
         and contract.ended_at is None
     )
 

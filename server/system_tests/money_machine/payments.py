@@ -8,7 +8,7 @@ from hypothesis.stateful import initialize
 from dev.backends.payout import FAILING_SUFFIX
 from dev.fake_gateway.cards import FakeCard
 from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES
-from mithaq.escrow.errors.payments import PaymentInFlightError
+from mithaq.escrow.errors import PaymentInFlightError
 from mithaq.escrow.models import Payment
 from mithaq.escrow.services.status_checks import cancel_payment
 from mithaq.escrow.tests.builders import pay_funding, pay_hire

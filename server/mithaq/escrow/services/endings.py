@@ -16,7 +16,7 @@ from mithaq.contracts.services.events import notify_about_milestone, post_milest
 from mithaq.contracts.services.settlement import mark_milestone_settled
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.core.money import ZERO, round_amount
-from mithaq.escrow.notification_types.release import MILESTONE_CANCELLED
+from mithaq.escrow.notification_types import MILESTONE_CANCELLED
 from mithaq.escrow.services.refunds import request_refund
 from mithaq.escrow.services.release import credit_freelancer
 

@@ -5,16 +5,16 @@ from typing import Any
 from mithaq.chat.models import ContractEventKind
 from mithaq.chat.services import post_contract_event
 from mithaq.contracts.services.events import publish_contract_change
+from mithaq.escrow import notification_types
 from mithaq.escrow.models import Payment, PaymentPurpose, Refund, RefundStatus
-from mithaq.escrow.notification_types import payments as types
 from mithaq.notifications.events import publish_change
 from mithaq.notifications.registry import NotificationType
 from mithaq.notifications.services import notify_user
 
 FREELANCER_TYPE_BY_PURPOSE: dict[str, NotificationType] = {
-    PaymentPurpose.HIRE: types.CONTRACT_STARTED,
-    PaymentPurpose.MILESTONE: types.MILESTONE_FUNDED,
-    PaymentPurpose.TOP_UP: types.ESCROW_TOPPED_UP,
+    PaymentPurpose.HIRE: notification_types.CONTRACT_STARTED,
+    PaymentPurpose.MILESTONE: notification_types.MILESTONE_FUNDED,
+    PaymentPurpose.TOP_UP: notification_types.ESCROW_TOPPED_UP,
 }
 
 
@@ -29,7 +29,7 @@ def notify_funding(payment: Payment) -> None:
         notification_type=FREELANCER_TYPE_BY_PURPOSE[payment.purpose],
         payload=_build_payload(payment),
     )
-    _notify_employer(payment, types.PAYMENT_SUCCEEDED)
+    _notify_employer(payment, notification_types.PAYMENT_SUCCEEDED)
     post_contract_event(
         proposal_id=contract.proposal_id,
         contract_id=contract.id,
@@ -42,20 +42,23 @@ def notify_funding(payment: Payment) -> None:
 
 def notify_failure(payment: Payment) -> None:
     is_hire = payment.purpose == PaymentPurpose.HIRE
-    _notify_employer(payment, types.HIRE_PAYMENT_FAILED if is_hire else types.PAYMENT_FAILED)
+    _notify_employer(
+        payment,
+        notification_types.HIRE_PAYMENT_FAILED if is_hire else notification_types.PAYMENT_FAILED,
+    )
 
 
 def notify_late_refund(payment: Payment) -> None:
-    _notify_employer(payment, types.LATE_PAYMENT_REFUNDED)
+    _notify_employer(payment, notification_types.LATE_PAYMENT_REFUNDED)
 
 
 def notify_refund(refund: Refund) -> None:
     payment = refund.payment
     if refund.status == RefundStatus.SENT_TO_WALLET:
-        _notify_employer(payment, types.REFUND_SENT_TO_WALLET, amount=refund.total)
+        _notify_employer(payment, notification_types.REFUND_SENT_TO_WALLET, amount=refund.total)
         publish_change(user_ids=[payment.contract.employer_id], resources=["wallet"])
     else:
-        _notify_employer(payment, types.REFUND_SENT_TO_CARD, amount=refund.total)
+        _notify_employer(payment, notification_types.REFUND_SENT_TO_CARD, amount=refund.total)
     publish_payment_change(payment)
 
 

@@ -13,7 +13,7 @@ from mithaq.core.idempotency import IdempotencyKey, run_once
 from mithaq.escrow.backoff import get_next_retry_time
 from mithaq.escrow.cards import Card, get_card_brand
 from mithaq.escrow.checkout import Checkout, get_funding_checkout, get_hire_checkout
-from mithaq.escrow.errors.payments import (
+from mithaq.escrow.errors import (
     CheckoutTotalChangedError,
     PaymentInFlightError,
     PaymentMethodUnavailableError,

@@ -15,7 +15,7 @@ from mithaq.contracts.rules import MilestoneAction, require_milestone_action
 from mithaq.contracts.services.events import notify_about_milestone, post_milestone_event
 from mithaq.contracts.services.settlement import mark_milestone_settled
 from mithaq.core.business_time import get_business_date
-from mithaq.escrow.notification_types.release import MILESTONE_AUTO_RELEASED, MILESTONE_RELEASED
+from mithaq.escrow.notification_types import MILESTONE_AUTO_RELEASED, MILESTONE_RELEASED
 from mithaq.ledger.models import WalletEntryType
 from mithaq.ledger.posting import Label
 from mithaq.ledger.services import record_release

@@ -16,7 +16,7 @@ from mithaq.contracts.tests.builders import (
     submit_milestone,
 )
 from mithaq.core.tests.support import create_idempotency_header, get_error
-from mithaq.escrow.notification_types.release import MILESTONE_AUTO_RELEASED, MILESTONE_RELEASED
+from mithaq.escrow.notification_types import MILESTONE_AUTO_RELEASED, MILESTONE_RELEASED
 from mithaq.escrow.services.release import approve_milestone
 from mithaq.escrow.tasks.release import release_unreviewed_milestones
 from mithaq.escrow.tests.builders import fund_milestone

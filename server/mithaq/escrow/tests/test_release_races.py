@@ -12,7 +12,7 @@ from mithaq.contracts.services.settlement import freeze_milestone
 from mithaq.contracts.tests.builders import create_submitted_milestone, get_notified_users
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.core.tests.support import run_concurrently
-from mithaq.escrow.notification_types.release import MILESTONE_RELEASED
+from mithaq.escrow.notification_types import MILESTONE_RELEASED
 from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.release import approve_milestone, auto_release_milestone
 from mithaq.ledger.models import Account

@@ -10,6 +10,7 @@ from mithaq.contracts.selectors import get_party_milestone
 from mithaq.contracts.serializers import ContractDetailSerializer
 from mithaq.contracts.views import create_contract_response
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
+from mithaq.escrow.services.endings import refund_milestone
 from mithaq.escrow.services.release import approve_milestone
 
 
@@ -23,5 +24,19 @@ class ApproveMilestoneView(APIView):
         run_once(
             read_idempotency_key(request),
             lambda: approve_milestone(user=user, milestone_id=milestone.id).id,
+        )
+        return create_contract_response(request, milestone.contract_id)
+
+
+class RefundMilestoneView(APIView):
+    @extend_schema(
+        request=None, parameters=[IDEMPOTENCY_KEY_HEADER], responses=ContractDetailSerializer
+    )
+    def post(self, request: Request, milestone_id: UUID) -> Response:
+        user = get_user(request)
+        milestone = get_party_milestone(user=user, milestone_id=milestone_id)
+        run_once(
+            read_idempotency_key(request),
+            lambda: refund_milestone(user=user, milestone_id=milestone.id).id,
         )
         return create_contract_response(request, milestone.contract_id)

@@ -1,3 +1,0 @@
-from mithaq.escrow.urls import payments, release
-
-urlpatterns = [*payments.urlpatterns, *release.urlpatterns]
