@@ -23,7 +23,7 @@ from mithaq.proposals.terms import ProposalTerms, validate_terms
 @transaction.atomic
 def submit_proposal(*, job_id: UUID, freelancer: User, terms: ProposalTerms) -> Proposal:
     # The daily limit spans jobs, so the job's lock alone does not cover it.
-    lock_user(freelancer.id)
+    freelancer = lock_user(freelancer.id)
     job = lock_job(job_id)
     check_can_propose(job=job, freelancer=freelancer)
     proposal = Proposal(job=job, freelancer=freelancer, commission_rate=settings.COMMISSION_RATE)

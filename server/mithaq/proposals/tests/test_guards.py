@@ -1,12 +1,15 @@
 import pytest
 from django.utils import timezone
 
+from mithaq.accounts.errors import DeletionRequestedError
+from mithaq.accounts.models import User
 from mithaq.accounts.services.blocks import block_user
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.tests.support import get_error
 from mithaq.jobs.tests.factories import JobFactory
+from mithaq.proposals.services.submission import submit_proposal
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
-from mithaq.proposals.tests.support import build_fixed_body, get_result_ids
+from mithaq.proposals.tests.support import build_fixed_body, build_terms, get_result_ids
 
 pytestmark = pytest.mark.django_db
 
@@ -81,3 +84,10 @@ def test_invitations_of_blocked_or_suspended_employers_are_hidden(create_client,
     block_user(blocker=user, blocked=InvitationFactory(freelancer=user).job.employer)
 
     assert get_result_ids(create_client(user).get("/invitations")) == []
+
+
+def test_deletion_requested_after_authentication_refuses_the_proposal(user):
+    User.objects.filter(id=user.id).update(deletion_requested_at=timezone.now())
+
+    with pytest.raises(DeletionRequestedError):
+        submit_proposal(job_id=JobFactory().id, freelancer=user, terms=build_terms())
