@@ -24,8 +24,8 @@ from mithaq.accounts.tasks import deliver_pending_codes
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.accounts.tests.support import PASSWORD, PHONE, find_code, get_sms_code
 from mithaq.chat.services import notify_unread_message
+from mithaq.chat.tests.device import TIMEOUT_SECONDS, Device
 from mithaq.chat.tests.factories import create_chat, create_message
-from mithaq.chat.tests.test_socket import TIMEOUT_SECONDS, Device
 from mithaq.core.tests.support import create_idempotency_header
 from mithaq.escrow.tests.payment_support import post_hire
 from mithaq.notifications.devices import register_device

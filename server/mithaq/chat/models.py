@@ -22,7 +22,7 @@ class ContractEventKind(models.TextChoices):
 
 
 class Chat(BaseModel):
-    """A proposal's thread, which carries on into its contract."""
+    """A proposal's thread, which its contract also uses."""
 
     proposal = models.OneToOneField(Proposal, on_delete=models.PROTECT, related_name="chat")
     # Contracts are a higher layer, so their events record these two facts here.

@@ -200,13 +200,13 @@ def post_contract_event(
 
 @transaction.atomic
 def notify_unread_message(member_id: UUID) -> None:
-    """Tell the member of the peer's newest message, if the push is still due."""
+    """Notify the member of the peer's newest message, if the push is still due."""
     due_members = ChatMember.objects.filter(id=member_id, push_due_at__lte=timezone.now())
     member = due_members.select_for_update(of=["self"]).select_related("peer").first()
     if member is None:
         return
     due_members.update(push_due_at=None)
-    # An open thread misses `message.new` if the sender's process died right after its commit.
+    # An open thread misses `message.new` if the sender's process exited right after its commit.
     publish_change(user_ids=[member.user_id], resources=["chats"])
     message = Message.objects.filter(chat=member.chat_id, sender=member.peer).latest("seq")
     preview = message.text or (message.file.name if message.file else "")

@@ -10,7 +10,7 @@ MAX_DEVICES_PER_USER = 10
 
 @transaction.atomic
 def register_device(*, user_id: UUID, session_id: UUID | None, token: str, platform: str) -> None:
-    """Give `token` to `user_id`, taking it from whoever used that phone before."""
+    """Assign `token` to `user_id`, replacing its previous user."""
     Device.objects.update_or_create(
         token=token,
         defaults={

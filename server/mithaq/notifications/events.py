@@ -14,5 +14,5 @@ def publish_event(*, user_ids: Iterable[UUID], event: str, data: dict[str, Any])
 
 
 def publish_change(*, user_ids: Iterable[UUID], resources: list[str]) -> None:
-    """Tell the app to refetch `resources`, each the first segment of an API path."""
+    """Make the app refetch `resources`, each the first segment of an API path."""
     publish_event(user_ids=user_ids, event="resource.changed", data={"resources": resources})

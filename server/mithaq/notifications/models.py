@@ -26,6 +26,7 @@ class Notification(BaseModel):
     )
     type = models.CharField(max_length=60)
     payload = models.JSONField(default=dict)
+    # Null, not blank, so that the unique constraint ignores rows without a key.
     deduplication_key = models.CharField(max_length=120, null=True)  # noqa: DJ001
     read_at = models.DateTimeField(null=True)
 

@@ -24,7 +24,7 @@ class PushMessage:
 class PushSender(ABC):
     @abstractmethod
     def send_push(self, *, token: str, platform: str, message: PushMessage) -> None:
-        """Raise InvalidPushTokenError for a dead token. Any other exception is retried."""
+        """Raise InvalidPushTokenError for an invalid token. Any other exception is retried."""
 
 
 def get_push_sender() -> PushSender:

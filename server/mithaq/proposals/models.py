@@ -31,7 +31,7 @@ class ProposalDeclineReason(models.TextChoices):
 
 
 class InvitationStatus(models.TextChoices):
-    # The job is still a draft; the freelancer is told when it is published.
+    # The job is still a draft; the freelancer is notified when it is published.
     QUEUED = "queued"
     PENDING = "pending"
     ACCEPTED = "accepted"

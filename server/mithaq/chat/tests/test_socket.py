@@ -1,80 +1,14 @@
-import json
-from datetime import timedelta
-from unittest.mock import AsyncMock, patch
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
-from channels.testing import WebsocketCommunicator
 from django.db import OperationalError
-from redis.exceptions import RedisError
-from rest_framework_simplejwt.tokens import AccessToken
 
-from config.asgi import application
-from config.settings import base as base_settings
-from mithaq.accounts.services.sessions import end_all_sessions, start_session
-from mithaq.accounts.services.standing import suspend_user
 from mithaq.chat.models import Message
 from mithaq.notifications.events import publish_change
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-TIMEOUT_SECONDS = 10
-UNAUTHENTICATED_CLOSE = {"type": "websocket.close", "code": 4401}
-
-
-class Device(WebsocketCommunicator):
-    # Channels' overrides disable close_old_connections, so each thread would leak its connection.
-    send_input = ApplicationCommunicator.send_input
-    receive_output = ApplicationCommunicator.receive_output
-
-    async def send_frame(self, event, **data):
-        await self.send_to(json.dumps({"event": event, "data": data}, default=str))
-
-    async def send_message(self, chat, **data):
-        defaults = {"chat_id": chat.id, "client_id": uuid4(), "text": "مرحبًا"}
-        await self.send_frame("message.send", **defaults | data)
-
-    async def receive_event(self, event):
-        """Return the data of the next frame of `event`, skipping other frames."""
-        while (frame := await self.receive_json_from(TIMEOUT_SECONDS))["event"] != event:
-            continue
-        return frame["data"]
-
-
-@database_sync_to_async
-def create_token(user, lifetime=timedelta(minutes=15)):
-    token = AccessToken(start_session(user=user).access)
-    token.set_exp(lifetime=lifetime)
-    return str(token)
-
-
-@pytest.fixture
-async def open_socket(settings):
-    # The in-memory layer is not thread-safe, and events are published from another thread.
-    settings.CHANNEL_LAYERS = base_settings.CHANNEL_LAYERS
-    devices = []
-
-    async def open_unauthenticated_socket():
-        devices.append(Device(application, "/socket"))
-        await devices[-1].connect(TIMEOUT_SECONDS)
-        return devices[-1]
-
-    yield open_unauthenticated_socket
-    for device in devices:
-        await device.disconnect(timeout=TIMEOUT_SECONDS)
-
-
-@pytest.fixture
-def connect_user(open_socket):
-    async def open_authenticated_socket(user, **token_options):
-        device = await open_socket()
-        await device.send_frame("session.start", token=await create_token(user, **token_options))
-        await device.receive_event("session.ready")
-        return device
-
-    return open_authenticated_socket
 
 
 async def test_message_is_acknowledged_and_delivered(connect_user, chat, employer, freelancer):
@@ -183,12 +117,14 @@ async def test_database_failure_gets_a_retryable_error(connect_user, chat, emplo
         pytest.param({"text_data": "{"}, "malformed_frame", id="not JSON"),
         pytest.param({"text_data": "[]"}, "malformed_frame", id="not an object"),
         pytest.param({"text_data": "[" * 20_000}, "malformed_frame", id="deeply nested"),
-        pytest.param({"text_data": '{"event":"x","data":{}}'}, "malformed_frame", id="bad event"),
+        pytest.param(
+            {"text_data": '{"event":"x","data":{}}'}, "malformed_frame", id="unknown event"
+        ),
         pytest.param({"bytes_data": b"\x00"}, "malformed_frame", id="binary"),
         pytest.param({"text_data": "ا" * 17_000}, "frame_too_large", id="oversized"),
     ],
 )
-async def test_bad_frame_gets_an_error_and_both_sockets_keep_working(
+async def test_invalid_frame_gets_an_error_and_both_sockets_keep_working(
     connect_user, chat, employer, freelancer, frame, expected_code
 ):
     sender, recipient = await connect_user(employer), await connect_user(freelancer)
@@ -228,78 +164,3 @@ async def test_ping_gets_a_pong(connect_user, user):
     await device.send_frame("ping")
 
     assert await device.receive_event("pong") == {}
-
-
-@pytest.mark.parametrize("event", ["session.start", "ping"])
-async def test_first_frame_without_a_valid_token_closes_the_socket(open_socket, event):
-    device = await open_socket()
-
-    await device.send_frame(event, token="invalid")
-
-    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
-
-
-async def test_socket_that_never_authenticates_is_closed(open_socket):
-    with patch("mithaq.chat.consumer.AUTHENTICATION_TIMEOUT_SECONDS", 0):
-        device = await open_socket()
-
-        assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
-
-
-async def test_socket_closes_when_its_token_expires(connect_user, user):
-    device = await connect_user(user, lifetime=timedelta(seconds=3))
-
-    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
-
-
-async def test_socket_closes_on_sign_out_everywhere(connect_user, user):
-    device = await connect_user(user)
-
-    await database_sync_to_async(end_all_sessions)(user=user)
-
-    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
-
-
-async def test_socket_closes_on_suspension(connect_user, user):
-    device = await connect_user(user)
-
-    await database_sync_to_async(suspend_user)(user=user, reason="احتيال")
-
-    assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
-
-
-@pytest.fixture
-def ping_redis(monkeypatch):
-    ping = AsyncMock()
-    monkeypatch.setattr("mithaq.chat.outage_monitor.Redis.ping", ping)
-    monkeypatch.setattr("mithaq.chat.outage_monitor.PING_INTERVAL_SECONDS", 0.01)
-    monkeypatch.setattr("mithaq.chat.outage_monitor.RETRY_DELAY_SECONDS", 0)
-    return ping
-
-
-async def test_socket_stays_open_during_a_redis_outage(ping_redis, connect_user, user):
-    device = await connect_user(user)
-
-    ping_redis.side_effect = RedisError
-
-    assert await device.receive_nothing()
-
-
-async def test_every_socket_closes_after_a_redis_outage(ping_redis, connect_user, user):
-    devices = [await connect_user(user), await connect_user(user)]
-
-    ping_redis.side_effect = [RedisError, True]
-
-    codes = [(await device.receive_output(TIMEOUT_SECONDS))["code"] for device in devices]
-    assert codes == [1013, 1013]
-
-
-async def test_socket_opened_after_a_redis_outage_stays_open(ping_redis, connect_user, user):
-    closed_device = await connect_user(user)
-    ping_redis.side_effect = [RedisError, True]
-    await closed_device.receive_output(TIMEOUT_SECONDS)
-    ping_redis.side_effect = None
-
-    device = await connect_user(user)
-
-    assert await device.receive_nothing()

@@ -1,4 +1,4 @@
-"""Tells the parties about a contract's changes."""
+"""Notifies the parties of a contract's changes."""
 
 from collections.abc import Iterable
 from decimal import Decimal

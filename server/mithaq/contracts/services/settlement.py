@@ -84,7 +84,7 @@ def mark_milestone_settled(*, milestone: Milestone, released_amount: Decimal) ->
 
 
 def close_contract(*, contract: Contract, is_completed: bool) -> None:
-    """Give the locked `contract`, fixed or hourly, its final status and tell both parties."""
+    """Give the locked `contract`, fixed or hourly, its final status and notify both parties."""
     contract.status = ContractStatus.COMPLETED if is_completed else ContractStatus.CANCELLED
     contract.ended_at = timezone.now()
     contract.save(update_fields=["status", "ended_at"])

@@ -23,7 +23,7 @@ def list_ids(client, **query):
     return [row["id"] for row in client.get("/contracts", query).json()["results"]]
 
 
-def advance_to(state, milestone):
+def advance_milestone(state, milestone):
     employer = milestone.contract.employer
     if state != "funded":
         submit_milestone(milestone)
@@ -94,7 +94,7 @@ def test_detail_query_count_is_independent_of_milestone_count(milestone, employe
 
 
 def test_totals_separate_paid_escrow_and_remaining(milestone, pending_milestone, employer_client):
-    advance_to("released", milestone)
+    advance_milestone("released", milestone)
     fund_milestone(pending_milestone)
     MilestoneFactory(contract=milestone.contract, amount=150)
 
@@ -137,7 +137,7 @@ def test_hourly_contract_lists_rate_limit_and_escrow(db, create_client):
 def test_milestone_actions_follow_state_and_role(
     milestone, create_client, state, role, expected_actions
 ):
-    advance_to(state, milestone)
+    advance_milestone(state, milestone)
 
     detail = get_detail(create_client(getattr(milestone.contract, role)), milestone.contract)
 
@@ -158,7 +158,7 @@ def test_milestone_actions_follow_state_and_role(
     ],
 )
 def test_next_step_follows_state_and_role(milestone, create_client, state, role, expected_kind):
-    advance_to(state, milestone)
+    advance_milestone(state, milestone)
 
     detail = get_detail(create_client(getattr(milestone.contract, role)), milestone.contract)
 

@@ -1,4 +1,4 @@
-"""Tells the parties about payments and refunds."""
+"""Notifies the parties of payments and refunds."""
 
 from typing import Any
 

@@ -31,7 +31,7 @@ def approve_milestone(*, user: User, milestone_id: UUID) -> Milestone:
 
 @transaction.atomic
 def auto_release_milestone(milestone_id: UUID) -> None:
-    """Release the milestone if, under the lock, its review period has run out."""
+    """Release the milestone if, under the lock, its review period has elapsed."""
     milestone = lock_milestone(milestone_id)
     if milestone.auto_release_at is None or milestone.auto_release_at > timezone.now():
         return

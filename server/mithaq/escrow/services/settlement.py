@@ -127,7 +127,7 @@ def _settle_success(payment: Payment) -> None:
 
 
 def _is_applicable(payment: Payment) -> bool:
-    """An employer who was told that a payment failed is never bound by its late success."""
+    """An employer who was notified that a payment failed is never bound by its late success."""
     contract = payment.contract
     if payment.status != PaymentStatus.INITIATED:
         return False

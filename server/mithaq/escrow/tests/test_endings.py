@@ -29,7 +29,7 @@ def post_action(client, milestone, action):
     return client.post(f"/milestones/{milestone.id}/{action}", headers=create_idempotency_header())
 
 
-def rule_on(milestone, percent):
+def apply_ruling(milestone, percent):
     dispute_milestone(milestone)
     return settle_frozen_milestone(milestone_id=milestone.id, percent_to_freelancer=percent)
 
@@ -55,7 +55,7 @@ def test_drop_notifies_other_party():
 
 
 @pytest.mark.parametrize("action", ["drop", "refund"])
-def test_employer_cannot_take_back_funded_milestone(create_client, action):
+def test_employer_cannot_drop_or_refund_funded_milestone(create_client, action):
     milestone = create_funded_milestone()
 
     response = post_action(create_client(milestone.contract.employer), milestone, action)
@@ -142,7 +142,7 @@ def test_unfunded_milestone_cannot_be_disputed():
     ],
 )
 def test_ruling_splits_gross_before_commission(percent, expected_amounts, expected_status):
-    milestone = rule_on(create_submitted_milestone(), percent)
+    milestone = apply_ruling(create_submitted_milestone(), percent)
 
     totals = get_account_totals("SAR")
     accounts = (Account.WALLET, Account.COMMISSION, Account.CARD_REFUNDS)
@@ -150,8 +150,8 @@ def test_ruling_splits_gross_before_commission(percent, expected_amounts, expect
     assert milestone.status == expected_status
 
 
-def test_books_balance_after_even_split():
-    rule_on(create_submitted_milestone(), 50)
+def test_ledger_balances_after_even_split():
+    apply_ruling(create_submitted_milestone(), 50)
 
     assert get_account_totals("SAR") == {
         Account.CHARGES: Decimal("-307.50"),
@@ -165,7 +165,7 @@ def test_books_balance_after_even_split():
 
 
 def test_contract_detail_shows_the_split(create_client):
-    contract = rule_on(create_submitted_milestone(), 50).contract
+    contract = apply_ruling(create_submitted_milestone(), 50).contract
 
     detail = create_client(contract.employer).get(f"/contracts/{contract.id}").json()
 
@@ -174,11 +174,11 @@ def test_contract_detail_shows_the_split(create_client):
 
 
 def test_ruling_reactivates_contract_with_remaining_milestones():
-    assert rule_on(create_submitted_milestone(), 50).contract.status == ContractStatus.ACTIVE
+    assert apply_ruling(create_submitted_milestone(), 50).contract.status == ContractStatus.ACTIVE
 
 
 def test_full_refund_by_ruling_completes_contract():
-    milestone = rule_on(create_submitted_milestone(second_milestone=None), 0)
+    milestone = apply_ruling(create_submitted_milestone(second_milestone=None), 0)
 
     assert milestone.contract.status == ContractStatus.COMPLETED
 
@@ -189,11 +189,11 @@ def test_contract_stays_disputed_while_another_milestone_is_frozen():
     fund_milestone(second_milestone)
     dispute_milestone(second_milestone)
 
-    assert rule_on(first_milestone, 50).contract.status == ContractStatus.DISPUTED
+    assert apply_ruling(first_milestone, 50).contract.status == ContractStatus.DISPUTED
 
 
 def test_ruling_applies_once():
-    milestone = rule_on(create_submitted_milestone(), 50)
+    milestone = apply_ruling(create_submitted_milestone(), 50)
 
     with pytest.raises(ActionNotAllowedError):
         settle_frozen_milestone(milestone_id=milestone.id, percent_to_freelancer=100)

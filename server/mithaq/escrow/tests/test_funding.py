@@ -16,12 +16,12 @@ from mithaq.escrow.tests.builders import (
     top_up_contract,
 )
 from mithaq.escrow.tests.payment_support import (
-    list_notification_types,
     post_funding,
     reload_row,
     update_row,
 )
 from mithaq.ledger.selectors import get_escrow_balance
+from mithaq.notifications.tests.support import list_notification_types
 from mithaq.proposals.tests.factories import ProposalMilestoneFactory
 
 pytestmark = pytest.mark.django_db

@@ -12,13 +12,13 @@ from mithaq.escrow.models import Payment
 from mithaq.escrow.tests.builders import pay_hire
 from mithaq.escrow.tests.payment_support import (
     count_gateway_charges,
-    list_notification_types,
     post_hire,
     reload_row,
     update_row,
 )
 from mithaq.ledger.models import LedgerEntry
 from mithaq.ledger.selectors import get_escrow_balance
+from mithaq.notifications.tests.support import list_notification_types
 from mithaq.proposals.tests.factories import HourlyProposalFactory, ProposalFactory
 
 pytestmark = pytest.mark.django_db

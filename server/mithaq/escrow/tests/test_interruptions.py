@@ -1,4 +1,4 @@
-"""A process that dies at any step of a payment neither charges twice nor loses a charge."""
+"""A process that exits at any step of a payment neither charges twice nor loses a charge."""
 
 from datetime import timedelta
 from decimal import Decimal

@@ -17,10 +17,10 @@ from mithaq.escrow.services.status_checks import cancel_payment, check_payment_s
 from mithaq.escrow.tests.builders import create_funded_contract, fund_milestone, pay_hire
 from mithaq.escrow.tests.payment_support import (
     count_gateway_charges,
-    list_notification_types,
     post_hire,
 )
 from mithaq.ledger.selectors import get_escrow_balance
+from mithaq.notifications.tests.support import list_notification_types
 from mithaq.proposals.tests.factories import ProposalFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -39,7 +39,7 @@ def test_two_hires_for_one_job_start_one_contract(proposal):
     assert Contract.objects.get().status == "active"
 
 
-def test_double_tap_charges_once(create_client, proposal):
+def test_concurrent_requests_with_same_key_charge_once(create_client, proposal):
     headers = create_idempotency_header()
     clients = [create_client(proposal.job.employer) for _ in range(2)]
 

@@ -18,8 +18,9 @@ from mithaq.escrow.tests.builders import (
     fund_milestone,
     top_up_contract,
 )
-from mithaq.escrow.tests.payment_support import list_notification_types, reload_row
+from mithaq.escrow.tests.payment_support import reload_row
 from mithaq.ledger.selectors import get_available_balance, get_escrow_balance
+from mithaq.notifications.tests.support import list_notification_types
 
 pytestmark = pytest.mark.django_db
 

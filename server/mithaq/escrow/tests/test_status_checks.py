@@ -13,12 +13,12 @@ from mithaq.escrow.services.settlement import settle_payment
 from mithaq.escrow.tasks.payments import send_due_refunds
 from mithaq.escrow.tests.builders import pay_hire
 from mithaq.escrow.tests.payment_support import (
-    list_notification_types,
     post_hire,
     reload_row,
     update_row,
 )
 from mithaq.ledger.selectors import get_account_totals, get_escrow_balance
+from mithaq.notifications.tests.support import list_notification_types
 
 pytestmark = pytest.mark.django_db
 

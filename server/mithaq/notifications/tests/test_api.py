@@ -100,7 +100,7 @@ def test_settings_patch_keeps_other_channels(client):
     assert client.get("/notification-settings").json() == expected
 
 
-def test_token_moves_to_whoever_signs_in(client, user):
+def test_token_moves_to_the_last_user_who_registers_it(client, user):
     device = DeviceFactory()
 
     client.post("/devices", {"token": device.token, "platform": "ios"})

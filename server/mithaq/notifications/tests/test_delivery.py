@@ -144,7 +144,7 @@ def test_retry_delay_doubles(user, time_machine):
     assert delays == [timedelta(minutes=1), timedelta(minutes=2), timedelta(minutes=4)]
 
 
-def test_channel_fails_for_good_after_last_attempt(user, time_machine):
+def test_channel_fails_permanently_after_last_attempt(user, time_machine):
     send_sample(user)
 
     with fail_email():
@@ -155,7 +155,7 @@ def test_channel_fails_for_good_after_last_attempt(user, time_machine):
     assert states.get() == ("failed", None)
 
 
-def test_delivery_survives_broker_outage(user, commit, mailoutbox):
+def test_delivery_resumes_after_broker_outage(user, commit, mailoutbox):
     with patch.object(deliver_notifications, "delay", side_effect=OperationalError), commit():
         send_sample(user)
 

@@ -38,7 +38,7 @@ def get_used_channels(user):
     return {channel for channel in is_used if is_used[channel]}
 
 
-def notify_all(users):
+def notify_all_users(users):
     user_ids = [user.id for user in users]
     notify_users(user_ids=user_ids, notification_type=SAMPLE_TYPE, payload=SAMPLE_PAYLOAD)
 
@@ -84,7 +84,7 @@ def test_payload_without_placeholder_is_refused(user):
         notify_user(user_id=user.id, notification_type=SAMPLE_TYPE, payload={"contract_id": 1})
 
 
-def test_recipient_sockets_are_told_to_refetch(user):
+def test_recipient_sockets_get_a_change_event(user):
     with patch("mithaq.notifications.services.publish_change") as publish_change:
         send_sample(user)
 
@@ -109,7 +109,9 @@ def test_push_only_respects_push_setting(recipient):
 def test_bulk_query_count_is_independent_of_recipient_count(db):
     users = UserFactory.create_batch(20)
 
-    assert count_queries(lambda: notify_all(users)) == count_queries(lambda: notify_all(users[:1]))
+    assert count_queries(lambda: notify_all_users(users)) == count_queries(
+        lambda: notify_all_users(users[:1])
+    )
 
 
 def test_bulk_delivery_reaches_every_batch(db, commit, mailoutbox, monkeypatch):
@@ -117,7 +119,7 @@ def test_bulk_delivery_reaches_every_batch(db, commit, mailoutbox, monkeypatch):
     users = UserFactory.create_batch(5)
 
     with commit():
-        notify_all(users)
+        notify_all_users(users)
 
     assert [message.to for message in mailoutbox] == [[user.email] for user in users]
 

@@ -30,9 +30,5 @@ def build_terms():
     return ProposalTerms(cover_letter=COVER_LETTER, milestones=[milestone])
 
 
-def get_notification_types(user):
-    return list(user.notifications.values_list("type", flat=True))
-
-
 def get_result_ids(response):
     return [row["id"] for row in response.json()["results"]]

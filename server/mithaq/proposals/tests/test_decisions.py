@@ -7,12 +7,13 @@ from mithaq.core.errors import ActionNotAllowedError
 from mithaq.core.tests.support import get_error, run_concurrently
 from mithaq.jobs.locks import lock_job
 from mithaq.jobs.models import JobStatus
+from mithaq.notifications.tests.support import list_notification_types
 from mithaq.proposals.models import ProposalStatus
 from mithaq.proposals.services.decisions import mark_proposal_hired
 from mithaq.proposals.services.submission import withdraw_proposal
 from mithaq.proposals.tasks import decline_proposals_of_closed_jobs
 from mithaq.proposals.tests.factories import ProposalFactory
-from mithaq.proposals.tests.support import build_fixed_body, get_notification_types
+from mithaq.proposals.tests.support import build_fixed_body
 
 pytestmark = pytest.mark.django_db
 
@@ -91,14 +92,14 @@ def test_shortlisting_twice_notifies_the_author_once(employer_client, proposal):
     for action in ["shortlist", "unshortlist", "shortlist"]:
         employer_client.post(f"/proposals/{proposal.id}/{action}")
 
-    assert get_notification_types(proposal.freelancer) == ["proposal_shortlisted"]
+    assert list_notification_types(proposal.freelancer) == ["proposal_shortlisted"]
 
 
 def test_decline_notifies_the_author(employer_client, proposal):
     response = employer_client.post(f"/proposals/{proposal.id}/decline")
 
     assert response.json()["decline_reason"] == "employer_decision"
-    assert get_notification_types(proposal.freelancer) == ["proposal_declined"]
+    assert list_notification_types(proposal.freelancer) == ["proposal_declined"]
 
 
 def test_hire_declines_the_other_proposals(proposal):
@@ -108,7 +109,7 @@ def test_hire_declines_the_other_proposals(proposal):
 
     other.refresh_from_db()
     assert (proposal.status, other.status) == ("hired", "declined")
-    assert get_notification_types(other.freelancer) == ["proposal_job_filled"]
+    assert list_notification_types(other.freelancer) == ["proposal_job_filled"]
 
 
 def test_hire_leaves_withdrawn_proposals_unchanged(proposal):
@@ -138,7 +139,7 @@ def test_closed_job_declines_its_proposals_once():
 
     proposal.refresh_from_db()
     assert (proposal.status, proposal.decline_reason) == ("declined", "job_closed")
-    assert get_notification_types(proposal.freelancer) == ["proposal_job_closed"]
+    assert list_notification_types(proposal.freelancer) == ["proposal_job_closed"]
 
 
 def test_open_job_keeps_its_proposals(proposal):

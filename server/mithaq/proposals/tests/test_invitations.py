@@ -6,12 +6,13 @@ from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.tests.support import get_error, run_concurrently
 from mithaq.jobs.models import JobStatus
 from mithaq.jobs.tests.factories import JobFactory
+from mithaq.notifications.tests.support import list_notification_types
 from mithaq.proposals.errors import InvitationLimitError
 from mithaq.proposals.models import InvitationStatus
 from mithaq.proposals.services.invitations import invite_freelancer
 from mithaq.proposals.tasks import send_invitations_of_published_jobs
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
-from mithaq.proposals.tests.support import build_fixed_body, get_notification_types, get_result_ids
+from mithaq.proposals.tests.support import build_fixed_body, get_result_ids
 
 pytestmark = pytest.mark.django_db
 
@@ -36,7 +37,7 @@ def test_invitation_notifies_the_freelancer(send_invitation, job):
     response = send_invitation(job, freelancer)
 
     assert response.status_code == 204
-    assert get_notification_types(freelancer) == ["invitation_received"]
+    assert list_notification_types(freelancer) == ["invitation_received"]
 
 
 def test_invitation_to_a_draft_is_not_sent(send_invitation, user):
@@ -44,7 +45,7 @@ def test_invitation_to_a_draft_is_not_sent(send_invitation, user):
 
     response = send_invitation(JobFactory(employer=user, status=JobStatus.DRAFT), freelancer)
 
-    assert (response.status_code, get_notification_types(freelancer)) == (204, [])
+    assert (response.status_code, list_notification_types(freelancer)) == (204, [])
 
 
 def test_queued_invitation_is_sent_once_after_publication(job):
@@ -53,7 +54,7 @@ def test_queued_invitation_is_sent_once_after_publication(job):
     send_invitations_of_published_jobs()
     send_invitations_of_published_jobs()
 
-    assert get_notification_types(invitation.freelancer) == ["invitation_received"]
+    assert list_notification_types(invitation.freelancer) == ["invitation_received"]
 
 
 def test_second_invitation_is_refused(send_invitation, job):
@@ -113,7 +114,7 @@ def test_declining_twice_notifies_the_employer_once(create_client, user):
     for _ in range(2):
         create_client(user).post(f"/invitations/{invitation.id}/decline")
 
-    assert get_notification_types(invitation.job.employer) == ["invitation_declined"]
+    assert list_notification_types(invitation.job.employer) == ["invitation_declined"]
 
 
 def test_stranger_cannot_decline(create_client, stranger):

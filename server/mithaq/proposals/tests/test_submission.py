@@ -9,6 +9,7 @@ from django.utils import timezone
 from mithaq.core.tests.support import get_error, run_concurrently
 from mithaq.jobs.models import BudgetType, JobStatus
 from mithaq.jobs.tests.factories import JobFactory
+from mithaq.notifications.tests.support import list_notification_types
 from mithaq.proposals.errors import DuplicateProposalError, ProposalLimitError
 from mithaq.proposals.models import Proposal, ProposalStatus
 from mithaq.proposals.services.submission import submit_proposal
@@ -18,7 +19,6 @@ from mithaq.proposals.tests.support import (
     build_hourly_body,
     build_milestone,
     build_terms,
-    get_notification_types,
 )
 
 pytestmark = pytest.mark.django_db
@@ -69,7 +69,7 @@ def test_submission_notifies_the_employer(send_proposal):
 
     send_proposal(job)
 
-    assert get_notification_types(job.employer) == ["proposal_received"]
+    assert list_notification_types(job.employer) == ["proposal_received"]
 
 
 @pytest.mark.parametrize(
@@ -205,7 +205,7 @@ def test_edits_on_one_day_notify_the_employer_once(create_client, user):
     for _ in range(2):
         create_client(user).put(f"/proposals/{proposal.id}", build_fixed_body())
 
-    assert get_notification_types(proposal.job.employer) == ["proposal_edited"]
+    assert list_notification_types(proposal.job.employer) == ["proposal_edited"]
 
 
 def test_withdrawal_decrements_the_proposal_count(create_client, user):
