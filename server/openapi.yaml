@@ -9619,6 +9619,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ProposalMilestone'
+          readOnly: true
         earnings:
           allOf:
           - $ref: '#/components/schemas/ProposalEarnings'

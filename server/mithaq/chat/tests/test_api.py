@@ -135,8 +135,12 @@ def test_history_selects_a_sequence_range(create_client, chat, employer, query, 
     assert get_seqs(response) == expected_seqs
 
 
-@pytest.mark.parametrize("path", ["/chats", "/chats/{chat_id}/messages"])
-def test_query_count_does_not_grow_with_page_size(create_client, chat, employer, path):
+@pytest.mark.parametrize(
+    ("path", "expected_count"), [("/chats", 1), ("/chats/{chat_id}/messages", 2)]
+)
+def test_query_count_does_not_grow_with_page_size(
+    create_client, chat, employer, path, expected_count
+):
     for target_chat in (chat, chat, chat, create_chat(job=chat.proposal.job)):
         create_message(target_chat, employer, file_id=StoredFileFactory(owner=employer).id)
     client, url = create_client(employer), path.format(chat_id=chat.id)
@@ -144,7 +148,21 @@ def test_query_count_does_not_grow_with_page_size(create_client, chat, employer,
     small_page_count = count_queries(lambda: client.get(url, {"page_size": 1}))
     large_page_count = count_queries(lambda: client.get(url, {"page_size": 20}))
 
-    assert large_page_count == small_page_count
+    assert large_page_count == small_page_count == expected_count
+
+
+def test_opening_an_existing_chat_takes_three_queries(create_client, chat, employer):
+    body = {"proposal_id": chat.proposal_id}
+
+    assert count_queries(lambda: create_client(employer).post("/chats", body)) == 3
+
+
+def test_detail_names_the_role_of_the_peer(create_client, chat, employer, freelancer):
+    replies = [
+        create_client(user).get(f"/chats/{chat.id}").json() for user in (employer, freelancer)
+    ]
+
+    assert [reply["peer_role"] for reply in replies] == ["freelancer", "employer"]
 
 
 def test_socket_path_refuses_plain_http(guest_client):
