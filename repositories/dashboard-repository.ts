@@ -14,7 +14,15 @@ export function getDashboardQuery(role: Schemas['Role']) {
     queryFn: () => unwrapReply(api.GET('/dashboard', { params: { query: { role } } })),
     meta: {
       isPersisted: true,
-      dependsOn: ['contracts', 'jobs', 'proposals', 'invitations', 'verification', 'tickets'],
+      dependsOn: [
+        'contracts',
+        'jobs',
+        'proposals',
+        'invitations',
+        'verification',
+        'tickets',
+        'payout-methods',
+      ],
     },
   });
 }

@@ -34,6 +34,7 @@ export const home = {
       revise_work: 'تعديلات مطلوبة',
       submit_work: 'مرحلة مموّلة تنتظر تسليمك',
       fund_milestone: 'موّل المرحلة التالية',
+      replace_payout_method: 'رُفضت وسيلة السحب، أضف غيرها',
       read_ticket_answer: 'ردّ فريق الدعم على تذكرتك',
       answer_invitation: 'دعوة لتقديم عرض',
       compare_proposals: 'اختر من العروض',

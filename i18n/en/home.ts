@@ -33,6 +33,7 @@ export const home: EnglishStrings<typeof arabic> = {
       revise_work: 'Changes requested',
       submit_work: 'A funded milestone to deliver',
       fund_milestone: 'Fund the next milestone',
+      replace_payout_method: 'Replace your rejected payout method',
       read_ticket_answer: 'Support answered your ticket',
       answer_invitation: 'An invitation to propose',
       compare_proposals: 'Choose a proposal',

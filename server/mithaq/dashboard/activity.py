@@ -13,6 +13,7 @@ from mithaq.ledger.models import Wallet
 from mithaq.profiles.models import HAS_HEADLINE, FreelancerProfile
 from mithaq.proposals.models import Invitation, InvitationStatus, Proposal, ProposalStatus
 from mithaq.tickets.models import Ticket, TicketStatus
+from mithaq.wallet.models import PayoutMethod, PayoutMethodStatus
 
 USER_ID = OuterRef("id")
 # Unlike Count, it adds no GROUP BY to the subquery.
@@ -21,15 +22,21 @@ ROW_COUNT = Func(template="COUNT(*)", output_field=IntegerField())
 JOBS = Job.objects.filter(employer=USER_ID)
 PROPOSALS = Proposal.objects.filter(freelancer=USER_ID)
 HAS_ANSWERED_TICKET = Exists(Ticket.objects.filter(user=USER_ID, status=TicketStatus.ANSWERED))
+PAYOUT_METHODS = PayoutMethod.objects.filter(user=USER_ID, removed_at=None)
+HAS_ONLY_REJECTED_PAYOUT_METHODS = Exists(PAYOUT_METHODS) & ~Exists(
+    PAYOUT_METHODS.exclude(status=PayoutMethodStatus.REJECTED)
+)
 
 EMPLOYER_ACTIVITY = User.objects.values(
     has_history=Exists(JOBS.exclude(status=JobStatus.DRAFT)),
     has_answered_ticket=HAS_ANSWERED_TICKET,
+    has_only_rejected_payout_methods=HAS_ONLY_REJECTED_PAYOUT_METHODS,
     open_job_count=JOBS.filter(IS_OPEN).values(row_count=ROW_COUNT),
 )
 FREELANCER_ACTIVITY = User.objects.values(
     has_history=Exists(PROPOSALS),
     has_answered_ticket=HAS_ANSWERED_TICKET,
+    has_only_rejected_payout_methods=HAS_ONLY_REJECTED_PAYOUT_METHODS,
     sent_proposal_count=PROPOSALS.filter(status=ProposalStatus.SUBMITTED).values(
         row_count=ROW_COUNT
     ),
@@ -45,6 +52,7 @@ FREELANCER_ACTIVITY = User.objects.values(
 class Activity:
     has_history: bool
     has_answered_ticket: bool
+    has_only_rejected_payout_methods: bool
 
     # Employers only.
     open_job_count: int = 0

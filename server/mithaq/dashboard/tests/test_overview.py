@@ -13,6 +13,7 @@ from mithaq.jobs.tests.factories import JobFactory
 from mithaq.profiles.tests.factories import create_freelancer
 from mithaq.proposals.tests.factories import InvitationFactory, ProposalFactory
 from mithaq.reviews.tests.builders import create_completed_contract, rate_employer
+from mithaq.wallet.tests.factories import PayoutMethodFactory
 
 
 @pytest.fixture
@@ -109,6 +110,27 @@ def test_unverified_freelancer_with_earnings_is_asked_to_verify(get_dashboard, u
     approve_milestone(user=milestone.contract.employer, milestone_id=milestone.id)
 
     assert list_kinds(get_dashboard(user, "freelancer")) == ["verify_identity"]
+
+
+@pytest.mark.parametrize("role", ["employer", "freelancer"])
+def test_rejected_payout_method_waits_for_a_replacement(get_dashboard, user, role):
+    PayoutMethodFactory(user=user, status="rejected")
+
+    assert list_kinds(get_dashboard(user, role)) == ["replace_payout_method"]
+
+
+@pytest.mark.parametrize("replacement_status", ["pending", "verified"])
+def test_replaced_payout_method_does_not_wait(get_dashboard, user, replacement_status):
+    PayoutMethodFactory(user=user, status="rejected")
+    PayoutMethodFactory(user=user, status=replacement_status)
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == []
+
+
+def test_removed_payout_method_does_not_wait(get_dashboard, user):
+    PayoutMethodFactory(user=user, status="rejected", removed_at=timezone.now())
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == []
 
 
 def test_freelancer_without_a_headline_is_asked_to_complete_the_profile(get_dashboard):
