@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, type QueryKey, type QueryMeta } from '@tanstack/react-query';
 
-type Page<Item> = { next: string | null; results: Item[] };
+export type Page<Item> = { next: string | null; results: Item[] };
 
 type PagedQueryOptions<Item> = {
   queryKey: QueryKey;

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import type { Page } from '@/api/pagination';
 import { CACHE_LIFETIME_MS, queryClient } from '@/api/query-client';
 import { getSessionUser, subscribeToUserChange } from '@/api/session';
 
@@ -15,14 +16,22 @@ import { getSessionUser, subscribeToUserChange } from '@/api/session';
 const MAX_QUERY_COUNT = 60;
 const MAX_PAGE_COUNT = 2;
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+/** An item of a persisted list opts out with `isPersisted: false`. */
+type ListPage = Page<{ isPersisted?: boolean }>;
+
+function isInfiniteData(data: unknown): data is InfiniteData<ListPage> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function keepFirstPages(data: unknown): unknown {
+function selectPersistedData(data: unknown): unknown {
   if (!isInfiniteData(data)) return data;
   return {
-    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pages: data.pages
+      .slice(0, MAX_PAGE_COUNT)
+      .map((page) => ({
+        ...page,
+        results: page.results.filter((item) => item.isPersisted !== false),
+      })),
     pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
   };
 }
@@ -50,7 +59,7 @@ function getPersistenceOptions() {
     // A cache of another user or app version is discarded.
     buster: `${Constants.expoConfig?.version}:${getSessionUser()?.id ?? 'guest'}`,
     dehydrateOptions: {
-      serializeData: keepFirstPages,
+      serializeData: selectPersistedData,
       shouldDehydrateQuery: (query: Query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
     },

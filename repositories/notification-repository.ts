@@ -11,15 +11,24 @@ export type Notification = Schemas['Notification'];
 export type NotificationSettings = Schemas['NotificationSettings'];
 export type NotificationChannel = keyof NotificationSettings;
 
-/**
- * The server writes the text in the account's language, so each language has its own cache.
- * It is not persisted, because the text quotes withdrawals, payout methods and rulings.
- */
+// Other notifications quote withdrawals, payout methods and rulings, which are never persisted.
+const PERSISTED_LINK = /^\/(contracts|weeks|jobs|proposals|invitations)\b/;
+
+async function fetchNotificationPage(cursor: string | undefined) {
+  const page = await unwrapReply(api.GET('/notifications', { params: { query: { cursor } } }));
+  const results = page.results.map((notification) => ({
+    ...notification,
+    isPersisted: PERSISTED_LINK.test(notification.link),
+  }));
+  return { ...page, results };
+}
+
+/** The server writes the text in the account's language, so each language has its own cache. */
 export function getNotificationsQuery(accountLocale: Locale) {
   return createPagedQuery({
     queryKey: ['notifications', 'list', accountLocale],
-    fetchPage: (cursor) =>
-      unwrapReply(api.GET('/notifications', { params: { query: { cursor } } })),
+    fetchPage: fetchNotificationPage,
+    meta: { isPersisted: true },
   });
 }
 

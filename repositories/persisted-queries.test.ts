@@ -3,7 +3,6 @@ import { getEarningsQuery } from '@/repositories/dashboard-repository';
 import * as disputes from '@/repositories/dispute-repository';
 import * as documents from '@/repositories/document-repository';
 import { getCaseSanctionsQuery, getReportCaseQuery } from '@/repositories/moderation-repository';
-import { getNotificationsQuery } from '@/repositories/notification-repository';
 import { getPayoutMethodsQuery } from '@/repositories/payout-method-repository';
 import { getTicketCaseQuery } from '@/repositories/ticket-repository';
 import * as wallet from '@/repositories/wallet-repository';
@@ -22,7 +21,6 @@ it.each([
   documents.getBillingDetailsQuery(),
   disputes.getCaseFileQuery('id'),
   disputes.getCaseChatQuery('id'),
-  getNotificationsQuery('ar'),
   agent.getQueuesQuery(),
   agent.getCasesQuery('dispute'),
   agent.getCaseQuery('id'),

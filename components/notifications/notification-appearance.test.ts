@@ -22,6 +22,9 @@ it.each([
   ['week_ready_for_review', 'time-outline', 'primary'],
   ['dispute_opened', 'shield-half-outline', 'warning'],
   ['dispute_resolved', 'shield-half-outline', 'success'],
+  ['withdrawal_failed', 'wallet-outline', 'danger'],
+  ['milestone_funded', 'shield-checkmark-outline', 'success'],
+  ['proposal_withdrawn', 'document-text-outline', 'neutral'],
   ['unknown_type', 'notifications-outline', 'primary'],
 ])('shows %s as %s in the %s tone', (type, name, tone) => {
   expect(getNotificationAppearance(type)).toEqual({ name, tone });

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/ui/toast';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentUser } from '@/hooks/use-session';
 import { formatDay } from '@/i18n/dates';
 import {
@@ -28,6 +29,7 @@ export function openNotificationSettings(): void {
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const query = useInfiniteQuery(getNotificationsQuery(useCurrentUser().locale));
+  const isOnline = useIsOnline();
   const isInAppOff = useQuery(getNotificationSettingsQuery()).data?.in_app === false;
 
   return (
@@ -39,6 +41,7 @@ export function NotificationsScreen() {
           <>
             <PushPermissionPrompt reason="general" />
             {isInAppOff && <Notice tone="neutral" message={t('notifications.inAppOff')} />}
+            {!isOnline && <Notice tone="neutral" message={t('notifications.offlineNote')} />}
             <UnreadSummary />
           </>
         }

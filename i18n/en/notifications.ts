@@ -11,6 +11,7 @@ export const notifications: EnglishStrings<typeof arabic> = {
   emptyTitle: 'No notifications yet',
   emptyMessage: 'News about your proposals, contracts and wallet will show here.',
   inAppOff: 'You turned off in-app notifications, so new ones will not show here.',
+  offlineNote: 'Wallet, dispute and account notifications may be missing offline.',
   push: {
     channelName: 'Contracts, payments and messages',
     requestTitle: 'Do not miss an update',
