@@ -79,6 +79,12 @@ export function updatePortfolioItem(itemId: string, body: PortfolioItemInput) {
   return writeResources(['freelancers'], unwrapReply(reply));
 }
 
+export function movePortfolioItemToFront(itemId: string) {
+  const params = { path: { item_id: itemId } };
+  const reply = api.POST('/portfolio-items/{item_id}/move-to-front', { params });
+  return writeResources(['freelancers'], unwrapReply(reply));
+}
+
 /** Does not wait for the refetch: the item's own screen would show "not found" before it closes. */
 export async function deletePortfolioItem(itemId: string) {
   const params = { path: { item_id: itemId } };

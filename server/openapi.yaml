@@ -4337,6 +4337,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorReply'
+  /portfolio-items/{item_id}/move-to-front:
+    post:
+      operationId: portfolio_items_move_to_front_create
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portfolio-items
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorReply'
   /proposals:
     get:
       operationId: proposals_list
@@ -10925,6 +10948,7 @@ components:
       - submit_work
       - fund_milestone
       - top_up_escrow
+      - replace_payout_method
       - read_ticket_answer
       - answer_invitation
       - compare_proposals

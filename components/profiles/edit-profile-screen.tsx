@@ -8,6 +8,7 @@ import { useSkillSuggestions } from '@/components/profiles/use-skill-suggestions
 import { Card } from '@/components/ui/card';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormSelectField, FormTagsField, FormTextField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Column, Row } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
@@ -50,7 +51,7 @@ export function EditProfileScreen() {
 
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={4} />}>
         {(profile) => (
           <Form
             initialValues={createValues(profile)}

@@ -5,6 +5,7 @@ import { AttachmentsField } from '@/components/files/attachments-field';
 import { PortfolioItemView } from '@/components/profiles/portfolio-item-view';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -45,7 +46,11 @@ export function NewPortfolioItemScreen() {
 export function EditPortfolioItemScreen({ itemId }: { itemId: string }) {
   return (
     <Screen>
-      <PortfolioItemView userId={useCurrentUser().id} itemId={itemId}>
+      <PortfolioItemView
+        userId={useCurrentUser().id}
+        itemId={itemId}
+        skeleton={<FormSkeleton fieldCount={4} />}
+      >
         {({ id, ...values }) => (
           <PortfolioForm
             initialValues={values}

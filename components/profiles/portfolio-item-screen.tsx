@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -6,29 +5,29 @@ import { Linking } from 'react-native';
 import { ImageViewer } from '@/components/files/image-viewer';
 import { COVER_ASPECT_RATIO, PortfolioImage } from '@/components/profiles/portfolio-image';
 import { PortfolioItemView } from '@/components/profiles/portfolio-item-view';
-import { Button } from '@/components/ui/button';
+import { PortfolioOwnerFooter } from '@/components/profiles/portfolio-owner-footer';
 import { RowGroup } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Avatar, PersonName } from '@/components/ui/person';
-import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { UserText } from '@/components/ui/text';
-import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
+import { showErrorToast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
-import { useDisclosure } from '@/hooks/use-disclosure';
+import { SPACING } from '@/constants/theme';
 import type { Attachment } from '@/repositories/file-repository';
-import { deletePortfolioItem, type PortfolioItem } from '@/repositories/profile-repository';
+import type { PortfolioItem } from '@/repositories/profile-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
-import { navigateBack } from '@/utils/navigation';
 
 // Beyond these an image is cropped in the list; the viewer shows all of it.
 const ASPECT_RATIO_RANGE = { min: 2 / 3, max: 3 };
+const IMAGE_SKELETON_HEIGHT = 260;
 
 export function PortfolioItemScreen(props: { userId: string; itemId: string }) {
   return (
     <Screen>
-      <PortfolioItemView {...props}>
+      <PortfolioItemView {...props} skeleton={<ItemSkeleton />}>
         {(item, profile) => (
           <>
             <ScrollBody>
@@ -45,11 +44,24 @@ export function PortfolioItemScreen(props: { userId: string; itemId: string }) {
               {item.link ? <LinkRow link={item.link} /> : null}
               <Gallery item={item} />
             </ScrollBody>
-            {profile.allowed_actions.includes('edit') && <OwnerFooter itemId={item.id} />}
+            {profile.allowed_actions.includes('edit') && (
+              <PortfolioOwnerFooter itemId={item.id} isFirst={item === profile.portfolio[0]} />
+            )}
           </>
         )}
       </PortfolioItemView>
     </Screen>
+  );
+}
+
+function ItemSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" height={SPACING.xl} />
+      <SkeletonBlock width="35%" />
+      <SkeletonBlock />
+      <SkeletonBlock height={IMAGE_SKELETON_HEIGHT} />
+    </Skeleton>
   );
 }
 
@@ -97,43 +109,5 @@ function Gallery({ item }: { item: PortfolioItem }) {
         onClose={() => setViewedImage(null)}
       />
     </Column>
-  );
-}
-
-function OwnerFooter({ itemId }: { itemId: string }) {
-  const { t } = useTranslation();
-  const deletionSheet = useDisclosure();
-
-  async function deleteItem() {
-    await deletePortfolioItem(itemId);
-    showSuccessToast(t('profiles.portfolio.deleted'));
-    navigateBack();
-  }
-
-  return (
-    <Footer>
-      <Row wraps>
-        <Button
-          label={t('common.actions.edit')}
-          grows
-          onPress={() => router.push(`/profile/portfolio/${itemId}`)}
-        />
-        <Button
-          label={t('profiles.portfolio.delete')}
-          variant="danger"
-          grows
-          onPress={deletionSheet.open}
-        />
-      </Row>
-      <ConfirmSheet
-        isOpen={deletionSheet.isOpen}
-        onClose={deletionSheet.close}
-        title={t('profiles.portfolio.deleteTitle')}
-        message={t('profiles.portfolio.deleteBody')}
-        confirmLabel={t('profiles.portfolio.confirmDelete')}
-        isDestructive
-        onConfirm={deleteItem}
-      />
-    </Footer>
   );
 }

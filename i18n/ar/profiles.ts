@@ -60,6 +60,8 @@ export const profiles = {
     viewImage: 'تكبير الصورة {{number}} من {{total}}',
     openLink: 'فتح رابط العمل',
     saved: 'حُفظ العمل',
+    moveToFront: 'اعرضه أولًا',
+    movedToFront: 'صار هذا العمل أول معرضك',
     delete: 'حذف',
     deleteTitle: 'حذف هذا العمل؟',
     deleteBody: 'سيُحذف من معرضك مع صوره، ولا يمكن استرجاعه.',

@@ -62,6 +62,8 @@ export const profiles: EnglishStrings<typeof arabic> = {
     viewImage: 'Enlarge image {{number}} of {{total}}',
     openLink: 'Open the link',
     saved: 'Work saved',
+    moveToFront: 'Show first',
+    movedToFront: 'This work now comes first',
     delete: 'Delete',
     deleteTitle: 'Delete this work?',
     deleteBody: 'It leaves your portfolio with its images, and cannot be restored.',

@@ -5,6 +5,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import Coalesce
 
 from mithaq.accounts.models import User
 from mithaq.core.models import BaseModel
@@ -84,7 +85,7 @@ class FreelancerProfile(RatedProfile):
     rank = models.BigIntegerField(default=0)
     skill_keys = ArrayField(models.TextField(), default=list)
     search_document = SearchDocumentField(default="")
-    # Thumbnails of the newest portfolio items, so that a list needs no query for them.
+    # Thumbnails of the first portfolio items, so that a list needs no query for them.
     cover_urls = ArrayField(models.TextField(), default=list)
 
     class Meta:
@@ -132,9 +133,10 @@ class PortfolioItem(BaseModel):
     description = models.TextField(max_length=MAX_PORTFOLIO_DESCRIPTION_LENGTH, blank=True)
     link = models.URLField(max_length=MAX_LINK_LENGTH, blank=True)
     images = models.ManyToManyField(StoredFile, related_name="portfolio_items")
+    moved_to_front_at = models.DateTimeField(null=True)
 
     class Meta:
-        ordering = ["-created_at", "-id"]
+        ordering = [Coalesce("moved_to_front_at", "created_at").desc(), "-id"]
 
     def serialize_images(self) -> list[dict[str, Any]]:
         base_path = f"/portfolio-items/{self.id}/images"

@@ -12,6 +12,7 @@ urlpatterns = [
     path("avatars/<uuid:avatar_id>", views.AvatarView.as_view()),
     path("portfolio-items", views.PortfolioItemListView.as_view()),
     path("portfolio-items/<uuid:item_id>", views.PortfolioItemView.as_view()),
+    path("portfolio-items/<uuid:item_id>/move-to-front", views.PortfolioItemMoveView.as_view()),
     path(
         "portfolio-items/<uuid:item_id>/images/<uuid:file_id>", views.PortfolioImageView.as_view()
     ),

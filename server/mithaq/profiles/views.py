@@ -141,6 +141,13 @@ class PortfolioItemView(APIView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
+class PortfolioItemMoveView(APIView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, item_id: UUID) -> Response:
+        portfolio.move_item_to_front(user=get_user(request), item_id=item_id)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
 class PortfolioImageView(APIView):
     permission_classes = [AllowAny]
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.profiles.errors import PortfolioFullError
@@ -24,7 +25,7 @@ class PortfolioContent:
 
 
 def update_covers(profile: FreelancerProfile) -> None:
-    """Take the first image of each item, newest item first, before any second image."""
+    """Take the first image of each item, in portfolio order, before any second image."""
     items = PortfolioItem.objects.filter(user_id=profile.user_id).prefetch_related("images")
     urls_by_item = [
         [image["thumbnail_url"] for image in item.serialize_images()]
@@ -59,6 +60,15 @@ def update_portfolio_item(*, user: User, item_id: UUID, content: PortfolioConten
     save_item(item, content)
     update_covers(profile)
     return item
+
+
+@transaction.atomic
+def move_item_to_front(*, user: User, item_id: UUID) -> None:
+    profile = lock_freelancer_profile(user)
+    item = get_object_or_404(PortfolioItem, id=item_id, user=user)
+    item.moved_to_front_at = timezone.now()
+    item.save(update_fields=["moved_to_front_at"])
+    update_covers(profile)
 
 
 @transaction.atomic

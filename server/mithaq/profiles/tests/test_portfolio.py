@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -79,6 +79,36 @@ def test_deletion_removes_the_cover(client, user):
     client.delete(f"/portfolio-items/{item.id}")
 
     assert FreelancerProfile.objects.get(user=user).cover_urls == []
+
+
+def list_item_ids(client, user):
+    return [UUID(item["id"]) for item in client.get(f"/freelancers/{user.id}").json()["portfolio"]]
+
+
+def test_moved_item_precedes_newer_items(client, user):
+    oldest_item, middle_item, newest_item = (add_portfolio_item(user) for _ in range(3))
+
+    client.post(f"/portfolio-items/{oldest_item.id}/move-to-front")
+
+    assert list_item_ids(client, user) == [oldest_item.id, newest_item.id, middle_item.id]
+
+
+def test_new_item_precedes_a_moved_item(client, user):
+    moved_item = add_portfolio_item(user)
+    client.post(f"/portfolio-items/{moved_item.id}/move-to-front")
+
+    new_item = add_portfolio_item(user)
+
+    assert list_item_ids(client, user) == [new_item.id, moved_item.id]
+
+
+def test_moved_item_becomes_the_first_cover(client, user):
+    item = add_portfolio_item(user)
+    add_portfolio_item(user)
+
+    client.post(f"/portfolio-items/{item.id}/move-to-front")
+
+    assert str(item.id) in FreelancerProfile.objects.get(user=user).cover_urls[0]
 
 
 @pytest.mark.parametrize("method", ["put", "delete"])
