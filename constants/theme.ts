@@ -97,7 +97,7 @@ export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 
 
 export type Spacing = keyof typeof SPACING;
 
-export const RADIUS = { tag: 8, input: 12, button: 14, card: 16, sheet: 20, full: 999 };
+export const RADIUS = { tag: 8, input: 12, button: 14, card: 16, sheet: 20, chip: 28, full: 999 };
 
 export const SIZES = {
   border: 1,
@@ -107,9 +107,11 @@ export const SIZES = {
   input: 52,
   textArea: 132,
   row: 56,
+  header: 56,
   tabBar: 64,
   tile: 40,
   stateIcon: 72,
+  stateAction: 144,
   brandMark: 108,
   progressBar: 8,
   chart: 96,

@@ -45,6 +45,16 @@ test('a dispute from opening to ruling', async ({ openApp, capture, t }) => {
   await captureDataStates(page, capture, 'dispute', { showsOneObject: true });
 });
 
+test('the data states of the dispute form', async ({ openApp, capture, t }) => {
+  const { employer, path } = await createSubmittedContract();
+  const page = await openApp(employer, path);
+  await openDisputeForm(page, t);
+  await getButton(page, t('disputes.open.action')).click();
+  await getText(page, t('disputes.open.chooseReason')).scrollIntoViewIfNeeded();
+  await capture(page, 'dispute-form-errors');
+  await captureDataStates(page, capture, 'dispute-form', { showsOneObject: true });
+});
+
 test('the respondent', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('freelancer@mithaq.test'));
   await getText(page, t('home.waiting.kinds.answer_dispute')).click();
@@ -52,6 +62,7 @@ test('the respondent', async ({ openApp, capture, t }) => {
   await capture(page, 'dispute-open');
   await getButton(page, t('disputes.statement.reply')).click();
   await capture(page, 'dispute-statement');
+  await captureDataStates(page, capture, 'dispute-statement', { showsOneObject: true });
 });
 
 test('the case file', async ({ openApp, capture, t }) => {

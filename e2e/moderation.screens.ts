@@ -98,6 +98,16 @@ test('suspension and appeal', async ({ openApp, capture, t }) => {
   await captureDataStates(page, capture, 'moderation-decision', { showsOneObject: true });
 });
 
+test('a user without decisions or blocks', async ({ openApp, capture, t }) => {
+  const page = await openApp(await registerUser('employer'), '/settings/blocked');
+  await getText(page, t('moderation.blocked.emptyTitle')).waitFor();
+  await capture(page, 'moderation-blocked-empty');
+  await page.goto('/decisions');
+  await getText(page, t('moderation.sanctions.emptyTitle')).waitFor();
+  await capture(page, 'moderation-decisions-empty');
+  await captureDataStates(page, capture, 'moderation-decisions');
+});
+
 test('renaming a verified account', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('freelancer@mithaq.test'), '/settings/details');
   await page.getByRole('textbox').first().fill('سلمى محمود');

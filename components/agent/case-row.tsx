@@ -24,11 +24,12 @@ export function CaseRow({ agentCase, onPress }: { agentCase: AgentCase; onPress?
   const state = getCaseState(agentCase);
   // The longer a case waits, the more its age matters, so it never turns into a date.
   const age = formatTimeAgo(agentCase.created_at, Infinity);
+  const respondent = agentCase.queue === 'dispute' ? agentCase.counterparty : null;
   return (
     <ListRow
       leading={<Avatar person={agentCase.requester} size="sm" />}
       title={agentCase.requester.name}
-      subtitle={age}
+      subtitle={respondent ? `${t('agent.respondent', { name: respondent.name })} · ${age}` : age}
       trailing={<StatusPill label={t(`agent.states.${state}`)} tone={STATE_TONES[state]} />}
       onPress={onPress}
     />

@@ -3,6 +3,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { invalidateResources } from '@/api/query-client';
 import type { Schemas } from '@/api/types';
 import { CaseScreen } from '@/components/agent/case-screen';
+import { createAgentCase } from '@/dev/testing/agent';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
@@ -11,19 +12,7 @@ const LEGAL_NAME = 'يوسف محمود الجندي';
 const CASE_PATH = '/agent/cases/{case_id}';
 
 function renderCase(allowed_actions: Schemas['Case']['allowed_actions']) {
-  const agentCase: Schemas['CaseDetail'] = {
-    id: 'case-1',
-    queue: 'verification',
-    subject_id: 'verification-1',
-    requester: { id: 'user-2', name: 'يوسف', country: 'EG', avatar_url: '', is_verified: false },
-    counterparty: null,
-    agent_name: 'ماجد',
-    created_at: '2027-01-10T09:00:00Z',
-    closed_at: null,
-    outcome: '',
-    history: [],
-    allowed_actions,
-  };
+  const agentCase = { ...createAgentCase({ queue: 'verification', allowed_actions }), history: [] };
   const onView = jest.fn();
   const onDecide = jest.fn();
   apiServer.use(

@@ -9,9 +9,10 @@ import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { StateMessage } from '@/components/ui/state-message';
 import { useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDateTime } from '@/i18n/dates';
@@ -21,6 +22,7 @@ import {
   unclaimCase,
   type AgentCase,
 } from '@/repositories/agent-repository';
+import { navigateBack } from '@/utils/navigation';
 
 // Each opened file and thumbnail adds a record.
 const COLLAPSED_RECORD_COUNT = 3;
@@ -28,19 +30,23 @@ const COLLAPSED_RECORD_COUNT = 3;
 export function CaseScreen({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
   const query = useQuery(getCaseQuery(caseId));
-  const title = query.data ? t(`agent.queues.${query.data.queue}`) : t('agent.caseTitle');
+  const title = query.data ? t(`agent.caseTitles.${query.data.queue}`) : t('agent.caseTitle');
   return (
     <Screen>
       <Stack.Screen options={{ title }} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RowsSkeleton count={1} />}>
         {(agentCase) => (
-          <ScrollBody onRefresh={query.refetch}>
-            <RowGroup>
-              <CaseRow agentCase={agentCase} />
-            </RowGroup>
-            <CaseBody agentCase={agentCase} />
-            <CaseHistory records={agentCase.history} />
-          </ScrollBody>
+          <>
+            {' '}
+            <ScrollBody onRefresh={query.refetch}>
+              <RowGroup>
+                <CaseRow agentCase={agentCase} />
+              </RowGroup>
+              <CaseBody agentCase={agentCase} />
+              <CaseHistory records={agentCase.history} />
+            </ScrollBody>
+            {getCaseState(agentCase) === 'open' && <ClaimFooter caseId={agentCase.id} />}
+          </>
         )}
       </QueryView>
     </Screen>
@@ -49,27 +55,36 @@ export function CaseScreen({ caseId }: { caseId: string }) {
 
 function CaseBody({ agentCase }: { agentCase: AgentCase }) {
   const { t } = useTranslation();
-  const claim = useAction(() => claimCase(agentCase.id));
-  const { Review } = QUEUES[agentCase.queue];
+  const { icon, Review } = QUEUES[agentCase.queue];
+  const backAction = {
+    label: t('common.actions.back'),
+    variant: 'secondary',
+    onPress: navigateBack,
+  } as const;
 
   switch (getCaseState(agentCase)) {
     case 'closed':
-      return <Notice tone="neutral" message={t('agent.closedNotice')} />;
+      return (
+        <StateMessage
+          icon="checkmark-done"
+          tone="neutral"
+          title={t('agent.closedTitle')}
+          message={t('agent.closedNotice')}
+          action={backAction}
+        />
+      );
     case 'taken':
       return (
-        <Notice tone="neutral" message={t('agent.takenNotice', { name: agentCase.agent_name })} />
+        <StateMessage
+          icon="person-outline"
+          tone="neutral"
+          title={t('agent.takenNotice', { name: agentCase.agent_name })}
+          action={backAction}
+        />
       );
     case 'open':
       return (
-        <>
-          <Notice icon="lock-closed-outline" message={t('agent.claimNotice')} />
-          <Button
-            label={t('agent.claim')}
-            requiresNetwork
-            isLoading={claim.isPending}
-            onPress={claim.mutate}
-          />
-        </>
+        <StateMessage icon={icon} title={t('agent.claimTitle')} message={t('agent.claimNotice')} />
       );
     case 'mine':
       return (
@@ -79,6 +94,21 @@ function CaseBody({ agentCase }: { agentCase: AgentCase }) {
         </>
       );
   }
+}
+
+function ClaimFooter({ caseId }: { caseId: string }) {
+  const { t } = useTranslation();
+  const claim = useAction(() => claimCase(caseId));
+  return (
+    <Footer>
+      <Button
+        label={t('agent.claim')}
+        requiresNetwork
+        isLoading={claim.isPending}
+        onPress={claim.mutate}
+      />
+    </Footer>
+  );
 }
 
 function UnclaimButton({ caseId }: { caseId: string }) {

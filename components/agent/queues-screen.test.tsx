@@ -1,35 +1,32 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 
 import { QueuesScreen } from '@/components/agent/queues-screen';
+import { createAgentCase } from '@/dev/testing/agent';
 import { apiServer, createPageResponse, http } from '@/dev/testing/api-server';
-import { renderScreen } from '@/dev/testing/render';
+import { pressButton } from '@/dev/testing/controls';
+import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
-import type { AgentCase } from '@/repositories/agent-repository';
 
-const TICKET_CASE: AgentCase = {
-  id: 'case-1',
-  queue: 'ticket',
-  subject_id: 'ticket-1',
-  requester: { id: 'user-2', name: 'يوسف', country: 'EG', avatar_url: '', is_verified: false },
-  counterparty: null,
+const TAKEN_CASE = createAgentCase({ id: 'case-1', allowed_actions: [] });
+const OPEN_CASE = createAgentCase({
+  id: 'case-2',
+  requester: { ...TAKEN_CASE.requester, name: 'دينا' },
   agent_name: null,
   created_at: subHours(new Date(), 45 * 24).toISOString(),
-  closed_at: null,
-  outcome: '',
   allowed_actions: ['claim'],
-};
+});
 
 beforeEach(() => {
   apiServer.use(
     http.get('/agent/queues', ({ response }) =>
       response(200).json([
         { queue: 'verification', open_count: 0 },
-        { queue: 'ticket', open_count: 1 },
+        { queue: 'ticket', open_count: 2 },
       ]),
     ),
     http.get('/agent/cases', ({ query }) =>
-      createPageResponse(query.get('queue') === 'ticket' ? [TICKET_CASE] : []),
+      createPageResponse(query.get('queue') === 'ticket' ? [TAKEN_CASE, OPEN_CASE] : []),
     ),
   );
 });
@@ -37,7 +34,23 @@ beforeEach(() => {
 it('opens on the first queue that has a case', async () => {
   renderScreen(<QueuesScreen />);
 
-  expect(await screen.findByText(TICKET_CASE.requester.name)).toBeOnTheScreen();
+  expect(await screen.findByText(OPEN_CASE.requester.name)).toBeOnTheScreen();
+});
+
+it('claims and opens the oldest case that no agent holds', async () => {
+  const onClaim = jest.fn();
+  apiServer.use(
+    http.post('/agent/cases/{case_id}/claim', ({ params, response }) => {
+      onClaim(params.case_id);
+      return response(200).json({ ...OPEN_CASE, history: [] });
+    }),
+  );
+  renderScreen(<QueuesScreen />);
+
+  await pressButton(i18n.t('agent.claimOldest'));
+
+  await waitFor(() => expect(getCurrentHref()).toBe('/agent/cases/case-2'));
+  expect(onClaim).toHaveBeenCalledWith('case-2');
 });
 
 it('shows the age of an old case in days', async () => {

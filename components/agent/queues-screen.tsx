@@ -2,16 +2,28 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { invalidateResources } from '@/api/query-client';
-import { CaseRow } from '@/components/agent/case-row';
-import { QUEUES } from '@/components/agent/queues';
+import { CaseRow, getCaseState } from '@/components/agent/case-row';
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/choices';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
-import { TabScreen, Toolbar } from '@/components/ui/screen';
+import { TabScreen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
-import { getCasesQuery, getQueuesQuery, type CaseQueue } from '@/repositories/agent-repository';
+import { useAction } from '@/components/ui/toast';
+import { SPACING } from '@/constants/theme';
+import {
+  claimCase,
+  getCasesQuery,
+  getQueuesQuery,
+  type CaseQueue,
+} from '@/repositories/agent-repository';
+
+function openCase(caseId: string): void {
+  router.push(`/agent/cases/${caseId}`);
+}
 
 export function QueuesScreen() {
   const { t } = useTranslation();
@@ -20,31 +32,32 @@ export function QueuesScreen() {
   const firstNonEmptyQueue = summaries?.find(({ open_count }) => open_count > 0)?.queue;
   const selectedQueue = chosenQueue ?? firstNonEmptyQueue ?? 'verification';
   const casesQuery = useInfiniteQuery(getCasesQuery(selectedQueue));
+  const oldestOpenCase = casesQuery.data?.find((agentCase) => getCaseState(agentCase) === 'open');
+  const claim = useAction(async (caseId: string) => {
+    await claimCase(caseId);
+    openCase(caseId);
+  });
 
   return (
     <TabScreen title={t('common.tabs.queues')}>
-      <Toolbar>
-        <Row wraps>
-          {summaries?.map(({ queue, open_count }) => (
-            <Chip
-              key={queue}
-              icon={QUEUES[queue].icon}
-              label={`${t(`agent.queues.${queue}`)} (${open_count})`}
-              isSelected={queue === selectedQueue}
-              onPress={() => setChosenQueue(queue)}
-            />
-          ))}
-        </Row>
-      </Toolbar>
       <PagedList
+        header={
+          <Row wraps>
+            {summaries?.map(({ queue, open_count }) => (
+              <Chip
+                key={queue}
+                label={`${t(`agent.queues.${queue}`)} (${open_count})`}
+                isSelected={queue === selectedQueue}
+                onPress={() => setChosenQueue(queue)}
+              />
+            ))}
+          </Row>
+        }
         query={casesQuery}
         onRefresh={() => invalidateResources(['agent'])}
         layout="rows"
         renderItem={(agentCase) => (
-          <CaseRow
-            agentCase={agentCase}
-            onPress={() => router.push(`/agent/cases/${agentCase.id}`)}
-          />
+          <CaseRow agentCase={agentCase} onPress={() => openCase(agentCase.id)} />
         )}
         empty={
           <StateMessage
@@ -55,6 +68,20 @@ export function QueuesScreen() {
           />
         }
       />
+      {oldestOpenCase && (
+        <Column style={styles.action}>
+          <Button
+            label={t('agent.claimOldest')}
+            requiresNetwork
+            isLoading={claim.isPending}
+            onPress={() => claim.mutate(oldestOpenCase.id)}
+          />
+        </Column>
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

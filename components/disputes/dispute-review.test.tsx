@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DisputeReview } from '@/components/disputes/dispute-review';
+import { createAgentCase } from '@/dev/testing/agent';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
 import { createDispute, createSettlement } from '@/dev/testing/disputes';
 import { renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
-import type { AgentCase } from '@/repositories/agent-repository';
 import type { CaseFile, Dispute } from '@/repositories/dispute-repository';
 
 const PATH = '/agent/cases/{case_id}/dispute';
@@ -27,18 +27,7 @@ function renderReview(allowed_actions: Dispute['allowed_actions'] = ['add_messag
       milestones: [],
     },
   };
-  const agentCase: AgentCase = {
-    id: 'case-1',
-    queue: 'dispute',
-    subject_id: caseFile.id,
-    requester: caseFile.employer,
-    counterparty: caseFile.freelancer,
-    agent_name: 'ماجد',
-    created_at: caseFile.created_at,
-    closed_at: null,
-    outcome: '',
-    allowed_actions: ['decide', 'unclaim'],
-  };
+  const agentCase = createAgentCase({ queue: 'dispute' });
   const onPost = jest.fn();
   apiServer.use(
     http.get(PATH, ({ response }) => response(200).json(caseFile)),

@@ -13,6 +13,7 @@ import { NotFoundState, StateMessage } from '@/components/ui/state-message';
 import { i18n } from '@/i18n';
 import { createTextRule } from '@/i18n/validation';
 import { submitReport, type ReportInput } from '@/repositories/moderation-repository';
+import { playSuccessHaptic } from '@/utils/haptics';
 import { navigateBack } from '@/utils/navigation';
 
 const MAX_NOTE_LENGTH = 500;
@@ -55,6 +56,7 @@ function ReportForm({ kind, id }: ReportSubject) {
   async function sendReport({ reason, note }: ReportValues) {
     if (reason === '') return;
     await submitReport({ kind, object_id: id, reason, note });
+    playSuccessHaptic();
     setIsSent(true);
   }
 

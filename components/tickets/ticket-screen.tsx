@@ -16,6 +16,7 @@ import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import {
@@ -42,7 +43,7 @@ export function TicketScreen({ ticketId }: { ticketId: string }) {
 
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
         {(ticket) => (
           <Form
             key={sentCount}
@@ -69,12 +70,12 @@ function TicketContent({ ticket, onRefresh }: TicketContentProps) {
       <ScrollBody onRefresh={onRefresh}>
         <TicketThread ticket={ticket} userName={t('tickets.you')} />
         <Notice message={t(canReply ? `tickets.statusNotes.${ticket.status}` : 'tickets.full')} />
+        {ticket.allowed_actions.includes('close') && <CloseButton ticketId={ticket.id} />}
         {canReply && <MessageFields label={t('tickets.reply')} />}
       </ScrollBody>
-      {ticket.allowed_actions.length > 0 && (
+      {canReply && (
         <Footer>
-          {canReply && <SubmitButton label={t('tickets.sendReply')} />}
-          {ticket.allowed_actions.includes('close') && <CloseButton ticketId={ticket.id} />}
+          <SubmitButton label={t('tickets.sendReply')} />
         </Footer>
       )}
     </>
@@ -89,7 +90,8 @@ function CloseButton({ ticketId }: { ticketId: string }) {
   });
   return (
     <Button
-      variant="plain"
+      variant="secondary"
+      icon="checkmark"
       isCompact
       label={t('tickets.close')}
       requiresNetwork

@@ -5,29 +5,18 @@ import { OpenTicketScreen } from '@/components/tickets/open-ticket-screen';
 import { TicketListScreen } from '@/components/tickets/ticket-list-screen';
 import { TicketReview } from '@/components/tickets/ticket-review';
 import { TicketScreen } from '@/components/tickets/ticket-screen';
+import { createAgentCase } from '@/dev/testing/agent';
 import { apiServer, createErrorResponse, createPageResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
 import { serveCaseSanctions } from '@/dev/testing/moderation';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
-import type { AgentCase } from '@/repositories/agent-repository';
 import type { Ticket } from '@/repositories/ticket-repository';
 
 const CREATED_AT = '2027-01-10T09:00:00Z';
 const CASE_PATH = '/agent/cases/{case_id}/ticket';
 const DRAFT = 'شكرًا لكم';
-const AGENT_CASE: AgentCase = {
-  id: 'case-1',
-  queue: 'ticket',
-  subject_id: 'ticket-1',
-  requester: { id: 'user-2', name: 'دينا', country: 'EG', avatar_url: '', is_verified: false },
-  counterparty: null,
-  agent_name: 'هند',
-  created_at: CREATED_AT,
-  closed_at: null,
-  outcome: '',
-  allowed_actions: ['decide', 'unclaim'],
-};
+const AGENT_CASE = createAgentCase();
 
 function serveTicket(bodies = ['رُفضت بطاقتي']): Ticket {
   const ticket: Ticket = {

@@ -28,7 +28,7 @@ export type ButtonProps = {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Disables the button offline and says why. */
+  /** Disables the button offline and says why. A plain button leaves that to the screen's banner. */
   requiresNetwork?: boolean;
   /** Fills a Row. In one that `wraps`, buttons stack when their labels do not fit side by side. */
   grows?: boolean;
@@ -76,7 +76,7 @@ export const Button = memo(function Button({
           {label}
         </Text>
       </Touchable>
-      {isBlockedOffline && (
+      {isBlockedOffline && variant !== 'plain' && (
         <Text
           variant="caption"
           color={variant === 'onFill' ? 'onFill' : 'secondary'}

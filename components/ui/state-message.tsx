@@ -42,7 +42,11 @@ export function StateMessage({
           </Text>
         ) : null}
       </Column>
-      {action && <Button isCompact {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button isCompact {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -88,6 +92,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
+  action: { minWidth: SIZES.stateAction, maxWidth: '100%' },
   icon: {
     width: SIZES.stateIcon,
     height: SIZES.stateIcon,

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError } from '@/api/errors';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 import { createStylesHook } from '@/hooks/use-theme';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
@@ -51,7 +51,7 @@ export function ToastHost() {
   }, [toast]);
 
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.host, { top: insets.top + SIZES.header + SPACING.sm }]}>
       {toast && (
         <Animated.View entering={FadeInUp} exiting={FadeOutUp} role="status" style={styles.toast}>
           <Icon

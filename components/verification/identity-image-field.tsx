@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { PickedFile } from '@/adapters/files';
 import { describeError } from '@/api/errors';
@@ -9,11 +9,12 @@ import { FilePickerSheet } from '@/components/files/file-picker-sheet';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { useFormField } from '@/components/ui/form';
 import { IconTile } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { createStylesHook, useColors } from '@/hooks/use-theme';
+import { createStylesHook } from '@/hooks/use-theme';
 import { uploadIdentityImage, type DocumentSide } from '@/repositories/verification-repository';
 
 export const UPLOAD_MUTATION_KEY = ['verification', 'upload'];
@@ -21,7 +22,6 @@ export const UPLOAD_MUTATION_KEY = ['verification', 'upload'];
 export function IdentityImageField({ side }: { side: DocumentSide }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const picker = useDisclosure();
   const { value: uri, error: fieldError, onChange } = useFormField<string>(side);
   const upload = useMutation({
@@ -33,7 +33,7 @@ export function IdentityImageField({ side }: { side: DocumentSide }) {
   const error = upload.error ? describeError(upload.error) : fieldError;
 
   function renderContent() {
-    if (upload.isPending) return <ActivityIndicator color={colors.primary} />;
+    if (upload.isPending) return <Spinner />;
     if (uri) {
       return (
         <Image

@@ -7,7 +7,7 @@ import { FieldFrame } from '@/components/ui/field-frame';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
-import { ScrollBody } from '@/components/ui/screen';
+import { Footer, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import {
@@ -79,8 +79,10 @@ export function VerificationForm({ latest, requirements }: Omit<VerificationStat
         )}
         <DocumentFields requirements={requirements} />
         <Notice tone="success" message={t('verification.privacy')} />
-        <SubmitButton label={t('verification.submit')} isDisabled={isUploading} />
       </ScrollBody>
+      <Footer>
+        <SubmitButton label={t('verification.submit')} isDisabled={isUploading} />
+      </Footer>
       <DiscardGuard />
     </Form>
   );

@@ -11,6 +11,7 @@ style.textContent = `
   #root { max-width: 430px; margin: 0 auto; overflow: clip; }
   input, textarea { outline: none; unicode-bidi: isolate; }
   textarea { field-sizing: content; }
+  h1[aria-level] { line-height: 28px; }
   * { scrollbar-width: none; }
   div:has(+ input[role='switch']) { background: white !important; }
 `;

@@ -94,7 +94,7 @@ export const moderation = {
     outcomes: {
       dismissed: 'لا مخالفة',
       taken_down: 'إزالة المحتوى',
-      suspended: 'إزالة وإيقاف الحساب',
+      suspended: 'إزالة المحتوى وإيقاف الحساب',
     },
     consequences: {
       dismissed: 'يبقى المحتوى، ولا يعلم صاحبه بالبلاغ.',
