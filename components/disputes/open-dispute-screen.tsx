@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DiscardGuard, Form, FormError } from '@/components/ui/form';
 import { FormChoiceField } from '@/components/ui/form-fields';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -47,7 +48,7 @@ export function OpenDisputeScreen({ subject }: { subject: DisputeSubject }) {
   return (
     <Screen>
       <Stack.Screen options={{ title: t('disputes.open.title') }} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(terms) =>
           terms.can_open ? (
             <OpeningForm subject={subject} terms={terms} />

@@ -6,6 +6,7 @@ import { object } from 'yup';
 import { SubjectCard } from '@/components/disputes/dispute-summary';
 import { MAX_MESSAGE_LENGTH, StatementFields } from '@/components/disputes/statement-fields';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { showSuccessToast } from '@/components/ui/toast';
@@ -32,7 +33,7 @@ export function StatementScreen({ disputeId }: { disputeId: string }) {
   return (
     <Screen>
       <Stack.Screen options={{ title: t('disputes.statement.title') }} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(dispute) => (
           <Form
             initialValues={INITIAL_VALUES}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -18,7 +19,7 @@ export function VerificationScreen() {
   const query = useQuery(getVerificationQuery());
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {({ status, latest, requirements }) =>
           status === 'pending' || status === 'verified' ? (
             <ScrollBody onRefresh={query.refetch}>
