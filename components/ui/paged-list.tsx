@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/layout';
+import { ListCell } from '@/components/ui/list-cell';
 import { QueryFallback } from '@/components/ui/query-view';
 import { CardsSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { Spinner } from '@/components/ui/spinner';
@@ -81,6 +82,7 @@ export function PagedList<Item extends { id: string }>({
           {layout === 'rows' ? renderGroupedRow(item, index) : renderItem(item)}
         </Animated.View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
