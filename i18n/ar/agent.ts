@@ -14,6 +14,7 @@ export const agent = {
     ticket: 'تذكرة دعم',
     report: 'بلاغ',
   },
+  reportedUser: 'المُبلَّغ عنه',
   respondent: 'مع {{name}}',
   emptyTitle: 'لا طلبات بالانتظار',
   emptyBody: 'تظهر الطلبات الجديدة هنا، والأقدم أولًا.',

@@ -17,6 +17,7 @@ export const agent: EnglishStrings<typeof arabic> = {
     ticket: 'Support ticket',
     report: 'Report',
   },
+  reportedUser: 'Reported user',
   respondent: 'With {{name}}',
   emptyTitle: 'Nothing is waiting',
   emptyBody: 'New cases show here, oldest first.',
