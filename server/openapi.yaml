@@ -7488,6 +7488,8 @@ components:
           format: date-time
         job_title:
           type: string
+        milestone_title:
+          type: string
         currency:
           $ref: '#/components/schemas/Currency'
         total:
@@ -7505,8 +7507,6 @@ components:
         company_name:
           type: string
         customer_vat_number:
-          type: string
-        milestone_title:
           type: string
         week_start:
           type: string
@@ -7609,6 +7609,8 @@ components:
           format: date-time
         job_title:
           type: string
+        milestone_title:
+          type: string
         currency:
           $ref: '#/components/schemas/Currency'
         total:
@@ -7618,6 +7620,7 @@ components:
       - id
       - job_title
       - kind
+      - milestone_title
       - number
       - total
       - transacted_at

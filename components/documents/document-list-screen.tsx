@@ -48,7 +48,7 @@ function DocumentRow({ document }: { document: DocumentSummary }) {
   return (
     <ListRow
       {...DOCUMENT_ICONS[document.kind]}
-      title={document.job_title}
+      title={document.milestone_title || document.job_title}
       subtitle={`${t(`documents.kinds.${document.kind}`)} · ${day}`}
       trailing={
         <Column align="flex-end">

@@ -21,6 +21,19 @@ describe('the list', () => {
     expect(getCurrentHref()).toBe('/documents/entry-1');
   });
 
+  it.each([
+    ['الشعار', 'الشعار'],
+    ['', createInvoice().job_title],
+  ])('titles the row of milestone_title "%s" as "%s"', async (milestone_title, expectedTitle) => {
+    apiServer.use(
+      http.get('/documents', () => createPageResponse([createInvoice({ milestone_title })])),
+    );
+
+    renderScreen(<DocumentListScreen />);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it('explains what will appear in it', async () => {
     apiServer.use(http.get('/documents', () => createPageResponse([])));
 

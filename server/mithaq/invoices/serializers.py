@@ -16,6 +16,7 @@ class DocumentSummarySerializer(serializers.Serializer):
     number = serializers.CharField()
     transacted_at = serializers.DateTimeField()
     job_title = serializers.CharField()
+    milestone_title = serializers.CharField(allow_blank=True)
     currency = CurrencyField()
     total = AmountField()
 
@@ -38,7 +39,6 @@ class DocumentSerializer(DocumentSummarySerializer):
     customer_name = serializers.CharField()
     company_name = serializers.CharField(allow_blank=True)
     customer_vat_number = serializers.CharField(allow_blank=True)
-    milestone_title = serializers.CharField(allow_blank=True)
     week_start = serializers.DateField(allow_null=True)
     subtotal = AmountField()
     gateway_fee = AmountField()
