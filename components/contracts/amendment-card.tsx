@@ -66,7 +66,7 @@ export function AmendmentCard({ amendment, contract, actions }: AmendmentCardPro
           <UserText variant="detail">{amendment.reason}</UserText>
         </Card>
       ) : null}
-      <Row align="flex-start">
+      <Row wraps align="flex-start">
         {!isOwn && (
           <Button
             grows

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ProfileLink } from '@/components/profiles/profile-link';
 import { StatusPill } from '@/components/ui/badges';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row, TrailingRow } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { UserText } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
@@ -20,18 +20,18 @@ const STATUS_TONES: Record<Schemas['ContractStatus'], Tone> = {
 
 export function ContractTitle({ contract }: { contract: ContractSummary }) {
   const { t } = useTranslation();
+  const pill = (
+    <StatusPill
+      label={t(`contracts.statuses.${contract.status}`)}
+      tone={STATUS_TONES[contract.status]}
+    />
+  );
   return (
-    <Row align="flex-start">
-      <Column grows>
-        <UserText variant="heading" align="start">
-          {contract.title}
-        </UserText>
-      </Column>
-      <StatusPill
-        label={t(`contracts.statuses.${contract.status}`)}
-        tone={STATUS_TONES[contract.status]}
-      />
-    </Row>
+    <TrailingRow align="flex-start" trailing={pill}>
+      <UserText variant="heading" align="start">
+        {contract.title}
+      </UserText>
+    </TrailingRow>
   );
 }
 
@@ -44,9 +44,7 @@ export function OtherPartyLink({ contract }: { contract: ContractSummary }) {
   return (
     <Column grows>
       <ProfileLink userId={contract[role].id} userRole={role}>
-        <Row>
-          <OtherParty contract={contract} size="sm" />
-        </Row>
+        <OtherParty contract={contract} size="sm" />
       </ProfileLink>
     </Column>
   );
@@ -55,7 +53,7 @@ export function OtherPartyLink({ contract }: { contract: ContractSummary }) {
 export function OtherParty({ contract, size }: { contract: ContractSummary; size: 'xs' | 'sm' }) {
   const person = contract[getOtherRole(contract)];
   return (
-    <Row grows>
+    <Row>
       <Avatar person={person} size={size} />
       <PersonName person={person} variant={size === 'xs' ? 'detail' : 'body'} weight="medium" />
     </Row>

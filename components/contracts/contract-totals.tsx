@@ -1,10 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Divider, Row } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { describeMinutes } from '@/i18n/durations';
+import { formatMoney } from '@/i18n/money';
 import { isContractClosed, type ContractSummary } from '@/repositories/contract-repository';
 import { isZeroAmount } from '@/utils/amounts';
 
@@ -29,7 +31,9 @@ export function ContractTotals({ contract }: { contract: ContractSummary }) {
 
   return (
     <Column gap="sm">
-      {contract.type === 'fixed' && (
+      {contract.type === 'hourly' ? (
+        <HourlyTerms contract={contract} />
+      ) : (
         <ProgressBar
           label={t('contracts.totals.chart')}
           segments={parts.map(({ name, barColor }) => ({
@@ -44,20 +48,25 @@ export function ContractTotals({ contract }: { contract: ContractSummary }) {
             <Money amount={totals[name]} currency={currency} color={textColor} />
           </LabeledValue>
         ))}
-        {contract.hourly_rate && (
-          <LabeledValue label={t('contracts.totals.hourlyRate')}>
-            <Money amount={contract.hourly_rate} currency={currency} />
-          </LabeledValue>
-        )}
-        {contract.weekly_limit_hours !== null && (
-          <LabeledValue label={t('contracts.totals.weeklyLimit')}>
-            <Text weight="semibold">
-              {t('contracts.totals.hours', { count: contract.weekly_limit_hours })}
-            </Text>
-          </LabeledValue>
-        )}
       </Row>
     </Column>
+  );
+}
+
+function HourlyTerms({ contract }: { contract: ContractSummary }) {
+  const { t } = useTranslation();
+  const { hourly_rate: rate, weekly_limit_hours: hourCount, currency } = contract;
+  if (rate === null || hourCount === null) return null;
+  return (
+    <>
+      <Text variant="detail" weight="medium">
+        {t('contracts.totals.hourlyTerms', {
+          rate: formatMoney(rate, currency),
+          hours: describeMinutes(hourCount * 60),
+        })}
+      </Text>
+      <Divider />
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Column, Row } from '@/components/ui/layout';
+import { TrailingRow } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
 import { UserText } from '@/components/ui/text';
 import type { Currency } from '@/i18n/money';
@@ -12,13 +12,13 @@ type MilestoneTermsProps = {
 export function MilestoneTerms({ milestone, currency, isMuted }: MilestoneTermsProps) {
   const color = isMuted ? 'secondary' : 'text';
   return (
-    <Row align="flex-start" gap="md">
-      <Column grows>
-        <UserText weight="semibold" align="start" color={color}>
-          {milestone.title}
-        </UserText>
-      </Column>
-      <Money amount={milestone.amount} currency={currency} color={color} />
-    </Row>
+    <TrailingRow
+      align="flex-start"
+      trailing={<Money amount={milestone.amount} currency={currency} color={color} />}
+    >
+      <UserText weight="semibold" align="start" color={color}>
+        {milestone.title}
+      </UserText>
+    </TrailingRow>
   );
 }

@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { ContractFormScreen } from '@/components/contracts/contract-form';
+import { ContractTitle } from '@/components/contracts/contract-heading';
+import { ContractTotals } from '@/components/contracts/contract-totals';
+import { Card } from '@/components/ui/card';
 import { FormDateField, FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { formatPercent, getCurrencySymbol } from '@/i18n/money';
@@ -28,7 +31,15 @@ export function ProposeMilestoneScreen({ contractId }: { contractId: string }) {
     >
       {(contract) => (
         <>
-          <FormTextField name="title" label={t('contracts.proposeMilestone.title')} />
+          <Card>
+            <ContractTitle contract={contract} />
+            <ContractTotals contract={contract} />
+          </Card>
+          <FormTextField
+            name="title"
+            label={t('contracts.proposeMilestone.title')}
+            placeholder={t('contracts.proposeMilestone.titlePlaceholder')}
+          />
           <FormTextField
             name="amount"
             kind="amount"

@@ -73,6 +73,7 @@ export function SubmitWorkScreen(route: MilestoneRouteProps) {
             isOptional
             label={t('contracts.submit.links')}
             hint={t('contracts.submit.linksHint')}
+            placeholder="https://"
           />
           <AttachmentsField
             name="files"

@@ -23,7 +23,7 @@ import { NotFoundState } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDateTime } from '@/i18n/dates';
-import { formatMinutes } from '@/i18n/durations';
+import { describeMinutes } from '@/i18n/durations';
 import { createTextRule } from '@/i18n/validation';
 import {
   deleteEntry,
@@ -107,7 +107,7 @@ function DeleteEntryButton({ entry }: { entry: WeekEntry }) {
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('timesheets.delete.title')}
-        message={t('timesheets.delete.message', { time: formatMinutes(entry.minutes) })}
+        message={t('timesheets.delete.message', { time: describeMinutes(entry.minutes) })}
         confirmLabel={t('timesheets.delete.action')}
         isDestructive
         onConfirm={confirmDeletion}

@@ -4,9 +4,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ContractScreen } from '@/components/contracts/contract-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
-import { renderScreen } from '@/dev/testing/render';
+import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { recordRenderedTexts } from '@/dev/testing/rendered-texts';
-import { RUNNING_TIMER, serveTimesheet } from '@/dev/testing/timesheets';
+import { createWeek, RUNNING_TIMER, serveTimesheet } from '@/dev/testing/timesheets';
 import { i18n } from '@/i18n';
 
 function renderTimesheet(...overrides: Parameters<typeof serveTimesheet>) {
@@ -56,6 +56,21 @@ it('starts the timer with its note', async () => {
   await pressButton('بدء المؤقّت');
 
   await waitFor(() => expect(recordBody).toHaveBeenCalledWith({ note: 'الخريطة' }));
+});
+
+it('opens the queried week from the notice above the timer', async () => {
+  const unpaid_weeks = [createWeek(), createWeek({ id: 'week-2', status: 'queried' })];
+  const next_step = {
+    kind: 'answer_query',
+    is_action_required: true,
+    milestone_id: null,
+    milestone_title: '',
+  } as const;
+  renderTimesheet({ unpaid_weeks }, { next_step });
+
+  await pressButton(i18n.t('timesheets.weeks.open'));
+
+  expect(getCurrentHref()).toBe('/weeks/week-2');
 });
 
 it('marks a manual entry', async () => {

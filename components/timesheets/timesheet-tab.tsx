@@ -8,6 +8,7 @@ import { TimerCard } from '@/components/timesheets/timer-card';
 import { TimesheetNotice } from '@/components/timesheets/timesheet-notice';
 import { TimesheetSkeleton } from '@/components/timesheets/timesheet-skeletons';
 import type { HourlyActions } from '@/components/timesheets/use-hourly-actions';
+import { WeekActionNotice } from '@/components/timesheets/week-action-notice';
 import { WeekNotice } from '@/components/timesheets/week-notice';
 import { WeekRow } from '@/components/timesheets/week-row';
 import { Button } from '@/components/ui/button';
@@ -33,6 +34,7 @@ export function TimesheetTab({ contract, actions }: TimesheetTabProps) {
     <QueryView query={query} skeleton={<TimesheetSkeleton />}>
       {(timesheet) => (
         <ScrollBody onRefresh={() => invalidateResources(['contracts', 'timer'])}>
+          <WeekActionNotice contract={contract} timesheet={timesheet} />
           {!contract.ended_at && <TimerCard timesheet={timesheet} />}
           {!isContractClosed(contract) && (
             <>

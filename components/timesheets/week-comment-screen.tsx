@@ -37,6 +37,7 @@ export function WeekCommentScreen({ weekId, kind }: { weekId: string; kind: 'que
               name="text"
               kind="textArea"
               label={t(`timesheets.${kind}.label`)}
+              placeholder={t(`timesheets.${kind}.placeholder`)}
               characterLimit={MAX_REASON_LENGTH}
             />
             <Notice message={t(`timesheets.${kind}.notice`)} />

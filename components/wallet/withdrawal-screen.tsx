@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { AmountSummary } from '@/components/wallet/amount-summary';
 import { describeDestination } from '@/components/wallet/destination';
@@ -33,24 +33,28 @@ export function WithdrawalScreen({ withdrawalId }: { withdrawalId: string }) {
     <Screen>
       <QueryView query={query} skeleton={<TransactionSkeleton />}>
         {(withdrawal) => (
-          <ScrollBody onRefresh={query.refetch}>
-            <WithdrawalSummary withdrawal={withdrawal} />
-            {withdrawal.failure_reason && (
-              <Notice
-                tone="warning"
-                icon="arrow-undo-outline"
-                title={t('withdrawals.returned')}
-                message={t(`withdrawals.failureReasons.${withdrawal.failure_reason}`)}
+          <>
+            <ScrollBody onRefresh={query.refetch}>
+              <WithdrawalSummary withdrawal={withdrawal} />
+              {withdrawal.failure_reason && (
+                <Notice
+                  tone="warning"
+                  icon="arrow-undo-outline"
+                  title={t('withdrawals.returned')}
+                  message={t(`withdrawals.failureReasons.${withdrawal.failure_reason}`)}
+                />
+              )}
+              <WithdrawalSteps withdrawal={withdrawal} />
+              {!withdrawal.settled_at && <Notice message={t('withdrawals.processingNotice')} />}
+            </ScrollBody>
+            <Footer>
+              <Button
+                variant="secondary"
+                label={t('withdrawals.backToWallet')}
+                onPress={() => router.dismissTo(`/wallet?currency=${withdrawal.currency}`)}
               />
-            )}
-            <WithdrawalSteps withdrawal={withdrawal} />
-            {!withdrawal.settled_at && <Notice message={t('withdrawals.processingNotice')} />}
-            <Button
-              variant="secondary"
-              label={t('withdrawals.backToWallet')}
-              onPress={() => router.dismissTo(`/wallet?currency=${withdrawal.currency}`)}
-            />
-          </ScrollBody>
+            </Footer>
+          </>
         )}
       </QueryView>
     </Screen>

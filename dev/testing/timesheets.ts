@@ -16,7 +16,7 @@ export const RUNNING_TIMER: RunningTimer = {
   stops_at: '2021-03-10T11:30:00Z',
 };
 
-function createWeek(overrides: Partial<Week> = {}): Week {
+export function createWeek(overrides: Partial<Week> = {}): Week {
   return {
     id: 'week-1',
     contract_id: 'contract-1',

@@ -21,8 +21,8 @@ export const contracts = {
     },
     start: {
       employer: {
-        message: 'يبدأ العقد حين توظّف مستقلًا وتموّل مرحلته الأولى.',
-        action: 'اذهب إلى مشاريعك',
+        message: 'يبدأ العقد حين توظّف مستقلًا وتودع الدفعة الأولى في الضمان.',
+        action: 'عرض مشاريعي',
       },
       freelancer: {
         message: 'يبدأ العقد حين يقبل صاحب مشروع عرضك ويودع المبلغ في الضمان.',
@@ -39,6 +39,7 @@ export const contracts = {
     remaining: 'متبقٍ',
     refunded: 'مسترد',
     hourlyRate: 'سعر الساعة',
+    hourlyTerms: '{{rate}} في الساعة · حتى {{hours}} أسبوعيًا',
     weeklyLimit: 'الحد الأسبوعي',
     hours_zero: '{{count}} ساعة',
     hours_one: 'ساعة واحدة',
@@ -233,6 +234,7 @@ export const contracts = {
       success: 'أُرسل اقتراحك',
     },
     title: 'عنوان المرحلة',
+    titlePlaceholder: 'مثال: تصميم بطاقات العمل',
     amount: 'المبلغ',
     commission: 'تُخصم عمولة {{rate}} من حصة المستقل عند الدفع.',
     date: 'موعد التسليم',
@@ -240,7 +242,7 @@ export const contracts = {
   },
   errors: {
     empty_submission: 'أضف ملاحظة أو رابطًا أو ملفًا قبل الإرسال.',
-    amendment_date_in_past: 'هذا الموعد مضى. يلزم اقتراح موعد من اليوم فصاعدًا.',
+    amendment_date_in_past: 'مضى هذا الموعد، والمقبول موعد من اليوم فصاعدًا.',
     amendment_date_unchanged: 'هذا هو الموعد الحالي. اختر موعدًا آخر.',
     contract_milestone_limit: 'بلغ العقد الحد الأقصى لعدد المراحل ({{limit}}).',
   },

@@ -16,7 +16,7 @@ export const payoutMethods = {
   endingIn: 'المنتهي بـ {{digits}}',
   statuses: { pending: 'قيد المراجعة', verified: 'معتمدة', rejected: 'مرفوضة' },
   rejectionReason: 'سبب الرفض',
-  provider: 'المحفظة',
+  provider: 'مزوّد المحفظة',
   numbers: { iban: 'رقم الآيبان', ewallet: 'رقم الجوال' },
   numberHints: {
     iban: 'تجده في تطبيق بنكك، ويبدأ برمز الدولة.',
@@ -28,7 +28,7 @@ export const payoutMethods = {
   submit: 'إرسال للمراجعة',
   added: 'أضفنا وسيلة السحب، وسنخبرك عند اعتمادها',
   removeTitle: 'حذف وسيلة السحب؟',
-  removeBody: 'سنحذف بيانات هذا الحساب، وتحتاج إضافته من جديد إلى مراجعة أخرى.',
+  removeBody: 'سنحذف بيانات هذا الحساب. إن أضفته لاحقًا فسنراجعه من جديد.',
   remove: 'حذف',
   removed: 'حذفنا وسيلة السحب',
   review: {

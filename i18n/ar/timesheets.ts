@@ -59,6 +59,7 @@ export const timesheets = {
   topUp: 'شحن الضمان',
   weeks: {
     unpaid: 'أسابيع لم تُدفع بعد',
+    open: 'عرض ساعات الأسبوع',
     previous: 'الأسابيع السابقة',
     empty: 'لا أسابيع سابقة بعد',
     emptyNote: 'يظهر الأسبوع هنا حين ينتهي يوم السبت.',
@@ -77,7 +78,7 @@ export const timesheets = {
       logged: 'بانتظار المراجعة',
       approved: 'معتمد',
       queried: 'قيد الاستفسار',
-      answered: 'وصل الرد',
+      answered: 'تم الرد',
       disputed: 'في نزاع',
       settled: 'مدفوع',
       ruled: 'حُسم بقرار',
@@ -107,6 +108,7 @@ export const timesheets = {
       success: 'أُرسل استفسارك',
     },
     label: 'سبب الاستفسار',
+    placeholder: 'حدّد الوقت الذي تسأل عنه، وما تريد توضيحه.',
     notice: 'يُعلَّق دفع هذا الأسبوع حتى تعتمده. للمستقل أن يردّ أو يقلّل الوقت.',
   },
   reply: {
@@ -117,6 +119,7 @@ export const timesheets = {
       success: 'أُرسل ردّك',
     },
     label: 'ردّك',
+    placeholder: 'وضّح ما أنجزته في هذا الوقت.',
     notice: 'يمكنك أيضًا تقليل أي وقت مسجّل أو حذفه من صفحة الأسبوع.',
   },
   form: {
@@ -142,7 +145,7 @@ export const timesheets = {
   delete: {
     action: 'حذف الوقت',
     title: 'حذف هذا الوقت؟',
-    message: 'يُحذف {{time}} من ساعات الأسبوع ولا يُدفع لك.',
+    message: 'سنحذف {{time}} من سجل الأسبوع، ولن تتقاضى أجرًا عن هذا الوقت.',
     success: 'حُذف الوقت',
   },
   pause: {

@@ -37,7 +37,7 @@ export const wallet = {
   },
   statement: {
     title: 'كشف الحساب',
-    description: 'ملف CSV بحركات رصيدك ({{currency}})، يُفتح في Excel وغيره.',
+    description: 'اختر الفترة لتصدير حركات رصيدك ({{currency}}) في ملف CSV يُفتح في Excel.',
     periods: { month: 'هذا الشهر', year: 'هذه السنة', all: 'كل الحركات' },
     export: 'تصدير الكشف',
   },

@@ -24,8 +24,9 @@ export const contracts: EnglishStrings<typeof arabic> = {
     },
     start: {
       employer: {
-        message: 'A contract starts when you hire a freelancer and fund the first milestone.',
-        action: 'Go to your jobs',
+        message:
+          'A contract starts when you hire a freelancer and make the first payment into escrow.',
+        action: 'View my jobs',
       },
       freelancer: {
         message: 'A contract starts when an employer accepts your proposal and funds the escrow.',
@@ -42,6 +43,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
     remaining: 'Remaining',
     refunded: 'Refunded',
     hourlyRate: 'Hourly rate',
+    hourlyTerms: '{{rate}} an hour · up to {{hours}} a week',
     weeklyLimit: 'Weekly limit',
     hours_one: '1 hour',
     hours_other: '{{count}} hours',
@@ -50,7 +52,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
     answer_amendment: 'Answer the request about “{{title}}”',
     review_submission: 'Review “{{title}}”',
     revise_work: 'Make the changes to “{{title}}”',
-    submit_work: 'Deliver “{{title}}”',
+    submit_work: 'Submit “{{title}}”',
     await_ruling: 'Awaiting the ruling on “{{title}}”',
     await_review: 'Awaiting the review of “{{title}}”',
     await_delivery: 'Awaiting delivery of “{{title}}”',
@@ -184,7 +186,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
       action: 'Send for review',
       success: 'Your work was sent for review',
     },
-    note: 'Delivery note',
+    note: 'Submission note',
     notePlaceholder: 'What did you finish, and how can the employer review it?',
     links: 'Links',
     linksHint: 'Put each link on its own line.',
@@ -218,8 +220,8 @@ export const contracts: EnglishStrings<typeof arabic> = {
   proposeDueDate: {
     screen: {
       title: 'Propose a new date',
-      action: 'Send proposal',
-      success: 'Your proposal was sent',
+      action: 'Send request',
+      success: 'Your request was sent',
     },
     date: 'New due date',
     currentDate: 'It is now due on {{date}}.',
@@ -229,10 +231,11 @@ export const contracts: EnglishStrings<typeof arabic> = {
   proposeMilestone: {
     screen: {
       title: 'Propose a milestone',
-      action: 'Send proposal',
-      success: 'Your proposal was sent',
+      action: 'Send request',
+      success: 'Your request was sent',
     },
     title: 'Milestone title',
+    titlePlaceholder: 'For example: Business card design',
     amount: 'Amount',
     commission: 'The freelancer pays a {{rate}} commission on release.',
     date: 'Due date',

@@ -55,6 +55,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
   topUp: 'Top up escrow',
   weeks: {
     unpaid: 'Weeks not yet paid',
+    open: 'View the week’s hours',
     previous: 'Previous weeks',
     empty: 'No previous weeks yet',
     emptyNote: 'A week appears here once it ends on Saturday.',
@@ -104,6 +105,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
       success: 'Your query was sent',
     },
     label: 'Reason for the query',
+    placeholder: 'Name the entry and what you need explained.',
     notice:
       'This week’s pay is held until you approve it. The freelancer can reply or reduce the time.',
   },
@@ -115,6 +117,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
       success: 'Your reply was sent',
     },
     label: 'Your reply',
+    placeholder: 'Explain what you did in that time.',
     notice: 'You can also shorten or delete any entry on the week’s page.',
   },
   form: {
@@ -140,7 +143,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
   delete: {
     action: 'Delete entry',
     title: 'Delete this entry?',
-    message: '{{time}} is removed from the week and will not be paid.',
+    message: 'This removes {{time}} from the week. You will not be paid for that time.',
     success: 'The entry was deleted',
   },
   pause: {

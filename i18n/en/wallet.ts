@@ -40,7 +40,8 @@ export const wallet: EnglishStrings<typeof arabic> = {
   },
   statement: {
     title: 'Statement',
-    description: 'A CSV file of your transactions ({{currency}}) that opens in Excel.',
+    description:
+      'Choose a period to export your transactions ({{currency}}) as a CSV file for Excel.',
     periods: { month: 'This month', year: 'This year', all: 'All transactions' },
     export: 'Export statement',
   },
