@@ -58,12 +58,16 @@ export function ContractFormScreen<Values extends FormikValues>({
   );
 }
 
-type MilestoneFormScreenProps<Values> = FormOptions<Values> &
-  MilestoneRouteProps & { children: (milestone: Milestone, contract: Contract) => ReactNode };
+type MilestoneFormScreenProps<Values> = Omit<FormOptions<Values>, 'initialValues'> &
+  MilestoneRouteProps & {
+    getInitialValues: (milestone: Milestone) => Values;
+    children: (milestone: Milestone, contract: Contract) => ReactNode;
+  };
 
 export function MilestoneFormScreen<Values extends FormikValues>({
   contractId,
   milestoneId,
+  getInitialValues,
   children,
   ...formProps
 }: MilestoneFormScreenProps<Values>) {
@@ -71,7 +75,7 @@ export function MilestoneFormScreen<Values extends FormikValues>({
     const milestone = contract.milestones.find(({ id }) => id === milestoneId);
     if (!milestone) return <NotFoundState />;
     return (
-      <ScreenForm {...formProps}>
+      <ScreenForm {...formProps} initialValues={getInitialValues(milestone)}>
         <Card>
           <MilestoneTerms milestone={milestone} currency={contract.currency} />
         </Card>

@@ -23,7 +23,7 @@ export function ProposeDueDateScreen(route: MilestoneRouteProps) {
     <MilestoneFormScreen
       {...route}
       strings={t('contracts.proposeDueDate.screen', { returnObjects: true })}
-      initialValues={{ due_date: '', reason: '' }}
+      getInitialValues={() => ({ due_date: '', reason: '' })}
       validationSchema={DUE_DATE_SCHEMA}
       onSubmit={(values) => proposeDueDate(route.milestoneId, values)}
     >

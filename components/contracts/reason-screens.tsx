@@ -28,7 +28,7 @@ function ReasonScreen({ name, ...route }: MilestoneRouteProps & { name: keyof ty
     <MilestoneFormScreen
       {...route}
       strings={t(`contracts.${name}.screen`, { returnObjects: true })}
-      initialValues={{ reason: '' }}
+      getInitialValues={() => ({ reason: '' })}
       validationSchema={REASON_SCHEMA}
       onSubmit={(values) => REQUESTS[name](route.milestoneId, values)}
     >

@@ -2,11 +2,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { SubmitWorkScreen } from '@/components/contracts/submit-work-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
-import { createContract, serveContract } from '@/dev/testing/contracts';
+import { createContract, createMilestone, serveContract } from '@/dev/testing/contracts';
 import { renderScreen } from '@/dev/testing/render';
 
-function renderForm(milestoneId = 'milestone-1') {
-  serveContract();
+function renderForm({ milestoneId = 'milestone-1', milestone = createMilestone() } = {}) {
+  serveContract({ milestones: [milestone] });
   renderScreen(<SubmitWorkScreen contractId="contract-1" milestoneId={milestoneId} />);
 }
 
@@ -59,8 +59,24 @@ it('keeps the note when the server fails', async () => {
 });
 
 it('offers no submit button for an unknown milestone', async () => {
-  renderForm('milestone-2');
+  renderForm({ milestoneId: 'milestone-2' });
 
   await screen.findByRole('button', { name: 'رجوع' });
   expect(screen.queryByRole('button', { name: 'أرسل للمراجعة' })).toBeNull();
+});
+
+it('starts a resubmission with the previous links', async () => {
+  const submission = {
+    id: 'submission-1',
+    note: 'أنهيت الشعار',
+    links: ['https://example.com/a'],
+    files: [],
+    change_reason: 'كبّر الاسم',
+    created_at: '2027-01-11T09:00:00Z',
+    changes_requested_at: '2027-01-12T09:00:00Z',
+  };
+
+  renderForm({ milestone: createMilestone({ submissions: [submission] }) });
+
+  expect(await screen.findByLabelText('روابط العمل')).toHaveDisplayValue('https://example.com/a');
 });

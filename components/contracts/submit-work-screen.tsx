@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/money';
 import { createTextRule } from '@/i18n/validation';
-import { submitWork } from '@/repositories/contract-repository';
+import { submitWork, type Milestone } from '@/repositories/contract-repository';
 
 const MAX_NOTE_LENGTH = 3000;
 const MAX_LINK_COUNT = 10;
@@ -21,7 +21,10 @@ const MAX_FILE_COUNT = 10;
 
 type SubmissionValues = { note: string; linkText: string; files: Schemas['Attachment'][] };
 
-const INITIAL_VALUES: SubmissionValues = { note: '', linkText: '', files: [] };
+/** A resubmission starts with the previous links, which usually show the revised work too. */
+function getInitialValues({ submissions }: Milestone): SubmissionValues {
+  return { note: '', linkText: submissions.at(-1)?.links.join('\n') ?? '', files: [] };
+}
 
 function splitLinks(text = ''): string[] {
   return text.match(/\S+/g) ?? [];
@@ -52,7 +55,7 @@ export function SubmitWorkScreen(route: MilestoneRouteProps) {
     <MilestoneFormScreen
       {...route}
       strings={t('contracts.submit.screen', { returnObjects: true })}
-      initialValues={INITIAL_VALUES}
+      getInitialValues={getInitialValues}
       validationSchema={SUBMISSION_SCHEMA}
       onSubmit={sendSubmission}
     >
