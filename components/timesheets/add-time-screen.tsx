@@ -11,6 +11,7 @@ import {
   EntryFields,
   MAX_NOTE_LENGTH,
 } from '@/components/timesheets/entry-fields';
+import { getServerTime } from '@/components/timesheets/use-elapsed-time';
 import { WeekProgress } from '@/components/timesheets/week-progress';
 import { Card } from '@/components/ui/card';
 import { FormDateField } from '@/components/ui/form-fields';
@@ -53,7 +54,8 @@ export function AddTimeScreen({ contractId }: { contractId: string }) {
 function AddTimeForm({ timesheet }: { timesheet: Timesheet }) {
   const { t } = useTranslation();
   const sendWithKey = useIdempotencyKey();
-  const today = parseISO(timesheet.server_time);
+  // A cached timesheet's `server_time` can be days old.
+  const today = new Date(getServerTime(timesheet.clockOffsetMs));
   const initialValues = {
     day: formatIsoDate(today),
     time: '',

@@ -48,6 +48,7 @@ export function EntryFields({ isNoteOptional }: { isNoteOptional?: boolean }) {
       <FormTextField
         name="note"
         label={t('timesheets.form.note')}
+        placeholder={t('timesheets.form.notePlaceholder')}
         isOptional={isNoteOptional}
         characterLimit={MAX_NOTE_LENGTH}
       />

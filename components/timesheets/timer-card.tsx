@@ -38,7 +38,7 @@ export function TimerCard({ timesheet }: { timesheet: Timesheet }) {
     <Card>
       <Row wraps justify="space-between">
         <UserText weight="medium" numberOfLines={2}>
-          {timer?.note || t('timesheets.progress.title')}
+          {timer ? timer.note || t('timesheets.timer.untitled') : t('timesheets.progress.title')}
         </UserText>
         {timer && <StatusPill label={t('timesheets.timer.running')} tone="success" />}
       </Row>
@@ -70,7 +70,12 @@ function StartTimerForm({ contractId }: { contractId: string }) {
       validationSchema={NOTE_SCHEMA}
       onSubmit={(values) => startTimer(contractId, values)}
     >
-      <FormTextField name="note" label={t('timesheets.timer.note')} isOptional />
+      <FormTextField
+        name="note"
+        label={t('timesheets.timer.note')}
+        placeholder={t('timesheets.form.notePlaceholder')}
+        isOptional
+      />
       <SubmitButton icon="play" label={t('timesheets.timer.start')} />
     </Form>
   );

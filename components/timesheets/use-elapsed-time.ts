@@ -13,9 +13,12 @@ function subscribeToClock(onChange: () => void): () => void {
   return () => clearInterval(interval);
 }
 
+export function getServerTime(clockOffsetMs: number): number {
+  return Date.now() + clockOffsetMs;
+}
+
 export function getElapsedMs({ start, end, clockOffsetMs }: Interval): number {
-  const serverNow = Date.now() + clockOffsetMs;
-  return Math.max(Math.min(serverNow, Date.parse(end)) - Date.parse(start), 0);
+  return Math.max(Math.min(getServerTime(clockOffsetMs), Date.parse(end)) - Date.parse(start), 0);
 }
 
 /** The whole units of `interval` that have passed. The caller re-renders only when they change. */

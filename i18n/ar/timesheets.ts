@@ -4,6 +4,7 @@ export const timesheets = {
     timesheet: 'سجل الساعات',
   },
   timer: {
+    untitled: 'جلسة العمل الحالية',
     running: 'المؤقّت يعمل',
     start: 'بدء المؤقّت',
     stop: 'إيقاف المؤقّت',
@@ -138,6 +139,7 @@ export const timesheets = {
     hours: 'الساعات',
     minutes: 'الدقائق',
     note: 'وصف العمل',
+    notePlaceholder: 'مثال: مراجعة التصميم',
     durationRequired: 'أدخل مدة لا تقل عن دقيقة.',
     manualNotice: 'يرى صاحب المشروع أن هذا الوقت مُدخل يدويًا.',
     reduceOnly: 'يمكنك تقليل المدة فقط. للزيادة أضف وقتًا يدويًا.',

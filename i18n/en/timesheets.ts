@@ -7,6 +7,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     timesheet: 'Timesheet',
   },
   timer: {
+    untitled: 'Current session',
     running: 'Timer running',
     start: 'Start timer',
     stop: 'Stop timer',
@@ -136,6 +137,7 @@ export const timesheets: EnglishStrings<typeof arabic> = {
     hours: 'Hours',
     minutes: 'Minutes',
     note: 'What you worked on',
+    notePlaceholder: 'For example: Design review',
     durationRequired: 'Enter at least one minute.',
     manualNotice: 'The employer sees that this time was added manually.',
     reduceOnly: 'You can only shorten an entry. For more time, add it manually.',
