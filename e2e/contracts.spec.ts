@@ -7,9 +7,10 @@ import { attachFiles, createPdf } from '@/e2e/support/files';
 import { MILESTONE_TITLES } from '@/e2e/support/proposals';
 import { expect, test } from '@/e2e/support/test';
 import { unwrapReply, type TestUser } from '@/e2e/support/users';
+import { getBalance } from '@/e2e/support/wallet';
 import { formatDatePattern } from '@/i18n/dates';
 
-async function getBalance(user: TestUser) {
+async function fetchBalance(user: TestUser) {
   return (await unwrapReply(user.api.GET('/wallet'))).balances[0];
 }
 
@@ -43,15 +44,13 @@ test('acceptance check 7: approved work is 270 pending, then available after 3 d
   await expect(getText(employerPage, 'دُفعت في')).toBeVisible();
 
   await freelancerPage.goto('/wallet');
-  const availableBalance = freelancerPage
-    .getByTestId('available-balance')
-    .filter({ visible: true });
-  await expect(freelancerPage.getByTestId('pending-balance')).toContainText('270');
+  const availableBalance = getBalance(freelancerPage, 'available');
+  await expect(getBalance(freelancerPage, 'pending')).toContainText('270');
   await expect(availableBalance).not.toContainText('270');
   await advanceClock(3 * DAY);
   await freelancerPage.reload();
   await expect(availableBalance).toContainText('270');
-  expect(await getBalance(freelancer)).toMatchObject({ available: '270.00', pending: '0.00' });
+  expect(await fetchBalance(freelancer)).toMatchObject({ available: '270.00', pending: '0.00' });
 });
 
 test('the employer downloads a submitted file under its own name', async ({ openApp, t }) => {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { createActiveContract, submitMilestone } from '@/e2e/support/contracts';
 import { getButton, getInput } from '@/e2e/support/controls';
-import { createMidweekContract, renewSession } from '@/e2e/support/timesheets';
+import { createMidweekContract } from '@/e2e/support/timesheets';
 import { unwrapReply, type TestUser } from '@/e2e/support/users';
 
 export const DESCRIPTION = 'وصلني الشعار دون دليل الألوان، والملفات المصدرية ناقصة.';
@@ -23,7 +23,7 @@ export async function createUnpaidWeek() {
   const timesheet = await unwrapReply(
     freelancer.api.GET('/contracts/{contract_id}/timesheet', { params }),
   );
-  return { employer: await renewSession(employer), path: `/weeks/${timesheet.current_week.id}` };
+  return { employer, path: `/weeks/${timesheet.current_week.id}` };
 }
 
 export function replyToDispute(user: TestUser, disputeId: string) {

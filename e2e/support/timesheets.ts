@@ -4,13 +4,7 @@ import type { TFunction } from 'i18next';
 import { getInput, pickDate } from '@/e2e/support/controls';
 import { advanceServerClock, DAY, getServerTime, HOUR } from '@/e2e/support/dev-server';
 import { createFundedHourlyContract } from '@/e2e/support/payments';
-import {
-  createIdempotencyHeader,
-  registerUser,
-  signInUser,
-  unwrapReply,
-  type TestUser,
-} from '@/e2e/support/users';
+import { createIdempotencyHeader, registerUser, unwrapReply } from '@/e2e/support/users';
 
 const WEEK = 7 * DAY;
 const FIRST_SUNDAY = Date.parse('1970-01-04T00:00:00+03:00');
@@ -21,22 +15,16 @@ export async function getSecondsUntil(secondOfWeek: number): Promise<number> {
   return (secondOfWeek - (elapsedSeconds % WEEK) + WEEK) % WEEK;
 }
 
-/** An access token does not outlast a move of the clock, so API calls need a new session. */
-export function renewSession(user: TestUser): Promise<TestUser> {
-  return signInUser(user.email);
-}
-
 /** 10 hours a week at 100 SAR, hired on a Sunday. It leaves the clock on Wednesday at noon. */
 export async function createMidweekContract(loggedMinutes: number) {
   await advanceServerClock(await getSecondsUntil(12 * HOUR));
-  const [employer, hiredUser] = await Promise.all([
+  const [employer, freelancer] = await Promise.all([
     registerUser('employer'),
     registerUser('freelancer'),
   ]);
-  const contract = await createFundedHourlyContract(employer, hiredUser);
+  const contract = await createFundedHourlyContract(employer, freelancer);
   const start = (await getServerTime()).toISOString();
   await advanceServerClock(3 * DAY);
-  const freelancer = await renewSession(hiredUser);
   await unwrapReply(
     freelancer.api.POST('/contracts/{contract_id}/time-entries', {
       params: { path: { contract_id: contract.id }, header: createIdempotencyHeader() },
