@@ -2,12 +2,12 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
+from mithaq.core.list_views import SharedSerializerListView
 from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.invoices.billing import get_billing_details, save_billing_details
@@ -23,7 +23,7 @@ from mithaq.invoices.serializers import (
 from mithaq.invoices.services import get_or_issue_document
 
 
-class DocumentListView(ListAPIView):
+class DocumentListView(SharedSerializerListView):
     serializer_class = DocumentSummarySerializer
 
     def get_queryset(self) -> QuerySet[Document]:

@@ -3,7 +3,6 @@ from uuid import UUID
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -11,6 +10,7 @@ from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.contracts.selectors import get_party_contract
+from mithaq.core.list_views import SharedSerializerListView
 from mithaq.core.serialization import serialize_object
 from mithaq.core.validation import validate_input
 from mithaq.reviews.models import Review
@@ -29,7 +29,7 @@ from mithaq.reviews.services import submit_review
 
 
 @extend_schema(parameters=[ReviewListQuerySerializer])
-class ReviewListView(ListAPIView):
+class ReviewListView(SharedSerializerListView):
     permission_classes = [AllowAny]
     serializer_class = ReviewSerializer
 

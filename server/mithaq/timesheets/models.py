@@ -62,7 +62,7 @@ class Week(BaseModel):
     released_amount = create_amount_column(default=ZERO)
     refunded_amount = create_amount_column(default=ZERO)
 
-    # Not a column. The selectors set it for the serializers, which then need no context.
+    # Not a column. `selectors.set_viewer` sets it for the serializers, which then need no context.
     viewer_id: UUID
 
     class Meta:

@@ -1,10 +1,11 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Q, QuerySet, Value, prefetch_related_objects
+from django.db.models import Q, QuerySet, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -57,9 +58,14 @@ def get_party_week(*, user: User, week_id: UUID) -> Week:
     return get_object_or_404(TITLED_WEEKS, is_party, id=week_id)
 
 
+def set_viewer(weeks: Iterable[Week], viewer: User) -> None:
+    for week in weeks:
+        week.viewer_id = viewer.id
+
+
 def get_week_detail(*, user: User, week_id: UUID) -> Week:
     week = get_party_week(user=user, week_id=week_id)
-    week.viewer_id = user.id
+    set_viewer([week], user)
     prefetch_related_objects([week], "comments__author")
     return week
 
@@ -81,9 +87,9 @@ def get_contract_timer(contract: Contract) -> Timer | None:
     return Timer.objects.filter(contract=contract).first()
 
 
-def list_previous_weeks(*, user: User, contract: Contract) -> QuerySet[Week]:
+def list_previous_weeks(contract: Contract) -> QuerySet[Week]:
     weeks = contract.weeks.filter(start_date__lt=get_week_start(), minutes__gt=0)
-    return weeks.annotate(viewer_id=Value(user.id)).order_by("-start_date")
+    return weeks.order_by("-start_date")
 
 
 def list_overdue_queried_weeks() -> QuerySet[Week]:
@@ -103,8 +109,7 @@ def get_timesheet(*, user: User, contract: Contract) -> Timesheet:
     unpaid_weeks = [item for item in weeks if item.settled_at is None and item.minutes]
     stored_week = next((item for item in weeks if item.start_date == week_start), None)
     week = stored_week or Week(contract=contract, start_date=week_start)
-    for item in [week, *unpaid_weeks]:
-        item.viewer_id = user.id
+    set_viewer([week, *unpaid_weeks], user)
     timer = TITLED_TIMERS.filter(contract=contract).first()
     capacity = build_capacity(contract, unpaid_weeks).add_timer(timer)
     remaining_minutes = 0 if week.is_locked else capacity.get_remaining_minutes(week_start)

@@ -1,4 +1,4 @@
-"""Replies. Each week comes from a selector that has set its `viewer_id`."""
+"""Replies. Each week has been passed to `selectors.set_viewer`."""
 
 from decimal import Decimal
 

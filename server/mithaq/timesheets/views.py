@@ -2,18 +2,17 @@
 
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.generics import ListAPIView
+from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
 from mithaq.core.idempotency import IDEMPOTENCY_KEY_HEADER, read_idempotency_key, run_once
-from mithaq.core.serialization import serialize_object
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
 from mithaq.timesheets import selectors
 from mithaq.timesheets.input_serializers import (
@@ -23,7 +22,6 @@ from mithaq.timesheets.input_serializers import (
     StartTimerSerializer,
     WeekTextSerializer,
 )
-from mithaq.timesheets.models import Week
 from mithaq.timesheets.serializers import (
     TimerStateSerializer,
     TimesheetSerializer,
@@ -44,13 +42,14 @@ class TimesheetView(APIView):
         return Response(serialize_object(TimesheetSerializer, timesheet))
 
 
-class PreviousWeekListView(ListAPIView):
-    serializer_class = WeekSummarySerializer
-
-    def get_queryset(self) -> QuerySet[Week]:
-        user = get_user(self.request)
-        contract = selectors.get_hourly_contract(user=user, contract_id=self.kwargs["contract_id"])
-        return selectors.list_previous_weeks(user=user, contract=contract)
+class PreviousWeekListView(GenericAPIView):
+    @extend_schema(responses=WeekSummarySerializer(many=True))
+    def get(self, request: Request, contract_id: UUID) -> Response:
+        user = get_user(request)
+        contract = selectors.get_hourly_contract(user=user, contract_id=contract_id)
+        weeks = self.paginate_queryset(selectors.list_previous_weeks(contract)) or []
+        selectors.set_viewer(weeks, user)
+        return self.get_paginated_response(serialize_objects(WeekSummarySerializer, weeks))
 
 
 class WeekDetailView(APIView):

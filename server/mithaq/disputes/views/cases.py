@@ -22,6 +22,7 @@ from mithaq.disputes.serializers.inputs import (
     DisputeDecisionSerializer,
 )
 from mithaq.files.attachments import create_download_response, document_download
+from mithaq.timesheets.selectors import set_viewer
 
 
 class DisputeCaseBaseView(AgentView):
@@ -34,6 +35,8 @@ class DisputeCaseView(DisputeCaseBaseView):
     @extend_schema(responses=CaseFileSerializer)
     def get(self, request: Request, case_id: UUID) -> Response:
         case_file = services.access_case_file(agent=get_user(request), case_id=case_id)
+        if case_file.week:
+            set_viewer([case_file.week], get_user(request))
         return Response(CaseFileSerializer(case_file, context=self.get_serializer_context()).data)
 
     @extend_schema(
