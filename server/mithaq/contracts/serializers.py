@@ -1,14 +1,12 @@
 """Replies. Each contract comes from `select_summaries`, and so carries its viewer."""
 
 from typing import Any
-from uuid import UUID
 
 from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from mithaq.accounts.models import Role
-from mithaq.accounts.request_user import get_user
 from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.contracts import rules
 from mithaq.contracts.models import Amendment, Contract, Milestone, Submission
@@ -18,10 +16,6 @@ from mithaq.core.fields import AmountField
 from mithaq.core.money import split_commission
 from mithaq.core.serialization import serialize_object
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
-
-
-def get_viewer_id(serializer: serializers.BaseSerializer) -> UUID:
-    return get_user(serializer.context["request"]).id
 
 
 def describe_actions(choices: list[tuple[str, Any]]) -> serializers.ListField:

@@ -13,6 +13,18 @@ from mithaq.core.models import get_column_names
 from mithaq.proposals.models import Invitation, Proposal, ProposalMilestone, ProposalStatus
 from mithaq.proposals.terms import MilestoneTerms
 
+# What ProposalJobSerializer reads of a job.
+JOB_COLUMNS = [
+    "title",
+    "status",
+    "budget_type",
+    "budget_min",
+    "budget_max",
+    "currency",
+    *get_user_summary_columns("employer"),
+    "employer__employer_profile__rating_avg",
+    "employer__employer_profile__rating_count",
+]
 # A prefetch would cost as much as the proposals themselves. A JSON number would become a float.
 MILESTONE_ROWS = ProposalMilestone.objects.filter(proposal=OuterRef("id")).values(
     row=JSONObject(title="title", amount=Cast("amount", TextField()), due_date="due_date")
@@ -24,15 +36,7 @@ PROPOSAL_DETAILS = (
     )
     .only(
         *get_column_names(Proposal),
-        "job__title",
-        "job__status",
-        "job__budget_type",
-        "job__budget_min",
-        "job__budget_max",
-        "job__currency",
-        *get_user_summary_columns("job__employer"),
-        "job__employer__employer_profile__rating_avg",
-        "job__employer__employer_profile__rating_count",
+        *(f"job__{name}" for name in JOB_COLUMNS),
         *get_user_summary_columns("freelancer"),
         "freelancer__freelancer_profile__headline",
         "freelancer__freelancer_profile__rating_avg",

@@ -8,11 +8,11 @@ from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import User
-from mithaq.accounts.selectors import select_blocked_user_ids
+from mithaq.core.models import get_column_names
 from mithaq.core.money import round_amount
 from mithaq.jobs.models import Job, JobStatus
 from mithaq.jobs.selectors import get_feed_jobs, get_visible_jobs
-from mithaq.proposals.details import select_proposal_details
+from mithaq.proposals.details import JOB_COLUMNS, select_proposal_details
 from mithaq.proposals.models import Invitation, InvitationStatus, Proposal, ProposalStatus
 
 
@@ -96,7 +96,11 @@ def select_published_jobs(viewer: User) -> QuerySet[Job]:
 
 def select_job_summaries(viewer: User) -> QuerySet[Job]:
     """Published jobs, with the rows that ProposalJobSerializer reads."""
-    return select_published_jobs(viewer).select_related("employer__employer_profile")
+    return (
+        select_published_jobs(viewer)
+        .select_related("employer__employer_profile")
+        .only(*JOB_COLUMNS)
+    )
 
 
 def select_pending_invitations(freelancer: User) -> QuerySet[Invitation]:
@@ -104,8 +108,8 @@ def select_pending_invitations(freelancer: User) -> QuerySet[Invitation]:
         freelancer.invitations.filter(
             status=InvitationStatus.PENDING, job__in=get_feed_jobs(freelancer)
         )
-        .exclude(job__employer__in=select_blocked_user_ids(freelancer.id))
         .select_related("job__employer__employer_profile")
+        .only(*get_column_names(Invitation), *(f"job__{name}" for name in JOB_COLUMNS))
         .order_by(*NEWEST_FIRST)
     )
 
@@ -114,8 +118,9 @@ def select_invitable_jobs(*, employer: User, freelancer_id: UUID) -> QuerySet[Jo
     """The employer's open jobs, each marked with what the freelancer already has on it."""
     on_job = {"job": OuterRef("id"), "freelancer_id": freelancer_id}
     return (
-        employer.jobs.filter(status=JobStatus.OPEN)
+        Job.objects.filter(employer=employer, status=JobStatus.OPEN)
         .select_related("employer__employer_profile")
+        .only("created_at", *JOB_COLUMNS)
         .annotate(
             is_invited=Exists(Invitation.objects.filter(**on_job)),
             has_proposed=Exists(Proposal.objects.filter(**on_job)),

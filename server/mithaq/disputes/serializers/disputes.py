@@ -6,8 +6,9 @@ from django.db import models
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from mithaq.accounts.request_user import get_user
 from mithaq.accounts.summaries import UserSummarySerializer
-from mithaq.contracts.serializers import describe_actions, get_viewer_id
+from mithaq.contracts.serializers import describe_actions
 from mithaq.core.fields import AmountField, CurrencyField
 from mithaq.core.serialization import serialize_object
 from mithaq.disputes.models import (
@@ -105,4 +106,4 @@ class DisputeSerializer(serializers.Serializer):
 
     @extend_schema_field(describe_actions(DisputeAction.choices))
     def get_allowed_actions(self, dispute: Dispute) -> list[DisputeAction]:
-        return get_dispute_actions(dispute, get_viewer_id(self))
+        return get_dispute_actions(dispute, get_user(self.context["request"]).id)
