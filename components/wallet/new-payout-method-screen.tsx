@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { showSuccessToast } from '@/components/ui/toast';
+import { IbanField } from '@/components/wallet/iban-field';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createRequiredRule, createTextRule } from '@/i18n/validation';
@@ -120,13 +121,7 @@ function AccountFields({ ewallets }: { ewallets: Schemas['Ewallet'][] }) {
     <>
       <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
       {kind === 'iban' ? (
-        <FormTextField
-          {...numberProps}
-          direction="ltr"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          placeholder="SA00 0000 0000 0000 0000 0000"
-        />
+        <IbanField {...numberProps} />
       ) : (
         <>
           <FormSelectField

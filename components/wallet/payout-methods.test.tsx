@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { ConfirmIdentitySheet } from '@/components/auth/confirm-identity-sheet';
@@ -52,6 +52,19 @@ it('reports a mistyped IBAN before asking for the password', async () => {
   expect(await screen.findByText(i18n.t('payoutMethods.errors.iban_checksum'))).toBeOnTheScreen();
   expect(screen.queryByText(i18n.t('auth.identity.title'))).toBeNull();
 });
+
+it.each(['SA0380000000608010167519', 'IBAN: SA٠٣-8000 0000608010167519 '])(
+  'groups the IBAN "%s" by four',
+  async (text) => {
+    apiServer.use(http.get('/payout-methods/ewallets', ({ response }) => response(200).json([])));
+    renderScreen(<NewPayoutMethodScreen />);
+    const input = await screen.findByLabelText(i18n.t('payoutMethods.numbers.iban'));
+
+    fireEvent.changeText(input, text);
+
+    await waitFor(() => expect(input).toHaveDisplayValue('SA03 8000 0000 6080 1016 7519'));
+  },
+);
 
 it('keeps a separate number for each kind of method', async () => {
   apiServer.use(http.get('/payout-methods/ewallets', ({ response }) => response(200).json([])));

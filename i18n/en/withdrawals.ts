@@ -51,7 +51,7 @@ export const withdrawals: EnglishStrings<typeof arabic> = {
     title: 'Progress',
     requested: 'Request received',
     processing: 'Transfer started',
-    paid: 'Money arrives',
+    paid: 'Transfer completed',
   },
   processingNotice: 'We will notify you as soon as the transfer completes.',
   returned: 'The full amount is back in your available balance',
