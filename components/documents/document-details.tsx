@@ -5,8 +5,11 @@ import { Card, Section } from '@/components/ui/card';
 import { Column, Divider } from '@/components/ui/layout';
 import { Text, UserText } from '@/components/ui/text';
 import { getLocale } from '@/i18n';
-import { formatDate, formatDateTime } from '@/i18n/dates';
+import { formatDate, formatDatePattern } from '@/i18n/dates';
 import type { DocumentDetail } from '@/repositories/document-repository';
+
+// Unlike other dates in the app, a financial record states the current year too.
+const ISSUE_TIME_PATTERN = 'd MMMM yyyy · h:mm a';
 
 /** A label above its value, which can be a long title. An empty value renders nothing. */
 function DetailField({ label, value }: { label: string; value: string | null }) {
@@ -41,7 +44,10 @@ export function DocumentDetails({ document }: { document: DocumentDetail }) {
           label={t('documents.originalReceipt')}
           value={document.payment_receipt_number}
         />
-        <DetailField label={t('documents.issuedAt')} value={formatDateTime(document.issued_at)} />
+        <DetailField
+          label={t('documents.issuedAt')}
+          value={formatDatePattern(document.issued_at, ISSUE_TIME_PATTERN)}
+        />
       </Card>
     </Section>
   );
