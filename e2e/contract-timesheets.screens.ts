@@ -64,6 +64,13 @@ test("employer's review", async ({ openApp, capture, t }) => {
   await captureDataStates(page, capture, 'timesheet-query', { showsOneObject: true });
 });
 
+test('hourly overview', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInUser('employer@mithaq.test'), '/contracts');
+  await getText(page, DESIGN_CONTRACT).click();
+  await page.getByRole('tab', { name: t('timesheets.tabs.overview') }).click();
+  await capture(page, 'timesheet-overview');
+});
+
 test('paused contract', async ({ openApp, capture, t }) => {
   const page = await openApp(await signInUser('reem@mithaq.test'), '/contracts');
   await getText(page, 'إدارة رسائل متجر عطور على إنستغرام').click();

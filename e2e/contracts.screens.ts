@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { createActiveContract } from '@/e2e/support/contracts';
+import { createActiveContract, submitMilestone } from '@/e2e/support/contracts';
 import { getButton, getText } from '@/e2e/support/controls';
 import { createHireableProposal, hireFreelancer, TEST_CARDS } from '@/e2e/support/payments';
+import { MILESTONE_TITLES } from '@/e2e/support/proposals';
 import { captureDataStates } from '@/e2e/support/states';
 import { test } from '@/e2e/support/test';
 import { registerUser, signInUser } from '@/e2e/support/users';
@@ -70,6 +71,26 @@ test('requested changes', async ({ openApp, capture, t }) => {
   await getButton(page, t('contracts.actions.submit')).click();
   await capture(page, 'contract-submit');
   await captureDataStates(page, capture, 'contract-submit', { showsOneObject: true });
+});
+
+test('milestone menu and its sheets', async ({ openApp, capture, t }) => {
+  const { freelancer, milestoneId, path } = await createActiveContract();
+  await submitMilestone(freelancer, milestoneId);
+  const page = await openApp(freelancer, path);
+  const menuButton = getButton(
+    page,
+    t('contracts.timeline.options', { title: MILESTONE_TITLES[0] }),
+  );
+  await menuButton.click();
+  await capture(page, 'contract-milestone-menu');
+
+  await getButton(page, t('contracts.submissions.history')).click();
+  await capture(page, 'contract-submissions');
+
+  await page.reload();
+  await menuButton.click();
+  await getButton(page, t('contracts.actions.refund')).click();
+  await capture(page, 'contract-refund');
 });
 
 test('completed contracts', async ({ openApp, capture, t }) => {
