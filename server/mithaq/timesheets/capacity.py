@@ -5,11 +5,12 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from math import ceil
 
 from django.conf import settings
 
 from mithaq.contracts.models import Contract
-from mithaq.core.money import ZERO
+from mithaq.core.money import MINOR_UNIT, ZERO
 from mithaq.ledger.selectors import get_escrow_balance
 from mithaq.timesheets.models import Timer, TimerLimit, Week, price_minutes
 from mithaq.timesheets.periods import MINUTE, WEEK, count_minutes, get_week_end, get_week_start
@@ -39,8 +40,7 @@ class Capacity:
         """Return the lower of the weekly limit and what escrow covers after the other weeks."""
         logged_minutes = self.unpaid_minutes[week_start]
         available_amount = self.unreserved_amount + price_minutes(self.contract, logged_minutes)
-        covered_minutes = int(available_amount * 60 // self.contract.hourly_rate)
-        # An amount that was rounded down can convert back to fewer minutes than were logged.
+        covered_minutes = count_covered_minutes(self.contract, available_amount)
         return max(min(self.limit_minutes, covered_minutes), logged_minutes)
 
     def get_remaining_minutes(self, week_start: date) -> int:
@@ -57,6 +57,11 @@ class Capacity:
 
     def add_timer(self, timer: Timer | None) -> "Capacity":
         return self.add_interval(timer.unlogged_since, timer.counted_until) if timer else self
+
+
+def count_covered_minutes(contract: Contract, amount: Decimal) -> int:
+    """Return the most minutes whose price, after rounding half up, does not exceed `amount`."""
+    return ceil((amount + MINOR_UNIT / 2) * 60 / contract.hourly_rate) - 1
 
 
 def split_at_week_end(start: datetime, end: datetime) -> list[tuple[datetime, datetime]]:

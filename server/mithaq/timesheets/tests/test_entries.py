@@ -1,9 +1,13 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
+from hypothesis import given, strategies
 
+from mithaq.contracts.models import Contract
 from mithaq.core.tests.support import get_error
+from mithaq.timesheets.capacity import count_covered_minutes
 from mithaq.timesheets.errors import TimeEntryOverlapError
+from mithaq.timesheets.models import price_minutes
 from mithaq.timesheets.periods import get_week_start
 from mithaq.timesheets.tests.support import (
     MONDAY,
@@ -80,6 +84,29 @@ def test_cap_is_what_escrow_covers_after_unpaid_weeks(
     move_clock(NEXT_SUNDAY)
 
     assert fetch_timesheet(freelancer_client, contract)["cap_minutes"] == 240
+
+
+def test_cap_includes_minute_whose_price_rounds_down_to_the_escrow(
+    contract, freelancer_client, move_clock
+):
+    log_time(contract, 130)
+    move_clock(NEXT_SUNDAY)
+
+    timesheet = fetch_timesheet(freelancer_client, contract)
+
+    assert (timesheet["unreserved_amount"], timesheet["cap_minutes"]) == ("783.33", 470)
+
+
+@given(
+    rate=strategies.decimals("0.01", "10000", places=2),
+    amount=strategies.decimals("0", "600000", places=2),
+)
+def test_covered_minutes_are_the_most_that_the_amount_pays(rate, amount):
+    contract = Contract(hourly_rate=rate)
+
+    minutes = count_covered_minutes(contract, amount)
+
+    assert price_minutes(contract, minutes) <= amount < price_minutes(contract, minutes + 1)
 
 
 @pytest.mark.parametrize(

@@ -66,7 +66,7 @@
         <div><dt>أُعيد إلى · Refunded to</dt><dd>محفظة ميثاق · Mithaq wallet</dd></div>
         {% elif brand_name %}
         <div>
-          <dt>{% if is_refund %}أُعيد إلى · Refunded to{% else %}وسيلة الدفع · Payment method{% endif %}</dt>
+          <dt>{% if is_refund %}أُعيد إلى · Refunded to{% else %}طريقة الدفع · Payment method{% endif %}</dt>
           <dd><bdi dir="ltr">{{ brand_name }}{% if document.card_last_four %} •••• {{ document.card_last_four }}{% endif %}</bdi></dd>
         </div>
         {% endif %}
