@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from django.db.models import Exists, Func, IntegerField, OuterRef
 
 from mithaq.accounts.models import Role, User
+from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
 from mithaq.jobs.models import IS_OPEN, Job, JobStatus
 from mithaq.ledger.models import Wallet
 from mithaq.profiles.models import HAS_HEADLINE, FreelancerProfile
@@ -19,6 +20,7 @@ USER_ID = OuterRef("id")
 # Unlike Count, it adds no GROUP BY to the subquery.
 ROW_COUNT = Func(template="COUNT(*)", output_field=IntegerField())
 
+ONGOING_CONTRACTS = Contract.objects.filter(status__in=ONGOING_CONTRACT_STATUSES)
 JOBS = Job.objects.filter(employer=USER_ID)
 PROPOSALS = Proposal.objects.filter(freelancer=USER_ID)
 HAS_ANSWERED_TICKET = Exists(Ticket.objects.filter(user=USER_ID, status=TicketStatus.ANSWERED))
@@ -29,12 +31,14 @@ HAS_ONLY_REJECTED_PAYOUT_METHODS = Exists(PAYOUT_METHODS) & ~Exists(
 
 EMPLOYER_ACTIVITY = User.objects.values(
     has_history=Exists(JOBS.exclude(status=JobStatus.DRAFT)),
+    has_ongoing_contract=Exists(ONGOING_CONTRACTS.filter(employer=USER_ID)),
     has_answered_ticket=HAS_ANSWERED_TICKET,
     has_only_rejected_payout_methods=HAS_ONLY_REJECTED_PAYOUT_METHODS,
     open_job_count=JOBS.filter(IS_OPEN).values(row_count=ROW_COUNT),
 )
 FREELANCER_ACTIVITY = User.objects.values(
     has_history=Exists(PROPOSALS),
+    has_ongoing_contract=Exists(ONGOING_CONTRACTS.filter(freelancer=USER_ID)),
     has_answered_ticket=HAS_ANSWERED_TICKET,
     has_only_rejected_payout_methods=HAS_ONLY_REJECTED_PAYOUT_METHODS,
     sent_proposal_count=PROPOSALS.filter(status=ProposalStatus.SUBMITTED).values(
@@ -51,6 +55,7 @@ FREELANCER_ACTIVITY = User.objects.values(
 @dataclass(frozen=True)
 class Activity:
     has_history: bool
+    has_ongoing_contract: bool
     has_answered_ticket: bool
     has_only_rejected_payout_methods: bool
 

@@ -38,11 +38,13 @@ def sum_escrow(contracts: Sequence[Contract]) -> list[EscrowTotal]:
 
 
 def get_overview(*, user: User, role: str) -> Overview:
-    contracts = list(list_contracts(user=user, role=role, statuses=ONGOING_CONTRACT_STATUSES))
     activity = get_activity(user=user, role=role)
+    contracts = []
+    if activity.has_ongoing_contract:
+        contracts = list(list_contracts(user=user, role=role, statuses=ONGOING_CONTRACT_STATUSES))
     waiting_items = list_waiting_items(user=user, role=role, contracts=contracts, activity=activity)
     return Overview(
-        has_started=bool(contracts) or activity.has_history,
+        has_started=activity.has_history,
         waiting_items=waiting_items,
         active_contract_count=len(contracts),
         escrow_totals=sum_escrow(contracts),

@@ -176,10 +176,10 @@ def test_contracts_of_the_other_role_are_left_out(get_dashboard, user):
 
 
 @pytest.mark.parametrize("role", ["employer", "freelancer"])
-def test_account_without_ongoing_work_takes_three_queries(get_dashboard, db, role):
+def test_account_without_ongoing_work_takes_two_queries(get_dashboard, db, role):
     user = getattr(create_completed_contract(), role)
 
-    assert count_queries(lambda: get_dashboard(user, role)) == 3
+    assert count_queries(lambda: get_dashboard(user, role)) == 2
 
 
 def test_query_count_does_not_grow_with_contracts(get_dashboard, user):
