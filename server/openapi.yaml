@@ -11004,7 +11004,6 @@ components:
       - net
     WalletEntry:
       type: object
-      description: The context holds `withdrawals`, from `get_entry_withdrawals`.
       properties:
         id:
           type: string
@@ -11040,8 +11039,8 @@ components:
         withdrawal:
           allOf:
           - $ref: '#/components/schemas/Withdrawal'
-          nullable: true
           readOnly: true
+          nullable: true
       required:
       - amount
       - available_at
@@ -11057,7 +11056,6 @@ components:
       - withdrawal
     WalletEntryDetail:
       type: object
-      description: The context holds `withdrawals`, from `get_entry_withdrawals`.
       properties:
         id:
           type: string
@@ -11093,8 +11091,8 @@ components:
         withdrawal:
           allOf:
           - $ref: '#/components/schemas/Withdrawal'
-          nullable: true
           readOnly: true
+          nullable: true
         earning:
           allOf:
           - $ref: '#/components/schemas/WalletEarning'

@@ -12,7 +12,7 @@ from django.utils import timezone
 
 from mithaq.accounts.models import User
 from mithaq.core.money import ZERO
-from mithaq.ledger.models import EARNING_TYPES, Account, LedgerEntry, Wallet
+from mithaq.ledger.models import EARNING_TYPES, IS_EARNING, LedgerEntry, TransactionLabel, Wallet
 from mithaq.wallet.models import Withdrawal
 
 
@@ -30,6 +30,26 @@ class Earning:
     gross: Decimal
     commission: Decimal
     net: Decimal
+
+
+@dataclass(frozen=True)
+class HistoryEntry:
+    id: UUID
+    transaction_id: UUID
+    type: str
+    amount: Decimal
+    currency: str
+    balance_after: Decimal | None
+    created_at: datetime
+    available_at: datetime | None
+    ref_id: UUID
+    contract_id: UUID | None
+    subject: TransactionLabel | None
+    withdrawal: Withdrawal | None
+
+    @property
+    def is_pending(self) -> bool:
+        return self.available_at is not None and self.available_at > timezone.now()
 
 
 def list_balances(user: User) -> list[Balance]:
@@ -62,20 +82,38 @@ def list_entries(*, user: User, currency: str) -> QuerySet[LedgerEntry]:
     return entries.select_related("transaction__label").order_by("-sequence")
 
 
-def get_entry(*, user: User, entry_id: UUID) -> LedgerEntry:
+def get_entry(*, user: User, entry_id: UUID) -> HistoryEntry:
     entries = LedgerEntry.objects.filter(wallet__user=user).select_related("transaction__label")
-    return get_object_or_404(entries, id=entry_id)
+    [entry] = build_history([get_object_or_404(entries, id=entry_id)])
+    return entry
 
 
-def get_entry_withdrawals(entries: Sequence[LedgerEntry]) -> dict[UUID, Withdrawal]:
+def build_history(entries: Sequence[LedgerEntry]) -> list[HistoryEntry]:
     ref_ids = [entry.transaction.ref_id for entry in entries if entry.type not in EARNING_TYPES]
-    return Withdrawal.objects.select_related("payout_method").in_bulk(ref_ids)
+    withdrawals = Withdrawal.objects.select_related("payout_method").in_bulk(ref_ids)
+    return [
+        HistoryEntry(
+            id=entry.id,
+            transaction_id=entry.transaction_id,
+            type=entry.type,
+            amount=entry.amount,
+            currency=entry.transaction.currency,
+            balance_after=entry.balance_after,
+            created_at=entry.created_at,
+            available_at=entry.available_at,
+            ref_id=entry.transaction.ref_id,
+            contract_id=entry.transaction.contract_id,
+            subject=getattr(entry.transaction, "label", None),
+            withdrawal=withdrawals.get(entry.transaction.ref_id),
+        )
+        for entry in entries
+    ]
 
 
-def get_earning(entry: LedgerEntry) -> Earning | None:
+def get_earning(entry: HistoryEntry) -> Earning | None:
     if entry.type not in EARNING_TYPES:
         return None
-    siblings = entry.transaction.entries.filter(account=Account.WALLET)
-    amounts = list(siblings.values_list("amount", flat=True))
+    release_entries = LedgerEntry.objects.filter(IS_EARNING, transaction_id=entry.transaction_id)
+    amounts = list(release_entries.values_list("amount", flat=True))
     gross, net = max(amounts), sum(amounts, ZERO)
     return Earning(gross=gross, commission=gross - net, net=net)

@@ -151,6 +151,11 @@ def test_options_have_no_blocker_when_ready(client, method):
     assert get_blockers(client) == []
 
 
+def test_request_takes_its_query_count(client, method):
+    """The count includes each SAVEPOINT and RELEASE."""
+    assert count_queries(lambda: post_withdrawal(client, method)) == 24
+
+
 def test_options_take_three_queries(client, method):
     assert count_queries(lambda: get_blockers(client)) == 3
 

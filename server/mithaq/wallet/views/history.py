@@ -10,9 +10,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from mithaq.accounts.request_user import get_user
-from mithaq.core.serialization import serialize_object
+from mithaq.core.serialization import serialize_object, serialize_objects
 from mithaq.core.validation import validate_input
-from mithaq.wallet.history import get_entry, get_entry_withdrawals, list_balances, list_entries
+from mithaq.wallet.history import build_history, get_entry, list_balances, list_entries
 from mithaq.wallet.serializers.history import (
     CurrencyQuerySerializer,
     StatementQuerySerializer,
@@ -36,17 +36,15 @@ class WalletEntryListView(GenericAPIView):
     def get(self, request: Request) -> Response:
         query = validate_input(CurrencyQuerySerializer, request.query_params)
         entries = self.paginate_queryset(list_entries(user=get_user(request), **query)) or []
-        context = {"withdrawals": get_entry_withdrawals(entries)}
-        serializer = WalletEntrySerializer(entries, many=True, context=context)
-        return self.get_paginated_response(serializer.data)
+        results = serialize_objects(WalletEntrySerializer, build_history(entries))
+        return self.get_paginated_response(results)
 
 
 class WalletEntryView(APIView):
     @extend_schema(responses=WalletEntryDetailSerializer)
     def get(self, request: Request, entry_id: UUID) -> Response:
         entry = get_entry(user=get_user(request), entry_id=entry_id)
-        context = {"withdrawals": get_entry_withdrawals([entry])}
-        return Response(WalletEntryDetailSerializer(entry, context=context).data)
+        return Response(serialize_object(WalletEntryDetailSerializer, entry))
 
 
 class StatementView(APIView):
