@@ -1,5 +1,5 @@
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.indexes import BrinIndex, GinIndex
 from django.db import models
 from django.db.models import F, Q
 
@@ -90,6 +90,9 @@ class Job(BaseModel):
                 condition=IS_OPEN,
                 name="job_feed_budget",
             ),
+            # Narrows a search to recent jobs. PostgreSQL does not intersect two partial indexes
+            # that have the same condition, so job_feed cannot.
+            BrinIndex(fields=["published_at"], name="job_published"),
             # Every search would scan the pending list that fastupdate keeps.
             GinIndex(
                 fields=["search_document", "category"],
