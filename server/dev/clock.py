@@ -24,6 +24,8 @@ def synchronize_clock(**kwargs: Any) -> None:
         shift_seconds = offset_seconds - _applied_offset_seconds
         _applied_offset_seconds = offset_seconds
         time_machine.travel(time.time() + shift_seconds).start()
+        # The new clock ticks only from its first reading, so it would lag the other processes.
+        time.time()
 
 
 def synchronize_requests(
