@@ -41,7 +41,7 @@ export function formatTime(value: DateInput): string {
 }
 
 export function formatDateTime(value: DateInput): string {
-  return `${formatDate(value)} · ${formatTime(value)}`;
+  return i18n.t('common.time.dateAndTime', { date: formatDate(value), time: formatTime(value) });
 }
 
 export function formatDay(value: DateInput): string {

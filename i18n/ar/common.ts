@@ -98,6 +98,7 @@ export const common = {
     today: 'اليوم',
     yesterday: 'أمس',
     now: 'الآن',
+    dateAndTime: '{{date}}، {{time}}',
     minutesAgo_zero: 'الآن',
     minutesAgo_one: 'منذ دقيقة',
     minutesAgo_two: 'منذ دقيقتين',

@@ -97,6 +97,7 @@ export const common: EnglishStrings<typeof arabic> = {
     today: 'Today',
     yesterday: 'Yesterday',
     now: 'Just now',
+    dateAndTime: '{{date}}, {{time}}',
     minutesAgo_one: '1 minute ago',
     minutesAgo_other: '{{count}} minutes ago',
     hoursAgo_one: '1 hour ago',
