@@ -22,6 +22,10 @@ class Role(models.TextChoices):
     FREELANCER = "freelancer"
 
 
+def get_other_role(role: str) -> Role:
+    return Role.FREELANCER if role == Role.EMPLOYER else Role.EMPLOYER
+
+
 class VerifyStatus(models.TextChoices):
     NONE = "none"
     PENDING = "pending"

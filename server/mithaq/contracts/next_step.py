@@ -13,7 +13,7 @@ from mithaq.contracts.models import (
 )
 from mithaq.contracts.rules import get_escrow_shortfall
 from mithaq.contracts.summaries import (
-    get_contract_totals,
+    get_escrow_amount,
     get_milestone_rows,
     get_open_amendment_rows,
 )
@@ -84,7 +84,7 @@ def get_hourly_step(contract: Contract, user_id: UUID) -> NextStep | None:
     is_underfunded = (
         contract.ended_at is None
         and contract.paused_by_id is None
-        and get_escrow_shortfall(contract, get_contract_totals(contract).in_escrow) > 0
+        and get_escrow_shortfall(contract, get_escrow_amount(contract)) > 0
     )
     conditions = {
         NextStepKind.REVIEW_WEEK: is_employer and contract.has_week_to_review,
@@ -100,7 +100,7 @@ def get_hourly_step(contract: Contract, user_id: UUID) -> NextStep | None:
 
 
 def get_next_step(contract: Contract, user_id: UUID) -> NextStep | None:
-    """`contract` comes from `select_summaries`."""
+    """`contract` comes from NEXT_STEP_CONTRACTS or `select_summaries`."""
     if contract.status not in ONGOING_CONTRACT_STATUSES:
         return None
     if contract.type == BudgetType.HOURLY:

@@ -1,7 +1,8 @@
 """A contract as lists show it.
 
 One query reads a whole page: each prefetch would cost as much as the contracts themselves.
-The functions here take a contract from `select_summaries`.
+The functions here take a contract from `select_summaries`. NEXT_STEP_CONTRACTS is the part of it
+that holds the milestones, the amendments and the escrow.
 """
 
 from dataclasses import dataclass
@@ -76,20 +77,20 @@ PAID_TOTAL = (
     .values("total")
 )
 # Built once, since resolving the subqueries costs more than their SQL.
+NEXT_STEP_CONTRACTS = Contract.objects.annotate(
+    milestone_rows=ArraySubquery(MILESTONE_ROWS.order_by("seq")),
+    open_amendment_rows=ArraySubquery(OPEN_AMENDMENT_ROWS.order_by("created_at")),
+    escrow_balance=Coalesce(Subquery(ESCROW_BALANCE), ZERO),
+)
 SUMMARIES = (
-    Contract.objects.select_related("job", "employer", "freelancer")
+    NEXT_STEP_CONTRACTS.select_related("job", "employer", "freelancer")
     .only(
         *get_column_names(Contract),
         "job__title",
         *get_user_summary_columns("employer"),
         *get_user_summary_columns("freelancer"),
     )
-    .annotate(
-        milestone_rows=ArraySubquery(MILESTONE_ROWS.order_by("seq")),
-        open_amendment_rows=ArraySubquery(OPEN_AMENDMENT_ROWS.order_by("created_at")),
-        escrow_balance=Coalesce(Subquery(ESCROW_BALANCE), ZERO),
-        paid_total=Coalesce(Subquery(PAID_TOTAL), ZERO),
-    )
+    .annotate(paid_total=Coalesce(Subquery(PAID_TOTAL), ZERO))
 )
 
 
@@ -111,13 +112,18 @@ def get_open_amendment_rows(contract: Contract) -> list[AmendmentRow]:
     return list(vars(contract)["open_amendment_rows"])
 
 
+def get_escrow_amount(contract: Contract) -> Decimal:
+    amount: Decimal = vars(contract)["escrow_balance"]
+    return amount
+
+
 def get_contract_totals(contract: Contract) -> ContractTotals:
     """All amounts are gross."""
     rows = get_milestone_rows(contract)
     pending_rows = [row for row in rows if row["status"] == MilestoneStatus.PENDING]
     return ContractTotals(
         paid=vars(contract)["paid_total"],
-        in_escrow=vars(contract)["escrow_balance"],
+        in_escrow=get_escrow_amount(contract),
         remaining=sum((Decimal(row["amount"]) for row in pending_rows), ZERO),
         refunded=sum(
             (Decimal(row["refunded_amount"]) for row in rows), contract.hourly_refunded_amount

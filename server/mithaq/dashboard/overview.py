@@ -3,10 +3,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from mithaq.accounts.models import User
+from mithaq.accounts.models import User, get_other_role
 from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES, Contract
-from mithaq.contracts.selectors import list_contracts
-from mithaq.contracts.summaries import get_contract_totals
+from mithaq.contracts.summaries import NEXT_STEP_CONTRACTS, get_escrow_amount
+from mithaq.core.models import get_column_names
 from mithaq.dashboard.activity import get_activity
 from mithaq.dashboard.waiting_items import WaitingItem, WaitingItemKind, list_waiting_items
 
@@ -30,18 +30,26 @@ class Overview:
     sent_proposal_count: int
 
 
+def list_ongoing_contracts(user: User, role: str) -> list[Contract]:
+    other_role = get_other_role(role)
+    contracts = (
+        NEXT_STEP_CONTRACTS.filter(status__in=ONGOING_CONTRACT_STATUSES, **{role: user})
+        .select_related("job", other_role)
+        .only(*get_column_names(Contract), "job__title", f"{other_role}__name")
+    )
+    return list(contracts.order_by("-started_at", "-id"))
+
+
 def sum_escrow(contracts: Sequence[Contract]) -> list[EscrowTotal]:
     amounts: dict[str, Decimal] = defaultdict(Decimal)
     for contract in contracts:
-        amounts[contract.currency] += get_contract_totals(contract).in_escrow
+        amounts[contract.currency] += get_escrow_amount(contract)
     return [EscrowTotal(currency, amount) for currency, amount in amounts.items() if amount > 0]
 
 
 def get_overview(*, user: User, role: str) -> Overview:
     activity = get_activity(user=user, role=role)
-    contracts = []
-    if activity.has_ongoing_contract:
-        contracts = list(list_contracts(user=user, role=role, statuses=ONGOING_CONTRACT_STATUSES))
+    contracts = list_ongoing_contracts(user, role) if activity.has_ongoing_contract else []
     waiting_items = list_waiting_items(user=user, role=role, contracts=contracts, activity=activity)
     return Overview(
         has_started=activity.has_history,

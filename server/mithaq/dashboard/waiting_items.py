@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from django.db import models
 
-from mithaq.accounts.models import Role, User, VerifyStatus
+from mithaq.accounts.models import Role, User, VerifyStatus, get_other_role
 from mithaq.contracts.models import Contract, ContractStatus
 from mithaq.contracts.next_step import get_next_step
 from mithaq.dashboard.activity import Activity
@@ -114,9 +114,8 @@ def list_invitation_items(freelancer: User) -> list[WaitingItem]:
 
 
 def list_rating_items(user: User, role: str) -> list[WaitingItem]:
-    other_role = Role.FREELANCER if role == Role.EMPLOYER else Role.EMPLOYER
     contracts = list_unrated_contracts(user=user, role=role).values_list(
-        "id", "job__title", f"{other_role}__name"
+        "id", "job__title", f"{get_other_role(role)}__name"
     )
     return [
         WaitingItem(
@@ -154,7 +153,7 @@ def list_setup_items(freelancer: User, activity: Activity) -> list[WaitingItem]:
 def list_waiting_items(
     *, user: User, role: str, contracts: Sequence[Contract], activity: Activity
 ) -> list[WaitingItem]:
-    """`contracts` are the user's ongoing ones in `role`, from `list_contracts`.
+    """`contracts` are the user's ongoing ones in `role`.
 
     A source is queried only if `contracts` or `activity` shows that it can have items.
     """

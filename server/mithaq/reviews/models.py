@@ -1,7 +1,7 @@
 from django.db import models
 from django.db.models import F, Q
 
-from mithaq.accounts.models import Role, User
+from mithaq.accounts.models import Role, User, get_other_role
 from mithaq.contracts.models import Contract
 from mithaq.core.models import BaseModel
 from mithaq.profiles.models import MAX_STARS
@@ -50,7 +50,7 @@ class Review(BaseModel):
 
     @property
     def author_role(self) -> Role:
-        return Role.EMPLOYER if self.target_role == Role.FREELANCER else Role.FREELANCER
+        return get_other_role(self.target_role)
 
     @property
     def is_hidden(self) -> bool:

@@ -7,21 +7,25 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from mithaq.accounts.models import Role, User
+from mithaq.accounts.models import Role, User, get_other_role
+from mithaq.accounts.summaries import get_user_summary_columns
 from mithaq.contracts.models import Contract, ContractStatus
-from mithaq.contracts.selectors import get_party_contracts
+from mithaq.contracts.selectors import build_party_filter
 from mithaq.reviews.models import IS_VISIBLE, Review, ReviewAction
 
-# What UserSummarySerializer, ReviewSerializer and `get_window_end` read of a party.
-PARTY_COLUMNS = ("name", "country", "avatar_url", "verify_status", "deleted_at")
 
-# Querysets without request parameters are built once, which saves most of a query's cost.
+def get_party_columns(relation: str) -> list[str]:
+    return [*get_user_summary_columns(relation), f"{relation}__deleted_at"]
+
+
+# Querysets without request parameters are built once, since building one costs more than its SQL.
 REVIEWED_CONTRACTS = Contract.objects.select_related("job", "employer", "freelancer").only(
     "status",
     "ended_at",
     "currency",
     "job__title",
-    *(f"{role}__{column}" for role in Role.values for column in PARTY_COLUMNS),
+    *get_party_columns("employer"),
+    *get_party_columns("freelancer"),
 )
 PROFILE_REVIEWS = (
     Review.objects.filter(IS_VISIBLE)
@@ -33,17 +37,15 @@ PROFILE_REVIEWS = (
         "stars",
         "comment",
         "contract__job__title",
-        *(f"author__{column}" for column in PARTY_COLUMNS),
+        *get_party_columns("author"),
     )
     .order_by("-visible_at", "-id")
 )
-RATABLE_CONTRACTS = Contract.objects.filter(
-    status=ContractStatus.COMPLETED, employer__deleted_at=None, freelancer__deleted_at=None
-)
+COMPLETED_CONTRACTS = Contract.objects.filter(status=ContractStatus.COMPLETED)
 UNRATED_CONTRACTS_BY_ROLE = {
-    role: RATABLE_CONTRACTS.exclude(
-        Exists(Review.objects.filter(contract=OuterRef("id"), author=OuterRef(role)))
-    ).order_by("ended_at")
+    role: COMPLETED_CONTRACTS.filter(**{f"{get_other_role(role)}__deleted_at": None})
+    .exclude(Exists(Review.objects.filter(contract=OuterRef("id"), author=OuterRef(role))))
+    .order_by("ended_at")
     for role in Role.values
 }
 
@@ -70,7 +72,7 @@ def list_profile_reviews(*, user_id: UUID, role: str) -> QuerySet[Review]:
 
 
 def get_reviewed_contract(*, user: User, contract_id: UUID) -> Contract:
-    return get_object_or_404(REVIEWED_CONTRACTS & get_party_contracts(user=user), id=contract_id)
+    return get_object_or_404(REVIEWED_CONTRACTS.all(), build_party_filter(user), id=contract_id)
 
 
 def get_window_end(contract: Contract) -> datetime | None:
@@ -120,7 +122,9 @@ def list_unrated_contracts(*, user: User, role: str) -> QuerySet[Contract]:
 
 
 def list_reminder_contracts() -> QuerySet[Contract]:
-    return RATABLE_CONTRACTS.filter(
+    return COMPLETED_CONTRACTS.filter(
+        employer__deleted_at=None,
+        freelancer__deleted_at=None,
         ended_at__gt=get_window_cutoff(),
         ended_at__lte=timezone.now() - settings.REVIEW_REMINDER_DELAY,
         review_reminder=None,

@@ -182,12 +182,14 @@ def test_account_without_ongoing_work_takes_two_queries(get_dashboard, db, role)
     assert count_queries(lambda: get_dashboard(user, role)) == 2
 
 
-def test_query_count_does_not_grow_with_contracts(get_dashboard, user):
-    create_submitted_milestone(job__employer=user)
-    expected_count = count_queries(lambda: get_dashboard(user, "employer"))
-    create_submitted_milestone(job__employer=user)
+@pytest.mark.parametrize("role", ["employer", "freelancer"])
+@pytest.mark.parametrize("contract_count", [1, 3])
+def test_ongoing_contracts_add_one_query(get_dashboard, user, role, contract_count):
+    party_field = "job__employer" if role == "employer" else "freelancer"
+    for _ in range(contract_count):
+        create_submitted_milestone(**{party_field: user})
 
-    assert count_queries(lambda: get_dashboard(user, "employer")) == expected_count
+    assert count_queries(lambda: get_dashboard(user, role)) == 3
 
 
 def test_every_actionable_contract_step_has_a_waiting_kind():

@@ -16,6 +16,7 @@ from mithaq.jobs.models import JobStatus
 from mithaq.proposals.models import ProposalStatus
 from mithaq.proposals.tests.factories import ProposalFactory
 from mithaq.reviews.errors import ReviewWindowClosedError
+from mithaq.reviews.selectors import list_unrated_contracts
 from mithaq.reviews.tests.builders import create_completed_contract, rate_freelancer
 
 
@@ -108,3 +109,12 @@ def test_database_refuses_a_name_for_a_deleted_user(user, run_deletion):
 
     with pytest.raises(IntegrityError, match="deleted_user_is_anonymous"):
         update_user(user=user, name="سلمى عادل")
+
+
+def test_other_party_is_not_asked_to_rate_a_deleted_user(user, run_deletion):
+    employer = create_completed_contract(proposal__freelancer=user).employer
+    assert list_unrated_contracts(user=employer, role="employer").exists()
+
+    run_deletion(user)
+
+    assert not list_unrated_contracts(user=employer, role="employer").exists()
