@@ -77,16 +77,14 @@ export function TabScreen({ title, action, children }: TabScreenProps) {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <OfflineBanner />
       {use(ScreenBannerContext)}
-      <Row style={styles.tabHeader}>
-        <Column grows>
-          {typeof title === 'string' ? (
-            <Text role="heading" variant="largeTitle">
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-        </Column>
+      <Row wraps justify="space-between" style={styles.tabHeader}>
+        {typeof title === 'string' ? (
+          <Text role="heading" variant="largeTitle">
+            {title}
+          </Text>
+        ) : (
+          <Column grows>{title}</Column>
+        )}
         {action}
       </Row>
       {children}

@@ -6,7 +6,7 @@ import { getButton, getInput } from '@/e2e/support/controls';
 import { createMidweekContract } from '@/e2e/support/timesheets';
 import { unwrapReply, type TestUser } from '@/e2e/support/users';
 
-export const DESCRIPTION = 'وصلني الشعار دون دليل الألوان، والملفات المصدرية ناقصة.';
+const DESCRIPTION = 'وصلني الشعار دون دليل الألوان، والملفات المصدرية ناقصة.';
 export const REPLY = 'سلّمت الشعار بصيغه الثلاث، ولم تصلني الألوان المعتمدة لإكمال الدليل.';
 export const RULING = 'اكتمل الشعار ولم يكتمل دليل الألوان، فيُقسم المبلغ مناصفة.';
 

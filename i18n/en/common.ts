@@ -39,7 +39,7 @@ export const common: EnglishStrings<typeof arabic> = {
     notFoundBody: 'It may have been removed, or it does not belong to your account.',
     offlineTitle: 'You are offline',
     offlineBody: 'This page will load as soon as you are back online.',
-    offlineBanner: 'You are offline. Showing the last saved version.',
+    offlineBanner: 'No internet connection',
     offlineAction: 'Needs an internet connection',
     crashTitle: 'Something went wrong',
     crashBody: 'Your money and data are safe. Try again to continue.',
