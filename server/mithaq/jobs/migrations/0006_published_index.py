@@ -1,9 +1,12 @@
 import django.contrib.postgres.indexes
 from django.conf import settings
+from django.contrib.postgres.operations import AddIndexConcurrently
 from django.db import migrations
 
 
 class Migration(migrations.Migration):
+    atomic = False
+
     dependencies = [
         ("files", "0001_initial"),
         ("jobs", "0005_count_closed_jobs"),
@@ -11,7 +14,7 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
-        migrations.AddIndex(
+        AddIndexConcurrently(
             model_name="job",
             index=django.contrib.postgres.indexes.BrinIndex(
                 fields=["published_at"], name="job_published"
