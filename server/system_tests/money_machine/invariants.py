@@ -9,7 +9,8 @@ from django.utils import timezone
 from mithaq.contracts.models import ONGOING_CONTRACT_STATUSES
 from mithaq.escrow.models import CHARGED_STATUSES, Payment, Refund, RefundStatus
 from mithaq.ledger.models import Account, EscrowAccount, Wallet
-from mithaq.ledger.selectors import get_account_totals, get_available_balance
+from mithaq.ledger.selectors import get_account_totals
+from mithaq.ledger.tests.support import get_available_balance
 from mithaq.wallet.models import Withdrawal, WithdrawalStatus
 
 

@@ -19,7 +19,8 @@ from mithaq.escrow.tests.builders import (
     top_up_contract,
 )
 from mithaq.escrow.tests.payment_support import reload_row
-from mithaq.ledger.selectors import get_available_balance, get_escrow_balance
+from mithaq.ledger.selectors import get_escrow_balance
+from mithaq.ledger.tests.support import get_available_balance
 from mithaq.notifications.tests.support import list_notification_types
 
 pytestmark = pytest.mark.django_db

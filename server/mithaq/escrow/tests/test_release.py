@@ -20,7 +20,7 @@ from mithaq.escrow.notification_types import MILESTONE_AUTO_RELEASED, MILESTONE_
 from mithaq.escrow.services.release import approve_milestone
 from mithaq.escrow.tasks.release import release_unreviewed_milestones
 from mithaq.escrow.tests.builders import fund_milestone
-from mithaq.ledger.selectors import get_available_balance, get_pending_balance
+from mithaq.ledger.tests.support import get_available_balance, get_pending_balance
 
 pytestmark = pytest.mark.django_db
 

@@ -8,13 +8,9 @@ from django.utils import timezone
 
 from mithaq.ledger.models import Account, LedgerEntry, WalletEntryType
 from mithaq.ledger.posting import AccountLine, post_transaction
-from mithaq.ledger.selectors import (
-    get_account_totals,
-    get_available_balance,
-    get_escrow_balance,
-    get_pending_balance,
-)
+from mithaq.ledger.selectors import get_account_totals, get_escrow_balance
 from mithaq.ledger.services import record_charge, record_release, record_withdrawal
+from mithaq.ledger.tests.support import get_available_balance, get_pending_balance
 
 
 @pytest.fixture
