@@ -1,4 +1,4 @@
-"""Changes to what a signed-in user signs in with. Each starts with `confirm_identity`."""
+"""Changes to a signed-in user's password, email and phone. Each starts with `confirm_identity`."""
 
 from uuid import UUID
 

@@ -1,4 +1,4 @@
-"""Proof that the person who holds a signed-in phone owns the account."""
+"""Reauthentication of a signed-in user before a sensitive change."""
 
 from django.conf import settings
 

@@ -10,7 +10,7 @@ from mithaq.accounts.services.sessions import SessionTokens, start_session
 from mithaq.accounts.services.users import register_user
 
 REGISTRATION_TOKEN_LIFETIME = timedelta(minutes=30)
-REGISTRATION_TOKEN_SALT = "phone_registration"  # noqa: S105
+REGISTRATION_SALT = "phone_registration"
 
 
 @dataclass(frozen=True)
@@ -30,7 +30,7 @@ def sign_in_by_phone(*, phone: str, code: str) -> SessionTokens | PendingRegistr
     consume_code(purpose=CodePurpose.SIGN_IN, address=phone, user=None, code=code)
     user = User.objects.filter(phone=phone).first()
     if user is None:
-        return PendingRegistration(signing.dumps(phone, salt=REGISTRATION_TOKEN_SALT))
+        return PendingRegistration(signing.dumps(phone, salt=REGISTRATION_SALT))
     return start_session(user=user)
 
 
@@ -39,7 +39,7 @@ def register_by_phone(
 ) -> SessionTokens:
     try:
         phone = signing.loads(
-            registration_token, salt=REGISTRATION_TOKEN_SALT, max_age=REGISTRATION_TOKEN_LIFETIME
+            registration_token, salt=REGISTRATION_SALT, max_age=REGISTRATION_TOKEN_LIFETIME
         )
     except signing.BadSignature as error:
         raise RegistrationExpiredError from error

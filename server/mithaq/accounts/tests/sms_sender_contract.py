@@ -28,6 +28,6 @@ class SmsSenderContract:
         assert list_delivered(valid_phone) == ["012345", "012345"]
 
     def test_outage_raises_os_error_without_the_text(self, sender, unavailable_phone):
-        # Security notices are retried on OSError only, and the exception reaches the log.
+        # The exception reaches the log, which must hold no code.
         with pytest.raises(OSError, check=lambda error: "012345" not in str(error)):
             sender.send_sms(phone=unavailable_phone, text="012345")

@@ -27,7 +27,7 @@ def test_repeated_block_is_stored_once(user, stranger):
 
 
 @pytest.mark.parametrize(("is_blocker", "expected"), [(True, False), (False, True)])
-def test_only_the_blocker_lifts_a_block(user, stranger, is_blocker, expected):
+def test_only_the_blocker_removes_a_block(user, stranger, is_blocker, expected):
     block_user(blocker=user, blocked=stranger)
     actor, other = (user, stranger) if is_blocker else (stranger, user)
 

@@ -102,7 +102,7 @@ def test_wrong_password_and_unknown_email_get_the_same_reply(guest_client, email
     assert wrong_password_response.json() == unknown_email_response.json()
 
 
-def test_ten_failures_block_even_the_right_password(guest_client, email_user):
+def test_ten_failures_block_even_the_correct_password(guest_client, email_user):
     for _ in range(10):
         sign_in(guest_client, password="wrong")
 

@@ -44,7 +44,7 @@ def test_reset_signs_out_every_other_device(guest_client, email_user, code):
     assert other_device.get("/me").status_code == 401
 
 
-def test_weak_password_does_not_use_up_the_code(guest_client, code):
+def test_weak_password_does_not_consume_the_code(guest_client, code):
     reset_password(guest_client, code, new_password="password123")
 
     assert reset_password(guest_client, code).status_code == 200

@@ -30,7 +30,7 @@ def register_user(client, token):
     return client.post("/auth/otp/register", body)
 
 
-def test_code_signs_in_the_number_s_account(guest_client, phone_user):
+def test_code_signs_in_the_account_of_the_number(guest_client, phone_user):
     request_code(guest_client)
 
     response = verify_code(guest_client, get_sms_code())
@@ -110,7 +110,7 @@ def test_wrong_code_reports_the_remaining_attempts(guest_client):
     assert (error["code"], error["params"]) == ("wrong_code", {"remaining_count": 4})
 
 
-def test_five_wrong_attempts_disable_the_right_code(guest_client):
+def test_five_wrong_attempts_disable_the_correct_code(guest_client):
     request_code(guest_client)
     for _ in range(5):
         verify_code(guest_client, get_other_code(get_sms_code()))

@@ -48,12 +48,12 @@ def test_concurrent_uses_of_one_code_start_one_session(phone_user):
 
 
 def test_concurrent_registrations_create_one_account():
-    register = partial(register_user, name="سلمى", country="SA", email="salma@example.com")
+    register_account = partial(register_user, name="سلمى", country="SA", email="salma@example.com")
 
-    assert count_outcomes(register, register) == {"User": 1, "EmailTakenError": 1}
+    assert count_outcomes(register_account, register_account) == {"User": 1, "EmailTakenError": 1}
 
 
 def test_concurrent_refreshes_both_succeed(user):
-    refresh = partial(refresh_session, refresh=start_session(user=user).refresh)
+    refresh_tokens = partial(refresh_session, refresh=start_session(user=user).refresh)
 
-    assert count_outcomes(refresh, refresh) == {"SessionTokens": 2}
+    assert count_outcomes(refresh_tokens, refresh_tokens) == {"SessionTokens": 2}

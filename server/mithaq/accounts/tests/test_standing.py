@@ -19,7 +19,7 @@ def test_user_who_requested_deletion_cannot_start_new_work(user):
         require_good_standing(user)
 
 
-def test_lifted_suspension_leaves_the_account(create_client, user):
+def test_unsuspended_account_has_no_suspension(create_client, user):
     suspend_user(user=user, reason="محتوى مخالف")
 
     unsuspend_user(user=user)

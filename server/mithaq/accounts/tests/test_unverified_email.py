@@ -1,4 +1,4 @@
-"""Anyone can register with any address, so a password reset must shut out that registrant."""
+"""Anyone can register with any address, so a password reset must revoke that access."""
 
 import pytest
 from django.contrib.auth.hashers import make_password
@@ -23,7 +23,7 @@ PHONE_INPUT = {"phone": PHONE, "country": "SA"}
 
 
 @pytest.fixture(autouse=True)
-def frequent_codes(settings):
+def relaxed_code_limits(settings):
     settings.CODE_LIMITS_PER_ADDRESS = dict.fromkeys(settings.CODE_LIMITS_PER_ADDRESS, 10)
 
 
@@ -56,7 +56,7 @@ def test_registrant_phone_no_longer_signs_in_after_a_reset(
     assert list(response.json()) == ["registration_token"]
 
 
-def test_email_owner_is_told_what_was_removed(email_user, reset_password, mailoutbox):
+def test_email_owner_is_notified_of_the_removal(email_user, reset_password, mailoutbox):
     add_phone(email_user)
 
     reset_password(email_user.email)
@@ -64,7 +64,7 @@ def test_email_owner_is_told_what_was_removed(email_user, reset_password, mailou
     assert mailoutbox[-1].subject == "تأكّد بريدك في ميثاق"
 
 
-def test_removed_phone_is_told_of_the_change(email_user, reset_password):
+def test_removed_phone_is_notified_of_the_change(email_user, reset_password):
     add_phone(email_user)
 
     reset_password(email_user.email)
@@ -103,14 +103,14 @@ def test_reset_keeps_the_phone_when_the_email_was_added_by_code(
     assert reset_password(email)["phone"] == PHONE
 
 
-def test_sign_in_that_a_reset_overtook_starts_no_session(email_user):
+def test_sign_in_concurrent_with_a_reset_starts_no_session(email_user):
     User.objects.update(password=make_password(NEW_PASSWORD))
 
     with pytest.raises(InvalidCredentialsError):
         start_session(user=email_user)
 
 
-def test_password_change_that_a_reset_overtook_is_refused(email_user):
+def test_password_change_concurrent_with_a_reset_is_refused(email_user):
     User.objects.update(password=make_password(NEW_PASSWORD))
 
     with pytest.raises(InvalidCredentialsError):
@@ -119,7 +119,7 @@ def test_password_change_that_a_reset_overtook_is_refused(email_user):
         )
 
 
-def test_phone_change_that_a_reset_overtook_is_refused(email_user):
+def test_phone_change_concurrent_with_a_reset_is_refused(email_user):
     credentials.request_address_change(
         user=email_user, address=PHONE, client_ip="127.0.0.1", password=PASSWORD
     )
