@@ -31,12 +31,21 @@ async function chooseEmployer() {
   await userEvent.press(screen.getByRole('button', { name: i18n.t('common.actions.continue') }));
 }
 
-it('stays open on Back', () => {
+it('blocks the back navigation', () => {
   renderAboveHome();
 
   act(() => router.back());
 
   expect(getCurrentHref()).toBe('/role');
+});
+
+it('preselects employer for a guest who came from a freelancer profile', () => {
+  renderScreen(<></>, { routes: { role: RoleScreen, 'freelancers/[id]/index': () => null } });
+  act(() => router.push('/freelancers/7'));
+
+  act(() => router.push('/role'));
+
+  expect(getEmployerChoice()).toBeChecked();
 });
 
 it('saves the role and closes', async () => {

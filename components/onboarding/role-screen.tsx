@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigationState, usePreventRemove } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -51,11 +51,15 @@ export function RoleScreen() {
   const { t } = useTranslation();
   const { active_role, has_unverified_email } = useCurrentUser();
   const { exitAuth, openEmailVerification } = useAuthExit();
+  // Only an employer can invite the freelancer whose profile the guest returns to.
+  const returnsToFreelancer = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name.startsWith('freelancers/')),
+  );
   const openNextStep = has_unverified_email ? openEmailVerification : exitAuth;
   return (
     <Screen>
       <Form
-        initialValues={{ active_role }}
+        initialValues={{ active_role: returnsToFreelancer ? 'employer' : active_role }}
         onSubmit={(values) => updateAccount(values).then(openNextStep)}
       >
         <ScrollBody>
