@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/session';
+import { describeMembership } from '@/components/profiles/describe-membership';
 import { StatusPill } from '@/components/ui/badges';
 import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/choices';
@@ -9,8 +10,6 @@ import { Avatar, PersonName } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
-import { getCountryName } from '@/i18n/countries';
-import { formatMonth } from '@/i18n/dates';
 import { updateAccount } from '@/repositories/account-repository';
 
 type Role = User['active_role'];
@@ -39,7 +38,6 @@ export function AccountSummary() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const person = { ...user, is_verified: user.verify_status === 'verified' };
-  const memberSince = t('account.memberSince', { month: formatMonth(user.created_at) });
 
   return (
     <Card gap="lg">
@@ -48,12 +46,15 @@ export function AccountSummary() {
         <Column grows>
           <PersonName person={person} variant="heading" numberOfLines={2} />
           <Text variant="caption" color="secondary">
-            {`${getCountryName(user.country)} · ${memberSince}`}
+            {describeMembership(user.country, user.created_at)}
           </Text>
         </Column>
-        {user.is_agent && <StatusPill label={t('account.roles.agent')} tone="primary" />}
       </Row>
-      {!user.is_agent && <RoleSwitch activeRole={user.active_role} />}
+      {user.is_agent ? (
+        <StatusPill label={t('account.roles.agent')} tone="primary" />
+      ) : (
+        <RoleSwitch activeRole={user.active_role} />
+      )}
     </Card>
   );
 }

@@ -8,7 +8,8 @@ import { nameRule } from '@/components/auth/validation';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
-import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { useCurrentUser } from '@/hooks/use-session';
 import { updateAccount } from '@/repositories/account-repository';
 
@@ -34,18 +35,25 @@ export function DetailsScreen() {
 
   return (
     <Screen>
-      <ScrollBody>
-        <Form
-          initialValues={{ name, country }}
-          validationSchema={detailsSchema}
-          onSubmit={submitDetails}
-        >
+      <Form
+        initialValues={{ name, country }}
+        validationSchema={detailsSchema}
+        onSubmit={submitDetails}
+      >
+        <ScrollBody>
+          <SummaryCard
+            icon="person-outline"
+            title={t('account.details.heading')}
+            message={t('account.details.purpose')}
+          />
           <NameField />
           <CountryField hint={t('account.details.countryHint')} />
+        </ScrollBody>
+        <Footer>
           <SubmitButton label={t('common.actions.save')} />
-          <DiscardGuard />
-        </Form>
-      </ScrollBody>
+        </Footer>
+        <DiscardGuard />
+      </Form>
       <ConfirmSheet
         isOpen={unconfirmedDetails !== null}
         onClose={() => setUnconfirmedDetails(null)}

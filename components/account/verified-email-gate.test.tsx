@@ -71,7 +71,7 @@ it('shows the error of an expired code', async () => {
 it('opens the email change for a mistyped address', async () => {
   renderGate();
 
-  await pressButton(i18n.t('auth.reset.changeEmail'));
+  await pressButton(i18n.t('account.email.useAnother'));
 
   expect(getCurrentHref()).toBe('/settings/email');
 });

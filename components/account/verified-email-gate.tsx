@@ -6,6 +6,7 @@ import { AuthPage, PagePrompt } from '@/components/auth/auth-page';
 import { CodeForm } from '@/components/auth/code-form';
 import { RowGroup } from '@/components/ui/card';
 import { Form, SubmitButton } from '@/components/ui/form';
+import { IconTile } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -39,6 +40,7 @@ function EmailVerificationPage({
 
   return (
     <AuthPage
+      illustration={<IconTile name="mail-unread-outline" />}
       title={t('account.emailVerification.title')}
       subtitle={t(`account.emailVerification.reasons.${reason}`)}
     >
@@ -47,18 +49,14 @@ function EmailVerificationPage({
       ) : (
         <Form initialValues={{}} onSubmit={() => requestEmailVerification().then(setSentCode)}>
           <RowGroup>
-            <ListRow
-              icon="mail-outline"
-              title={isolateLeftToRight(email)}
-              subtitle={t('account.email.hint')}
-            />
+            <ListRow title={isolateLeftToRight(email)} subtitle={t('account.email.hint')} />
           </RowGroup>
           <SubmitButton label={t('auth.code.send')} />
         </Form>
       )}
       <PagePrompt
         question={t('account.emailVerification.wrongAddress')}
-        label={t('auth.reset.changeEmail')}
+        label={t('account.email.useAnother')}
         onPress={() => router.push('/settings/email')}
       />
     </AuthPage>

@@ -1,16 +1,21 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 
-type AuthPageProps = PropsWithChildren<{ title: string; subtitle?: string }>;
+type AuthPageProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  illustration?: ReactNode;
+}>;
 
-export function AuthPage({ title, subtitle, children }: AuthPageProps) {
+export function AuthPage({ title, subtitle, illustration, children }: AuthPageProps) {
   return (
     <Screen>
       <ScrollBody>
+        {illustration}
         <Column>
           <Text role="heading" variant="largeTitle">
             {title}
@@ -25,7 +30,7 @@ export function AuthPage({ title, subtitle, children }: AuthPageProps) {
 
 type PagePromptProps = { question: string; label: string; onPress: () => void };
 
-/** The way to the other page, at the bottom of an AuthPage. */
+/** A link to an alternative page, at the bottom of an AuthPage. */
 export function PagePrompt({ question, label, onPress }: PagePromptProps) {
   return (
     <Column justify="flex-end" style={{ flexGrow: 1 }}>

@@ -24,7 +24,7 @@ export const CALLING_CODES: Record<Country, string> = {
   MR: '+222',
 };
 
-/** The phone's region, if the marketplace lists it. */
+/** The device's region if COUNTRIES contains it, else Saudi Arabia. */
 export function getDefaultCountry(): string {
   const [{ regionCode }] = getLocales();
   return COUNTRIES.find((country) => country === regionCode) ?? 'SA';

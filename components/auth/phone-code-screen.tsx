@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthPage } from '@/components/auth/auth-page';
 import { CodeForm } from '@/components/auth/code-form';
 import { useAuthExit } from '@/components/auth/use-auth-exit';
+import { IconTile } from '@/components/ui/icon';
 import { requestSignInCode, signInByPhone, type PhoneNumber } from '@/repositories/auth-repository';
 
 type PhoneCodeScreenProps = PhoneNumber & { resendAfterSeconds: number };
@@ -19,7 +20,10 @@ export function PhoneCodeScreen({ phone, country, resendAfterSeconds }: PhoneCod
   }
 
   return (
-    <AuthPage title={t('auth.code.title')}>
+    <AuthPage
+      illustration={<IconTile name="chatbubble-ellipses-outline" />}
+      title={t('auth.code.title')}
+    >
       <CodeForm
         sentCode={{ address: phone, resend_after_seconds: resendAfterSeconds }}
         onResend={() => requestSignInCode({ phone, country })}

@@ -26,7 +26,7 @@ function EmailRegistrationForm() {
   const { t } = useTranslation();
   const { openRoleChoice } = useAuthExit();
   const country = getDefaultCountry();
-  // Someone who starts here and then registers by phone leaves this form behind without a question.
+  // After a registration by phone, this form must not block the navigation.
   const isGuest = useOptionalUser() === null;
   return (
     <Form

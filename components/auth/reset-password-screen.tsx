@@ -11,6 +11,7 @@ import { codeRule, emailSchema, newPasswordRule } from '@/components/auth/valida
 import { Button } from '@/components/ui/button';
 import { Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { IconTile } from '@/components/ui/icon';
 import { showSuccessToast } from '@/components/ui/toast';
 import { requestPasswordReset, resetPassword, type SentCode } from '@/repositories/auth-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
@@ -30,6 +31,7 @@ function NewPasswordStep({ sentCode, onBack }: { sentCode: SentCode; onBack: () 
 
   return (
     <AuthPage
+      illustration={<IconTile name="mail-unread-outline" />}
       title={t('auth.code.title')}
       subtitle={t('auth.reset.sentTo', { address: isolateLeftToRight(email) })}
     >
@@ -43,23 +45,29 @@ function NewPasswordStep({ sentCode, onBack }: { sentCode: SentCode; onBack: () 
         <SubmitButton label={t('auth.reset.submit')} />
         <ResendButton sentCode={sentCode} onResend={() => requestPasswordReset(email)} />
       </Form>
-      <Button label={t('auth.reset.changeEmail')} variant="plain" isCompact onPress={onBack} />
+      <Button label={t('account.email.useAnother')} variant="plain" isCompact onPress={onBack} />
     </AuthPage>
   );
 }
 
 export function ResetPasswordScreen({ initialEmail = '' }: { initialEmail?: string }) {
   const { t } = useTranslation();
+  const [email, setEmail] = useState(initialEmail);
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
+
+  async function requestCode(values: { email: string }) {
+    setEmail(values.email);
+    setSentCode(await requestPasswordReset(values.email));
+  }
 
   if (sentCode) return <NewPasswordStep sentCode={sentCode} onBack={() => setSentCode(null)} />;
   return (
-    <AuthPage title={t('auth.reset.title')} subtitle={t('auth.reset.subtitle')}>
-      <Form
-        initialValues={{ email: initialEmail }}
-        validationSchema={emailSchema}
-        onSubmit={({ email }) => requestPasswordReset(email).then(setSentCode)}
-      >
+    <AuthPage
+      illustration={<IconTile name="key-outline" />}
+      title={t('auth.reset.title')}
+      subtitle={t('auth.reset.subtitle')}
+    >
+      <Form initialValues={{ email }} validationSchema={emailSchema} onSubmit={requestCode}>
         <FormTextField name="email" kind="email" label={t('auth.fields.email')} />
         <SubmitButton label={t('auth.code.send')} />
       </Form>

@@ -7,9 +7,11 @@ import { AuthPage, PagePrompt } from '@/components/auth/auth-page';
 import { MethodSwitch } from '@/components/auth/method-switch';
 import { useAuthExit } from '@/components/auth/use-auth-exit';
 import { emailSchema } from '@/components/auth/validation';
+import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { SIZES } from '@/constants/theme';
 import { createRequiredRule } from '@/i18n/validation';
 import { signInByEmail } from '@/repositories/auth-repository';
 
@@ -48,7 +50,11 @@ function EmailSignInForm() {
 export function SignInScreen() {
   const { t } = useTranslation();
   return (
-    <AuthPage title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')}>
+    <AuthPage
+      illustration={<BrandMark size={SIZES.row} />}
+      title={t('auth.signIn.title')}
+      subtitle={t('auth.signIn.subtitle')}
+    >
       <MethodSwitch emailForm={<EmailSignInForm />} />
       <PagePrompt
         question={t('auth.signIn.noAccount')}

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { DeleteAccountScreen } from '@/components/privacy/delete-account-screen';
 import { DeletionNotice } from '@/components/privacy/deletion-notice';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { pressButton } from '@/dev/testing/controls';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { createUser } from '@/dev/testing/users';
 import { i18n } from '@/i18n';
@@ -34,10 +35,6 @@ function renderDeletion(overrides: Partial<DeletionStatus> = {}) {
   renderScreen(<DeleteAccountScreen />);
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitRequest() {
   await pressButton(i18n.t('privacy.deletion.submit'));
   await userEvent.paste(await screen.findByLabelText('كلمة المرور'), 'secret-2027');
@@ -67,7 +64,7 @@ it('shows why a request was refused', async () => {
   expect(await screen.findByText(i18n.t('common.errors.throttled'))).toBeOnTheScreen();
 });
 
-it('promises no date while something blocks the deletion', async () => {
+it('shows no deletion date while a blocker exists', async () => {
   renderDeletion({ due_at: DUE_AT, blockers: [BALANCE] });
 
   expect(await screen.findByText(i18n.t('privacy.deletion.waitingTitle'))).toBeOnTheScreen();

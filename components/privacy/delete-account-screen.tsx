@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmIdentitySheet } from '@/components/auth/confirm-identity-sheet';
 import { BlockerList } from '@/components/privacy/blocker-list';
-import { SummaryCard } from '@/components/privacy/summary-card';
 import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDate } from '@/i18n/dates';
@@ -99,7 +100,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RowsSkeleton count={CONSEQUENCES.length + 1} />}>
         {(status) => (
           <>
             <ScrollBody onRefresh={query.refetch}>

@@ -13,7 +13,7 @@ async function exportData(status: number) {
   await userEvent.press(screen.getByRole('button', { name: i18n.t('privacy.export.submit') }));
 }
 
-it('hands the downloaded file to the share sheet', async () => {
+it('passes the downloaded file to the share sheet', async () => {
   await exportData(200);
 
   await waitFor(() =>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { SummaryCard } from '@/components/privacy/summary-card';
 import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { useAction } from '@/components/ui/toast';
 import { shareDataExport } from '@/repositories/privacy-repository';
 
@@ -24,7 +24,6 @@ export function MyDataScreen() {
       <ScrollBody>
         <SummaryCard
           icon="download-outline"
-          tone="primary"
           title={t('privacy.export.heading')}
           message={t('privacy.export.intro')}
         />

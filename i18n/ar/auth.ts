@@ -44,7 +44,6 @@ export const auth = {
     subtitle: 'اكتب بريدك، وسنرسل إليه رمزًا تعيّن به كلمة مرور جديدة.',
     sentTo: 'إن كان لديك حساب بالبريد {{address}} فسيصلك رمز من 6 أرقام.',
     submit: 'حفظ كلمة المرور',
-    changeEmail: 'تغيير البريد',
     done: 'تغيّرت كلمة المرور.',
   },
   identity: {
@@ -66,7 +65,7 @@ export const auth = {
     invalid_credentials: 'البريد أو كلمة المرور غير صحيحة.',
     invalid_email: 'اكتب البريد كاملًا، مثل name@example.com',
     invalid_name: 'اكتب اسمك بحرفين على الأقل.',
-    invalid_phone: 'ليس رقم جوال صحيحًا. راجع الرقم والدولة.',
+    invalid_phone: 'رقم الجوال غير صحيح. راجع الرقم والدولة.',
     malformed_code: 'أدخل الأرقام الستة كاملة.',
     no_unverified_email: 'بريدك مؤكَّد من قبل.',
     password_entirely_numeric: 'أضف حروفًا؛ الأرقام وحدها لا تكفي.',

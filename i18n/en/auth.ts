@@ -47,7 +47,6 @@ export const auth: EnglishStrings<typeof arabic> = {
     subtitle: 'Enter your email and we will send a code to set a new password.',
     sentTo: 'If {{address}} has an account, a 6-digit code is on its way.',
     submit: 'Save password',
-    changeEmail: 'Use another email',
     done: 'Your password has changed.',
   },
   identity: {

@@ -1,11 +1,12 @@
-import type { Tone } from '@/constants/theme';
 import { Card } from '@/components/ui/card';
 import { IconTile, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/theme';
 
-type SummaryCardProps = { icon: IconName; tone: Tone; title: string; message: string };
+type SummaryCardProps = { icon: IconName; tone?: Tone; title: string; message: string };
 
+/** Introduces a settings screen. */
 export function SummaryCard({ icon, tone, title, message }: SummaryCardProps) {
   return (
     <Card>
