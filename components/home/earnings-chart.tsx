@@ -19,9 +19,9 @@ import type { MonthlyEarnings } from '@/repositories/dashboard-repository';
 // Arabic has no accepted abbreviations of month names.
 const AXIS_PATTERNS = { ar: 'MMMM', en: 'MMM' };
 
-function Bar({ share, isHighlighted }: { share: number; isHighlighted: boolean }) {
+function Bar({ heightRatio, isHighlighted }: { heightRatio: number; isHighlighted: boolean }) {
   const colors = useColors();
-  const height = Math.max(share * SIZES.chart, SPACING.xs);
+  const height = Math.max(heightRatio * SIZES.chart, SPACING.xs);
   return (
     <Svg width="100%" height={SIZES.chart}>
       <Rect
@@ -53,7 +53,7 @@ export function EarningsChart({ earnings }: { earnings: MonthlyEarnings }) {
 
   return (
     <Card>
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <Text role="heading" weight="semibold">
           {selection
             ? t('home.earnings.monthTitle', { month: formatDatePattern(selection.month, 'MMMM') })
@@ -72,7 +72,10 @@ export function EarningsChart({ earnings }: { earnings: MonthlyEarnings }) {
             onPress={() => toggleMonth(month)}
             style={styles.month}
           >
-            <Bar share={Number(amount) / maxAmount} isHighlighted={month === highlightedMonth} />
+            <Bar
+              heightRatio={Number(amount) / maxAmount}
+              isHighlighted={month === highlightedMonth}
+            />
             <Text
               variant="label"
               weight="regular"

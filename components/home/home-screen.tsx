@@ -7,13 +7,13 @@ import { UnverifiedEmailRow } from '@/components/account/unverified-email-row';
 import { EmployerOverview } from '@/components/home/employer-overview';
 import { FreelancerOverview } from '@/components/home/freelancer-overview';
 import { GettingStarted } from '@/components/home/getting-started';
+import { HomeSkeleton } from '@/components/home/home-skeleton';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { DeletionNotice } from '@/components/privacy/deletion-notice';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar } from '@/components/ui/person';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody, TabScreen } from '@/components/ui/screen';
-import { CardsSkeleton, RowsSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDashboardQuery } from '@/repositories/dashboard-repository';
@@ -44,18 +44,15 @@ export function HomeScreen() {
   const role = useCurrentUser().active_role;
   const query = useQuery(getDashboardQuery(role));
   const Overview = role === 'employer' ? EmployerOverview : FreelancerOverview;
-  const skeleton = (
-    <>
-      <CardsSkeleton count={1} />
-      <RowsSkeleton count={3} />
-    </>
-  );
+  const skeleton = <HomeSkeleton tileCount={role === 'employer' ? 3 : 2} />;
 
   return (
     <TabScreen title={<Greeting />} action={<NotificationBell />}>
       <QueryView query={query} skeleton={skeleton}>
         {(dashboard) => (
-          <ScrollBody onRefresh={() => invalidateResources(['dashboard', 'wallet'])}>
+          <ScrollBody
+            onRefresh={() => invalidateResources(['dashboard', 'wallet', 'notifications', 'me'])}
+          >
             <SuspensionNotice />
             <DeletionNotice />
             <UnverifiedEmailRow />

@@ -7,14 +7,36 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { getLegalPageQuery } from '@/repositories/legal-repository';
+
+const SKELETON_SECTION_COUNT = 3;
+
+function PageSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="80%" />
+      <Card gap="xl">
+        {Array.from({ length: SKELETON_SECTION_COUNT }, (_, index) => (
+          <Column key={index} gap="lg">
+            <SkeletonBlock width="40%" height={SPACING.lg} />
+            <SkeletonBlock />
+            <SkeletonBlock />
+            <SkeletonBlock width="60%" />
+          </Column>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
 
 export function LegalPageScreen({ slug }: { slug: string }) {
   const query = useQuery(getLegalPageQuery(slug));
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PageSkeleton />}>
         {(page) => (
           <ScrollBody onRefresh={query.refetch}>
             <Stack.Screen options={{ title: page.title }} />

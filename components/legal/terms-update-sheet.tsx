@@ -14,7 +14,7 @@ export async function confirmTerms(version: string): Promise<void> {
   showSuccessToast(i18n.t('legal.update.accepted'));
 }
 
-/** Asks once per launch. It can be postponed, so that new terms never lock up a user's money. */
+/** Asks once per launch. It can be postponed, so that new terms never block a withdrawal. */
 export function TermsUpdateSheet() {
   const { t } = useTranslation();
   const { data: status } = useQuery(getTermsStatusQuery());

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 
-// The server can add a type before the app updates, so the words in its code choose the look.
+// The server can add a type before the app updates, so patterns in its code select the appearance.
 const ICONS: [RegExp, IconName][] = [
   [/dispute/, 'shield-half-outline'],
   [/^report_/, 'flag-outline'],

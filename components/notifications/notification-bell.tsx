@@ -27,5 +27,6 @@ export function NotificationBell() {
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 0, end: 0, pointerEvents: 'none' },
+  // Anchored at its start, so that a wider count grows away from the icon.
+  badge: { position: 'absolute', top: 0, start: '55%', pointerEvents: 'none' },
 });

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { PushPermission } from '@/adapters/push';
@@ -8,15 +8,12 @@ import {
   PushPermissionPrompt,
   PushPermissionStatus,
 } from '@/components/notifications/push-permission';
+import { pressButton } from '@/dev/testing/controls';
 import { renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
 
 function setPermission(permission: PushPermission) {
   jest.mocked(getAdapters().push.getPermission).mockResolvedValue(permission);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('confirms when the user allows pushes', async () => {

@@ -16,7 +16,7 @@ const DISMISSED_KEY = 'push.isPromptDismissed';
 
 type Reason = keyof typeof notifications.push.reasons;
 
-/** Shows for as long as the phone blocks pushes, with the way to allow them. */
+/** Renders until the push permission is granted, with the action that grants it. */
 export function PushPermissionStatus({ reason = 'general' }: { reason?: Reason }) {
   const { t } = useTranslation();
   const permission = useQuery(getPushPermissionQuery()).data;
@@ -41,7 +41,7 @@ export function PushPermissionStatus({ reason = 'general' }: { reason?: Reason }
   );
 }
 
-/** Asks where the user is waiting for someone, until they answer or dismiss it. */
+/** Requests the push permission until the user answers or dismisses the request. */
 export function PushPermissionPrompt({ reason }: { reason: Reason }) {
   const permission = useQuery(getPushPermissionQuery()).data;
   const isDismissed = useQuery({

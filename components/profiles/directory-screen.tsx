@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DirectoryFilterButton } from '@/components/profiles/directory-filter-button';
-import { FreelancerCard } from '@/components/profiles/freelancer-card';
+import { FreelancerCard, FreelancerCardsSkeleton } from '@/components/profiles/freelancer-card';
 import { useSkillSuggestions } from '@/components/profiles/use-skill-suggestions';
 import { Chip, ChipBar } from '@/components/ui/choices';
 import { Row } from '@/components/ui/layout';
@@ -62,6 +62,7 @@ function SkillChips({ selectedSkill, onSelect }: SkillChipsProps) {
   const { t } = useTranslation();
   const skills = useSkillSuggestions().slice(0, POPULAR_SKILL_COUNT);
   const typedSkills = selectedSkill && !skills.includes(selectedSkill) ? [selectedSkill] : [];
+  if (skills.length === 0 && !selectedSkill) return null;
   return (
     <ChipBar>
       {[undefined, ...typedSkills, ...skills].map((skill) => (
@@ -100,6 +101,7 @@ function FreelancerList({ filters, onClear }: { filters: DirectoryFilters; onCle
       query={query}
       renderItem={(freelancer) => <FreelancerCard freelancer={freelancer} />}
       empty={empty}
+      skeleton={<FreelancerCardsSkeleton />}
     />
   );
 }

@@ -1,15 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { CURRENCIES, formatBudgetInput } from '@/components/jobs/budget-fields';
 import { AvatarEditor } from '@/components/profiles/avatar-editor';
 import { useSkillSuggestions } from '@/components/profiles/use-skill-suggestions';
-import { Card } from '@/components/ui/card';
+import { Card, RowGroup } from '@/components/ui/card';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormSelectField, FormTagsField, FormTextField } from '@/components/ui/form-fields';
 import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -76,6 +78,7 @@ export function EditProfileScreen() {
               />
               <SkillsField />
               <RateFields />
+              <PortfolioRow />
             </ScrollBody>
             <Footer>
               <SubmitButton label={t('common.actions.save')} />
@@ -102,6 +105,20 @@ function PhotoCard() {
         </Column>
       </Row>
     </Card>
+  );
+}
+
+function PortfolioRow() {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="images-outline"
+        title={t('profiles.portfolio.add')}
+        subtitle={t('profiles.portfolio.empty')}
+        onPress={() => router.push('/profile/portfolio/new')}
+      />
+    </RowGroup>
   );
 }
 

@@ -11,12 +11,15 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Divider, Row } from '@/components/ui/layout';
 import { Money } from '@/components/ui/money';
 import { Avatar, PersonName, Rating } from '@/components/ui/person';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text, UserText } from '@/components/ui/text';
+import { AVATAR_SIZES } from '@/constants/theme';
 import { getCountryName } from '@/i18n/countries';
 import type { FreelancerSummary } from '@/repositories/profile-repository';
 
 const MAX_SHOWN_SKILL_COUNT = 3;
 const COVER_COUNT = 3;
+const SKELETON_CARD_COUNT = 3;
 
 type FreelancerCardProps = { freelancer: FreelancerSummary };
 
@@ -74,6 +77,26 @@ function Covers({ urls }: { urls: string[] }) {
         </Column>
       ))}
     </Row>
+  );
+}
+
+export function FreelancerCardsSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <Card key={index} gap="lg">
+          <Row gap="md">
+            <SkeletonBlock width={AVATAR_SIZES.md} height={AVATAR_SIZES.md} />
+            <Column grows gap="md">
+              <SkeletonBlock width="50%" />
+              <SkeletonBlock width="75%" />
+            </Column>
+          </Row>
+          <SkeletonBlock height={AVATAR_SIZES.lg} />
+          <SkeletonBlock width="60%" />
+        </Card>
+      ))}
+    </Skeleton>
   );
 }
 

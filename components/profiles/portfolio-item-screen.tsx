@@ -6,6 +6,7 @@ import { ImageViewer } from '@/components/files/image-viewer';
 import { COVER_ASPECT_RATIO, PortfolioImage } from '@/components/profiles/portfolio-image';
 import { PortfolioItemView } from '@/components/profiles/portfolio-item-view';
 import { PortfolioOwnerFooter } from '@/components/profiles/portfolio-owner-footer';
+import { ProfileLink } from '@/components/profiles/profile-link';
 import { RowGroup } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,7 +16,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { UserText } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import type { Attachment } from '@/repositories/file-repository';
 import type { PortfolioItem } from '@/repositories/profile-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
@@ -35,10 +36,17 @@ export function PortfolioItemScreen(props: { userId: string; itemId: string }) {
                 <UserText role="heading" variant="title">
                   {item.title}
                 </UserText>
-                <Row>
-                  <Avatar person={profile} size="xs" />
-                  <PersonName person={profile} variant="detail" weight="medium" color="secondary" />
-                </Row>
+                <ProfileLink userId={profile.id} userRole="freelancer">
+                  <Row style={{ minHeight: SIZES.touchTarget }}>
+                    <Avatar person={profile} size="xs" />
+                    <PersonName
+                      person={profile}
+                      variant="detail"
+                      weight="medium"
+                      color="secondary"
+                    />
+                  </Row>
+                </ProfileLink>
                 {item.description ? <UserText selectable>{item.description}</UserText> : null}
               </Column>
               {item.link ? <LinkRow link={item.link} /> : null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AvatarEditor } from '@/components/profiles/avatar-editor';
+import { describeMembership } from '@/components/profiles/describe-membership';
 import { ProfileBanner } from '@/components/profiles/profile-banner';
 import { StatusPill } from '@/components/ui/badges';
 import { Card } from '@/components/ui/card';
@@ -12,11 +13,9 @@ import { Column, Divider, Row } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { CardsSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text, UserText } from '@/components/ui/text';
-import { AVATAR_SIZES, RADIUS, SPACING } from '@/constants/theme';
+import { AVATAR_SIZES, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useOptionalUser } from '@/hooks/use-session';
 import { createStylesHook } from '@/hooks/use-theme';
-import { getCountryName } from '@/i18n/countries';
-import { formatMonth } from '@/i18n/dates';
 import type { Profile } from '@/repositories/profile-repository';
 
 type ProfileHeaderProps = PropsWithChildren<{ profile: Profile; headline?: string }>;
@@ -26,7 +25,6 @@ export function ProfileHeader({ profile, headline, children }: ProfileHeaderProp
   const { t } = useTranslation();
   const styles = useStyles();
   const isOwn = useOptionalUser()?.id === profile.id;
-  const memberSince = t('account.memberSince', { month: formatMonth(profile.member_since) });
 
   return (
     <Card gap="none" style={styles.card}>
@@ -46,7 +44,7 @@ export function ProfileHeader({ profile, headline, children }: ProfileHeaderProp
           <Row gap="xs">
             <Icon name="location-outline" size="sm" color="secondary" />
             <Text variant="caption" color="secondary">
-              {`${getCountryName(profile.country)} · ${memberSince}`}
+              {describeMembership(profile.country, profile.member_since)}
             </Text>
           </Row>
         </Column>
@@ -84,7 +82,7 @@ export function ProfileSkeleton() {
     <>
       <Skeleton>
         <Card gap="lg">
-          <SkeletonBlock width={AVATAR_SIZES.lg} height={AVATAR_SIZES.lg} />
+          <SkeletonBlock height={SIZES.profileBanner} />
           <SkeletonBlock width="50%" height={SPACING.xl} />
           <SkeletonBlock width="75%" />
           <SkeletonBlock height={AVATAR_SIZES.md} />

@@ -22,7 +22,9 @@ const INITIAL_VARIANTS: Record<AvatarSize, TextVariant> = {
 
 export function Avatar({ person, size = 'md' }: { person: Person; size?: AvatarSize }) {
   const colors = useColors();
-  const [initial = ''] = person.name.trim();
+  const [firstLetter = ''] = person.name.trim();
+  // An isolated heh looks like the Arabic digit five, so a tatweel gives it its initial form.
+  const initial = firstLetter === 'ه' ? 'هـ' : firstLetter;
   const tone = AVATAR_TONES[person.name.length % AVATAR_TONES.length] ?? 'primary';
   const dimensions = { width: AVATAR_SIZES[size], height: AVATAR_SIZES[size] };
 

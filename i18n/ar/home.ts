@@ -9,7 +9,7 @@ export const home = {
   },
   figures: {
     activeContracts: 'عقود نشطة',
-    sentProposals: 'عروض مرسلة',
+    sentProposals: 'عروض بانتظار الرد',
     openJobs: 'مشاريع مفتوحة',
     pendingApprovals: 'بانتظار اعتمادك',
   },

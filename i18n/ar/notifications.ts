@@ -8,7 +8,7 @@ export const notifications = {
   unreadCount_few: '{{count}} إشعارات جديدة',
   unreadCount_many: '{{count}} إشعارًا جديدًا',
   unreadCount_other: '{{count}} إشعار جديد',
-  markAllRead: 'قرأتُ الكل',
+  markAllRead: 'تحديد الكل كمقروء',
   emptyTitle: 'لا إشعارات بعد',
   emptyMessage: 'هنا تجد كل جديد في عروضك وعقودك ومحفظتك.',
   inAppOff: 'أوقفت الإشعارات داخل التطبيق، فلن يظهر الجديد منها هنا.',

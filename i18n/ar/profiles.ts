@@ -70,9 +70,9 @@ export const profiles = {
   },
   directory: {
     search: 'ابحث بالاسم أو المهارة',
-    emptyTitle: 'لا مستقلين في الدليل بعد',
+    emptyTitle: 'لا يوجد مستقلون في الدليل بعد',
     emptyBody: 'يظهر المستقلون هنا فور إكمال ملفاتهم.',
-    noMatchTitle: 'لا مستقلين يطابقون بحثك',
+    noMatchTitle: 'لم نجد مستقلين يطابقون بحثك',
   },
   filters: {
     title: 'تصفية المستقلين',

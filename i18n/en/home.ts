@@ -2,7 +2,7 @@ import type { home as arabic } from '@/i18n/ar/home';
 import type { EnglishStrings } from '@/i18n/types';
 
 export const home: EnglishStrings<typeof arabic> = {
-  greeting: { morning: 'Good morning', evening: 'Welcome back' },
+  greeting: { morning: 'Good morning', evening: 'Hello' },
   walletBalance: 'Wallet balance',
   postJob: 'Post a job',
   escrow: {
@@ -12,7 +12,7 @@ export const home: EnglishStrings<typeof arabic> = {
   },
   figures: {
     activeContracts: 'Active contracts',
-    sentProposals: 'Proposals sent',
+    sentProposals: 'Open proposals',
     openJobs: 'Open jobs',
     pendingApprovals: 'To approve',
   },
