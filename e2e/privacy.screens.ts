@@ -17,6 +17,8 @@ test('my data', async ({ openApp, capture, t }) => {
   const page = await openApp(await registerUser('freelancer'), '/settings/my-data');
   await expect(getButton(page, t('privacy.export.submit'))).toBeVisible();
   await capture(page, 'privacy-my-data');
+  await page.context().setOffline(true);
+  await capture(page, 'privacy-my-data-offline');
 });
 
 test('deletion request', async ({ openApp, capture, t }) => {

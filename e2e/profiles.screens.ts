@@ -70,6 +70,24 @@ test('empty own profile', async ({ openApp, capture, t }) => {
   await getText(page, t('profiles.freelancer.unlisted')).waitFor();
   await capture(page, 'profiles-own-empty');
   await getButton(page, t('profiles.portfolio.add')).click();
+  await capture(page, 'profiles-portfolio-new');
   await getButton(page, t('common.actions.save')).click();
-  await capture(page, 'profiles-portfolio-form');
+  await capture(page, 'profiles-portfolio-new-invalid');
+});
+
+test('own portfolio item', async ({ openApp, capture, t }) => {
+  const freelancer = await signInUser('freelancer@mithaq.test');
+  const page = await openApp(freelancer, `/freelancers/${freelancer.id}`);
+  await getButton(page, 'ملصقات مهرجان الورد').click();
+  await getButton(page, t('profiles.portfolio.moveToFront')).waitFor();
+  await capture(page, 'profiles-own-portfolio-item');
+
+  await getButton(page, t('profiles.portfolio.delete')).click();
+  await capture(page, 'profiles-portfolio-delete');
+  await getButton(page, t('common.actions.close')).click();
+
+  await getButton(page, t('common.actions.edit')).click();
+  await getText(page, t('profiles.portfolio.imagesHint')).waitFor();
+  await capture(page, 'profiles-portfolio-edit');
+  await captureDataStates(page, capture, 'profiles-portfolio-edit', { showsOneObject: true });
 });
