@@ -3,7 +3,7 @@ import { subHours } from 'date-fns';
 
 import { QueuesScreen } from '@/components/agent/queues-screen';
 import { createAgentCase } from '@/dev/testing/agent';
-import { apiServer, createPageResponse, http } from '@/dev/testing/api-server';
+import { apiServer, createErrorResponse, createPageResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
@@ -17,7 +17,7 @@ const OPEN_CASE = createAgentCase({
   allowed_actions: ['claim'],
 });
 
-beforeEach(() => {
+function serveQueues() {
   apiServer.use(
     http.get('/agent/queues', ({ response }) =>
       response(200).json([
@@ -29,7 +29,9 @@ beforeEach(() => {
       createPageResponse(query.get('queue') === 'ticket' ? [TAKEN_CASE, OPEN_CASE] : []),
     ),
   );
-});
+}
+
+beforeEach(serveQueues);
 
 it('opens on the first queue that has a case', async () => {
   renderScreen(<QueuesScreen />);
@@ -51,6 +53,20 @@ it('claims and opens the oldest case that no agent holds', async () => {
 
   await waitFor(() => expect(getCurrentHref()).toBe('/agent/cases/case-2'));
   expect(onClaim).toHaveBeenCalledWith('case-2');
+});
+
+it('reloads the queue counts too on a retry', async () => {
+  apiServer.use(
+    http.get('/agent/queues', () => createErrorResponse(400, 'error')),
+    http.get('/agent/cases', () => createErrorResponse(500, 'error')),
+  );
+  renderScreen(<QueuesScreen />);
+  await screen.findByText(i18n.t('common.states.errorTitle'));
+  serveQueues();
+
+  await pressButton(i18n.t('common.actions.retry'));
+
+  expect(await screen.findByText(`${i18n.t('agent.queues.ticket')} (2)`)).toBeOnTheScreen();
 });
 
 it('shows the age of an old case in days', async () => {

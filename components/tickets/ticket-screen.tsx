@@ -90,7 +90,7 @@ function CloseButton({ ticketId }: { ticketId: string }) {
   });
   return (
     <Button
-      variant="secondary"
+      variant="plain"
       icon="checkmark"
       isCompact
       label={t('tickets.close')}

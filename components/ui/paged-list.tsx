@@ -29,7 +29,7 @@ type PagedListProps<Item> = {
   getGroupKey?: (item: Item) => string;
   header?: ReactElement;
   skeleton?: ReactElement;
-  /** Replaces the refetch of `query`, for a screen that shows other data too. */
+  /** Replaces `query`'s refetch on a pull or a retry, for a screen that shows other data too. */
   onRefresh?: () => Promise<unknown>;
 };
 
@@ -49,6 +49,8 @@ export function PagedList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const items = query.data ?? [];
+  const status = { error: query.error, isPaused: query.isPaused, refetch: onRefresh };
+  const fallback = <QueryFallback query={status} skeleton={skeleton} />;
 
   function renderGroupedRow(item: Item, index: number) {
     const isInGroup = (neighbor?: Item) => neighbor && getGroupKey(neighbor) === getGroupKey(item);
@@ -84,7 +86,7 @@ export function PagedList<Item extends { id: string }>({
       )}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponent={query.data ? empty : fallback}
       ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
       onEndReached={loadNextPage}
       // New items belong in view at the top, not above the scroll position.
