@@ -7119,9 +7119,12 @@ components:
         sent_proposal_count:
           type: integer
           description: Those that await a decision.
+        has_only_rejected_payout_methods:
+          type: boolean
       required:
       - active_contract_count
       - escrow_totals
+      - has_only_rejected_payout_methods
       - has_started
       - open_job_count
       - pending_approval_count
@@ -10951,7 +10954,6 @@ components:
       - submit_work
       - fund_milestone
       - top_up_escrow
-      - replace_payout_method
       - read_ticket_answer
       - answer_invitation
       - compare_proposals

@@ -28,6 +28,7 @@ function serveDashboard(overrides: Partial<Dashboard> = {}) {
     pending_approval_count: 0,
     open_job_count: 0,
     sent_proposal_count: 12,
+    has_only_rejected_payout_methods: false,
     ...overrides,
   };
   apiServer.use(http.get('/dashboard', () => HttpResponse.json(dashboard)));
@@ -102,6 +103,15 @@ it('opens a waiting item at its link', async () => {
   fireEvent.press(await screen.findByText(i18n.t('home.waiting.kinds.revise_work')));
 
   expect(getCurrentHref()).toBe('/contracts/1');
+});
+
+it('links a rejected payout method to the list of methods', async () => {
+  serveDashboard({ has_only_rejected_payout_methods: true });
+  renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByText(i18n.t('home.rejectedPayoutMethod')));
+
+  expect(getCurrentHref()).toBe('/wallet/payout-methods');
 });
 
 it("shows a month's earnings when its bar is pressed", async () => {

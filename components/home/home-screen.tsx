@@ -7,6 +7,7 @@ import { UnverifiedEmailRow } from '@/components/account/unverified-email-row';
 import { EmployerOverview } from '@/components/home/employer-overview';
 import { FreelancerOverview } from '@/components/home/freelancer-overview';
 import { GettingStarted } from '@/components/home/getting-started';
+import { RejectedPayoutMethodRow } from '@/components/home/rejected-payout-method-row';
 import { HomeSkeleton } from '@/components/home/home-skeleton';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { DeletionNotice } from '@/components/privacy/deletion-notice';
@@ -56,6 +57,7 @@ export function HomeScreen() {
             <SuspensionNotice />
             <DeletionNotice />
             <UnverifiedEmailRow />
+            {dashboard.has_only_rejected_payout_methods && <RejectedPayoutMethodRow />}
             {dashboard.has_started ? (
               <Overview dashboard={dashboard} />
             ) : (

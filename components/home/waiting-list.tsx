@@ -19,7 +19,6 @@ const APPEARANCES: Record<WaitingItem['kind'], Pick<ListRowProps, 'icon' | 'tone
   submit_work: { icon: 'cloud-upload-outline', tone: 'primary' },
   fund_milestone: { icon: 'card-outline', tone: 'primary' },
   top_up_escrow: { icon: 'card-outline', tone: 'primary' },
-  replace_payout_method: { icon: 'card-outline', tone: 'danger' },
   read_ticket_answer: { icon: 'help-buoy-outline', tone: 'primary' },
   answer_invitation: { icon: 'mail-open-outline', tone: 'success' },
   compare_proposals: { icon: 'people-outline', tone: 'success' },

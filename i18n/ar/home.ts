@@ -13,6 +13,7 @@ export const home = {
     openJobs: 'مشاريع مفتوحة',
     pendingApprovals: 'بانتظار اعتمادك',
   },
+  rejectedPayoutMethod: 'رُفضت وسيلة السحب، أضف غيرها',
   waiting: {
     title: 'بانتظارك',
     showAll: 'عرض الكل ({{total}})',
@@ -34,7 +35,6 @@ export const home = {
       revise_work: 'تعديلات مطلوبة',
       submit_work: 'مرحلة مموّلة تنتظر تسليمك',
       fund_milestone: 'موّل المرحلة التالية',
-      replace_payout_method: 'رُفضت وسيلة السحب، أضف غيرها',
       read_ticket_answer: 'ردّ فريق الدعم على تذكرتك',
       answer_invitation: 'دعوة لتقديم عرض',
       compare_proposals: 'اختر من العروض',

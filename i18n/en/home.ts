@@ -16,6 +16,7 @@ export const home: EnglishStrings<typeof arabic> = {
     openJobs: 'Open jobs',
     pendingApprovals: 'To approve',
   },
+  rejectedPayoutMethod: 'Replace your rejected payout method',
   waiting: {
     title: 'Waiting for you',
     showAll: 'Show all ({{total}})',
@@ -33,7 +34,6 @@ export const home: EnglishStrings<typeof arabic> = {
       revise_work: 'Changes requested',
       submit_work: 'A funded milestone to deliver',
       fund_milestone: 'Fund the next milestone',
-      replace_payout_method: 'Replace your rejected payout method',
       read_ticket_answer: 'Support answered your ticket',
       answer_invitation: 'An invitation to propose',
       compare_proposals: 'Choose a proposal',

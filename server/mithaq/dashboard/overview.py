@@ -28,6 +28,7 @@ class Overview:
     pending_approval_count: int
     open_job_count: int
     sent_proposal_count: int
+    has_only_rejected_payout_methods: bool
 
 
 def list_ongoing_contracts(user: User, role: str) -> list[Contract]:
@@ -59,4 +60,5 @@ def get_overview(*, user: User, role: str) -> Overview:
         pending_approval_count=sum(item.kind in APPROVAL_KINDS for item in waiting_items),
         open_job_count=activity.open_job_count,
         sent_proposal_count=activity.sent_proposal_count,
+        has_only_rejected_payout_methods=activity.has_only_rejected_payout_methods,
     )

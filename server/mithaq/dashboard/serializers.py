@@ -30,6 +30,7 @@ class DashboardSerializer(serializers.Serializer):
     pending_approval_count = serializers.IntegerField()
     open_job_count = serializers.IntegerField()
     sent_proposal_count = serializers.IntegerField(help_text="Those that await a decision.")
+    has_only_rejected_payout_methods = serializers.BooleanField()
 
 
 class MonthlyEarningSerializer(serializers.Serializer):

@@ -30,7 +30,6 @@ class WaitingItemKind(models.TextChoices):
     SUBMIT_WORK = "submit_work"
     FUND_MILESTONE = "fund_milestone"
     TOP_UP_ESCROW = "top_up_escrow"
-    REPLACE_PAYOUT_METHOD = "replace_payout_method"
     READ_TICKET_ANSWER = "read_ticket_answer"
     ANSWER_INVITATION = "answer_invitation"
     COMPARE_PROPOSALS = "compare_proposals"
@@ -164,10 +163,6 @@ def list_waiting_items(
         items += list_rating_items(user, role)
     if activity.has_answered_ticket:
         items += list_ticket_items(user)
-    if activity.has_only_rejected_payout_methods:
-        items.append(
-            WaitingItem(WaitingItemKind.REPLACE_PAYOUT_METHOD, link="/wallet/payout-methods")
-        )
     if activity.open_job_count:
         items += list_proposal_items(user)
     if activity.has_pending_invitation:

@@ -113,24 +113,30 @@ def test_unverified_freelancer_with_earnings_is_asked_to_verify(get_dashboard, u
 
 
 @pytest.mark.parametrize("role", ["employer", "freelancer"])
-def test_rejected_payout_method_waits_for_a_replacement(get_dashboard, user, role):
+def test_rejected_payout_method_is_flagged(get_dashboard, user, role):
     PayoutMethodFactory(user=user, status="rejected")
 
-    assert list_kinds(get_dashboard(user, role)) == ["replace_payout_method"]
+    assert get_dashboard(user, role)["has_only_rejected_payout_methods"] is True
+
+
+def test_rejected_payout_method_adds_no_kind_that_installed_apps_lack(get_dashboard, user):
+    PayoutMethodFactory(user=user, status="rejected")
+
+    assert list_kinds(get_dashboard(user, "freelancer")) == []
 
 
 @pytest.mark.parametrize("replacement_status", ["pending", "verified"])
-def test_replaced_payout_method_does_not_wait(get_dashboard, user, replacement_status):
+def test_replaced_payout_method_is_not_flagged(get_dashboard, user, replacement_status):
     PayoutMethodFactory(user=user, status="rejected")
     PayoutMethodFactory(user=user, status=replacement_status)
 
-    assert list_kinds(get_dashboard(user, "freelancer")) == []
+    assert get_dashboard(user, "freelancer")["has_only_rejected_payout_methods"] is False
 
 
-def test_removed_payout_method_does_not_wait(get_dashboard, user):
+def test_removed_payout_method_is_not_flagged(get_dashboard, user):
     PayoutMethodFactory(user=user, status="rejected", removed_at=timezone.now())
 
-    assert list_kinds(get_dashboard(user, "freelancer")) == []
+    assert get_dashboard(user, "freelancer")["has_only_rejected_payout_methods"] is False
 
 
 def test_freelancer_without_a_headline_is_asked_to_complete_the_profile(get_dashboard):
