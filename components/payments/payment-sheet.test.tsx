@@ -5,6 +5,7 @@ import { HttpResponse } from 'msw';
 import { getAdapters } from '@/adapters/registry';
 import { PaymentSheet } from '@/components/payments/payment-sheet';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
+import { serveContract } from '@/dev/testing/contracts';
 import { createCheckout, createPayment } from '@/dev/testing/payments';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
@@ -21,6 +22,7 @@ function renderHire(checkout: Partial<Checkout> = {}) {
   apiServer.use(
     http.get('/proposals/{id}/checkout', () => HttpResponse.json(createCheckout(checkout))),
   );
+  serveContract();
   renderScreen(<PaymentSheet target={HIRE_TARGET} onClose={jest.fn()} />);
 }
 
@@ -222,6 +224,14 @@ describe('pending payment', () => {
 
     expect(await screen.findByText(t('payments.confirming.title'))).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('names the freelancer of a resumed payment', async () => {
+    serveStatus(CONFIRMING);
+
+    renderHire({ payment_in_flight: CONFIRMING });
+
+    expect(await screen.findByText(/سلمى عادل/)).toBeOnTheScreen();
   });
 
   it('returns to the methods after the required action is cancelled', async () => {

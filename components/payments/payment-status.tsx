@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,15 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useAction } from '@/components/ui/toast';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatMoney } from '@/i18n/money';
+import { getContractQuery } from '@/repositories/contract-repository';
 import { cancelPayment, type Payment } from '@/repositories/payment-repository';
+
+/** A resumed payment can be for another proposal than the one that opened the sheet. */
+function PayeeRow({ payment }: { payment: Payment }) {
+  const { t } = useTranslation();
+  const { data: contract } = useQuery(getContractQuery(payment.contract_id));
+  return <SummaryRow label={t('payments.payee')}>{contract?.freelancer.name ?? '—'}</SummaryRow>;
+}
 
 type PaymentPendingProps = { payment: Payment; onOpenPage: (url: string) => void };
 
@@ -21,6 +30,11 @@ export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
   const isOnline = useIsOnline();
   const cancellation = useAction(() => cancelPayment(payment.id));
   const amount = formatMoney(payment.total, payment.currency, { showsCents: true });
+  const payeeCard = (
+    <Card variant="inset">
+      <PayeeRow payment={payment} />
+    </Card>
+  );
 
   if (!payment.action_url) {
     return (
@@ -31,6 +45,7 @@ export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
           title={t('payments.confirming.title')}
           message={t('payments.confirming.body', { amount })}
         />
+        {payeeCard}
         {isOnline ? (
           <Spinner />
         ) : (
@@ -53,6 +68,7 @@ export function PaymentPending({ payment, onOpenPage }: PaymentPendingProps) {
         title={t('payments.actionRequired.title')}
         message={t(`payments.actionRequired.${messageKey}`, { amount })}
       />
+      {payeeCard}
       <Button
         icon="open-outline"
         label={t('payments.actions.openPage')}
@@ -91,6 +107,7 @@ export function PaymentSuccess({ payment, onClose }: { payment: Payment; onClose
         })}
       />
       <Card variant="inset" gap="sm">
+        <PayeeRow payment={payment} />
         <SummaryRow label={t('payments.methodLabel')}>{describePaymentSource(payment)}</SummaryRow>
         <SummaryRow label={t('payments.success.paid')}>
           <Money showsCents amount={payment.total} currency={payment.currency} />

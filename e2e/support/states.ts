@@ -8,7 +8,7 @@ const RETRY_DELAY_MS = 1200;
 // The session's own requests keep working, so that only the screen's data is missing.
 const SESSION_PATH = /^\/(auth\/|me$|devices)/;
 
-function answerWithError(status: number, code: string) {
+export function answerWithError(status: number, code: string) {
   const json = { type: 'client_error', errors: [{ code, detail: '', attr: null, params: {} }] };
   const headers = { 'Access-Control-Allow-Origin': '*' };
   return (route: Route) => route.fulfill({ status, json, headers });

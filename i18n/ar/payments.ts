@@ -26,6 +26,7 @@ export const payments = {
   topUpAmount: 'ما ينقص لأسبوع كامل',
   gatewayFee: 'رسوم الدفع',
   total: 'الإجمالي',
+  payee: 'المستقل',
   methodLabel: 'طريقة الدفع',
   methods: {
     mada: { title: 'مدى', description: 'بطاقة بنكية سعودية' },

@@ -21,6 +21,7 @@ export const payments: EnglishStrings<typeof arabic> = {
   topUpAmount: 'Top-up to the weekly amount',
   gatewayFee: 'Payment fee',
   total: 'Total',
+  payee: 'Freelancer',
   methodLabel: 'Payment method',
   methods: {
     mada: { title: 'Mada', description: 'Saudi bank card' },
