@@ -22,14 +22,15 @@ type ProposalFormProps = {
   job: ProposalJob;
   /** The proposal being edited. */
   proposal?: Proposal;
+  defaultHourlyRate?: string | null;
   onSubmit: (terms: ProposalTerms) => Promise<void>;
 };
 
-export function ProposalForm({ job, proposal, onSubmit }: ProposalFormProps) {
+export function ProposalForm({ job, proposal, defaultHourlyRate, onSubmit }: ProposalFormProps) {
   const { t } = useTranslation();
   return (
     <Form
-      initialValues={createProposalValues(proposal)}
+      initialValues={createProposalValues(proposal, defaultHourlyRate)}
       validationSchema={PROPOSAL_SCHEMAS[job.budget_type]}
       onSubmit={(values) => onSubmit(createProposalTerms(values))}
     >

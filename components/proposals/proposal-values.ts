@@ -48,10 +48,14 @@ export const PROPOSAL_SCHEMAS = {
   }),
 };
 
-export function createProposalValues(proposal: Proposal | undefined): ProposalValues {
+export function createProposalValues(
+  proposal: Proposal | undefined,
+  defaultHourlyRate?: string | null,
+): ProposalValues {
+  const hourlyRate = proposal?.hourly_rate ?? defaultHourlyRate;
   return {
     milestones: proposal?.milestones ?? [],
-    hourly_rate: proposal?.hourly_rate ? formatAmount(proposal.hourly_rate) : '',
+    hourly_rate: hourlyRate ? formatAmount(hourlyRate) : '',
     weekly_limit_hours: String(proposal?.weekly_limit_hours ?? ''),
     cover_letter: proposal?.cover_letter ?? '',
   };

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ProposeScreen } from '@/components/proposals/propose-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
+import { serveFreelancer } from '@/dev/testing/profiles';
 import { createEligibility, createProposal, createProposalJob } from '@/dev/testing/proposals';
 import { getCurrentHref, renderScreen } from '@/dev/testing/render';
 
@@ -22,6 +23,7 @@ function renderProposeScreen(eligibility = createEligibility()) {
       return response(200).json({ ...createProposal().earnings, net });
     }),
   );
+  serveFreelancer({ hourly_rate: '140.00', currency: 'SAR' });
   renderScreen(<ProposeScreen jobId="job-1" />);
 }
 
@@ -42,6 +44,17 @@ it("shows the server's net amount for the typed terms", async () => {
   await fillHourlyForm();
 
   await waitFor(() => expect(screen.getByTestId('net-amount')).toHaveTextContent(/900/));
+});
+
+it.each([
+  ['SAR', '140'],
+  ['EGP', ''],
+] as const)('prefills a job in %s with the hourly rate "%s"', async (currency, expected) => {
+  renderProposeScreen(createEligibility({ job: { ...HOURLY_JOB, currency } }));
+
+  await screen.findByTestId('net-amount');
+
+  expect(screen.getByLabelText('سعر الساعة')).toHaveDisplayValue(expected);
 });
 
 it('submits normalized terms and opens the proposal', async () => {

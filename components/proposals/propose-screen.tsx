@@ -11,9 +11,12 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/components/ui/toast';
+import { useCurrentUser } from '@/hooks/use-session';
+import { getFreelancerQuery } from '@/repositories/profile-repository';
 import {
   getEligibilityQuery,
   submitProposal,
+  type ProposalJob,
   type ProposalTerms,
 } from '@/repositories/proposal-repository';
 import { navigateBack } from '@/utils/navigation';
@@ -41,7 +44,7 @@ function NewProposal({ eligibility }: { eligibility: Schemas['ProposalEligibilit
     router.replace(`/proposals/${proposal.id}`);
   }
 
-  if (showsForm) return <ProposalForm job={job} onSubmit={sendProposal} />;
+  if (showsForm) return <PrefilledForm job={job} onSubmit={sendProposal} />;
 
   const action = proposalId
     ? {
@@ -57,6 +60,23 @@ function NewProposal({ eligibility }: { eligibility: Schemas['ProposalEligibilit
         message={refusal ?? undefined}
         action={action}
       />
+    </ScrollBody>
+  );
+}
+
+type PrefilledFormProps = { job: ProposalJob; onSubmit: (terms: ProposalTerms) => Promise<void> };
+
+/** An hourly proposal starts from the profile's rate, if that is in the job's currency. */
+function PrefilledForm({ job, onSubmit }: PrefilledFormProps) {
+  const isHourly = job.budget_type === 'hourly';
+  const query = useQuery({ ...getFreelancerQuery(useCurrentUser().id), enabled: isHourly });
+  const isReady = useHasBeenTrue(!query.isLoading);
+  const rate = isHourly && query.data?.currency === job.currency ? query.data.hourly_rate : null;
+
+  if (isReady) return <ProposalForm job={job} defaultHourlyRate={rate} onSubmit={onSubmit} />;
+  return (
+    <ScrollBody>
+      <FormSkeleton />
     </ScrollBody>
   );
 }
