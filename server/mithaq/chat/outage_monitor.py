@@ -4,7 +4,6 @@ channels-redis resubscribes by itself and reports neither the loss nor the recov
 """
 
 import asyncio
-from typing import Any
 
 from django.conf import settings
 from redis.asyncio import Redis
@@ -17,16 +16,17 @@ PING_INTERVAL_SECONDS = 1
 
 async def is_reachable(client: Redis) -> bool:
     try:
-        await client.ping()
-    except RedisError:
+        async with asyncio.timeout(settings.REDIS_TIMEOUTS["socket_timeout"]):
+            await client.ping()
+    except (RedisError, TimeoutError):
         return False
     return True
 
 
 async def wait_for_outage_and_recovery() -> None:
-    timeouts: dict[str, Any] = settings.REDIS_TIMEOUTS
     # A pool would replace a broken connection silently, and hide a restart between two pings.
-    client = Redis.from_url(settings.REDIS_URL, single_connection_client=True, **timeouts)
+    # With a socket_timeout, redis-py calls asyncio.wait_for, which can lose a cancellation on 3.11.
+    client = Redis.from_url(settings.REDIS_URL, single_connection_client=True, socket_timeout=None)
     try:
         while await is_reachable(client):
             await asyncio.sleep(PING_INTERVAL_SECONDS)
