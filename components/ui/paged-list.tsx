@@ -1,6 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -48,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
+  const navigation = use(NavigationContext);
   const items = query.data ?? [];
   const status = { error: query.error, isPaused: query.isPaused, refetch: onRefresh };
   const fallback = <QueryFallback query={status} skeleton={skeleton} />;
@@ -69,6 +71,11 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
+  // A cell starts hidden until its animation runs, which it may never do on a covered screen.
+  function getCellEntrance() {
+    return navigation?.isFocused() ? CELL_ENTRANCE : undefined;
+  }
+
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
@@ -80,7 +87,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       // FlashList reuses a cell for other items, so an item's component keeps no state of its own.
       renderItem={({ item, index }) => (
-        <Animated.View entering={CELL_ENTRANCE} style={layout === 'cards' && styles.card}>
+        <Animated.View entering={getCellEntrance()} style={layout === 'cards' && styles.card}>
           {layout === 'rows' ? renderGroupedRow(item, index) : renderItem(item)}
         </Animated.View>
       )}
