@@ -13,6 +13,7 @@ import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { createTextRule } from '@/i18n/validation';
@@ -51,6 +52,12 @@ export function OpenTicketScreen({ initialSubject = '', appealedItemId }: OpenTi
       >
         <DiscardGuard />
         <ScrollBody>
+          <SummaryCard
+            icon="headset-outline"
+            tone="primary"
+            title={t('tickets.introTitle')}
+            message={t('tickets.intro')}
+          />
           <FormTextField
             name="subject"
             label={t('tickets.subject')}

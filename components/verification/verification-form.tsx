@@ -8,7 +8,7 @@ import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/
 import { FormTextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { Footer, ScrollBody } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { showSuccessToast } from '@/components/ui/toast';
 import {
   IdentityImageField,
@@ -75,7 +75,12 @@ export function VerificationForm({ latest, requirements }: Omit<VerificationStat
             message={latest.rejection_reason}
           />
         ) : (
-          <Text color="secondary">{t('verification.intro')}</Text>
+          <SummaryCard
+            icon="id-card-outline"
+            tone="primary"
+            title={t('verification.introTitle')}
+            message={t('verification.intro')}
+          />
         )}
         <DocumentFields requirements={requirements} />
         <Notice tone="success" message={t('verification.privacy')} />

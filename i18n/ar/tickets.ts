@@ -13,6 +13,8 @@ export const tickets = {
   openedOn: 'فُتحت في {{date}}',
   support: 'دعم ميثاق',
   you: 'أنت',
+  introTitle: 'اكتب إلى فريق الدعم',
+  intro: 'يصلك الرد في تذاكر الدعم، وننبّهك فور وصوله.',
   subject: 'الموضوع',
   subjectPlaceholder: 'مثال: لم يصل مبلغ السحب إلى حسابي',
   details: 'التفاصيل',

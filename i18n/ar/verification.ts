@@ -1,6 +1,7 @@
 export const verification = {
   title: 'توثيق الهوية',
   statuses: { none: 'غير موثّقة', pending: 'قيد المراجعة', verified: 'موثّقة', rejected: 'مرفوضة' },
+  introTitle: 'وثّق هويتك',
   intro: 'التوثيق يمنحك شارة في ملفك ويتيح لك سحب أرباحك.',
   privacy: 'نحفظ الصور مشفّرة، ولا يراها إلا موظف المراجعة، ونحذفها فور صدور القرار.',
   documentType: 'نوع الوثيقة',

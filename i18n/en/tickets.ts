@@ -16,6 +16,8 @@ export const tickets: EnglishStrings<typeof arabic> = {
   openedOn: 'Opened on {{date}}',
   support: 'Mithaq support',
   you: 'You',
+  introTitle: 'Write to support',
+  intro: 'The reply arrives in your support tickets, and we notify you.',
   subject: 'Subject',
   subjectPlaceholder: 'For example: My withdrawal has not arrived',
   details: 'Details',

@@ -9,6 +9,7 @@ export const verification: EnglishStrings<typeof arabic> = {
     verified: 'Verified',
     rejected: 'Rejected',
   },
+  introTitle: 'Verify your identity',
   intro: 'Verification puts a badge on your profile and lets you withdraw your earnings.',
   privacy: 'The images are encrypted, seen only by the reviewer, and erased after the decision.',
   documentType: 'Document type',
