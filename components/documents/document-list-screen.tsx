@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { MonthHeading } from '@/components/wallet/month-heading';
+import { MAX_FONT_SCALES } from '@/constants/theme';
 import { formatDatePattern, formatMonth } from '@/i18n/dates';
 import { getDocumentsQuery, type DocumentSummary } from '@/repositories/document-repository';
 
@@ -53,7 +54,12 @@ function DocumentRow({ document }: { document: DocumentSummary }) {
       trailing={
         <Column align="flex-end">
           <Money showsCents amount={document.total} currency={document.currency} />
-          <Text variant="label" weight="regular" color="secondary">
+          <Text
+            variant="label"
+            weight="regular"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          >
             {document.number}
           </Text>
         </Column>
