@@ -34,6 +34,13 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXFragment > JSXExpressionContainer > Literal[value=" "]',
+          message: 'The phone rejects a string outside <Text>, although the preview renders it.',
+        },
+      ],
       // The TypeScript compiler checks these.
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',

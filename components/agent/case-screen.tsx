@@ -37,7 +37,6 @@ export function CaseScreen({ caseId }: { caseId: string }) {
       <QueryView query={query} skeleton={<RowsSkeleton count={1} />}>
         {(agentCase) => (
           <>
-            {' '}
             <ScrollBody onRefresh={query.refetch}>
               <RowGroup>
                 <CaseRow agentCase={agentCase} />
