@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { VerifiedEmailGate } from '@/components/account/verified-email-gate';
 import { VerificationScreen } from '@/components/verification/verification-screen';
 
 export default function VerificationRoute() {
@@ -9,9 +8,7 @@ export default function VerificationRoute() {
   return (
     <>
       <Stack.Screen options={{ title: t('verification.title') }} />
-      <VerifiedEmailGate reason="identity">
-        <VerificationScreen />
-      </VerifiedEmailGate>
+      <VerificationScreen />
     </>
   );
 }

@@ -3,10 +3,11 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { VerificationScreen } from '@/components/verification/verification-screen';
 import { apiServer, http } from '@/dev/testing/api-server';
 import { renderScreen } from '@/dev/testing/render';
+import { createUser } from '@/dev/testing/users';
 import { i18n } from '@/i18n';
 import type { VerificationState } from '@/repositories/verification-repository';
 
-function renderVerification(overrides: Partial<VerificationState> = {}) {
+function renderVerification(overrides: Partial<VerificationState> = {}, user = createUser()) {
   const state: VerificationState = {
     status: 'none',
     latest: null,
@@ -17,7 +18,7 @@ function renderVerification(overrides: Partial<VerificationState> = {}) {
     ...overrides,
   };
   apiServer.use(http.get('/verification', ({ response }) => response(200).json(state)));
-  renderScreen(<VerificationScreen />);
+  renderScreen(<VerificationScreen />, { user });
 }
 
 it.each([
@@ -56,3 +57,20 @@ it.each(['pending', 'verified'] as const)('offers no form while %s', async (stat
 
   expect(screen.queryByText(i18n.t('verification.submit'))).toBeNull();
 });
+
+it('requires a verified email before the form', () => {
+  renderVerification({}, createUser({ has_unverified_email: true, verify_status: 'none' }));
+
+  expect(screen.getByText(i18n.t('account.emailVerification.title'))).toBeOnTheScreen();
+});
+
+it.each(['pending', 'verified'] as const)(
+  'shows the status %s to a user with an unverified email',
+  async (status) => {
+    const user = createUser({ has_unverified_email: true, verify_status: status });
+
+    renderVerification({ status }, user);
+
+    expect(await screen.findByText(i18n.t(`verification.${status}Title`))).toBeOnTheScreen();
+  },
+);

@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { VerifiedEmailGate } from '@/components/account/verified-email-gate';
 import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { VerificationForm } from '@/components/verification/verification-form';
+import { useCurrentUser } from '@/hooks/use-session';
 import { getVerificationQuery } from '@/repositories/verification-repository';
 import { navigateBack } from '@/utils/navigation';
 
@@ -14,7 +16,17 @@ const RESULTS = {
   verified: { icon: 'shield-checkmark', tone: 'success' },
 } as const;
 
+/** Only the form needs a verified email. The status of a submitted identity does not. */
 export function VerificationScreen() {
+  if (useCurrentUser().verify_status in RESULTS) return <FormOrResult />;
+  return (
+    <VerifiedEmailGate reason="identity">
+      <FormOrResult />
+    </VerifiedEmailGate>
+  );
+}
+
+function FormOrResult() {
   const { t } = useTranslation();
   const query = useQuery(getVerificationQuery());
   return (
