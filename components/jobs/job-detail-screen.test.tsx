@@ -135,3 +135,11 @@ it('leads the owner of a filled job to its contract', async () => {
 
   expect(getCurrentHref()).toBe('/contracts/contract-1');
 });
+
+it('shows no footer on a removed job without proposals', async () => {
+  renderAsOwner({ status: 'closed', is_removed: true, proposal_count: 0, allowed_actions: [] });
+
+  await screen.findByText(createJob().title);
+
+  expect(screen.queryByTestId('footer')).toBeNull();
+});

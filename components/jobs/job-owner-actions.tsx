@@ -44,6 +44,8 @@ export function JobOwnerActions({ job }: { job: Job }) {
     navigateBack();
   }
 
+  // A removed job allows no action, so only its proposals can fill the footer.
+  if (job.is_removed && job.proposal_count === 0) return null;
   return (
     <Footer>
       <JobNextStep job={job} />
