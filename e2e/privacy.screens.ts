@@ -69,7 +69,9 @@ test('deletion web page', async ({ page, locale, capture }) => {
   await page.getByRole('textbox').fill('12');
   await page.getByRole('button').click();
   await capture(page, 'privacy-web-code');
-  await page.getByRole('textbox').fill(await waitForCode('email', freelancer.email, 'حذف'));
+  // The email is in the page's language.
+  const subject = locale === 'ar' ? 'حذف' : 'delete';
+  await page.getByRole('textbox').fill(await waitForCode('email', freelancer.email, subject));
   await page.getByRole('button').click();
   await capture(page, 'privacy-web-requested');
 });
