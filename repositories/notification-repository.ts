@@ -11,7 +11,7 @@ export type Notification = Schemas['Notification'];
 export type NotificationSettings = Schemas['NotificationSettings'];
 export type NotificationChannel = keyof NotificationSettings;
 
-// Other notifications quote withdrawals, payout methods and rulings, which are never persisted.
+// An allowlist, because other notifications can quote withdrawals and payout methods.
 const PERSISTED_LINK = /^\/(contracts|weeks|jobs|proposals|invitations)\b/;
 
 async function fetchNotificationPage(cursor: string | undefined) {
