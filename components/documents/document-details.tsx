@@ -5,11 +5,11 @@ import { Card, Section } from '@/components/ui/card';
 import { Column, Divider } from '@/components/ui/layout';
 import { Text, UserText } from '@/components/ui/text';
 import { getLocale } from '@/i18n';
-import { formatDate, formatDatePattern } from '@/i18n/dates';
+import { formatDate, formatDatePattern, formatTime } from '@/i18n/dates';
 import type { DocumentDetail } from '@/repositories/document-repository';
 
 // Unlike other dates in the app, a financial record states the current year too.
-const ISSUE_TIME_PATTERN = 'd MMMM yyyy · h:mm a';
+const ISSUE_DATE_PATTERN = 'd MMMM yyyy';
 
 /** A label above its value, which can be a long title. An empty value renders nothing. */
 function DetailField({ label, value }: { label: string; value: string | null }) {
@@ -46,7 +46,10 @@ export function DocumentDetails({ document }: { document: DocumentDetail }) {
         />
         <DetailField
           label={t('documents.issuedAt')}
-          value={formatDatePattern(document.issued_at, ISSUE_TIME_PATTERN)}
+          value={t('common.time.dateAndTime', {
+            date: formatDatePattern(document.issued_at, ISSUE_DATE_PATTERN),
+            time: formatTime(document.issued_at),
+          })}
         />
       </Card>
     </Section>

@@ -34,7 +34,7 @@ export const jobs = {
     budgetType: 'نوع الميزانية',
     currency: 'العملة',
     budgetMin: 'الحد الأدنى',
-    budgetMax: 'الحد الأعلى',
+    budgetMax: 'الحد الأقصى',
     deadline: 'موعد التسليم',
     attachments: 'المرفقات',
   },

@@ -75,7 +75,7 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
     newTitle: 'New job',
     editTitle: 'Edit job',
     sections: { description: 'What do you need?', delivery: 'Deadline and files' },
-    titlePlaceholder: 'e.g. Brand identity for a café',
+    titlePlaceholder: 'For example: Brand identity for a café',
     descriptionPlaceholder: 'What needs doing, and what do you expect to receive?',
     descriptionHint: 'At least {{limit}} characters. A clear brief gets better proposals.',
     skillsPlaceholder: 'Type a skill, then add it',

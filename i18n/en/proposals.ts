@@ -43,7 +43,7 @@ export const proposals: EnglishStrings<typeof arabic> = {
     saveMilestone: 'Save milestone',
     removeMilestone: 'Remove milestone',
     milestoneTitle: 'What will you deliver?',
-    milestoneTitlePlaceholder: 'For example, logo and colour guide',
+    milestoneTitlePlaceholder: 'For example: Logo and colour guide',
     milestoneAmount: 'Amount',
     milestoneDueDate: 'Due date',
     milestonesHint:
@@ -157,7 +157,7 @@ export const proposals: EnglishStrings<typeof arabic> = {
     alreadyInvited: 'Already invited',
     alreadyProposed: 'Already sent a proposal',
     message: 'A short message',
-    messagePlaceholder: 'e.g. I like your work. Interested?',
+    messagePlaceholder: 'For example: I like your work. Interested?',
     send: 'Send invitation',
     sent: 'Invitation sent',
     sentWithJob: 'Job published and invitation sent',
