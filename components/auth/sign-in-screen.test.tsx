@@ -85,5 +85,5 @@ it('shows a refused number under its field', async () => {
 
   await submitPhoneNumber();
 
-  expect(await screen.findByText(/ليس رقم جوال صحيحًا/)).toBeVisible();
+  expect(await screen.findByText(/رقم الجوال غير صحيح/)).toBeVisible();
 });
