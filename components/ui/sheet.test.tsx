@@ -62,10 +62,24 @@ it.each([
   expect(screen.queryAllByText('الشاشة')).toHaveLength(expectedCount);
 });
 
-it('presents a new modal when it reopens during the closing animation', () => {
+function suppressDismissal() {
   const { prototype } = jest.requireMock('@gorhom/bottom-sheet').BottomSheetModal;
   jest.spyOn(prototype, 'dismiss').mockImplementation();
+}
+
+it('unmounts a modal that is closed before it has opened', () => {
+  suppressDismissal();
   render(createSheet(true), { wrapper: AppProviders });
+
+  screen.rerender(createSheet(false));
+
+  expect(screen.UNSAFE_queryByType(BottomSheetModal)).toBeNull();
+});
+
+it('presents a new modal when it reopens during the closing animation', () => {
+  suppressDismissal();
+  render(createSheet(true), { wrapper: AppProviders });
+  screen.UNSAFE_getByType(BottomSheetModal).props.onChange(0);
   screen.rerender(createSheet(false));
   const { onDismiss: finishClosing } = screen.UNSAFE_getByType(BottomSheetModal).props;
   const closingModal = screen.UNSAFE_getByType(BottomSheetModal).instance;

@@ -110,12 +110,16 @@ function SheetModal(props: SheetProps & { onDismiss: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const hasOpenedRef = useRef(false);
+  const unmountModal = useStableCallback(onDismiss);
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
+    if (isOpen) return modalRef.current?.present();
+    modalRef.current?.dismiss();
+    // The library drops a dismissal that comes before the sheet is measured, and opens it anyway.
+    if (!hasOpenedRef.current) unmountModal();
+  }, [isOpen, unmountModal]);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -159,6 +163,7 @@ function SheetModal(props: SheetProps & { onDismiss: () => void }) {
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={() => (hasOpenedRef.current = true)}
       onDismiss={onDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
