@@ -15,7 +15,7 @@ function buildFontScaleRules(fontScale: number): string {
     return fiber?.memoizedProps;
   }
 
-  return [...document.querySelectorAll('#root :is([dir], input, textarea)')]
+  return [...document.querySelectorAll('#root :is([dir], [dir=auto] > span, input, textarea)')]
     .map((element, index) => {
       const props = getTextProps(element);
       element.setAttribute('data-text-index', String(index));
