@@ -102,16 +102,21 @@ test('a guest browses jobs from the welcome screen', async ({ openApp }) => {
   await expect(getTab(page, 'المشاريع')).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a guest returns to the job after signing in', async ({ openApp, t }) => {
+test('a guest returns to the job, then to the feed, after signing in', async ({ openApp, t }) => {
   const user = await registerUser('freelancer');
   const [job] = (await unwrapReply(guestApi.GET('/jobs'))).results;
-  const page = await openApp(null, `/jobs/${job?.id}`);
+  if (!job) throw new Error('GET /jobs returned no results.');
+  const page = await openApp(null, '/jobs');
+  await getText(page, job.title).click();
 
   await getButton(page, t('proposals.actions.signInToPropose')).click();
   await signInByEmail(page, user.email);
 
-  await expect(page).toHaveURL(`/jobs/${job?.id}`);
+  await expect(page).toHaveURL(`/jobs/${job.id}`);
   await expect(getText(page, t('auth.signIn.title'))).toBeHidden();
+  await getBackButton(page).click();
+  await expect(page).toHaveURL('/jobs');
+  await expect(getText(page, job.title)).toBeVisible();
 });
 
 test('registering by email leads through the role choice and the emailed code to that role’s tabs', async ({

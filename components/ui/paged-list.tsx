@@ -1,7 +1,6 @@
-import { NavigationContext } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -49,10 +48,17 @@ export function PagedList<Item extends { id: string }>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
-  const navigation = use(NavigationContext);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const items = query.data ?? [];
+  const isEmpty = items.length === 0;
   const status = { error: query.error, isPaused: query.isPaused, refetch: onRefresh };
   const fallback = <QueryFallback query={status} skeleton={skeleton} />;
+
+  // Cells under `display: none` measure 0, which can round FlashList's average cell height below 0.
+  // An emptied list then never renders a cell again, so discard the average before the next items.
+  useEffect(() => {
+    if (isEmpty) listRef.current?.clearLayoutCacheOnUpdate();
+  }, [isEmpty]);
 
   function renderGroupedRow(item: Item, index: number) {
     const isInGroup = (neighbor?: Item) => neighbor && getGroupKey(neighbor) === getGroupKey(item);
@@ -71,11 +77,6 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  // A cell starts hidden until its animation runs, which it may never do on a covered screen.
-  function getCellEntrance() {
-    return navigation?.isFocused() ? CELL_ENTRANCE : undefined;
-  }
-
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
@@ -83,11 +84,12 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       {...refreshProps}
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       // FlashList reuses a cell for other items, so an item's component keeps no state of its own.
       renderItem={({ item, index }) => (
-        <Animated.View entering={getCellEntrance()} style={layout === 'cards' && styles.card}>
+        <Animated.View entering={CELL_ENTRANCE} style={layout === 'cards' && styles.card}>
           {layout === 'rows' ? renderGroupedRow(item, index) : renderItem(item)}
         </Animated.View>
       )}
