@@ -20,7 +20,7 @@ class PageQuerySerializer(serializers.Serializer):
     page_size = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, required=False)
 
 
-def build_after_filter(ordering: list[str], position: list[str]) -> Q:
+def build_after_filter(ordering: list[str], position: list[Any]) -> Q:
     """Match the rows that sort after `position`, in a form that an index can seek to."""
     name = ordering[0].removeprefix("-")
     lookup = "lt" if ordering[0].startswith("-") else "gt"
@@ -29,6 +29,10 @@ def build_after_filter(ordering: list[str], position: list[str]) -> Q:
         return strictly_after
     at_or_after = Q(**{f"{name}__{lookup}e": position[0]})
     return at_or_after & (strictly_after | build_after_filter(ordering[1:], position[1:]))
+
+
+def get_ordering(queryset: Any) -> list[str]:
+    return [str(term) for term in queryset.query.order_by]
 
 
 def get_position(row: Any, ordering: list[str]) -> list[str]:
@@ -48,21 +52,25 @@ class KeysetPagination(BasePagination):
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list:
         query = validate_input(PageQuerySerializer, request.query_params)
         page_size = query.get("page_size", DEFAULT_PAGE_SIZE)
-        ordering = [str(term) for term in queryset.query.order_by]
+        ordering = get_ordering(queryset)
         signer = signing.Signer(salt=f"cursor:{request.path}:{','.join(ordering)}")
-        after_cursor = Q()
+        position = []
         if "cursor" in query:
             try:
                 position = signer.unsign_object(query["cursor"])
             except signing.BadSignature as error:
                 raise InvalidCursorError from error
-            after_cursor = build_after_filter(ordering, position)
 
-        rows = self.fetch_rows(queryset, after_cursor, page_size + 1)
+        rows = self.fetch_page(queryset, position, page_size + 1)
         if len(rows) > page_size:
             cursor = signer.sign_object(get_position(rows[page_size - 1], ordering))
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
         return rows[:page_size]
+
+    def fetch_page(self, queryset: Any, position: list[str], row_count: int) -> list:
+        """`position` is empty for the first page."""
+        after_cursor = build_after_filter(get_ordering(queryset), position) if position else Q()
+        return self.fetch_rows(queryset, after_cursor, row_count)
 
     def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
         rows = queryset.filter(after_cursor) if after_cursor else queryset

@@ -70,8 +70,7 @@ def select_card_rows(jobs: QuerySet[Job], *extra_columns: str) -> QuerySet[Job, 
     return rows
 
 
-def serialize_card(row: dict[str, Any]) -> dict[str, Any]:
-    card: dict[str, Any] = row["card"]
+def serialize_card(card: dict[str, Any]) -> dict[str, Any]:
     employer = card["employer"]
     employer["hire_rate_percent"] = calculate_hire_rate_percent(
         filled_job_count=employer["filled_job_count"],

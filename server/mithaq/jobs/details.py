@@ -30,7 +30,7 @@ def get_job_detail(*, job_id: UUID, viewer: User | None) -> dict[str, Any]:
     if not rows:
         raise Http404
     [row] = rows
-    card = serialize_card(row)
+    card = serialize_card(row["card"])
     files = StoredFile.objects.filter(jobs=job_id)
     is_owner = viewer is not None and viewer.id == row["employer_id"]
     is_removed = row["removed_at"] is not None

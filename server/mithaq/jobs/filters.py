@@ -79,8 +79,12 @@ class JobFiltersSerializer(serializers.Serializer):
         return attrs
 
 
-def build_job_condition(filters: JobFilters) -> Q:
+def get_job_lookups(filters: JobFilters) -> dict[str, Any]:
     values = {lookup: getattr(filters, name) for name, lookup in JOB_LOOKUPS.items()}
     if days := filters.posted_within_days:
         values["published_at__gte"] = timezone.now() - timedelta(days=days)
-    return Q(**{lookup: value for lookup, value in values.items() if value})
+    return {lookup: value for lookup, value in values.items() if value}
+
+
+def build_job_condition(filters: JobFilters) -> Q:
+    return Q(**get_job_lookups(filters))

@@ -1,4 +1,4 @@
-"""The ways to read a page of the feed. All return the same rows, at very different costs."""
+"""The feed under filters that no index serves in its order. Both plans return the same rows."""
 
 from dataclasses import replace
 from datetime import timedelta
@@ -14,16 +14,6 @@ from mithaq.jobs.models import IS_OPEN, Job
 from mithaq.jobs.search_statistics import get_search_statistics
 
 UNINDEXED_PUBLICATION_TIME = F("published_at") + timedelta(0)
-
-
-class OrderedFeedPagination(KeysetPagination):
-    """For a `condition` that an index serves in the feed's order."""
-
-    def __init__(self, condition: Q) -> None:
-        self.condition = condition
-
-    def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
-        return super().fetch_rows(queryset, after_cursor & self.condition, row_count)
 
 
 class SparseFeedPagination(SparsePagination):
@@ -54,9 +44,7 @@ class RareWordPagination(KeysetPagination):
         return list(matches[:row_count])
 
 
-def choose_feed_pagination(filters: JobFilters) -> KeysetPagination:
-    if not filters.can_be_sparse:
-        return OrderedFeedPagination(build_job_condition(filters))
+def choose_search_pagination(filters: JobFilters) -> KeysetPagination:
     if rare_words := get_search_statistics().find_rare_words(filters.search):
         return RareWordPagination(filters, rare_words)
     return SparseFeedPagination(build_job_condition(filters))

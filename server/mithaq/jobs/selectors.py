@@ -1,7 +1,6 @@
-from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, Expression, Q, QuerySet
 from django.db.models.expressions import RawSQL
 
 from mithaq.accounts.models import User
@@ -18,7 +17,8 @@ OWNER_ACTIONS: dict[str, list[JobAction]] = {
 # Few users are suspended, so listing them costs less than joining every job to its employer.
 SUSPENDED_USER_IDS = RawSQL("SELECT id FROM accounts_user WHERE suspended_at IS NOT NULL", [])
 HAS_ACTIVE_EMPLOYER = ~Q(employer__in=SUSPENDED_USER_IDS)
-PUBLIC_FEED = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by("-published_at", "-id")
+FEED_ORDERING = ["-published_at", "-id"]
+PUBLIC_FEED = Job.objects.filter(IS_OPEN, HAS_ACTIVE_EMPLOYER).order_by(*FEED_ORDERING)
 
 
 def get_allowed_actions(*, status: str, is_owner: bool, is_removed: bool) -> list[JobAction]:
@@ -31,14 +31,12 @@ def get_visible_jobs(viewer: User | None) -> QuerySet[Job]:
     return Job.objects.filter(is_public | Q(employer=viewer) if viewer else is_public)
 
 
-def exclude_blocked_employers(jobs: QuerySet[Job, Any], viewer: User | None) -> QuerySet[Job, Any]:
-    if viewer is None:
-        return jobs.all()
-    return jobs.exclude(employer_id__in=select_blocked_user_ids(viewer.id))
+def exclude_blocked_employers(jobs: QuerySet[Job], viewer_id: UUID | Expression) -> QuerySet[Job]:
+    return jobs.exclude(employer_id__in=select_blocked_user_ids(viewer_id))
 
 
 def get_feed_jobs(viewer: User | None) -> QuerySet[Job]:
-    return exclude_blocked_employers(PUBLIC_FEED, viewer)
+    return exclude_blocked_employers(PUBLIC_FEED, viewer.id) if viewer else PUBLIC_FEED.all()
 
 
 def get_own_jobs(*, employer: User, status: str) -> QuerySet[Job]:

@@ -20,9 +20,10 @@ from mithaq.files.attachments import create_download_response, document_download
 from mithaq.jobs import selectors, services
 from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
 from mithaq.jobs.details import JobSerializer, get_job_detail
+from mithaq.jobs.feed import OrderedFeedPagination
 from mithaq.jobs.filters import JobFilters, JobFiltersSerializer
 from mithaq.jobs.models import Category, Job
-from mithaq.jobs.pagination import choose_feed_pagination
+from mithaq.jobs.pagination import choose_search_pagination
 from mithaq.jobs.serializers import (
     CategorySerializer,
     JobCountsSerializer,
@@ -31,8 +32,6 @@ from mithaq.jobs.serializers import (
 )
 
 OPTIONAL_KEY_HEADER = OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER)
-# Built once, since the feed is the busiest endpoint. Each request evaluates a copy.
-FEED_CARD_ROWS = select_card_rows(selectors.PUBLIC_FEED)
 
 
 def read_job_input(request: Request) -> tuple[services.JobContent, str]:
@@ -41,15 +40,11 @@ def read_job_input(request: Request) -> tuple[services.JobContent, str]:
     return services.JobContent(**values), job_status
 
 
-def paginate_card_rows(request: Request, rows: QuerySet, paginator: KeysetPagination) -> Response:
-    page_rows = paginator.paginate_queryset(rows, request)
-    return paginator.get_paginated_response([serialize_card(row) for row in page_rows])
-
-
 def create_card_page(
     request: Request, jobs: QuerySet[Job], paginator: KeysetPagination
 ) -> Response:
-    return paginate_card_rows(request, select_card_rows(jobs), paginator)
+    rows = paginator.paginate_queryset(select_card_rows(jobs), request)
+    return paginator.get_paginated_response([serialize_card(row["card"]) for row in rows])
 
 
 class CategoryListView(APIView):
@@ -67,8 +62,13 @@ class JobListView(GenericAPIView):
     @extend_schema(parameters=[JobFiltersSerializer], responses=JobCardSerializer(many=True))
     def get(self, request: Request) -> Response:
         filters = JobFilters(**validate_input(JobFiltersSerializer, request.query_params))
-        rows = selectors.exclude_blocked_employers(FEED_CARD_ROWS, get_optional_user(request))
-        return paginate_card_rows(request, rows, choose_feed_pagination(filters))
+        viewer = get_optional_user(request)
+        if filters.can_be_sparse:
+            jobs = selectors.get_feed_jobs(viewer)
+            return create_card_page(request, jobs, choose_search_pagination(filters))
+        paginator = OrderedFeedPagination(filters, viewer)
+        cards = paginator.paginate_queryset(selectors.PUBLIC_FEED, request)
+        return paginator.get_paginated_response([serialize_card(card) for card in cards])
 
     @extend_schema(
         parameters=[OPTIONAL_KEY_HEADER], request=JobInputSerializer, responses={201: JobSerializer}

@@ -162,3 +162,22 @@ def test_search_without_a_word_lists_every_job(guest_client):
     job = JobFactory()
 
     assert get_feed_ids(guest_client, search="؟") == get_ids(job)
+
+
+def test_each_viewer_has_their_own_blocks(create_client, user, stranger):
+    job = JobFactory()
+    block_user(blocker=user, blocked=job.employer)
+
+    ids = [get_feed_ids(create_client(viewer)) for viewer in (user, stranger)]
+
+    assert ids == [[], get_ids(job)]
+
+
+def test_filters_and_blocks_hold_on_later_pages(create_client, user):
+    jobs = [create_job_aged(days) for days in (1, 2, 3)]
+    create_job_aged(4, budget_type=BudgetType.HOURLY)
+    create_job_aged(9)
+    block_user(blocker=user, blocked=create_job_aged(5).employer)
+    filters = {"budget_type": "fixed", "posted_within_days": 7, "category_id": jobs[0].category_id}
+
+    assert get_feed_ids(create_client(user), page_size=1, **filters) == get_ids(*jobs)
