@@ -160,6 +160,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["mithaq.core.parsers.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["mithaq.core.renderers.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "mithaq.core.negotiation.SingleRendererNegotiation",
     "DEFAULT_PAGINATION_CLASS": "mithaq.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "mithaq.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",

@@ -17,3 +17,9 @@ def test_oversized_json_body_is_refused_with_the_limit(guest_client):
 
 def test_response_forbids_caching_by_default(guest_client):
     assert "no-store" in guest_client.get("/health")["Cache-Control"]
+
+
+def test_accept_header_does_not_change_the_reply(guest_client):
+    response = guest_client.get("/health", headers={"Accept": "text/csv"})
+
+    assert (response.status_code, response["Content-Type"]) == (200, "application/json")
