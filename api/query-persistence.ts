@@ -26,12 +26,10 @@ function isInfiniteData(data: unknown): data is InfiniteData<ListPage> {
 function selectPersistedData(data: unknown): unknown {
   if (!isInfiniteData(data)) return data;
   return {
-    pages: data.pages
-      .slice(0, MAX_PAGE_COUNT)
-      .map((page) => ({
-        ...page,
-        results: page.results.filter((item) => item.isPersisted !== false),
-      })),
+    pages: data.pages.slice(0, MAX_PAGE_COUNT).map((page) => ({
+      ...page,
+      results: page.results.filter((item) => item.isPersisted !== false),
+    })),
     pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
   };
 }
