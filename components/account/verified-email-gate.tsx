@@ -14,6 +14,9 @@ import { requestEmailVerification, verifyEmail } from '@/repositories/account-re
 import type { SentCode } from '@/repositories/auth-repository';
 import { isolateLeftToRight } from '@/utils/bidi';
 
+// The server sends one code a minute, and registration has just sent one.
+const RESEND_INTERVAL_SECONDS = 60;
+
 type EmailVerificationProps = {
   reason: 'account' | 'phone' | 'identity' | 'payoutMethod';
   /** True directly after the registration, which sends the first code. */
@@ -29,7 +32,7 @@ function EmailVerificationPage({
 }: EmailVerificationProps & { email: string }) {
   const { t } = useTranslation();
   const [sentCode, setSentCode] = useState<SentCode | null>(
-    isCodeSent ? { address: email, resend_after_seconds: 0 } : null,
+    isCodeSent ? { address: email, resend_after_seconds: RESEND_INTERVAL_SECONDS } : null,
   );
 
   async function submitCode(code: string) {
