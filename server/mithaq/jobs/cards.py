@@ -31,7 +31,7 @@ CARD = RawSQL(
                 coalesce(filled_job_count, 0) AS filled_job_count,
                 coalesce(closed_job_count, 0) AS closed_job_count
             FROM accounts_user AS account
-            LEFT JOIN profiles_employerprofile ON user_id = account.id
+            LEFT JOIN profiles_employerprofile ON user_id = jobs_job.employer_id
             WHERE account.id = jobs_job.employer_id
         ) AS employer
     ) AS card
