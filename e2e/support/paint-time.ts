@@ -4,6 +4,8 @@ export type PaintTarget = { path: RegExp; text?: string };
 
 // Runs in the page, since Playwright's own waits poll too rarely to time a paint.
 function watchNextPaint({ path, text = '' }: PaintTarget): { durationMs: Promise<number> } {
+  const timeoutMs = 10_000;
+
   function isPainted() {
     const skeletons = [...document.querySelectorAll('[role=progressbar]')];
     return (
@@ -18,9 +20,11 @@ function watchNextPaint({ path, text = '' }: PaintTarget): { durationMs: Promise
       addEventListener('pointerup', resolve, { capture: true, once: true });
       addEventListener('input', resolve, { capture: true, once: true });
     });
-    do await new Promise(requestAnimationFrame);
-    while (!isPainted());
-    return performance.now() - event.timeStamp;
+    while (performance.now() - event.timeStamp < timeoutMs) {
+      await new Promise(requestAnimationFrame);
+      if (isPainted()) return performance.now() - event.timeStamp;
+    }
+    throw new Error(`path=${path} with text="${text}" was not painted within ${timeoutMs} ms.`);
   }
 
   return { durationMs: measureFromEvent() };
