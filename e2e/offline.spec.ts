@@ -7,6 +7,7 @@ import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
 import { JOB_TITLE, postJob } from '@/e2e/support/jobs';
 import { readDeviceStorage, restartOffline, waitUntilStored } from '@/e2e/support/offline';
 import { createFundedHourlyContract } from '@/e2e/support/payments';
+import { MILESTONE_TITLES } from '@/e2e/support/proposals';
 import { expect, test } from '@/e2e/support/test';
 import { registerUser, TEST_PASSWORD } from '@/e2e/support/users';
 
@@ -34,10 +35,11 @@ test('a contract opens after an offline restart, with submitting disabled', asyn
   openApp,
   t,
 }) => {
-  const { freelancer, milestoneId } = await createActiveContract();
+  const { freelancer } = await createActiveContract();
   const page = await openApp(freelancer, '/contracts');
   await getText(page, JOB_TITLE).click();
-  await waitUntilStored(page, milestoneId);
+  // The list already holds the first milestone; only the contract's own reply has the second.
+  await waitUntilStored(page, MILESTONE_TITLES[1]);
 
   await restartOffline(page, '/contracts');
   await getText(page, JOB_TITLE).click();
