@@ -17,6 +17,7 @@ import { NotFoundState, StateMessage } from '@/components/ui/state-message';
 import { Text, UserText } from '@/components/ui/text';
 import { showSuccessToast, useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getJobFeedQuery } from '@/repositories/job-repository';
 import {
   deleteSavedSearch,
@@ -65,6 +66,7 @@ function SearchResults({ search }: SearchProps) {
 function SearchSettings({ search }: SearchProps) {
   const { t } = useTranslation();
   const { title, details } = useSearchDescription(search);
+  const isOnline = useIsOnline();
   const alerts = useAction((sendsAlerts: boolean) => setSearchAlerts(search.id, sendsAlerts));
   return (
     <>
@@ -86,7 +88,8 @@ function SearchSettings({ search }: SearchProps) {
           icon="notifications-outline"
           title={t('discovery.searches.alerts')}
           value={alerts.isPending ? alerts.variables : search.sends_alerts}
-          isDisabled={alerts.isPending}
+          subtitle={isOnline ? undefined : t('common.states.offlineAction')}
+          isDisabled={!isOnline || alerts.isPending}
           onChange={alerts.mutate}
         />
       </RowGroup>

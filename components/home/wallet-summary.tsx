@@ -75,10 +75,10 @@ export function WalletRows() {
           title={t('home.walletBalance')}
           subtitle={describePendingAmount(balance)}
           trailing={
-            <>
+            <Row gap="md">
               <Money amount={balance.available} currency={balance.currency} />
               <Icon name="chevron-forward" color="outline" />
-            </>
+            </Row>
           }
           onPress={() => openWallet(balance)}
         />

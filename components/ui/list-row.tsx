@@ -47,9 +47,7 @@ export function ListRow({
           )
         }
       >
-        <Text weight="medium" numberOfLines={3}>
-          {title}
-        </Text>
+        <Text weight="medium">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="secondary">
             {subtitle}

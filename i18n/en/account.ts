@@ -43,7 +43,7 @@ export const account: EnglishStrings<typeof arabic> = {
     title: 'Confirm your email',
     prompt: 'So you lose nothing if you forget your password.',
     reasons: {
-      account: 'It gets your whole account back if you forget your password.',
+      account: 'It lets you recover your whole account if you forget your password.',
       phone: 'This protects your account. Then you can add your mobile number.',
       identity: 'This protects your account. Then you can verify your identity.',
       payoutMethod: 'This protects your money. Then you can add a payout method.',
@@ -70,6 +70,6 @@ export const account: EnglishStrings<typeof arabic> = {
     title: 'Sign out',
     message: 'Your account data leaves this device. Your contracts and balance stay as they are.',
     everywhereTitle: 'Sign out everywhere',
-    everywhereMessage: 'You are signed out at once on every device, including this one.',
+    everywhereMessage: 'You will be signed out on every device, including this one.',
   },
 };

@@ -27,7 +27,7 @@ export const common: EnglishStrings<typeof arabic> = {
     myJobs: 'My jobs',
     freelancers: 'Freelancers',
     contracts: 'Contracts',
-    messages: 'Messages',
+    messages: 'Chats',
     queues: 'Queues',
     account: 'Account',
     signIn: 'Sign in',

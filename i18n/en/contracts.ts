@@ -202,7 +202,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
       success: 'Change request sent',
     },
     reason: 'What needs to change?',
-    placeholder: 'List the changes one by one so they are done first time.',
+    placeholder: 'List the changes one by one so they are done right the first time.',
     notice:
       'The amount stays in escrow, and automatic payment stops until the work is submitted again.',
   },
@@ -224,7 +224,7 @@ export const contracts: EnglishStrings<typeof arabic> = {
       success: 'Your request was sent',
     },
     date: 'New due date',
-    currentDate: 'It is now due on {{date}}.',
+    currentDate: 'Currently due on {{date}}.',
     reason: 'Reason',
     notice: 'The current date holds until the other side accepts.',
   },

@@ -43,7 +43,7 @@ export const home: EnglishStrings<typeof arabic> = {
     },
   },
   earnings: {
-    title: 'Last 6 months',
+    title: '6-month earnings',
     monthTitle: 'Earned in {{month}}',
     bar: '{{month}}: {{amount}}',
   },

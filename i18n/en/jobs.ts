@@ -12,7 +12,7 @@ export const jobs: EnglishStrings<typeof arabic> & { proposalCount_zero: string 
   proposalCount_other: '{{count}} proposals',
   hireRate: '{{rate}} hire rate',
   feed: {
-    search: 'Search jobs or skills',
+    search: 'Job or skill',
     allCategories: 'All',
     emptyTitle: 'No open jobs right now',
     emptyBody: 'Jobs appear here as soon as they are posted.',

@@ -32,7 +32,7 @@ export const payments: EnglishStrings<typeof arabic> = {
   card: {
     number: 'Card number',
     expiry: 'Expiry date',
-    securityCode: 'Security code',
+    securityCode: 'CVV',
     holderName: 'Name on card',
     privacy: 'We keep only your card’s brand and last four digits.',
   },

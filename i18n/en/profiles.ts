@@ -42,7 +42,7 @@ export const profiles: EnglishStrings<typeof arabic> = {
   editor: {
     title: 'Edit profile',
     headline: 'Headline',
-    headlinePlaceholder: 'For example: Brand identity designer',
+    headlinePlaceholder: 'For example: Logo designer',
     bio: 'About you',
     bioPlaceholder: 'Your experience, your clients and how you work',
     skills: 'Skills',
@@ -71,7 +71,7 @@ export const profiles: EnglishStrings<typeof arabic> = {
     deleted: 'Work deleted',
   },
   directory: {
-    search: 'Search by name or skill',
+    search: 'Name or skill',
     emptyTitle: 'No freelancers yet',
     emptyBody: 'Freelancers appear here once they complete their profiles.',
     noMatchTitle: 'No freelancers match your search',
