@@ -41,7 +41,12 @@ export default defineConfig({
     timezoneId: 'Asia/Riyadh',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu'],
+      // Without a UTF-8 locale, Chromium names a download with an Arabic name "download".
+      env: { ...process.env, LC_ALL: 'C.UTF-8' },
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
