@@ -2,7 +2,7 @@ from typing import Any, ClassVar
 
 from django.db.models import Case, Expression, Q, QuerySet, Subquery, When
 
-from mithaq.core.pagination import KeysetPagination
+from mithaq.core.pagination import KeysetPagination, get_ordering
 
 WINDOW_ROW_COUNT = 2000
 
@@ -29,7 +29,7 @@ class SparsePagination(KeysetPagination):
         self.condition = condition
 
     def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
-        ordering = queryset.query.order_by
+        ordering = get_ordering(queryset)
         sort_column = ordering[0].removeprefix("-")
         sort_keys = self.indexed_rows.filter(after_cursor).order_by(ordering[0]).values(sort_column)
         window_end = Subquery(sort_keys[WINDOW_ROW_COUNT - 1 : WINDOW_ROW_COUNT])

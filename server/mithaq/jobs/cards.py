@@ -11,6 +11,7 @@ from django.db.models.expressions import RawSQL
 from rest_framework import serializers
 
 from mithaq.core.fields import AmountField, CurrencyField
+from mithaq.core.pagination import get_ordering
 from mithaq.jobs.models import BudgetType, Job, JobStatus
 from mithaq.profiles.models import calculate_hire_rate_percent
 from mithaq.profiles.summaries import EmployerSummarySerializer
@@ -65,7 +66,7 @@ class JobCardSerializer(serializers.Serializer):
 
 def select_card_rows(jobs: QuerySet[Job], *extra_columns: str) -> QuerySet[Job, Any]:
     """Each row also holds the columns that `jobs` is ordered by, for the page's cursor."""
-    ordering_columns = [str(term).removeprefix("-") for term in jobs.query.order_by]
+    ordering_columns = [term.removeprefix("-") for term in get_ordering(jobs)]
     rows: QuerySet[Job, Any] = jobs.values(*ordering_columns, *extra_columns, card=CARD)
     return rows
 
