@@ -56,7 +56,9 @@ it('shows upload progress', async () => {
 
   act(() => upload.upload.onprogress?.({ loaded: 2, total: 5 }));
 
-  expect(screen.getByLabelText(i18n.t('files.uploading', { percent: 40 }))).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar')).toHaveAccessibleName(
+    i18n.t('files.uploading', { percent: 40 }),
+  );
 });
 
 it('blocks submission while an upload is unfinished', async () => {

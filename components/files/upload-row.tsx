@@ -66,6 +66,7 @@ export function UploadRow({ file, onUploaded, onRemove }: UploadRowProps) {
             </Text>
           ) : (
             <ProgressBar
+              role="progressbar"
               label={t('files.uploading', { percent: Math.round(progress * 100) })}
               segments={[
                 { value: progress, color: 'fill' },
