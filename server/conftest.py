@@ -6,6 +6,7 @@ from rest_framework.test import APIClient
 
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.redis_calls import circuit_breaker
+from mithaq.jobs.feed import compile_page_query
 from mithaq.jobs.search_statistics import read_search_statistics
 
 hypothesis_settings.register_profile("seeded", deadline=None, database=None, derandomize=False)
@@ -21,6 +22,7 @@ def pytest_sessionstart(session):
 @pytest.fixture(autouse=True)
 def clear_cache():
     cache.clear()
+    compile_page_query.cache_clear()
     read_search_statistics.cache_clear()
 
 

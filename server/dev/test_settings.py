@@ -5,7 +5,8 @@ MIDDLEWARE = [name for name in MIDDLEWARE if not name.startswith("dev.")]
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 
 DATABASES["default"]["TEST"] = {"CHARSET": "UTF8", "TEMPLATE": "template0"}
-DATABASES["default"]["OPTIONS"] = {"options": "-c synchronous_commit=off"}
+DATABASES["default"]["OPTIONS"]["options"] += " -c synchronous_commit=off"
+del DATABASES["default"]["OPTIONS"]["pool"]
 
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CACHES["clock"] = CACHES["default"]

@@ -3,7 +3,9 @@
 from dataclasses import dataclass
 from typing import Any, Self
 
+import psycopg
 from django.db import connection
+from django.db.backends.utils import CursorDebugWrapper, CursorWrapper
 from django.db.models import Expression, Field, QuerySet
 
 
@@ -15,23 +17,33 @@ class Placeholder(Expression):
         self.name = name
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
-        return "%s", (self,)
+        # Escaped once, so that it is still a placeholder after the constants are merged in.
+        return f"%%({self.name})s", ()
+
+
+def open_preparing_cursor() -> CursorWrapper:
+    """Django's own cursor merges the values into the SQL, so psycopg cannot prepare it."""
+    connection.ensure_connection()
+    wrapper_class = CursorDebugWrapper if connection.queries_logged else CursorWrapper
+    return wrapper_class(psycopg.Cursor(connection.connection), connection)
 
 
 @dataclass(frozen=True)
 class CompiledQuery:
     sql: str
-    params: tuple[Any, ...]
 
     @classmethod
     def compile_queryset(cls, queryset: QuerySet) -> Self:
-        return cls(*queryset.query.sql_with_params())
-
-    def fetch_values(self, values: dict[str, Any]) -> list[Any]:
-        """Return the first column of each row."""
-        params = [
-            values[param.name] if isinstance(param, Placeholder) else param for param in self.params
-        ]
+        """Constants become literals, because a reused plan cannot otherwise use a partial index."""
         with connection.cursor() as cursor:
-            cursor.execute(self.sql, params)
+            return cls(cursor.mogrify(*queryset.query.sql_with_params()))
+
+    def fetch_values(self, values: dict[str, Any], *, reuse_plan: bool) -> list[Any]:
+        """Return the first column of each row.
+
+        `reuse_plan` prepares the statement. It suits a query whose best plan is the same for all
+        `values`.
+        """
+        with open_preparing_cursor() if reuse_plan else connection.cursor() as cursor:
+            cursor.execute(self.sql, values)
             return [row[0] for row in cursor.fetchall()]

@@ -28,17 +28,25 @@ class SparsePagination(KeysetPagination):
     def __init__(self, condition: Q) -> None:
         self.condition = condition
 
-    def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
-        ordering = get_ordering(queryset)
-        sort_column = ordering[0].removeprefix("-")
-        sort_keys = self.indexed_rows.filter(after_cursor).order_by(ordering[0]).values(sort_column)
+    @classmethod
+    def select_in_window(cls, queryset: QuerySet, condition: Q, after_cursor: Q) -> QuerySet:
+        first_term = get_ordering(queryset)[0]
+        sort_column = first_term.removeprefix("-")
+        sort_keys = cls.indexed_rows.filter(after_cursor).order_by(first_term).values(sort_column)
         window_end = Subquery(sort_keys[WINDOW_ROW_COUNT - 1 : WINDOW_ROW_COUNT])
-        unindexed_condition = build_unindexed_condition(self.condition)
+        return queryset.filter(
+            after_cursor,
+            build_unindexed_condition(condition),
+            **{f"{sort_column}__gte": window_end},
+        )
 
-        candidates = queryset.filter(after_cursor)
-        window = candidates.filter(unindexed_condition, **{f"{sort_column}__gte": window_end})
-        rows = list(window[:row_count])
+    @classmethod
+    def select_by_index(cls, queryset: QuerySet, condition: Q, after_cursor: Q) -> QuerySet:
+        matches = queryset.filter(after_cursor, condition)
+        return matches.order_by(cls.unindexed_sort_key.desc(), *get_ordering(queryset)[1:])
+
+    def fetch_rows(self, queryset: Any, after_cursor: Q, row_count: int) -> list:
+        rows = list(self.select_in_window(queryset, self.condition, after_cursor)[:row_count])
         if len(rows) == row_count:
             return rows
-        matches = candidates.filter(self.condition)
-        return list(matches.order_by(self.unindexed_sort_key.desc(), *ordering[1:])[:row_count])
+        return list(self.select_by_index(queryset, self.condition, after_cursor)[:row_count])

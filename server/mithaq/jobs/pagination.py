@@ -42,9 +42,3 @@ class RareWordPagination(KeysetPagination):
             if len(rows) == row_count:
                 return rows
         return list(matches[:row_count])
-
-
-def choose_search_pagination(filters: JobFilters) -> KeysetPagination:
-    if rare_words := get_search_statistics().find_rare_words(filters.search):
-        return RareWordPagination(filters, rare_words)
-    return SparseFeedPagination(build_job_condition(filters))

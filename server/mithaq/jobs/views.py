@@ -20,10 +20,11 @@ from mithaq.files.attachments import create_download_response, document_download
 from mithaq.jobs import selectors, services
 from mithaq.jobs.cards import JobCardSerializer, select_card_rows, serialize_card
 from mithaq.jobs.details import JobSerializer, get_job_detail
-from mithaq.jobs.feed import OrderedFeedPagination
+from mithaq.jobs.feed import FeedPagination
 from mithaq.jobs.filters import JobFilters, JobFiltersSerializer
 from mithaq.jobs.models import Category, Job
-from mithaq.jobs.pagination import choose_search_pagination
+from mithaq.jobs.pagination import RareWordPagination
+from mithaq.jobs.search_statistics import get_search_statistics
 from mithaq.jobs.serializers import (
     CategorySerializer,
     JobCountsSerializer,
@@ -63,10 +64,10 @@ class JobListView(GenericAPIView):
     def get(self, request: Request) -> Response:
         filters = JobFilters(**validate_input(JobFiltersSerializer, request.query_params))
         viewer = get_optional_user(request)
-        if filters.can_be_sparse:
+        if rare_words := filters.search and get_search_statistics().find_rare_words(filters.search):
             jobs = selectors.get_feed_jobs(viewer)
-            return create_card_page(request, jobs, choose_search_pagination(filters))
-        paginator = OrderedFeedPagination(filters, viewer)
+            return create_card_page(request, jobs, RareWordPagination(filters, rare_words))
+        paginator = FeedPagination(filters, viewer)
         cards = paginator.paginate_queryset(selectors.PUBLIC_FEED, request)
         return paginator.get_paginated_response([serialize_card(card) for card in cards])
 

@@ -20,7 +20,9 @@ def python_jobs():
 @pytest.fixture
 def python_is_common(monkeypatch):
     statistics = SearchStatistics({"python": 0.5}, recent_start_time=None)
-    monkeypatch.setattr("mithaq.jobs.pagination.get_search_statistics", lambda: statistics)
+    monkeypatch.setattr(
+        "mithaq.jobs.search_statistics.read_search_statistics", lambda _: statistics
+    )
 
 
 @pytest.mark.usefixtures("python_is_common")
