@@ -60,3 +60,13 @@ def create_client(db):
         return client
 
     return create_authenticated_client
+
+
+@pytest.fixture
+def user_client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def agent_client(create_client, agent):
+    return create_client(agent)

@@ -128,33 +128,28 @@ def assert_refusal(response, expected_code, expected_limit):
     assert expected_limit in get_error(response)["detail"]
 
 
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
 @pytest.mark.parametrize(
     ("send_request", "expected_code", "expected_limit"), CASES.values(), ids=CASES
 )
-def test_request_past_limit_is_refused(client, send_request, expected_code, expected_limit):
-    assert_refusal(send_request(client), expected_code, expected_limit)
+def test_request_past_limit_is_refused(user_client, send_request, expected_code, expected_limit):
+    assert_refusal(send_request(user_client), expected_code, expected_limit)
 
 
-def test_101st_job_of_a_day_is_refused(client, user):
+def test_101st_job_of_a_day_is_refused(user_client, user):
     create_jobs(user, 99)
 
-    assert post_job(client).status_code == 201
-    assert_refusal(post_job(client), "daily_job_limit", "100")
+    assert post_job(user_client).status_code == 201
+    assert_refusal(post_job(user_client), "daily_job_limit", "100")
 
 
-def test_101st_proposal_of_a_day_is_refused(client, user, stranger):
+def test_101st_proposal_of_a_day_is_refused(user_client, user, stranger):
     Proposal.objects.bulk_create(
         Proposal(job=job, freelancer=user, amount=300, commission_rate=0)
         for job in create_jobs(stranger, 99)
     )
 
-    assert post_proposal(client, build_fixed_body()).status_code == 201
-    assert_refusal(post_proposal(client, build_fixed_body()), "proposal_limit_reached", "100")
+    assert post_proposal(user_client, build_fixed_body()).status_code == 201
+    assert_refusal(post_proposal(user_client, build_fixed_body()), "proposal_limit_reached", "100")
 
 
 def test_socket_frame_over_32_kb_is_refused():

@@ -11,6 +11,7 @@ from unittest.mock import patch
 
 import pytest
 from channels.db import database_sync_to_async
+from django.contrib.auth.hashers import make_password
 from rest_framework.test import APIClient
 
 from config.asgi import application
@@ -68,7 +69,7 @@ def log(settings, monkeypatch):
         logger.setLevel(level)
 
 
-def create_client(user=None):
+def create_http_client(user=None):
     headers = {"Authorization": f"Bearer {start_session(user=user).access}"} if user else {}
     return APIClient(raise_request_exception=False, headers=headers)
 
@@ -100,10 +101,8 @@ def assert_code_not_logged(log, code):
 
 
 def test_password_sign_in_logs_no_password_or_token(log):
-    user = UserFactory()
-    user.set_password(PASSWORD)
-    user.save()
-    client = create_client()
+    user = UserFactory(password=make_password(PASSWORD))
+    client = create_http_client()
 
     client.post("/auth/login", {"email": user.email, "password": f"{PASSWORD}-mistyped"})
     tokens = client.post("/auth/login", {"email": user.email, "password": PASSWORD}).json()
@@ -114,7 +113,7 @@ def test_password_sign_in_logs_no_password_or_token(log):
 
 
 def test_phone_sign_in_logs_no_code_or_token(log):
-    client, phone = create_client(), {"phone": PHONE, "country": "SA"}
+    client, phone = create_http_client(), {"phone": PHONE, "country": "SA"}
 
     client.post("/auth/otp/request", phone)
     reply = client.post("/auth/otp/verify", {**phone, "code": get_sms_code()}).json()
@@ -125,7 +124,7 @@ def test_phone_sign_in_logs_no_code_or_token(log):
 
 def test_failing_sms_sender_logs_no_code(log):
     with fail_method(FakeSmsSender, "send_sms") as send_sms:
-        create_client().post("/auth/otp/request", {"phone": PHONE, "country": "SA"})
+        create_http_client().post("/auth/otp/request", {"phone": PHONE, "country": "SA"})
         deliver_pending_codes()
 
     assert list_failing_loggers(log) == ["celery.app.trace", "mithaq.core.background"]
@@ -136,7 +135,7 @@ def test_failing_sms_sender_logs_no_code(log):
 def test_payment_logs_no_card_number(log):
     proposal = ProposalFactory()
 
-    reply = post_hire(create_client(proposal.job.employer), proposal)
+    reply = post_hire(create_http_client(proposal.job.employer), proposal)
 
     assert reply.status_code == 201
     assert_not_logged(log, CARD_NUMBER)
@@ -146,19 +145,17 @@ def test_failing_gateway_logs_no_card_number(log):
     proposal = ProposalFactory()
 
     with fail_method(FakePaymentGateway, "confirm_payment"):
-        post_hire(create_client(proposal.job.employer), proposal)
+        post_hire(create_http_client(proposal.job.employer), proposal)
 
     assert list_failing_loggers(log)
     assert_not_logged(log, CARD_NUMBER)
 
 
 def test_adding_a_payout_method_logs_no_iban(log):
-    user = UserFactory()
-    user.set_password(PASSWORD)
-    user.save()
+    user = UserFactory(password=make_password(PASSWORD))
     body = {"kind": "iban", "number": IBAN, "holder_name": "سلمى عادل", "password": PASSWORD}
 
-    reply = create_client(user).post("/payout-methods", body)
+    reply = create_http_client(user).post("/payout-methods", body)
 
     assert reply.status_code == 201
     assert_not_logged(log, IBAN, PASSWORD)
@@ -170,7 +167,9 @@ def test_failing_payout_provider_logs_no_iban(log):
     body = {"payout_method_id": method.id, "amount": "100", "currency": "SAR"}
 
     with fail_method(FakePayoutProvider, "send_payout"):
-        create_client(method.user).post("/withdrawals", body, headers=create_idempotency_header())
+        create_http_client(method.user).post(
+            "/withdrawals", body, headers=create_idempotency_header()
+        )
         process_unsettled_withdrawals()
 
     assert list_failing_loggers(log)

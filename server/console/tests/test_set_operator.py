@@ -1,7 +1,5 @@
 from django.core.management import call_command
 
-from mithaq.accounts.tests.factories import UserFactory
-
 
 def test_command_grants_operator_rights(user):
     call_command("set_operator", user.email)
@@ -10,9 +8,7 @@ def test_command_grants_operator_rights(user):
     assert (user.is_staff, user.is_superuser) == (True, True)
 
 
-def test_revoke_option_removes_operator_rights(db):
-    operator = UserFactory(is_staff=True, is_superuser=True)
-
+def test_revoke_option_removes_operator_rights(operator):
     call_command("set_operator", operator.email, "--revoke")
 
     operator.refresh_from_db()

@@ -1,27 +1,21 @@
-from decimal import Decimal
-
 import pytest
 
-from mithaq.accounts.models import VerifyStatus
-from mithaq.accounts.tests.factories import UserFactory
 from mithaq.audit.models import AuditAction, AuditRecord
 from mithaq.wallet.models import ManualTransfer, PayoutFailureReason, WithdrawalStatus
 from mithaq.wallet.services.payouts import process_withdrawal
-from mithaq.wallet.services.withdrawals import request_withdrawal
-from mithaq.wallet.tests.factories import PayoutMethodFactory, add_available_earning
+from mithaq.wallet.tests.factories import (
+    PayoutMethodFactory,
+    add_available_earning,
+    withdraw_amount,
+)
 
 
 @pytest.fixture
 def withdrawal(db, settings):
     settings.PAYOUT_PROVIDER_BACKEND = "mithaq.wallet.manual_provider.ManualPayoutProvider"
-    freelancer = UserFactory(verify_status=VerifyStatus.VERIFIED)
-    add_available_earning(freelancer)
-    withdrawal = request_withdrawal(
-        user_id=freelancer.id,
-        payout_method_id=PayoutMethodFactory(user=freelancer).id,
-        amount=Decimal(100),
-        currency="SAR",
-    )
+    method = PayoutMethodFactory()
+    add_available_earning(method.user)
+    withdrawal = withdraw_amount(method)
     process_withdrawal(withdrawal.id)
     return withdrawal
 

@@ -24,11 +24,6 @@ QUEUE_PATH = "/agent/cases?queue=verification"
 
 
 @pytest.fixture
-def client(create_client, agent):
-    return create_client(agent)
-
-
-@pytest.fixture
 def other_agent(db):
     return UserFactory(is_agent=True)
 
@@ -55,36 +50,37 @@ def test_console_refuses_user_who_is_not_an_agent(create_client, user, method, p
     assert response.status_code == 403
 
 
-def test_queue_lists_oldest_case_first(client):
+def test_queue_lists_oldest_case_first(agent_client):
     newer_case = CaseFactory()
     older_case = CaseFactory(created_at=timezone.now() - timedelta(days=1))
 
-    assert list_case_ids(client) == [str(older_case.id), str(newer_case.id)]
+    assert list_case_ids(agent_client) == [str(older_case.id), str(newer_case.id)]
 
 
-def test_queue_omits_cancelled_case(client):
+def test_queue_omits_cancelled_case(agent_client):
     case = CaseFactory()
 
     cancel_case(queue=case.queue, subject_id=case.subject_id)
 
-    assert list_case_ids(client) == []
+    assert list_case_ids(agent_client) == []
 
 
-def test_queue_query_count_is_independent_of_page_size(client, other_agent):
+def test_queue_query_count_is_independent_of_page_size(agent_client, other_agent):
     CaseFactory.create_batch(5, agent=other_agent)
 
     query_counts = {
-        count_queries(partial(client.get, f"{QUEUE_PATH}&page_size={size}")) for size in (1, 5)
+        count_queries(partial(agent_client.get, f"{QUEUE_PATH}&page_size={size}"))
+        for size in (1, 5)
     }
 
     assert len(query_counts) == 1
 
 
-def test_summary_counts_open_cases_per_queue(client):
+def test_summary_counts_open_cases_per_queue(agent_client):
     CaseFactory.create_batch(2)
     CaseFactory(closed_at=timezone.now())
 
-    counts = {row["queue"]: row["open_count"] for row in client.get("/agent/queues").json()}
+    counts = {row["queue"]: row["open_count"] for row in agent_client.get("/agent/queues").json()}
 
     assert (counts["verification"], counts["payout_method"]) == (2, 0)
 
@@ -99,17 +95,17 @@ def test_subject_has_one_open_case(db):
     assert reopened_case == case
 
 
-def test_claim_allows_deciding(client):
-    response = client.post(f"/agent/cases/{CaseFactory().id}/claim")
+def test_claim_allows_deciding(agent_client):
+    response = agent_client.post(f"/agent/cases/{CaseFactory().id}/claim")
 
     assert response.json()["allowed_actions"] == ["decide", "unclaim"]
 
 
 @pytest.mark.parametrize("role", ["requester", "counterparty"])
-def test_agent_cannot_claim_own_case(client, agent, role):
+def test_agent_cannot_claim_own_case(agent_client, agent, role):
     case = CaseFactory(**{role: agent})
 
-    assert client.post(f"/agent/cases/{case.id}/claim").status_code == 404
+    assert agent_client.post(f"/agent/cases/{case.id}/claim").status_code == 404
 
 
 @pytest.mark.parametrize("role", ["requester", "counterparty"])
@@ -118,22 +114,22 @@ def test_database_refuses_party_as_agent(agent, role):
         CaseFactory(agent=agent, **{role: agent})
 
 
-def test_claimed_case_refuses_second_agent(client, other_agent):
-    response = client.post(f"/agent/cases/{CaseFactory(agent=other_agent).id}/claim")
+def test_claimed_case_refuses_second_agent(agent_client, other_agent):
+    response = agent_client.post(f"/agent/cases/{CaseFactory(agent=other_agent).id}/claim")
 
     assert get_error(response)["code"] == "case_already_claimed"
 
 
-def test_unclaimed_case_accepts_second_agent(client, other_agent):
+def test_unclaimed_case_accepts_second_agent(agent_client, other_agent):
     case = CaseFactory(agent=other_agent)
 
     unclaim_case(agent=other_agent, case_id=case.id)
 
-    assert client.post(f"/agent/cases/{case.id}/claim").status_code == 200
+    assert agent_client.post(f"/agent/cases/{case.id}/claim").status_code == 200
 
 
-def test_claim_of_former_agent_lapses(client, user):
-    assert client.post(f"/agent/cases/{CaseFactory(agent=user).id}/claim").status_code == 200
+def test_claim_of_former_agent_lapses(agent_client, user):
+    assert agent_client.post(f"/agent/cases/{CaseFactory(agent=user).id}/claim").status_code == 200
 
 
 def test_only_claim_holder_can_decide(agent, other_agent):
@@ -148,14 +144,14 @@ def test_claim_gives_no_access_through_another_queue(agent):
         access_case(agent=agent, case_id=case.id, queue=CaseQueue.PAYOUT_METHOD)
 
 
-def test_every_step_is_audited(client, agent):
+def test_every_step_is_audited(agent_client, agent):
     case = CaseFactory()
 
     claim_case(agent=agent, case_id=case.id)
     access_case(agent=agent, case_id=case.id, queue=case.queue)
     decide_case(agent=agent, case=case, outcome="approved")
 
-    history = client.get(f"/agent/cases/{case.id}").json()["history"]
+    history = agent_client.get(f"/agent/cases/{case.id}").json()["history"]
     assert [record["action"] for record in history] == ["decided", "viewed", "claimed"]
 
 

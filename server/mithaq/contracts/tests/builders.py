@@ -1,9 +1,15 @@
+from datetime import timedelta
 from uuid import uuid4
 
 from mithaq.contracts.services.delivery import submit_work
 from mithaq.contracts.services.settlement import freeze_milestone
+from mithaq.core.business_time import get_business_date
 from mithaq.escrow.tests.builders import create_funded_contract
 from mithaq.notifications.models import Notification
+
+
+def get_future_date(day_count):
+    return get_business_date() + timedelta(days=day_count)
 
 
 def create_funded_milestone(**proposal_fields):

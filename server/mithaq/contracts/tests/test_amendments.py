@@ -11,14 +11,9 @@ from mithaq.contracts.services.amendments import (
     request_cancellation,
     retract_amendment,
 )
-from mithaq.contracts.tests.builders import dispute_milestone, get_notified_users
-from mithaq.core.business_time import get_business_date
+from mithaq.contracts.tests.builders import dispute_milestone, get_future_date, get_notified_users
 from mithaq.core.errors import ActionNotAllowedError
 from mithaq.core.tests.support import get_error, run_concurrently
-
-
-def get_future_date(day_count):
-    return get_business_date() + timedelta(days=day_count)
 
 
 def post_new_milestone(client, contract):

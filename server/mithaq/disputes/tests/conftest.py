@@ -26,11 +26,6 @@ def freelancer_client(milestone, create_client):
 
 
 @pytest.fixture
-def agent_client(agent, create_client):
-    return create_client(agent)
-
-
-@pytest.fixture
 def case(agent, dispute):
     return claim_subject_case(agent, dispute)
 

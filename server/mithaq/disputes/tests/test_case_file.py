@@ -1,10 +1,8 @@
-from uuid import uuid4
-
 import pytest
 
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.audit.tests.factories import claim_subject_case
-from mithaq.chat.services import send_message
+from mithaq.chat.tests.factories import create_message
 from mithaq.contracts.tests.builders import (
     create_funded_milestone,
     get_notified_users,
@@ -18,14 +16,8 @@ from mithaq.disputes.tests.builders import RULING, create_dispute, reply_to_disp
 READ_SUFFIXES = ["", "/chat", "/files/{file_id}"]
 
 
-def send_chat_message(contract, file_id=None):
-    send_message(
-        sender_id=contract.freelancer_id,
-        chat_id=contract.proposal.chat.id,
-        client_id=uuid4(),
-        text="هذه النسخة الأخيرة.",
-        file_id=file_id,
-    )
+def send_chat_message(contract, file_id):
+    create_message(contract.proposal.chat, contract.freelancer, file_id=file_id)
 
 
 @pytest.fixture

@@ -1,10 +1,9 @@
-from uuid import uuid4
-
 import pytest
 
 from mithaq.audit.models import Case
 from mithaq.audit.tests.factories import claim_subject_case
 from mithaq.contracts.tests.builders import get_notified_users
+from mithaq.core.tests.support import create_idempotency_header
 from mithaq.jobs.tests.factories import JobFactory
 from mithaq.moderation.notification_types import SUSPENSION_LIFTED
 from mithaq.moderation.tests.builders import (
@@ -22,16 +21,6 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def user_client(create_client, user):
-    return create_client(user)
-
-
-@pytest.fixture
-def agent_client(create_client, agent):
-    return create_client(agent)
-
-
-@pytest.fixture
 def case(agent, user):
     return claim_appeal(agent, user)
 
@@ -43,7 +32,7 @@ def post_reversal(client, case, sanction, action="restore_content"):
 
 def post_appeal(client, sanction):
     body = {"subject": "اعتراض", "body": "أعترض", "appealed_item_id": sanction.item_id}
-    return client.post("/tickets", body, headers={"Idempotency-Key": str(uuid4())})
+    return client.post("/tickets", body, headers=create_idempotency_header())
 
 
 def get_deciding_agent(sanction):

@@ -10,38 +10,33 @@ from mithaq.escrow.tests.builders import create_funded_contract
 pytestmark = pytest.mark.django_db
 
 
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
 def list_blocked_ids(client):
     return [block["user"]["id"] for block in client.get("/blocks").json()["results"]]
 
 
-def test_repeated_block_is_listed_once(client, stranger):
-    client.put(f"/blocks/{stranger.id}")
-    client.put(f"/blocks/{stranger.id}")
+def test_repeated_block_is_listed_once(user_client, stranger):
+    user_client.put(f"/blocks/{stranger.id}")
+    user_client.put(f"/blocks/{stranger.id}")
 
-    assert list_blocked_ids(client) == [str(stranger.id)]
-
-
-def test_unblock_empties_the_list(client, stranger):
-    client.put(f"/blocks/{stranger.id}")
-
-    client.delete(f"/blocks/{stranger.id}")
-
-    assert list_blocked_ids(client) == []
+    assert list_blocked_ids(user_client) == [str(stranger.id)]
 
 
-def test_blocked_user_is_not_notified(client, create_client, user, stranger):
-    client.put(f"/blocks/{stranger.id}")
+def test_unblock_empties_the_list(user_client, stranger):
+    user_client.put(f"/blocks/{stranger.id}")
+
+    user_client.delete(f"/blocks/{stranger.id}")
+
+    assert list_blocked_ids(user_client) == []
+
+
+def test_blocked_user_is_not_notified(user_client, create_client, user, stranger):
+    user_client.put(f"/blocks/{stranger.id}")
 
     assert create_client(stranger).get(f"/blocks/{user.id}").json()["is_blocked"] is False
 
 
-def test_unknown_user_cannot_be_blocked(client):
-    assert client.put(f"/blocks/{uuid4()}").status_code == 404
+def test_unknown_user_cannot_be_blocked(user_client):
+    assert user_client.put(f"/blocks/{uuid4()}").status_code == 404
 
 
 def test_block_closes_chat(create_client):
@@ -63,10 +58,10 @@ def test_chat_of_running_contract_stays_open(create_client):
     assert client.get("/chats").json()["results"][0]["can_send"] is True
 
 
-def test_list_query_count_is_constant(client):
+def test_list_query_count_is_constant(user_client):
     for other_user in UserFactory.create_batch(3):
-        client.put(f"/blocks/{other_user.id}")
+        user_client.put(f"/blocks/{other_user.id}")
 
-    single_count = count_queries(lambda: client.get("/blocks?page_size=1"))
+    single_count = count_queries(lambda: user_client.get("/blocks?page_size=1"))
 
-    assert count_queries(lambda: client.get("/blocks?page_size=3")) == single_count
+    assert count_queries(lambda: user_client.get("/blocks?page_size=3")) == single_count

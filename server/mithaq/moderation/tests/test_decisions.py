@@ -29,11 +29,6 @@ def job():
 
 
 @pytest.fixture
-def agent_client(create_client, agent):
-    return create_client(agent)
-
-
-@pytest.fixture
 def case(agent, job, user):
     return claim_subject_case(agent, create_report("job", job, user, note="طلب تحويلًا").item)
 

@@ -34,17 +34,12 @@ def post_report(client, kind, object_id, **fields):
     return client.post("/reports", body)
 
 
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
 @pytest.mark.parametrize(
     ("kind", "create_content"),
     [("job", JobFactory), ("profile", create_freelancer), ("review", create_visible_review)],
 )
-def test_report_of_public_content_opens_case(client, kind, create_content):
-    response = post_report(client, kind, create_content().id)
+def test_report_of_public_content_opens_case(user_client, kind, create_content):
+    response = post_report(user_client, kind, create_content().id)
 
     assert response.status_code == 204
     assert Case.objects.get(queue="report").subject_id == ReportedItem.objects.get().id
@@ -58,10 +53,10 @@ def test_recipient_can_report_message(create_client):
     assert Report.objects.get().text == message.text
 
 
-def test_stranger_cannot_report_message(client):
+def test_stranger_cannot_report_message(user_client):
     message, _ = create_freelancer_message()
 
-    assert post_report(client, "message", message.id).status_code == 404
+    assert post_report(user_client, "message", message.id).status_code == 404
 
 
 def test_contract_event_cannot_be_reported(create_client):
@@ -72,8 +67,8 @@ def test_contract_event_cannot_be_reported(create_client):
     assert post_report(client, "message", chat.messages.get().id).status_code == 404
 
 
-def test_draft_job_cannot_be_reported(client):
-    assert post_report(client, "job", JobFactory(status="draft").id).status_code == 404
+def test_draft_job_cannot_be_reported(user_client):
+    assert post_report(user_client, "job", JobFactory(status="draft").id).status_code == 404
 
 
 def test_hidden_review_cannot_be_reported(create_client):
@@ -82,8 +77,8 @@ def test_hidden_review_cannot_be_reported(create_client):
     assert post_report(create_client(review.target), "review", review.id).status_code == 404
 
 
-def test_own_content_cannot_be_reported(client, user):
-    assert get_error(post_report(client, "profile", user.id))["code"] == "self_report"
+def test_own_content_cannot_be_reported(user_client, user):
+    assert get_error(post_report(user_client, "profile", user.id))["code"] == "self_report"
 
 
 def test_guest_cannot_report(guest_client):
@@ -91,23 +86,23 @@ def test_guest_cannot_report(guest_client):
 
 
 @pytest.mark.parametrize(("field", "value"), [("reason", "boring"), ("note", "x" * 501)])
-def test_invalid_field_is_named(client, field, value):
-    assert get_error(post_report(client, "job", uuid4(), **{field: value}))["attr"] == field
+def test_invalid_field_is_named(user_client, field, value):
+    assert get_error(post_report(user_client, "job", uuid4(), **{field: value}))["attr"] == field
 
 
-def test_reports_are_rate_limited(client):
+def test_reports_are_rate_limited(user_client):
     job = JobFactory()
 
-    statuses = [post_report(client, "job", job.id, note=str(n)).status_code for n in range(11)]
+    statuses = [post_report(user_client, "job", job.id, note=str(n)).status_code for n in range(11)]
 
     assert statuses == [204] * 10 + [429]
 
 
-def test_repeated_report_is_stored_once(client):
+def test_repeated_report_is_stored_once(user_client):
     job = JobFactory()
 
-    post_report(client, "job", job.id)
-    post_report(client, "job", job.id)
+    post_report(user_client, "job", job.id)
+    post_report(user_client, "job", job.id)
 
     assert Report.objects.count() == 1
 

@@ -1,6 +1,5 @@
 """Jobs, proposals and finished contracts, in which each text holds its author's marker."""
 
-from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
@@ -16,7 +15,7 @@ from mithaq.contracts.services.amendments import (
 )
 from mithaq.contracts.services.delivery import request_changes, submit_work
 from mithaq.contracts.services.settlement import end_contract
-from mithaq.core.business_time import get_business_date
+from mithaq.contracts.tests.builders import get_future_date
 from mithaq.disputes.services import (
     add_agent_message,
     add_statement,
@@ -40,10 +39,6 @@ from mithaq.timesheets.services.weeks import record_entry
 from mithaq.timesheets.tasks import advance_timesheets
 
 MILESTONE_AMOUNT = Decimal(300)
-
-
-def get_future_date(day_count):
-    return get_business_date() + timedelta(days=day_count)
 
 
 def post_job(employer, status="open", budget_type="fixed"):

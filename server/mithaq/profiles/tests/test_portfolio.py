@@ -10,17 +10,12 @@ from mithaq.profiles.tests.factories import add_portfolio_item, upload_image
 
 
 @pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
-@pytest.fixture
 def values(user):
     return {"title": "هوية مقهى", "image_ids": [upload_image(user).id]}
 
 
-def test_guest_loads_the_thumbnail_of_a_new_item(client, guest_client, values):
-    [image] = client.post("/portfolio-items", values).json()["images"]
+def test_guest_loads_the_thumbnail_of_a_new_item(user_client, guest_client, values):
+    [image] = user_client.post("/portfolio-items", values).json()["images"]
 
     assert guest_client.get(image["thumbnail_url"])["Content-Type"] == "image/webp"
 
@@ -28,8 +23,8 @@ def test_guest_loads_the_thumbnail_of_a_new_item(client, guest_client, values):
 @pytest.mark.parametrize(
     ("link", "expected_link"), [("behance.net/salma", "https://behance.net/salma"), ("", "")]
 )
-def test_link_is_read_as_people_paste_it(client, values, link, expected_link):
-    response = client.post("/portfolio-items", {**values, "link": link})
+def test_link_is_read_as_people_paste_it(user_client, values, link, expected_link):
+    response = user_client.post("/portfolio-items", {**values, "link": link})
 
     assert response.json()["link"] == expected_link
 
@@ -43,40 +38,40 @@ def test_link_is_read_as_people_paste_it(client, values, link, expected_link):
         ("image_ids", [str(uuid4()) for _ in range(7)]),
     ],
 )
-def test_invalid_field_is_named(client, values, field, value):
-    response = client.post("/portfolio-items", {**values, field: value})
+def test_invalid_field_is_named(user_client, values, field, value):
+    response = user_client.post("/portfolio-items", {**values, field: value})
 
     assert get_error(response)["attr"] == field
 
 
-def test_document_is_refused(client, user, values):
+def test_document_is_refused(user_client, user, values):
     document = StoredFileFactory(owner=user)
 
-    response = client.post("/portfolio-items", {**values, "image_ids": [document.id]})
+    response = user_client.post("/portfolio-items", {**values, "image_ids": [document.id]})
 
     assert get_error(response)["code"] == "invalid_image"
 
 
-def test_full_portfolio_refuses_another_item(client, user, values, monkeypatch):
+def test_full_portfolio_refuses_another_item(user_client, user, values, monkeypatch):
     monkeypatch.setattr("mithaq.profiles.services.portfolio.MAX_PORTFOLIO_ITEM_COUNT", 1)
     add_portfolio_item(user)
 
-    assert get_error(client.post("/portfolio-items", values))["code"] == "portfolio_full"
+    assert get_error(user_client.post("/portfolio-items", values))["code"] == "portfolio_full"
 
 
-def test_image_removed_from_an_item_is_not_found(client, guest_client, user, values):
+def test_image_removed_from_an_item_is_not_found(user_client, guest_client, user, values):
     item = add_portfolio_item(user)
     [removed_image] = item.serialize_images()
 
-    client.put(f"/portfolio-items/{item.id}", values)
+    user_client.put(f"/portfolio-items/{item.id}", values)
 
     assert guest_client.get(removed_image["url"]).status_code == 404
 
 
-def test_deletion_removes_the_cover(client, user):
+def test_deletion_removes_the_cover(user_client, user):
     item = add_portfolio_item(user)
 
-    client.delete(f"/portfolio-items/{item.id}")
+    user_client.delete(f"/portfolio-items/{item.id}")
 
     assert FreelancerProfile.objects.get(user=user).cover_urls == []
 
@@ -85,37 +80,37 @@ def list_item_ids(client, user):
     return [UUID(item["id"]) for item in client.get(f"/freelancers/{user.id}").json()["portfolio"]]
 
 
-def test_moved_item_precedes_newer_items(client, user):
+def test_moved_item_precedes_newer_items(user_client, user):
     oldest_item, middle_item, newest_item = (add_portfolio_item(user) for _ in range(3))
 
-    client.post(f"/portfolio-items/{oldest_item.id}/move-to-front")
+    user_client.post(f"/portfolio-items/{oldest_item.id}/move-to-front")
 
-    assert list_item_ids(client, user) == [oldest_item.id, newest_item.id, middle_item.id]
+    assert list_item_ids(user_client, user) == [oldest_item.id, newest_item.id, middle_item.id]
 
 
-def test_new_item_precedes_a_moved_item(client, user):
+def test_new_item_precedes_a_moved_item(user_client, user):
     moved_item = add_portfolio_item(user)
-    client.post(f"/portfolio-items/{moved_item.id}/move-to-front")
+    user_client.post(f"/portfolio-items/{moved_item.id}/move-to-front")
 
     new_item = add_portfolio_item(user)
 
-    assert list_item_ids(client, user) == [new_item.id, moved_item.id]
+    assert list_item_ids(user_client, user) == [new_item.id, moved_item.id]
 
 
-def test_moved_item_becomes_the_first_cover(client, user):
+def test_moved_item_becomes_the_first_cover(user_client, user):
     item = add_portfolio_item(user)
     add_portfolio_item(user)
 
-    client.post(f"/portfolio-items/{item.id}/move-to-front")
+    user_client.post(f"/portfolio-items/{item.id}/move-to-front")
 
     assert str(item.id) in FreelancerProfile.objects.get(user=user).cover_urls[0]
 
 
 @pytest.mark.parametrize("method", ["put", "delete"])
-def test_another_users_item_is_not_found(client, stranger, values, method):
+def test_another_users_item_is_not_found(user_client, stranger, values, method):
     item = add_portfolio_item(stranger)
 
-    assert getattr(client, method)(f"/portfolio-items/{item.id}", values).status_code == 404
+    assert getattr(user_client, method)(f"/portfolio-items/{item.id}", values).status_code == 404
 
 
 def test_suspended_users_image_is_not_found(guest_client, user):

@@ -17,11 +17,6 @@ def job(user):
     return JobFactory(employer=user)
 
 
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
 @pytest.mark.parametrize(
     ("sort", "expected_prices"),
     [
@@ -30,14 +25,14 @@ def client(create_client, user):
         ("rating", ["900.00", "700.00", "500.00"]),
     ],
 )
-def test_sort_order_holds_across_pages(client, job, sort, expected_prices):
+def test_sort_order_holds_across_pages(user_client, job, sort, expected_prices):
     for amount, rating in [(900, "4.9"), (500, None), (700, "4.2")]:
         proposal = ProposalFactory(job=job, amount=amount)
         if rating:
             FreelancerProfile.objects.create(user=proposal.freelancer, rating_avg=Decimal(rating))
 
-    first_page = client.get(f"/jobs/{job.id}/proposals?sort={sort}&page_size=2").json()
-    second_page = client.get(first_page["next"]).json()
+    first_page = user_client.get(f"/jobs/{job.id}/proposals?sort={sort}&page_size=2").json()
+    second_page = user_client.get(first_page["next"]).json()
 
     rows = first_page["results"] + second_page["results"]
     assert [row["price"] for row in rows] == expected_prices
@@ -51,36 +46,36 @@ def test_sort_order_holds_across_pages(client, job, sort, expected_prices):
         ("declined", ["declined"]),
     ],
 )
-def test_group_selects_its_proposals(client, job, group, expected_names):
+def test_group_selects_its_proposals(user_client, job, group, expected_names):
     for status in ["submitted", "declined", "withdrawn"]:
         ProposalFactory(job=job, status=status, freelancer__name=status)
     ProposalFactory(job=job, is_shortlisted=True, freelancer__name="shortlisted")
 
-    rows = client.get(f"/jobs/{job.id}/proposals?group={group}").json()["results"]
+    rows = user_client.get(f"/jobs/{job.id}/proposals?group={group}").json()["results"]
 
     assert [row["freelancer"]["name"] for row in rows] == expected_names
 
 
-def test_summary_averages_the_active_proposals(client, job):
+def test_summary_averages_the_active_proposals(user_client, job):
     ProposalFactory(job=job, amount=600)
     ProposalFactory(job=job, amount=701)
     ProposalFactory(job=job, amount=9000, status=ProposalStatus.DECLINED)
 
-    summary = client.get(f"/jobs/{job.id}/proposals/summary").json()
+    summary = user_client.get(f"/jobs/{job.id}/proposals/summary").json()
 
     assert (summary["active_count"], summary["average_price"]) == (2, "650.50")
 
 
-def test_summary_without_proposals_has_no_average(client, job):
-    assert client.get(f"/jobs/{job.id}/proposals/summary").json()["average_price"] is None
+def test_summary_without_proposals_has_no_average(user_client, job):
+    assert user_client.get(f"/jobs/{job.id}/proposals/summary").json()["average_price"] is None
 
 
-def test_sent_proposals_are_filtered_by_author_and_status(client, user):
+def test_sent_proposals_are_filtered_by_author_and_status(user_client, user):
     ProposalFactory(freelancer=user)
     ProposalFactory(status=ProposalStatus.HIRED)
     hired = ProposalFactory(freelancer=user, status=ProposalStatus.HIRED)
 
-    assert get_result_ids(client.get("/proposals?status=hired")) == [str(hired.id)]
+    assert get_result_ids(user_client.get("/proposals?status=hired")) == [str(hired.id)]
 
 
 @pytest.mark.parametrize(
@@ -92,14 +87,14 @@ def test_sent_proposals_are_filtered_by_author_and_status(client, user):
         "/invitations/jobs?freelancer_id={job_id}&",
     ],
 )
-def test_query_count_is_independent_of_page_size(client, user, job, path):
+def test_query_count_is_independent_of_page_size(user_client, user, job, path):
     ProposalFactory.create_batch(3, job=job)
     ProposalFactory.create_batch(3, freelancer=user)
     InvitationFactory.create_batch(3, freelancer=user)
     JobFactory.create_batch(2, employer=user)
     url = path.format(job_id=job.id)
 
-    small_page_count = count_queries(lambda: client.get(f"{url}page_size=1"))
-    large_page_count = count_queries(lambda: client.get(f"{url}page_size=3"))
+    small_page_count = count_queries(lambda: user_client.get(f"{url}page_size=1"))
+    large_page_count = count_queries(lambda: user_client.get(f"{url}page_size=3"))
 
     assert small_page_count == large_page_count

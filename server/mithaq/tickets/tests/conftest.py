@@ -16,13 +16,3 @@ def ticket(user):
 @pytest.fixture
 def case(ticket, agent):
     return claim_subject_case(agent, ticket)
-
-
-@pytest.fixture
-def user_client(user, create_client):
-    return create_client(user)
-
-
-@pytest.fixture
-def agent_client(agent, create_client):
-    return create_client(agent)

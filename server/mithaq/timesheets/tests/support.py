@@ -31,7 +31,11 @@ def post_entry(client, contract, minutes, start=MONDAY):
     return post_action(client, f"/contracts/{contract.id}/time-entries", body)
 
 
-def approve_week(client, week):
+def put_entry_minutes(client, week, minutes):
+    return client.put(f"/time-entries/{week.entries.get().id}", {"minutes": minutes, "note": ""})
+
+
+def post_approval(client, week):
     return post_action(client, f"/weeks/{week.id}/approve", {"expected_minutes": week.minutes})
 
 

@@ -19,6 +19,7 @@ from mithaq.timesheets.tests.support import (
     list_week_minutes,
     log_time,
     post_entry,
+    put_entry_minutes,
 )
 
 
@@ -146,17 +147,13 @@ def test_employer_cannot_log_time(contract, employer_client):
 
 
 def test_reducing_entry_lowers_week(contract, week, freelancer_client):
-    freelancer_client.put(
-        f"/time-entries/{week.entries.get().id}", {"minutes": 300, "note": ""}, format="json"
-    )
+    put_entry_minutes(freelancer_client, week, 300)
 
     assert list_week_minutes(contract) == [300]
 
 
 def test_entry_cannot_be_increased(week, freelancer_client):
-    response = freelancer_client.put(
-        f"/time-entries/{week.entries.get().id}", {"minutes": 361, "note": ""}, format="json"
-    )
+    response = put_entry_minutes(freelancer_client, week, 361)
 
     assert get_error(response)["code"] == "time_entry_increased"
 

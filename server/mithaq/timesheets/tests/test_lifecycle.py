@@ -16,6 +16,7 @@ from mithaq.timesheets.tests.support import (
     log_time,
     post_action,
     post_entry,
+    put_entry_minutes,
 )
 
 
@@ -102,9 +103,7 @@ def test_ending_without_time_cancels_and_refunds_all(contract, employer_client):
 
 def test_time_removed_after_ending_is_refunded(contract, week, freelancer_client, run_task):
     post_contract_action(freelancer_client, contract, "end-hourly")
-    freelancer_client.put(
-        f"/time-entries/{week.entries.get().id}", {"minutes": 300, "note": ""}, format="json"
-    )
+    put_entry_minutes(freelancer_client, week, 300)
 
     run_task(PAYOUT_MONDAY)
 

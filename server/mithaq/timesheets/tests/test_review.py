@@ -9,13 +9,14 @@ from mithaq.timesheets.tests.support import (
     PAYOUT_MONDAY,
     SUNDAY,
     WEDNESDAY,
-    approve_week,
     count_notifications,
     fetch_contract,
     fetch_timesheet,
     get_earnings,
     log_time,
     post_action,
+    post_approval,
+    put_entry_minutes,
 )
 
 
@@ -60,7 +61,7 @@ def test_week_can_be_queried_until_following_sunday_ends(
 
 
 def test_approved_week_waits_for_monday(contract, week, employer_client, run_task):
-    approve_week(employer_client, week)
+    post_approval(employer_client, week)
 
     run_task(PAYOUT_MONDAY - timedelta(seconds=1))
 
@@ -71,11 +72,11 @@ def test_approved_week_waits_for_monday(contract, week, employer_client, run_tas
 def test_approval_of_outdated_total_is_refused(contract, week, employer_client):
     log_time(contract, 30, SUNDAY)
 
-    assert get_error(approve_week(employer_client, week))["code"] == "week_changed"
+    assert get_error(post_approval(employer_client, week))["code"] == "week_changed"
 
 
 def test_new_time_reopens_approved_week(contract, week, employer_client):
-    approve_week(employer_client, week)
+    post_approval(employer_client, week)
 
     log_time(contract, 30, SUNDAY)
 
@@ -83,7 +84,7 @@ def test_new_time_reopens_approved_week(contract, week, employer_client):
 
 
 def test_freelancer_cannot_approve(week, freelancer_client):
-    assert get_error(approve_week(freelancer_client, week))["code"] == "action_not_allowed"
+    assert get_error(post_approval(freelancer_client, week))["code"] == "action_not_allowed"
 
 
 def test_query_needs_reason(week, employer_client):
@@ -131,9 +132,7 @@ def test_reply_returns_week_to_employer(contract, week, employer_client, freelan
 def test_reducing_entry_answers_query(contract, week, employer_client, freelancer_client):
     post_query(employer_client, week)
 
-    freelancer_client.put(
-        f"/time-entries/{week.entries.get().id}", {"minutes": 300, "note": ""}, format="json"
-    )
+    put_entry_minutes(freelancer_client, week, 300)
 
     assert fetch_week(employer_client, week)["status"] == "answered"
     assert count_notifications(contract.employer, "week_answered") == 1
@@ -143,7 +142,7 @@ def test_approval_after_monday_pays_at_once(contract, week, employer_client, run
     post_query(employer_client, week)
     run_task(PAYOUT_MONDAY)
 
-    approve_week(employer_client, week)
+    post_approval(employer_client, week)
 
     assert get_earnings(contract) == "540.00"
 
