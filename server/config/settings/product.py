@@ -30,7 +30,7 @@ MAX_TIMER_DURATION = timedelta(hours=8)
 DELETION_GRACE_PERIOD = timedelta(days=7)
 UNREAD_MESSAGE_PUSH_DELAY = timedelta(seconds=15)
 
-# Change it with the text of the terms: each user's record holds the version that they accepted.
+# Change it with the meaning of the terms: each user's record holds the accepted version.
 TERMS_VERSION = "2027-01"
 
 ONE_TIME_CODE_LIFETIME = timedelta(minutes=5)
