@@ -43,7 +43,7 @@ class MoneyMachine(PaymentSteps, MilestoneSteps, TimesheetSteps, DisputeSteps, P
 
 @pytest.mark.django_db
 @use_transactional_gateway
-def test_books_balance_after_every_step(caplog):
+def test_ledger_balances_after_every_step(caplog):
     """Hypothesis also draws constants from the source, so an edit can change a seed's steps.
 
     Further seeds therefore run until every expected outcome has occurred.

@@ -1,6 +1,5 @@
 from collections import Counter
 from datetime import timedelta
-from functools import partial
 
 import pytest
 from django.apps import apps
@@ -83,27 +82,49 @@ def run_rounds(clock, round_times, run_task):
 @use_transactional_gateway
 @transaction.atomic
 def simulate_rounds(clock, round_times, run_task):
-    """Like `run_rounds`, but also return the resulting rows, and then roll them back."""
-    task_names = run_rounds(clock, round_times, run_task)
+    """Return the rows that the rounds produce, and roll them back."""
+    run_rounds(clock, round_times, run_task)
     rows = capture_database()
     transaction.set_rollback(True)
-    return task_names, rows
+    return rows
 
 
-@pytest.mark.django_db(transaction=True)
-def test_tasks_give_one_result_when_late_repeated_or_concurrent(time_machine, caplog):
+@pytest.fixture(autouse=True)
+def marketplace(transactional_db, caplog):
     populate_marketplace()
-    simulate = partial(simulate_rounds, time_machine)
-    _, expected_rows = simulate([*DAILY_ROUNDS, *FINAL_ROUNDS], run_task_once)
+    assert_no_logged_error(caplog)
 
-    writing_task_names, rows_after_downtime = simulate(FINAL_ROUNDS, run_task_once)
-    _, rows_after_repetition = simulate(FINAL_ROUNDS, run_task_twice)
+
+def test_marketplace_gives_every_writing_task_work(time_machine):
+    writing_task_names = run_rounds(time_machine, FINAL_ROUNDS, run_task_once)
+
+    idle_task_names = {task.name for task in list_periodic_tasks()} - writing_task_names
+    assert idle_task_names == READ_ONLY_TASK_NAMES, "Give the task work in marketplace.py."
+
+
+def test_late_runs_give_the_same_rows_as_daily_runs(time_machine, caplog):
+    expected_rows = simulate_rounds(time_machine, [*DAILY_ROUNDS, *FINAL_ROUNDS], run_task_once)
+
+    rows = simulate_rounds(time_machine, FINAL_ROUNDS, run_task_once)
+
+    assert_no_logged_error(caplog)
+    assert rows == expected_rows
+
+
+def test_repeated_runs_give_the_same_rows_as_single_runs(time_machine, caplog):
+    expected_rows = simulate_rounds(time_machine, FINAL_ROUNDS, run_task_once)
+
+    rows = simulate_rounds(time_machine, FINAL_ROUNDS, run_task_twice)
+
+    assert_no_logged_error(caplog)
+    assert rows == expected_rows
+
+
+def test_concurrent_runs_give_the_same_rows_as_single_runs(time_machine, caplog):
+    expected_rows = simulate_rounds(time_machine, FINAL_ROUNDS, run_task_once)
+
     run_rounds(time_machine, FINAL_ROUNDS, run_task_concurrently)
 
     assert_no_logged_error(caplog)
-    idle_task_names = {task.name for task in list_periodic_tasks()} - writing_task_names
-    assert idle_task_names == READ_ONLY_TASK_NAMES, "Give the task work in marketplace.py."
-    assert rows_after_downtime == expected_rows
-    assert rows_after_repetition == expected_rows
     assert capture_database() == expected_rows
     assert find_discrepancies() == []

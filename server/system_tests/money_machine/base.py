@@ -118,7 +118,7 @@ class BaseMoneyMachine(RuleBasedStateMachine):
                         self.add_offer(f"week.{action}", user, week)
 
     @invariant()
-    def check_books(self):
+    def check_ledger(self):
         # Fires the deferred triggers, which a commit would.
         connection.check_constraints()
         for currency in {contract.currency for contract in self.contracts}:

@@ -25,6 +25,16 @@ def test_both_parties_open_the_same_chat(create_client, db):
     ]
 
     assert replies[0]["id"] == replies[1]["id"]
+
+
+def test_opened_chat_names_the_role_of_the_peer(create_client, db):
+    proposal = ProposalFactory()
+
+    replies = [
+        create_client(user).post("/chats", {"proposal_id": proposal.id}).json()
+        for user in (proposal.freelancer, proposal.job.employer)
+    ]
+
     assert [reply["peer_role"] for reply in replies] == ["employer", "freelancer"]
 
 

@@ -134,14 +134,20 @@ def test_read_mark_leaves_only_later_peer_messages_unread(chat, employer, freela
     assert chat.members.get(user=freelancer).unread_count == 1
 
 
-@pytest.mark.parametrize("marks", [[2, 1], [10**12]])
-def test_read_mark_neither_moves_back_nor_passes_the_last_message(
-    chat, employer, freelancer, marks
-):
+def test_read_mark_does_not_move_back(chat, employer, freelancer):
+    create_message(chat, employer)
+    create_message(chat, employer)
+    mark_messages_read(user_id=freelancer.id, chat_id=chat.id, seq=2)
+
+    mark_messages_read(user_id=freelancer.id, chat_id=chat.id, seq=1)
+
+    assert chat.members.get(user=freelancer).read_seq == 2
+
+
+def test_read_mark_stops_at_the_last_message(chat, employer, freelancer):
     create_message(chat, employer)
     create_message(chat, employer)
 
-    for seq in marks:
-        mark_messages_read(user_id=freelancer.id, chat_id=chat.id, seq=seq)
+    mark_messages_read(user_id=freelancer.id, chat_id=chat.id, seq=10**12)
 
     assert chat.members.get(user=freelancer).read_seq == 2

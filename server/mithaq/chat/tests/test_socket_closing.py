@@ -3,6 +3,7 @@ from unittest.mock import AsyncMock, patch
 
 import pytest
 from channels.db import database_sync_to_async
+from django.utils import timezone
 from redis.exceptions import RedisError
 
 from mithaq.accounts.services.sessions import end_all_sessions
@@ -30,8 +31,12 @@ async def test_socket_that_never_authenticates_is_closed(open_socket):
         assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
 
 
-async def test_socket_closes_when_its_token_expires(connect_user, user):
-    device = await connect_user(user, lifetime=timedelta(seconds=3))
+async def test_socket_closes_when_its_token_expires(connect_user, user, time_machine):
+    lifetime = timedelta(seconds=1)
+    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
+    device = await connect_user(user, lifetime=lifetime)
+
+    time_machine.shift(lifetime)
 
     assert await device.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
 

@@ -69,7 +69,7 @@ def test_file_of_another_user_is_refused(milestone, freelancer_client):
         ("http://example.com/شعار-٢", "http://example.com/شعار-٢"),
     ],
 )
-def test_link_is_read_as_pasted(milestone, freelancer_client, link, expected_url):
+def test_link_is_normalized(milestone, freelancer_client, link, expected_url):
     post_submission(freelancer_client, milestone, links=[link])
 
     assert milestone.submissions.get().links == [expected_url]

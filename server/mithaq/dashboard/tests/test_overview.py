@@ -119,7 +119,8 @@ def test_rejected_payout_method_is_flagged(get_dashboard, user, role):
     assert get_dashboard(user, role)["has_only_rejected_payout_methods"] is True
 
 
-def test_rejected_payout_method_adds_no_kind_that_installed_apps_lack(get_dashboard, user):
+def test_rejected_payout_method_adds_no_waiting_item(get_dashboard, user):
+    """Installed app versions cannot render a new waiting item kind."""
     PayoutMethodFactory(user=user, status="rejected")
 
     assert list_kinds(get_dashboard(user, "freelancer")) == []

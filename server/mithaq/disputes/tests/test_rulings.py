@@ -29,7 +29,7 @@ def answered_dispute(dispute):
     return dispute
 
 
-def test_books_balance_after_acceptance_check_10(answered_dispute, case_path, agent_client):
+def test_even_split_releases_half_and_refunds_half(answered_dispute, case_path, agent_client):
     post_ruling(agent_client, case_path, 50)
 
     assert {account: total for account, total in get_account_totals("SAR").items() if total} == {

@@ -35,6 +35,14 @@ def test_funding_next_milestone_adds_it_to_escrow(create_client):
 
     assert reload_row(milestone).status == "funded"
     assert get_escrow_balance(contract.id) == Decimal("600.00")
+
+
+def test_funding_notifies_freelancer(create_client):
+    contract = create_funded_contract()
+    milestone = contract.milestones.last()
+
+    post_funding(create_client(contract.employer), contract, milestone_id=milestone.id)
+
     assert "milestone_funded" in list_notification_types(contract.freelancer)
 
 

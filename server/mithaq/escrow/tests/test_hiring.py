@@ -33,6 +33,11 @@ def test_checkout_adds_gateway_fee_to_first_milestone(employer_client, proposal)
 
     assert (checkout["amount"], checkout["gateway_fee"]) == ("300.00", "7.50")
     assert checkout["total"] == "307.50"
+
+
+def test_checkout_states_the_review_period(employer_client, proposal):
+    checkout = get_checkout(employer_client, proposal).json()
+
     assert checkout["auto_release_days"] == 14
 
 
@@ -64,21 +69,31 @@ def test_approved_payment_activates_contract_and_funds_first_milestone(employer_
     assert get_escrow_balance(contract.id) == Decimal("300.00")
 
 
-def test_approved_payment_fills_job_and_declines_other_proposals(proposal):
+def test_approved_payment_hires_one_proposal_and_declines_the_other(proposal):
     other_proposal = ProposalFactory(job=proposal.job)
 
     pay_hire(proposal)
 
-    assert reload_row(proposal.job).status == "filled"
     assert reload_row(proposal).status == "hired"
     assert reload_row(other_proposal).status == "declined"
 
 
-def test_approved_payment_notifies_both_parties_and_their_chat(proposal):
+def test_approved_payment_fills_job(proposal):
+    pay_hire(proposal)
+
+    assert reload_row(proposal.job).status == "filled"
+
+
+def test_approved_payment_notifies_both_parties(proposal):
     pay_hire(proposal)
 
     assert list_notification_types(proposal.freelancer) == ["contract_started"]
     assert list_notification_types(proposal.job.employer) == ["payment_succeeded"]
+
+
+def test_approved_payment_posts_a_chat_event(proposal):
+    pay_hire(proposal)
+
     assert Message.objects.get().event["kind"] == "funded"
 
 

@@ -49,6 +49,14 @@ def test_full_refund_returns_amount_without_gateway_fee():
 
     assert (reload_row(refund).status, refund.payment.status) == ("sent_to_card", "refunded")
     assert FakeRefund.objects.get().amount == Decimal("300.00")
+
+
+def test_card_refund_notifies_employer():
+    contract = create_funded_contract()
+    refund_escrow(contract, "300")
+
+    send_due_refunds()
+
     assert "refund_sent_to_card" in list_notification_types(contract.employer)
 
 
@@ -102,8 +110,16 @@ def test_refused_refund_is_available_in_wallet_at_once():
 
     assert reload_row(refund).status == "sent_to_wallet"
     assert get_available_balance(contract.employer.wallets.get()) == Decimal("150.00")
-    assert "refund_sent_to_wallet" in list_notification_types(contract.employer)
     assert find_discrepancies() == []
+
+
+def test_wallet_refund_notifies_employer():
+    contract = create_funded_contract(FakeCard.REFUND_REFUSED)
+    refund_escrow(contract, "150")
+
+    send_due_refunds()
+
+    assert "refund_sent_to_wallet" in list_notification_types(contract.employer)
 
 
 def test_timed_out_refund_is_retried(time_machine):

@@ -29,6 +29,10 @@ def approve_as_employer(milestone):
     return approve_milestone(user=milestone.contract.employer, milestone_id=milestone.id)
 
 
+def post_approval(client, milestone):
+    return client.post(f"/milestones/{milestone.id}/approve", headers=create_idempotency_header())
+
+
 def get_wallet(milestone):
     return milestone.contract.freelancer.wallets.get()
 
@@ -97,7 +101,13 @@ def test_last_release_completes_contract():
     milestone = approve_as_employer(create_submitted_milestone(second_milestone=None))
 
     assert milestone.contract.status == ContractStatus.COMPLETED
-    assert len(get_notified_users(CONTRACT_COMPLETED)) == 2
+
+
+def test_completion_notifies_both_parties():
+    milestone = approve_as_employer(create_submitted_milestone(second_milestone=None))
+
+    notified_ids = [user.id for user in get_notified_users(CONTRACT_COMPLETED)]
+    assert sorted(notified_ids) == sorted(milestone.contract.party_ids)
 
 
 def test_chat_shows_delivery_release_and_completion_in_order():
@@ -134,17 +144,18 @@ def test_approval_requires_idempotency_key(create_client):
     assert get_error(response)["code"] == "idempotency_key_required"
 
 
-@pytest.mark.parametrize(
-    ("create_milestone", "role"),
-    [(create_submitted_milestone, "freelancer"), (create_funded_milestone, "employer")],
-)
-def test_only_employer_approves_and_only_submitted_work(create_client, create_milestone, role):
-    milestone = create_milestone()
-    client = create_client(getattr(milestone.contract, role))
+def test_freelancer_cannot_approve(create_client):
+    milestone = create_submitted_milestone()
 
-    response = client.post(
-        f"/milestones/{milestone.id}/approve", headers=create_idempotency_header()
-    )
+    response = post_approval(create_client(milestone.contract.freelancer), milestone)
+
+    assert response.status_code == 409
+
+
+def test_unsubmitted_milestone_cannot_be_approved(create_client):
+    milestone = create_funded_milestone()
+
+    response = post_approval(create_client(milestone.contract.employer), milestone)
 
     assert response.status_code == 409
 

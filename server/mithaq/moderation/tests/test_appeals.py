@@ -84,11 +84,17 @@ def test_ticket_lists_its_users_sanctions(agent_client, case, user):
     ]
 
 
-def test_lifting_ends_suspension_and_notifies(agent_client, case, user):
+def test_lifting_ends_suspension(agent_client, case, user):
     post_reversal(agent_client, case, suspend_account(user), "lift_suspension")
 
     user.refresh_from_db()
-    assert (user.suspended_at, get_notified_users(SUSPENSION_LIFTED)) == (None, [user])
+    assert user.suspended_at is None
+
+
+def test_lifting_notifies_the_user(agent_client, case, user):
+    post_reversal(agent_client, case, suspend_account(user), "lift_suspension")
+
+    assert get_notified_users(SUSPENSION_LIFTED) == [user]
 
 
 def test_account_stays_suspended_under_another_sanction(user):

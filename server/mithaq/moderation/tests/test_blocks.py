@@ -29,7 +29,7 @@ def test_unblock_empties_the_list(user_client, stranger):
     assert list_blocked_ids(user_client) == []
 
 
-def test_blocked_user_is_not_notified(user_client, create_client, user, stranger):
+def test_blocked_user_cannot_read_the_block(user_client, create_client, user, stranger):
     user_client.put(f"/blocks/{stranger.id}")
 
     assert create_client(stranger).get(f"/blocks/{user.id}").json()["is_blocked"] is False

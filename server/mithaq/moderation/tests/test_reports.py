@@ -93,7 +93,9 @@ def test_invalid_field_is_named(user_client, field, value):
 def test_reports_are_rate_limited(user_client):
     job = JobFactory()
 
-    statuses = [post_report(user_client, "job", job.id, note=str(n)).status_code for n in range(11)]
+    statuses = [
+        post_report(user_client, "job", job.id, note=str(index)).status_code for index in range(11)
+    ]
 
     assert statuses == [204] * 10 + [429]
 

@@ -111,12 +111,19 @@ def test_corrected_job_can_be_posted():
     assert corrected.status == "open"
 
 
-def test_restored_job_is_visible_and_can_be_reposted(guest_client):
+def test_restored_job_is_visible_as_closed(guest_client):
     job = JobFactory()
 
     uphold_appeal(create_sanction("job", job))
 
     assert guest_client.get(f"/jobs/{job.id}").json()["status"] == "closed"
+
+
+def test_restored_job_can_be_reposted():
+    job = JobFactory()
+
+    uphold_appeal(create_sanction("job", job))
+
     assert create_job(employer=job.employer, content=copy_content(job)).status == "open"
 
 
@@ -154,7 +161,7 @@ def test_restored_message_has_its_text_and_file(create_client):
     assert get_first_message(client, message) == original
 
 
-def test_removed_review_leaves_rating(get_profile):
+def test_removed_review_is_excluded_from_the_rating(get_profile):
     review = create_visible_review()
 
     create_sanction("review", review)

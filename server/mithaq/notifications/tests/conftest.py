@@ -12,6 +12,6 @@ def register_sample_type(monkeypatch):
 
 
 @pytest.fixture
-def commit(django_capture_on_commit_callbacks):
+def commit_transaction(django_capture_on_commit_callbacks):
     """A block whose on-commit callbacks run at its end."""
     return partial(django_capture_on_commit_callbacks, execute=True)

@@ -33,10 +33,10 @@ def run_next_attempt(time_machine):
     deliver_due_notifications()
 
 
-def test_push_carries_link_and_ids(user, commit):
+def test_push_carries_link_and_ids(user, commit_transaction):
     DeviceFactory(user=user)
 
-    with commit():
+    with commit_transaction():
         send_sample(user)
 
     [push] = list_pushes()
@@ -48,10 +48,10 @@ def test_push_carries_link_and_ids(user, commit):
     assert push.data.items() >= expected.items()
 
 
-def test_long_push_body_is_truncated(user, commit):
+def test_long_push_body_is_truncated(user, commit_transaction):
     DeviceFactory(user=user)
 
-    with commit():
+    with commit_transaction():
         send_sample(user, job_title="ن" * 4000)
 
     assert len(list_pushes()[0].body) == MAX_PUSH_BODY_LENGTH
@@ -61,8 +61,10 @@ def test_long_push_body_is_truncated(user, commit):
     ("locale", "direction", "label"),
     [("ar", "rtl", "عرض التفاصيل في ميثاق"), ("en", "ltr", "View in Mithaq")],
 )
-def test_email_follows_recipient_language(db, commit, mailoutbox, locale, direction, label):
-    with commit():
+def test_email_follows_recipient_language(
+    db, commit_transaction, mailoutbox, locale, direction, label
+):
+    with commit_transaction():
         send_sample(UserFactory(locale=locale))
 
     [message] = mailoutbox
@@ -70,15 +72,15 @@ def test_email_follows_recipient_language(db, commit, mailoutbox, locale, direct
     assert label in message.body
 
 
-def test_email_links_to_route(user, commit, mailoutbox, settings):
-    with commit():
+def test_email_links_to_route(user, commit_transaction, mailoutbox, settings):
+    with commit_transaction():
         send_sample(user)
 
     assert f"{settings.PUBLIC_URL}/open/contracts/1" in mailoutbox[0].body
 
 
-def test_user_text_stays_text_in_email(db, commit, mailoutbox):
-    with commit():
+def test_user_text_stays_text_in_email(db, commit_transaction, mailoutbox):
+    with commit_transaction():
         send_sample(UserFactory(locale="en"), job_title="<b>Logo</b>\r\nBcc: a@example.com")
 
     [message] = mailoutbox
@@ -86,36 +88,36 @@ def test_user_text_stays_text_in_email(db, commit, mailoutbox):
     assert "<b>" not in message.alternatives[0].content
 
 
-def test_user_without_email_or_device_needs_no_retry(db, commit):
-    with commit():
+def test_user_without_email_or_device_needs_no_retry(db, commit_transaction):
+    with commit_transaction():
         send_sample(UserFactory(email=None))
 
     states = Notification.objects.values_list("push_state", "email_state", "next_attempt_at")
     assert states.get() == ("skipped", "skipped", None)
 
 
-def test_failed_push_stops_neither_email_nor_other_devices(user, commit, mailoutbox):
+def test_failed_push_stops_neither_email_nor_other_devices(user, commit_transaction, mailoutbox):
     DeviceFactory(user=user, token="unavailable-1")
     DeviceFactory(user=user)
 
-    with commit():
+    with commit_transaction():
         send_sample(user)
 
     assert (len(mailoutbox), len(list_pushes())) == (1, 1)
 
 
-def test_invalid_token_is_removed(user, commit):
+def test_invalid_token_is_removed(user, commit_transaction):
     DeviceFactory(user=user, token="invalid-1")
 
-    with commit():
+    with commit_transaction():
         send_sample(user)
 
     assert not Device.objects.exists()
 
 
-def test_retry_sends_only_the_failed_channel(user, commit, mailoutbox, time_machine):
+def test_retry_sends_only_the_failed_channel(user, commit_transaction, mailoutbox, time_machine):
     DeviceFactory(user=user)
-    with fail_email(), commit():
+    with fail_email(), commit_transaction():
         send_sample(user)
 
     run_next_attempt(time_machine)
@@ -123,8 +125,8 @@ def test_retry_sends_only_the_failed_channel(user, commit, mailoutbox, time_mach
     assert (len(mailoutbox), len(list_pushes())) == (1, 1)
 
 
-def test_retry_is_not_sent_early(user, commit, mailoutbox):
-    with fail_email(), commit():
+def test_retry_is_not_sent_early(user, commit_transaction, mailoutbox):
+    with fail_email(), commit_transaction():
         send_sample(user)
 
     deliver_notification(Notification.objects.get().id)
@@ -155,8 +157,11 @@ def test_channel_fails_permanently_after_last_attempt(user, time_machine):
     assert states.get() == ("failed", None)
 
 
-def test_delivery_resumes_after_broker_outage(user, commit, mailoutbox):
-    with patch.object(deliver_notifications, "delay", side_effect=OperationalError), commit():
+def test_delivery_resumes_after_broker_outage(user, commit_transaction, mailoutbox):
+    with (
+        patch.object(deliver_notifications, "delay", side_effect=OperationalError),
+        commit_transaction(),
+    ):
         send_sample(user)
 
     deliver_due_notifications()
@@ -164,8 +169,8 @@ def test_delivery_resumes_after_broker_outage(user, commit, mailoutbox):
     assert len(mailoutbox) == 1
 
 
-def test_rolled_back_notification_is_not_sent(user, commit, mailoutbox):
-    with commit(), transaction.atomic():
+def test_rolled_back_notification_is_not_sent(user, commit_transaction, mailoutbox):
+    with commit_transaction(), transaction.atomic():
         send_sample(user)
         transaction.set_rollback(True)
 

@@ -53,26 +53,26 @@ def recipient(db):
 
 
 @pytest.mark.parametrize("channel", ALL_OFF)
-def test_switched_off_channel_is_the_only_one_skipped(recipient, commit, channel):
+def test_switched_off_channel_is_the_only_one_skipped(recipient, commit_transaction, channel):
     update_notification_settings(user_id=recipient.id, changes={channel: False})
 
-    with commit():
+    with commit_transaction():
         send_sample(recipient)
 
     assert get_used_channels(recipient) == ALL_OFF.keys() - {channel}
 
 
-def test_security_alert_ignores_settings(recipient, commit):
+def test_security_alert_ignores_settings(recipient, commit_transaction):
     update_notification_settings(user_id=recipient.id, changes=ALL_OFF)
 
-    with commit():
+    with commit_transaction():
         send_sample(recipient, notification_type=replace(SAMPLE_TYPE, is_security_alert=True))
 
     assert get_used_channels(recipient) == ALL_OFF.keys()
 
 
-def test_deduplication_key_sends_once(user, commit, mailoutbox):
-    with commit():
+def test_deduplication_key_sends_once(user, commit_transaction, mailoutbox):
+    with commit_transaction():
         send_sample(user, deduplication_key="day-7")
         send_sample(user, deduplication_key="day-7")
 
@@ -91,8 +91,8 @@ def test_recipient_sockets_get_a_change_event(user):
     publish_change.assert_called_once_with(user_ids=[user.id], resources=["notifications"])
 
 
-def test_push_only_uses_no_other_channel(recipient, commit):
-    with commit():
+def test_push_only_uses_no_other_channel(recipient, commit_transaction):
+    with commit_transaction():
         send_sample_push(recipient)
 
     assert get_used_channels(recipient) == {"push"}
@@ -114,11 +114,11 @@ def test_bulk_query_count_is_independent_of_recipient_count(db):
     )
 
 
-def test_bulk_delivery_reaches_every_batch(db, commit, mailoutbox, monkeypatch):
+def test_bulk_delivery_reaches_every_batch(db, commit_transaction, mailoutbox, monkeypatch):
     monkeypatch.setattr("mithaq.notifications.tasks.DELIVERY_BATCH_SIZE", 2)
     users = UserFactory.create_batch(5)
 
-    with commit():
+    with commit_transaction():
         notify_all_users(users)
 
     assert [message.to for message in mailoutbox] == [[user.email] for user in users]
@@ -134,8 +134,8 @@ def test_cleanup_deletes_only_rows_past_retention(user):
     assert Notification.objects.get().payload["contract_id"] == "new"
 
 
-def test_cleanup_deletes_push_only_row_once_delivered(recipient, commit):
-    with commit():
+def test_cleanup_deletes_push_only_row_once_delivered(recipient, commit_transaction):
+    with commit_transaction():
         send_sample_push(recipient)
     send_sample_push(recipient)
 

@@ -79,10 +79,15 @@ def test_text_is_exported_unchanged(user, export_data):
     assert export_data(user)["account"][0]["name"] == user.name
 
 
-def test_reply_is_streamed_and_not_cached(user, create_client):
+def test_reply_is_streamed(user, create_client):
     response = create_client(user).get("/me/export")
 
     assert response.streaming
+
+
+def test_reply_forbids_caching(user, create_client):
+    response = create_client(user).get("/me/export")
+
     assert "no-store" in response["Cache-Control"]
 
 

@@ -37,7 +37,7 @@ def test_concurrent_runs_delete_once(due_user, mailoutbox):
     assert [message.to for message in mailoutbox] == [[due_user.email]]
 
 
-def test_either_the_cancellation_or_the_deletion_wins(due_user):
+def test_only_one_of_concurrent_cancellation_and_deletion_commits(due_user):
     cancellation, _ = run_concurrently(
         lambda: cancel_deletion(user_id=due_user.id), lambda: delete_account_if_due(due_user.id)
     )

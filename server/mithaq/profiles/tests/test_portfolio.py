@@ -10,12 +10,12 @@ from mithaq.profiles.tests.factories import add_portfolio_item, upload_image
 
 
 @pytest.fixture
-def values(user):
+def item_body(user):
     return {"title": "هوية مقهى", "image_ids": [upload_image(user).id]}
 
 
-def test_guest_loads_the_thumbnail_of_a_new_item(user_client, guest_client, values):
-    [image] = user_client.post("/portfolio-items", values).json()["images"]
+def test_guest_loads_the_thumbnail_of_a_new_item(user_client, guest_client, item_body):
+    [image] = user_client.post("/portfolio-items", item_body).json()["images"]
 
     assert guest_client.get(image["thumbnail_url"])["Content-Type"] == "image/webp"
 
@@ -23,8 +23,8 @@ def test_guest_loads_the_thumbnail_of_a_new_item(user_client, guest_client, valu
 @pytest.mark.parametrize(
     ("link", "expected_link"), [("behance.net/salma", "https://behance.net/salma"), ("", "")]
 )
-def test_link_is_read_as_people_paste_it(user_client, values, link, expected_link):
-    response = user_client.post("/portfolio-items", {**values, "link": link})
+def test_link_is_normalized(user_client, item_body, link, expected_link):
+    response = user_client.post("/portfolio-items", {**item_body, "link": link})
 
     assert response.json()["link"] == expected_link
 
@@ -38,32 +38,32 @@ def test_link_is_read_as_people_paste_it(user_client, values, link, expected_lin
         ("image_ids", [str(uuid4()) for _ in range(7)]),
     ],
 )
-def test_invalid_field_is_named(user_client, values, field, value):
-    response = user_client.post("/portfolio-items", {**values, field: value})
+def test_invalid_field_is_named(user_client, item_body, field, value):
+    response = user_client.post("/portfolio-items", {**item_body, field: value})
 
     assert get_error(response)["attr"] == field
 
 
-def test_document_is_refused(user_client, user, values):
+def test_document_is_refused(user_client, user, item_body):
     document = StoredFileFactory(owner=user)
 
-    response = user_client.post("/portfolio-items", {**values, "image_ids": [document.id]})
+    response = user_client.post("/portfolio-items", {**item_body, "image_ids": [document.id]})
 
     assert get_error(response)["code"] == "invalid_image"
 
 
-def test_full_portfolio_refuses_another_item(user_client, user, values, monkeypatch):
+def test_full_portfolio_refuses_another_item(user_client, user, item_body, monkeypatch):
     monkeypatch.setattr("mithaq.profiles.services.portfolio.MAX_PORTFOLIO_ITEM_COUNT", 1)
     add_portfolio_item(user)
 
-    assert get_error(user_client.post("/portfolio-items", values))["code"] == "portfolio_full"
+    assert get_error(user_client.post("/portfolio-items", item_body))["code"] == "portfolio_full"
 
 
-def test_image_removed_from_an_item_is_not_found(user_client, guest_client, user, values):
+def test_image_removed_from_an_item_is_not_found(user_client, guest_client, user, item_body):
     item = add_portfolio_item(user)
     [removed_image] = item.serialize_images()
 
-    user_client.put(f"/portfolio-items/{item.id}", values)
+    user_client.put(f"/portfolio-items/{item.id}", item_body)
 
     assert guest_client.get(removed_image["url"]).status_code == 404
 
@@ -107,10 +107,10 @@ def test_moved_item_becomes_the_first_cover(user_client, user):
 
 
 @pytest.mark.parametrize("method", ["put", "delete"])
-def test_another_users_item_is_not_found(user_client, stranger, values, method):
+def test_another_users_item_is_not_found(user_client, stranger, item_body, method):
     item = add_portfolio_item(stranger)
 
-    assert getattr(user_client, method)(f"/portfolio-items/{item.id}", values).status_code == 404
+    assert getattr(user_client, method)(f"/portfolio-items/{item.id}", item_body).status_code == 404
 
 
 def test_suspended_users_image_is_not_found(guest_client, user):

@@ -68,7 +68,10 @@ def test_unwritten_profile_has_the_countrys_currency(guest_client):
 def test_profile_holds_no_email(guest_client, resource):
     freelancer = create_freelancer()
 
-    assert freelancer.email not in str(get_profile(guest_client, freelancer, resource))
+    response = guest_client.get(f"/{resource}/{freelancer.id}")
+
+    assert response.status_code == 200
+    assert freelancer.email not in response.text
 
 
 @pytest.mark.parametrize("resource", ["freelancers", "employers"])
@@ -132,7 +135,7 @@ def test_employer_profile_shows_the_hire_rate(guest_client, user):
     assert get_profile(guest_client, user, "employers")["hire_rate_percent"] == 25
 
 
-def test_query_count_does_not_grow_with_the_portfolio(guest_client):
+def test_profile_with_a_portfolio_takes_three_queries(guest_client):
     freelancer = create_freelancer()
     for _ in range(3):
         add_portfolio_item(freelancer)

@@ -95,21 +95,33 @@ def test_shortlisting_twice_notifies_the_author_once(employer_client, proposal):
     assert list_notification_types(proposal.freelancer) == ["proposal_shortlisted"]
 
 
-def test_decline_notifies_the_author(employer_client, proposal):
+def test_decline_records_its_reason(employer_client, proposal):
     response = employer_client.post(f"/proposals/{proposal.id}/decline")
 
     assert response.json()["decline_reason"] == "employer_decision"
+
+
+def test_decline_notifies_the_author(employer_client, proposal):
+    employer_client.post(f"/proposals/{proposal.id}/decline")
+
     assert list_notification_types(proposal.freelancer) == ["proposal_declined"]
 
 
 def test_hire_declines_the_other_proposals(proposal):
-    other = ProposalFactory(job=proposal.job)
+    other_proposal = ProposalFactory(job=proposal.job)
 
     hire_proposal(proposal)
 
-    other.refresh_from_db()
-    assert (proposal.status, other.status) == ("hired", "declined")
-    assert list_notification_types(other.freelancer) == ["proposal_job_filled"]
+    other_proposal.refresh_from_db()
+    assert (proposal.status, other_proposal.status) == ("hired", "declined")
+
+
+def test_hire_notifies_the_authors_of_the_other_proposals(proposal):
+    other_proposal = ProposalFactory(job=proposal.job)
+
+    hire_proposal(proposal)
+
+    assert list_notification_types(other_proposal.freelancer) == ["proposal_job_filled"]
 
 
 def test_hire_leaves_withdrawn_proposals_unchanged(proposal):

@@ -84,15 +84,15 @@ def test_sent_proposals_are_filtered_by_author_and_status(user_client, user):
         "/jobs/{job_id}/proposals?",
         "/proposals?",
         "/invitations?",
-        "/invitations/jobs?freelancer_id={job_id}&",
+        "/invitations/jobs?freelancer_id={freelancer_id}&",
     ],
 )
 def test_query_count_is_independent_of_page_size(user_client, user, job, path):
-    ProposalFactory.create_batch(3, job=job)
+    proposal, *_ = ProposalFactory.create_batch(3, job=job)
     ProposalFactory.create_batch(3, freelancer=user)
     InvitationFactory.create_batch(3, freelancer=user)
     JobFactory.create_batch(2, employer=user)
-    url = path.format(job_id=job.id)
+    url = path.format(job_id=job.id, freelancer_id=proposal.freelancer_id)
 
     small_page_count = count_queries(lambda: user_client.get(f"{url}page_size=1"))
     large_page_count = count_queries(lambda: user_client.get(f"{url}page_size=3"))

@@ -33,7 +33,7 @@ def test_profile_rating_is_unchanged(contract, guest_client, role, rate, field):
     assert guest_client.get(path).json()[field] == expected
 
 
-def test_another_publication_does_not_count_it(contract, guest_client):
+def test_publication_of_another_review_excludes_the_hidden_review(contract, guest_client):
     rate_freelancer(contract, stars=1)
 
     create_visible_review(stars=5, freelancer=contract.freelancer)
@@ -42,7 +42,7 @@ def test_another_publication_does_not_count_it(contract, guest_client):
     assert profile["rating_distribution"] == [0, 0, 0, 0, 1]
 
 
-def test_review_list_omits_it(contract, freelancer_client):
+def test_review_list_omits_the_hidden_review(contract, freelancer_client):
     rate_freelancer(contract)
 
     query = {"user_id": contract.freelancer_id, "role": "freelancer"}
@@ -99,7 +99,7 @@ def test_only_the_author_gets_a_socket_event(contract):
     assert recipients == [[contract.employer_id]]
 
 
-def test_reminder_is_the_same_as_without_it(contract, time_machine):
+def test_reminder_does_not_disclose_the_hidden_review(contract, time_machine):
     unrated_contract = create_completed_contract()
     rate_freelancer(contract)
     time_machine.move_to(contract.ended_at + timedelta(days=12))

@@ -89,7 +89,7 @@ def test_review_names_the_role_of_its_author(user, guest_client):
     assert review["author_role"] == "employer"
 
 
-def test_query_count_does_not_grow_with_page_size(user, guest_client):
+def test_review_page_takes_one_query(user, guest_client):
     for _ in range(3):
         create_visible_review(freelancer=user)
 

@@ -73,19 +73,34 @@ def test_case_serves_no_file_from_outside_its_ticket(user, agent_client, case):
 
 
 @pytest.mark.parametrize(
-    ("fields", "expected"),
+    ("fields", "expected_status", "expected_message_count"),
     [
-        ({}, ("answered", 2, "ticket_answered")),
-        ({"outcome": "closed"}, ("closed", 2, "ticket_answered")),
-        ({"outcome": "closed", "body": ""}, ("closed", 1, "ticket_closed")),
+        ({}, "answered", 2),
+        ({"outcome": "closed"}, "closed", 2),
+        ({"outcome": "closed", "body": ""}, "closed", 1),
     ],
 )
-def test_answer_sets_the_status_and_notifies(user, agent_client, ticket, case, fields, expected):
+def test_answer_updates_the_ticket(
+    agent_client, ticket, case, fields, expected_status, expected_message_count
+):
     post_answer(agent_client, case, **fields)
 
     ticket.refresh_from_db()
-    notification = Notification.objects.get(user=user)
-    assert (ticket.status, ticket.messages.count(), notification.type) == expected
+    assert (ticket.status, ticket.messages.count()) == (expected_status, expected_message_count)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_type"),
+    [
+        ({}, "ticket_answered"),
+        ({"outcome": "closed"}, "ticket_answered"),
+        ({"outcome": "closed", "body": ""}, "ticket_closed"),
+    ],
+)
+def test_answer_notifies_the_user(user, agent_client, case, fields, expected_type):
+    post_answer(agent_client, case, **fields)
+
+    assert Notification.objects.get(user=user).type == expected_type
 
 
 def test_answer_requires_a_body(agent_client, case):
@@ -118,6 +133,11 @@ def test_unread_message_blocks_the_answer(agent_client, ticket, case):
     reply_to_ticket(ticket_id=ticket.id, body="وصل نصف المبلغ فقط.")
 
     assert get_error(post_answer(agent_client, case))["code"] == "ticket_changed"
+
+
+def test_answer_with_the_current_message_count_is_accepted(agent_client, ticket, case):
+    reply_to_ticket(ticket_id=ticket.id, body="وصل نصف المبلغ فقط.")
+
     assert post_answer(agent_client, case, message_count=2).status_code == 200
 
 

@@ -120,5 +120,5 @@ def test_ruling_completes_ended_contract(contract, week, employer_client):
     assert fetch_contract(employer_client, contract)["status"] == "completed"
 
 
-def test_end_action_of_fixed_price_contracts_is_refused(contract, employer_client):
+def test_hourly_contract_refuses_the_fixed_price_end_action(contract, employer_client):
     assert post_contract_action(employer_client, contract, "end").status_code == 409

@@ -129,12 +129,21 @@ def test_reply_returns_week_to_employer(contract, week, employer_client, freelan
     assert fetch_contract(employer_client, contract)["next_step"]["kind"] == "review_week"
 
 
-def test_reducing_entry_answers_query(contract, week, employer_client, freelancer_client):
+def test_reducing_entry_answers_query(week, employer_client, freelancer_client):
     post_query(employer_client, week)
 
     put_entry_minutes(freelancer_client, week, 300)
 
     assert fetch_week(employer_client, week)["status"] == "answered"
+
+
+def test_reducing_queried_entry_notifies_employer(
+    contract, week, employer_client, freelancer_client
+):
+    post_query(employer_client, week)
+
+    put_entry_minutes(freelancer_client, week, 300)
+
     assert count_notifications(contract.employer, "week_answered") == 1
 
 

@@ -103,7 +103,7 @@ def test_timer_cannot_start_at_cap(contract):
 
 
 @pytest.mark.parametrize("delay", [timedelta(minutes=30), timedelta(days=3)])
-def test_timer_left_on_stops_at_cap_and_notifies(contract, run_task, delay):
+def test_running_timer_stops_at_cap(contract, run_task, delay):
     log_time(contract, 570)
     start_contract_timer(contract)
 
@@ -111,15 +111,32 @@ def test_timer_left_on_stops_at_cap_and_notifies(contract, run_task, delay):
     run_task(WEDNESDAY + delay)
 
     assert list_week_minutes(contract) == [600]
+
+
+@pytest.mark.parametrize("delay", [timedelta(minutes=30), timedelta(days=3)])
+def test_timer_that_reaches_cap_notifies_once(contract, run_task, delay):
+    log_time(contract, 570)
+    start_contract_timer(contract)
+
+    run_task(WEDNESDAY + delay)
+    run_task(WEDNESDAY + delay)
+
     assert count_notifications(contract.freelancer, "timer_reached_cap") == 1
 
 
-def test_timer_stops_after_eight_hours_and_notifies(contract, run_task):
+def test_timer_stops_after_eight_hours(contract, run_task):
     start_contract_timer(contract)
 
     run_task(WEDNESDAY + timedelta(days=3))
 
     assert list_week_minutes(contract) == [480]
+
+
+def test_timer_that_reaches_eight_hours_notifies(contract, run_task):
+    start_contract_timer(contract)
+
+    run_task(WEDNESDAY + timedelta(days=3))
+
     assert count_notifications(contract.freelancer, "timer_reached_max_duration") == 1
 
 
