@@ -23,9 +23,10 @@ def test_editable_field_is_saved(create_client, user, field, value):
     [("is_agent", True), ("verify_status", "verified"), ("email", "other@example.com")],
 )
 def test_protected_field_is_ignored(create_client, user, field, value):
-    response = create_client(user).patch("/me", {field: value})
+    create_client(user).patch("/me", {field: value})
 
-    assert response.json()[field] != value
+    user.refresh_from_db()
+    assert getattr(user, field) != value
 
 
 @pytest.mark.parametrize(

@@ -16,11 +16,6 @@ from mithaq.jobs.tests.factories import JobFactory, build_job_body
 
 
 @pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
-@pytest.fixture
 def job(user):
     return JobFactory(employer=user)
 
@@ -30,14 +25,14 @@ def draft(user):
     return JobFactory(employer=user, status=JobStatus.DRAFT, published_at=None)
 
 
-def test_published_draft_enters_feed(client, draft):
-    client.put(f"/jobs/{draft.id}", build_job_body())
+def test_published_draft_enters_feed(user_client, draft):
+    user_client.put(f"/jobs/{draft.id}", build_job_body())
 
-    assert [card["id"] for card in client.get("/jobs").json()["results"]] == [str(draft.id)]
+    assert [card["id"] for card in user_client.get("/jobs").json()["results"]] == [str(draft.id)]
 
 
-def test_incomplete_draft_cannot_be_published(client, draft):
-    errors = client.put(f"/jobs/{draft.id}", {"status": "open"}).json()["errors"]
+def test_incomplete_draft_cannot_be_published(user_client, draft):
+    errors = user_client.put(f"/jobs/{draft.id}", {"status": "open"}).json()["errors"]
 
     fields = {error["attr"] for error in errors}
     assert fields == {"title", "category_id", "description", "budget_min", "budget_max"}
@@ -52,66 +47,66 @@ def test_suspended_employer_cannot_publish_draft(create_client):
     assert get_error(response)["code"] == "account_suspended"
 
 
-def test_search_finds_edited_text(client, job):
-    client.put(f"/jobs/{job.id}", build_job_body(skills=["Procreate"]))
+def test_search_finds_edited_text(user_client, job):
+    user_client.put(f"/jobs/{job.id}", build_job_body(skills=["Procreate"]))
 
-    assert len(client.get("/jobs", {"search": "procreate"}).json()["results"]) == 1
+    assert len(user_client.get("/jobs", {"search": "procreate"}).json()["results"]) == 1
 
 
-def test_edit_keeps_position_in_feed(client, job):
-    client.put(f"/jobs/{job.id}", build_job_body(budget_max="900"))
+def test_edit_keeps_position_in_feed(user_client, job):
+    user_client.put(f"/jobs/{job.id}", build_job_body(budget_max="900"))
 
     assert Job.objects.get(id=job.id).published_at == job.published_at
 
 
-def test_edit_replaces_attachments(client, job, user):
+def test_edit_replaces_attachments(user_client, job, user):
     job.attachments.add(StoredFileFactory(owner=user))
     file_id = str(StoredFileFactory(owner=user).id)
 
-    detail = client.put(f"/jobs/{job.id}", build_job_body(attachment_ids=[file_id])).json()
+    detail = user_client.put(f"/jobs/{job.id}", build_job_body(attachment_ids=[file_id])).json()
 
     assert [attachment["id"] for attachment in detail["attachments"]] == [file_id]
 
 
-def test_edit_can_keep_deadline_that_has_passed(client, user):
+def test_edit_can_keep_deadline_that_has_passed(user_client, user):
     deadline = get_business_date() - timedelta(days=1)
     job = JobFactory(employer=user, deadline=deadline)
 
-    response = client.put(f"/jobs/{job.id}", build_job_body(deadline=deadline.isoformat()))
+    response = user_client.put(f"/jobs/{job.id}", build_job_body(deadline=deadline.isoformat()))
 
     assert response.status_code == 200
 
 
 @pytest.mark.parametrize("changes", [{"currency": "EGP"}, {"budget_type": "hourly"}])
-def test_pricing_cannot_change_after_publication(client, job, changes):
-    response = client.put(f"/jobs/{job.id}", build_job_body(**changes))
+def test_pricing_cannot_change_after_publication(user_client, job, changes):
+    response = user_client.put(f"/jobs/{job.id}", build_job_body(**changes))
 
     assert get_error(response)["code"] == "job_pricing_locked"
 
 
-def test_open_job_cannot_return_to_draft(client, job):
-    assert client.put(f"/jobs/{job.id}", build_job_body(status="draft")).status_code == 409
+def test_open_job_cannot_return_to_draft(user_client, job):
+    assert user_client.put(f"/jobs/{job.id}", build_job_body(status="draft")).status_code == 409
 
 
 @pytest.mark.parametrize("status", [JobStatus.CLOSED, JobStatus.FILLED])
-def test_ended_job_cannot_be_edited(client, user, status):
+def test_ended_job_cannot_be_edited(user_client, user, status):
     job = JobFactory(employer=user, status=status)
 
-    assert client.put(f"/jobs/{job.id}", build_job_body()).status_code == 409
+    assert user_client.put(f"/jobs/{job.id}", build_job_body()).status_code == 409
 
 
-def test_owner_closes_open_job(client, job):
-    assert client.post(f"/jobs/{job.id}/close").json()["status"] == "closed"
+def test_owner_closes_open_job(user_client, job):
+    assert user_client.post(f"/jobs/{job.id}/close").json()["status"] == "closed"
 
 
-def test_owner_deletes_draft(client, draft):
-    client.delete(f"/jobs/{draft.id}")
+def test_owner_deletes_draft(user_client, draft):
+    user_client.delete(f"/jobs/{draft.id}")
 
     assert not Job.objects.exists()
 
 
-def test_open_job_cannot_be_deleted(client, job):
-    assert client.delete(f"/jobs/{job.id}").status_code == 409
+def test_open_job_cannot_be_deleted(user_client, job):
+    assert user_client.delete(f"/jobs/{job.id}").status_code == 409
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("put", ""), ("delete", ""), ("post", "/close")])
@@ -134,24 +129,24 @@ def test_only_one_of_close_and_fill_succeeds():
     assert sum(isinstance(result, ActionNotAllowedError) for result in results) == 1
 
 
-def test_own_list_holds_own_jobs_in_one_status(client, job, draft):
+def test_own_list_holds_own_jobs_in_one_status(user_client, job, draft):
     JobFactory(status=JobStatus.DRAFT)
 
-    cards = client.get("/jobs/mine", {"status": "draft"}).json()["results"]
+    cards = user_client.get("/jobs/mine", {"status": "draft"}).json()["results"]
 
     assert [card["id"] for card in cards] == [str(draft.id)]
 
 
 @pytest.mark.parametrize("page_size", [1, 10])
-def test_own_list_takes_one_query(client, user, page_size):
+def test_own_list_takes_one_query(user_client, user, page_size):
     JobFactory.create_batch(10, employer=user)
 
-    assert count_queries(lambda: client.get("/jobs/mine", {"page_size": page_size})) == 1
+    assert count_queries(lambda: user_client.get("/jobs/mine", {"page_size": page_size})) == 1
 
 
-def test_counts_cover_every_status(client, job, draft):
+def test_counts_cover_every_status(user_client, job, draft):
     JobFactory()
 
-    counts = client.get("/jobs/mine/counts").json()
+    counts = user_client.get("/jobs/mine/counts").json()
 
     assert counts == {"draft": 1, "open": 1, "closed": 0, "filled": 0}

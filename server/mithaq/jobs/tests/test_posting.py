@@ -15,13 +15,8 @@ from mithaq.jobs.services import JobContent, create_job
 from mithaq.jobs.tests.factories import JobFactory, build_job_body
 
 
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
-def test_posted_job_is_in_feed_as_open_without_proposals(client, guest_client):
-    response = client.post("/jobs", build_job_body())
+def test_posted_job_is_in_feed_as_open_without_proposals(user_client, guest_client):
+    response = user_client.post("/jobs", build_job_body())
 
     [card] = guest_client.get("/jobs").json()["results"]
     assert response.status_code == 201
@@ -32,11 +27,11 @@ def test_posted_job_is_in_feed_as_open_without_proposals(client, guest_client):
     )
 
 
-def test_retry_with_same_key_posts_one_job(client):
+def test_retry_with_same_key_posts_one_job(user_client):
     body, headers = build_job_body(), create_idempotency_header()
-    first_id = client.post("/jobs", body, headers=headers).json()["id"]
+    first_id = user_client.post("/jobs", body, headers=headers).json()["id"]
 
-    second_id = client.post("/jobs", body, headers=headers).json()["id"]
+    second_id = user_client.post("/jobs", body, headers=headers).json()["id"]
 
     assert (second_id, Job.objects.count()) == (first_id, 1)
 
@@ -55,16 +50,16 @@ def test_currency_defaults_from_country(create_client, country, expected):
     assert response.json()["currency"] == expected
 
 
-def test_budget_accepts_arabic_digits(client):
-    job = client.post("/jobs", build_job_body(budget_min="٦٠٠", budget_max="١٬٢٣٤٫٥٠")).json()
+def test_budget_accepts_arabic_digits(user_client):
+    job = user_client.post("/jobs", build_job_body(budget_min="٦٠٠", budget_max="١٬٢٣٤٫٥٠")).json()
 
     assert (job["budget_min"], job["budget_max"]) == ("600.00", "1234.50")
 
 
-def test_repeated_skills_keep_their_first_spelling(client):
+def test_repeated_skills_keep_their_first_spelling(user_client):
     body = build_job_body(skills=["Figma", " figma ", "إدارة", "ادارة"])
 
-    assert client.post("/jobs", body).json()["skills"] == ["Figma", "إدارة"]
+    assert user_client.post("/jobs", body).json()["skills"] == ["Figma", "إدارة"]
 
 
 @pytest.mark.parametrize(
@@ -87,54 +82,54 @@ def test_repeated_skills_keep_their_first_spelling(client):
         ({"status": "filled"}, "status", "invalid_choice"),
     ],
 )
-def test_invalid_job_is_refused_with_its_field(client, changes, field, code):
-    response = client.post("/jobs", build_job_body(**changes))
+def test_invalid_job_is_refused_with_its_field(user_client, changes, field, code):
+    response = user_client.post("/jobs", build_job_body(**changes))
 
     error = get_error(response)
     assert (response.status_code, error["attr"], error["code"]) == (400, field, code)
 
 
-def test_deadline_can_be_today(client):
+def test_deadline_can_be_today(user_client):
     body = build_job_body(deadline=get_business_date().isoformat())
 
-    assert client.post("/jobs", body).status_code == 201
+    assert user_client.post("/jobs", body).status_code == 201
 
 
-def test_draft_can_be_incomplete(client):
-    response = client.post("/jobs", {"title": "شعار", "budget_max": "800", "status": "draft"})
+def test_draft_can_be_incomplete(user_client):
+    response = user_client.post("/jobs", {"title": "شعار", "budget_max": "800", "status": "draft"})
 
     assert (response.status_code, response.json()["status"]) == (201, "draft")
 
 
-def test_another_users_file_cannot_be_attached(client):
+def test_another_users_file_cannot_be_attached(user_client):
     body = build_job_body(attachment_ids=[str(StoredFileFactory().id)])
 
-    assert get_error(client.post("/jobs", body))["code"] == "unknown_file"
+    assert get_error(user_client.post("/jobs", body))["code"] == "unknown_file"
 
 
-def test_only_published_jobs_count_as_posted(client):
-    client.post("/jobs", {"status": "draft"})
+def test_only_published_jobs_count_as_posted(user_client):
+    user_client.post("/jobs", {"status": "draft"})
 
-    job = client.post("/jobs", build_job_body()).json()
+    job = user_client.post("/jobs", build_job_body()).json()
 
     assert job["employer"]["posted_job_count"] == 1
 
 
-def test_job_over_daily_limit_is_refused(client, user, settings):
+def test_job_over_daily_limit_is_refused(user_client, user, settings):
     settings.MAX_JOBS_PER_DAY = 1
     JobFactory(employer=user)
 
-    error = get_error(client.post("/jobs", build_job_body()))
+    error = get_error(user_client.post("/jobs", build_job_body()))
 
     assert (error["code"], error["params"]) == ("daily_job_limit", {"limit": 1})
 
 
-def test_daily_limit_resets_on_next_day(client, user, settings):
+def test_daily_limit_resets_on_next_day(user_client, user, settings):
     settings.MAX_JOBS_PER_DAY = 1
     JobFactory(employer=user)
 
     with time_machine.travel(timezone.now() + timedelta(days=1)):
-        response = client.post("/jobs", build_job_body())
+        response = user_client.post("/jobs", build_job_body())
 
     assert response.status_code == 201
 

@@ -1,7 +1,5 @@
 from io import BytesIO
 
-import pytest
-
 from mithaq.audit.models import Case
 from mithaq.audit.tests.factories import claim_subject_case
 from mithaq.files.tests.images import create_image_bytes
@@ -32,41 +30,36 @@ def verify_user(user, agent, legal_name="سلمى عادل"):
     user.refresh_from_db()
 
 
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
-def test_new_name_loses_verification(client, user, agent):
+def test_new_name_loses_verification(user_client, user, agent):
     verify_user(user, agent)
 
-    reply = client.patch("/me", {"name": NEW_NAME}).json()
+    reply = user_client.patch("/me", {"name": NEW_NAME}).json()
 
     assert (reply["verify_status"], get_verified_name(user.id)) == ("none", None)
 
 
-def test_unchanged_name_keeps_verification(client, user, agent):
+def test_unchanged_name_keeps_verification(user_client, user, agent):
     verify_user(user, agent)
 
-    reply = client.patch("/me", {"name": f" {user.name} ", "country": "EG"}).json()
+    reply = user_client.patch("/me", {"name": f" {user.name} ", "country": "EG"}).json()
 
     assert reply["verify_status"] == "verified"
 
 
-def test_new_name_cancels_pending_request(client, user):
+def test_new_name_cancels_pending_request(user_client, user):
     submit_passport(user)
 
-    client.patch("/me", {"name": NEW_NAME})
+    user_client.patch("/me", {"name": NEW_NAME})
 
     assert not Case.objects.filter(closed_at=None).exists()
     assert not user.identity_images.exists()
 
 
-def test_renamed_user_withdraws_after_verifying_again(client, user, agent):
+def test_renamed_user_withdraws_after_verifying_again(user_client, user, agent):
     verify_user(user, agent)
     add_available_earning(user)
     method = PayoutMethodFactory(user=user)
-    client.patch("/me", {"name": NEW_NAME})
+    user_client.patch("/me", {"name": NEW_NAME})
 
     verify_user(user, agent, NEW_NAME)
     withdraw_amount(method, 270)

@@ -24,75 +24,69 @@ APPROVAL = {"outcome": "approved"}
 REJECTION = {"outcome": "rejected", "reason": "الصورة غير واضحة"}
 
 
-def upload_image(client, side="front", content=None):
+def upload_image(user_client, side="front", content=None):
     file = SimpleUploadedFile("id.jpg", content or create_image_bytes())
-    return client.post("/verification/images", {"side": side, "file": file}, format="multipart")
+    return user_client.post(
+        "/verification/images", {"side": side, "file": file}, format="multipart"
+    )
 
 
-def submit_document(client, document_type="passport"):
-    return client.post("/verification", {"document_type": document_type, "legal_name": LEGAL_NAME})
-
-
-@pytest.fixture
-def client(create_client, user):
-    return create_client(user)
-
-
-@pytest.fixture
-def agent_client(create_client, agent):
-    return create_client(agent)
+def submit_document(user_client, document_type="passport"):
+    return user_client.post(
+        "/verification", {"document_type": document_type, "legal_name": LEGAL_NAME}
+    )
 
 
 @pytest.fixture
-def case_path(client, user, agent):
-    upload_image(client)
-    submit_document(client)
+def case_path(user_client, user, agent):
+    upload_image(user_client)
+    submit_document(user_client)
     return f"/agent/cases/{claim_subject_case(agent, user.verifications.get()).id}/verification"
 
 
-def get_state(client, user):
+def get_state(user_client, user):
     user.refresh_from_db()
-    return client.get("/verification").json()
+    return user_client.get("/verification").json()
 
 
-def test_submission_is_pending(client):
-    upload_image(client)
+def test_submission_is_pending(user_client):
+    upload_image(user_client)
 
-    assert submit_document(client).json()["status"] == "pending"
+    assert submit_document(user_client).json()["status"] == "pending"
 
 
-def test_national_id_requires_back_side(client):
-    upload_image(client)
+def test_national_id_requires_back_side(user_client):
+    upload_image(user_client)
 
-    error = get_error(submit_document(client, "national_id"))
+    error = get_error(submit_document(user_client, "national_id"))
 
     assert (error["code"], error["params"]) == ("identity_image_missing", {"side": "back"})
 
 
-def test_passport_discards_back_side(client, user):
-    upload_image(client, "front")
-    upload_image(client, "back")
+def test_passport_discards_back_side(user_client, user):
+    upload_image(user_client, "front")
+    upload_image(user_client, "back")
 
-    submit_document(client)
+    submit_document(user_client)
 
     assert user.identity_images.get().side == "front"
 
 
-def test_truncated_image_is_refused(client):
-    response = upload_image(client, content=create_image_bytes()[:40])
+def test_truncated_image_is_refused(user_client):
+    response = upload_image(user_client, content=create_image_bytes()[:40])
 
     assert get_error(response)["code"] == "invalid_image"
 
 
-def test_storage_holds_only_ciphertext(client, user):
-    upload_image(client)
+def test_storage_holds_only_ciphertext(user_client, user):
+    upload_image(user_client)
 
     assert user.identity_images.get().content.read().startswith(b"gAAAAA")
 
 
 @pytest.mark.parametrize("send_request", [upload_image, submit_document])
-def test_pending_submission_cannot_change(client, case_path, send_request):
-    assert send_request(client).status_code == 409
+def test_pending_submission_cannot_change(user_client, case_path, send_request):
+    assert send_request(user_client).status_code == 409
 
 
 def test_claim_holder_sees_decrypted_image(agent_client, case_path):
@@ -120,20 +114,20 @@ def test_case_refuses_anyone_but_claim_holder(create_client, case_path, is_agent
     assert getattr(other_client, method)(case_path, APPROVAL).status_code == 403
 
 
-def test_approval_verifies_user(client, user, agent_client, case_path):
+def test_approval_verifies_user(user_client, user, agent_client, case_path):
     agent_client.post(case_path, APPROVAL)
 
-    assert get_state(client, user)["status"] == "verified"
+    assert get_state(user_client, user)["status"] == "verified"
 
 
 def test_rejection_requires_reason(agent_client, case_path):
     assert get_error(agent_client.post(case_path, {"outcome": "rejected"}))["attr"] == "reason"
 
 
-def test_rejection_shows_reason_to_user(client, user, agent_client, case_path):
+def test_rejection_shows_reason_to_user(user_client, user, agent_client, case_path):
     agent_client.post(case_path, REJECTION)
 
-    assert get_state(client, user)["latest"]["rejection_reason"] == REJECTION["reason"]
+    assert get_state(user_client, user)["latest"]["rejection_reason"] == REJECTION["reason"]
 
 
 @pytest.mark.parametrize(
@@ -159,15 +153,15 @@ def test_decision_erases_images(
     assert not default_storage.exists(file_name)
 
 
-def test_rejected_user_can_resubmit(client, agent_client, case_path):
+def test_rejected_user_can_resubmit(user_client, agent_client, case_path):
     agent_client.post(case_path, REJECTION)
-    upload_image(client)
+    upload_image(user_client)
 
-    assert submit_document(client).json()["status"] == "pending"
+    assert submit_document(user_client).json()["status"] == "pending"
 
 
-def test_unsubmitted_image_is_purged_after_a_day(client, user, time_machine):
-    upload_image(client)
+def test_unsubmitted_image_is_purged_after_a_day(user_client, user, time_machine):
+    upload_image(user_client)
     time_machine.move_to(timezone.now() + timedelta(days=1))
 
     purge_unsubmitted_images()
