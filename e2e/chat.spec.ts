@@ -69,6 +69,7 @@ test('a message counts as unread until its thread opens, which the sender sees',
   const sender = await openApp(employer, chatPath);
   const reader = await openApp(freelancer, '/messages');
   const unreadLabels = reader.getByLabel(t('chat.unreadCount', { total: 1 }));
+  await getText(reader, t('chat.list.emptyTitle')).waitFor();
 
   await sendMessage(sender, t, TEXT);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { getButton, getText } from '@/e2e/support/controls';
 import { getSentMessages } from '@/e2e/support/dev-server';
@@ -22,12 +22,22 @@ async function readSharedLink(page: Page): Promise<string> {
   return page.evaluate(() => localStorage.getItem('dev.sharedLink') ?? '');
 }
 
+/** The bookmark changes before the server answers, so only the reply shows that the item is saved. */
+async function saveItem(page: Page, bookmark: Locator, itemId: string): Promise<void> {
+  await Promise.all([
+    page.waitForResponse(
+      (response) => response.url().endsWith(itemId) && response.status() === 204,
+    ),
+    bookmark.click(),
+  ]);
+}
+
 test('a freelancer saves a job from the feed and removes it from Saved', async ({ openApp, t }) => {
   const job = await postJob(await registerUser('employer'), { title: `شعار ${createKeyword()}` });
   const page = await openApp(await registerUser('freelancer'), '/jobs');
   await getText(page, job.title).waitFor();
 
-  await getButton(page, t('discovery.jobs.save')).first().click();
+  await saveItem(page, getButton(page, t('discovery.jobs.save')).first(), job.id);
   await getButton(page, t('discovery.title')).click();
   await page.getByRole('tab', { name: t('discovery.searches.segment') }).waitFor();
   await expect(getText(page, job.title)).toBeVisible();
@@ -42,10 +52,7 @@ test('an employer saves a freelancer and finds them from Account', async ({ open
   const freelancer = await registerUser('freelancer');
   const page = await openApp(await registerUser('employer'), `/freelancers/${freelancer.id}`);
 
-  await Promise.all([
-    page.waitForResponse((response) => response.status() === 204),
-    getButton(page, t('discovery.freelancers.save')).click(),
-  ]);
+  await saveItem(page, getButton(page, t('discovery.freelancers.save')), freelancer.id);
   await page.goto('/account');
   await getText(page, t('discovery.title')).click();
 

@@ -59,6 +59,7 @@ test("a refund's receipt appears in the list", async ({ openApp, advanceClock, t
   await refundMilestone(freelancer, milestoneId);
   const page = await openApp(employer, '/account');
   await getText(page, t('documents.title')).click();
+  await getText(page, t('documents.emptyTitle')).waitFor();
 
   // The refund and its receipt are two periodic tasks, in no fixed order.
   await advanceClock(MINUTE);

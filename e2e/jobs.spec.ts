@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { getButton, getInput, getSheet, getText, pickDate } from '@/e2e/support/controls';
 import { getFutureDate } from '@/e2e/support/dev-server';
@@ -17,6 +18,11 @@ function createUniqueTitle(): string {
 
 function getJobCard(page: Page, title: string) {
   return page.getByRole('button', { name: title });
+}
+
+/** The unfiltered feed stays until the filters apply, and only a filtered one can be saved. */
+async function waitForFilteredFeed(page: Page, t: TFunction): Promise<void> {
+  await getButton(page, t('discovery.searches.save')).waitFor();
 }
 
 test('acceptance check 2: a posted job is in the feed, open with no proposals', async ({
@@ -84,10 +90,13 @@ test('a deleted draft leaves My jobs', async ({ openApp, t }) => {
   await expect(getText(page, t('jobs.mine.emptyBodies.draft'))).toBeVisible();
 });
 
-test('a guest finds a job by another spelling of its words', async ({ openApp }) => {
+test('a guest finds a job by another spelling of its words', async ({ openApp, t }) => {
+  await postJob(await registerUser('employer'));
   const page = await openApp(null, '/jobs');
+  await getJobCard(page, JOB_TITLE).first().waitFor();
 
   await page.getByRole('searchbox').fill('ادارة حساب العطور');
+  await waitForFilteredFeed(page, t);
 
   await expect(getJobCard(page, 'إدارة حسابات التواصل لمتجر عطور')).toBeVisible();
   await expect(getJobCard(page, JOB_TITLE)).toHaveCount(0);
@@ -102,6 +111,7 @@ test('filters narrow the feed by budget type and range', async ({ openApp, t }) 
   await sheet.getByRole('checkbox', { name: t('common.currencySymbols.EGP') }).click();
   await getInput(sheet, t('jobs.fields.budgetMin')).fill('٣٠٠');
   await getButton(sheet, t('jobs.filters.apply')).click();
+  await waitForFilteredFeed(page, t);
 
   await expect(getJobCard(page, 'لتطوير نظام مخازن')).toBeVisible();
   await expect(getJobCard(page, t('common.currencySymbols.EGP'))).toHaveCount(1);

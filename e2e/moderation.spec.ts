@@ -46,6 +46,7 @@ test('a reported message turns into a removed one in the open thread', async ({ 
   const { employer, freelancer, chatPath } = await createChat();
   const page = await openApp(freelancer, chatPath);
   await sendMessage(await openApp(employer, chatPath), t, 'أرسل رقم حسابك البنكي');
+  await getText(page, 'أرسل رقم حسابك البنكي').waitFor();
 
   await selectMenuItem(page, t, t('moderation.report.titles.message'));
   await getButton(page, t('moderation.report.reportMessage')).click();
@@ -85,6 +86,7 @@ test('a block closes the chat for both until it is removed', async ({ openApp, t
   const { employer, freelancer, chatPath } = await createChat();
   const peerPage = await openApp(employer, chatPath);
   const page = await openApp(freelancer, chatPath);
+  await getComposer(peerPage, t).waitFor();
 
   await selectMenuItem(page, t, t('moderation.block.action'));
   await getButton(page, t('moderation.block.confirm')).click();

@@ -8,10 +8,15 @@ import {
   waitForPushRegistration,
 } from '@/e2e/support/push';
 import { expect, test } from '@/e2e/support/test';
-import { registerUser, type TestUser } from '@/e2e/support/users';
+import { registerUser, unwrapReply, type TestUser } from '@/e2e/support/users';
 
-async function receiveProposal(employer: TestUser) {
-  const [job, freelancer] = await Promise.all([postJob(employer), registerUser('freelancer')]);
+const LATER_JOB_TITLE = 'تصميم قائمة المشروبات الشتوية';
+
+async function receiveProposal(employer: TestUser, title = JOB_TITLE) {
+  const [job, freelancer] = await Promise.all([
+    postJob(employer, { title }),
+    registerUser('freelancer'),
+  ]);
   return createProposal(freelancer, job.id);
 }
 
@@ -25,6 +30,7 @@ test('a notification appears live, opens its item and becomes read', async ({ op
 
   await expect(page).toHaveURL(`/proposals/${proposal.id}`);
   await page.goBack();
+  await expect(page.getByRole('heading', { name: t('notifications.title') })).toBeVisible();
   await expect(getText(page, JOB_TITLE)).toBeVisible();
   await expect(page.getByRole('button', { name: t('notifications.unread') })).toHaveCount(0);
 });
@@ -53,13 +59,20 @@ test('switching email off leaves push on', async ({ openApp, t }) => {
   await waitForPushRegistration(page);
   await page.getByRole('button', { name: t('notifications.settings.title') }).click();
 
-  const saved = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  const saved = page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/notification-settings') && response.request().method() === 'PATCH',
+  );
   await page.getByRole('switch', { name: t('notifications.settings.names.email') }).click();
   await saved;
   await receiveProposal(employer);
 
   expect((await waitForMessage('push', employer)).body).toContain(JOB_TITLE);
-  expect(await getSentMessages('email', employer.email)).toEqual(earlierEmails);
+  // An email follows its push, so only a later email shows that none is still being sent.
+  await unwrapReply(employer.api.PATCH('/notification-settings', { body: { email: true } }));
+  await receiveProposal(employer, LATER_JOB_TITLE);
+  const laterEmail = await waitForMessage('email', employer, LATER_JOB_TITLE);
+  expect(await getSentMessages('email', employer.email)).toEqual([laterEmail, ...earlierEmails]);
 });
 
 test('a signed-out phone gets no push', async ({ openApp, t }) => {

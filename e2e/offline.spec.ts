@@ -77,6 +77,7 @@ test('chat history and the outbox survive an offline restart', async ({ openApp,
   const { employer, chatId, chatPath } = await createChat();
   const page = await openApp(employer, chatPath);
   await sendMessage(page, t, SENT_TEXT);
+  await getStatusMark(page, SENT_TEXT, t('chat.status.sent')).waitFor();
   await waitUntilStored(page, 'sender_id');
   await page.context().setOffline(true);
   await sendMessage(page, t, QUEUED_TEXT);
@@ -97,6 +98,7 @@ test('a second account on the phone finds nothing of the first', async ({ openAp
   const secondUser = await registerUser('employer', 'مخبز الريف');
   const page = await openApp(employer, chatPath);
   await sendMessage(page, t, SENT_TEXT);
+  await getStatusMark(page, SENT_TEXT, t('chat.status.sent')).waitFor();
   await waitUntilStored(page, 'sender_id');
   await page.context().setOffline(true);
   await sendMessage(page, t, QUEUED_TEXT);
@@ -106,6 +108,8 @@ test('a second account on the phone finds nothing of the first', async ({ openAp
   await getButton(page, signOutLabel).click();
   await expect(getText(page, t('chat.unsentWarning', { count: 1 }))).toBeVisible();
   await getButton(getSheet(page, signOutLabel), signOutLabel).click();
+  // Until the sign-out has emptied the outbox, a connection would send the queued message.
+  await getButton(page, t('auth.signIn.submit')).waitFor();
   await page.context().setOffline(false);
   await getButton(page, t('auth.signIn.submit')).click();
   await getInput(page, t('auth.fields.email')).fill(secondUser.email);

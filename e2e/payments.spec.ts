@@ -56,7 +56,9 @@ test('acceptance check 6: a declined card leaves the milestone pending and recor
   const { employer, path } = await createHireableProposal();
   const page = await openApp(employer, path);
   const sheet = await openHireSheet(page, t);
-  const paymentResponse = page.waitForResponse((response) => response.status() === 201);
+  const paymentResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/hire') && response.status() === 201,
+  );
 
   await payForHire(sheet, t, TEST_CARDS.madaDeclined);
 

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { createActiveContract } from '@/e2e/support/contracts';
 import { getButton, getInput, getSheet, getText, selectOption } from '@/e2e/support/controls';
 import { attachFiles, createPng } from '@/e2e/support/files';
@@ -18,6 +20,7 @@ test('a new freelancer completes the profile from Home', async ({ openApp, t }) 
   await getButton(page, t('common.actions.save')).click();
 
   await expect(getText(page, t('profiles.editor.saved'))).toBeVisible();
+  await expect(getText(page, t('home.start.freelancer.title'))).toBeVisible();
   await expect(getText(page, t('home.waiting.kinds.complete_profile'))).toBeHidden();
   const guestPage = await openApp(null, `/freelancers/${freelancer.id}`);
   for (const text of [HEADLINE, 'تصميم شعارات', '95']) {
@@ -43,7 +46,7 @@ test('a freelancer adds, edits and deletes a portfolio item', async ({ openApp, 
   await getButton(page, t('profiles.portfolio.add')).click();
   await titleInput.fill('دعوة زفاف');
   await attachFiles(page, t, [createPng('work.png')], getButton(page, t('files.addImage')));
-  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+  await getButton(page, t('files.open', { name: 'work.png' })).waitFor();
   await getButton(page, t('common.actions.save')).click();
 
   await getButton(page, 'دعوة زفاف').click();
@@ -75,23 +78,35 @@ test('a guest filters the directory and loads an original only in the viewer', a
   await selectOption(page, t('profiles.filters.country'), t('common.countries.SA'));
   await getInput(page, t('jobs.fields.budgetMin')).fill('130');
   await getInput(page, t('jobs.fields.budgetMax')).fill('150');
+  await getText(page, 'نورة الشمري').waitFor();
   await getButton(page, t('profiles.filters.apply')).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getText(page, 'سلمى الحربي')).toBeVisible();
   await expect(getText(page, 'نورة الشمري')).toBeHidden();
   await getText(page, 'سلمى الحربي').click();
   await getButton(page, 'شعار تمور «نُخيل»').click();
-  await getButton(page, t('profiles.portfolio.viewImage', { number: 1, total: 1 })).click();
+  const imageButton = getButton(page, t('profiles.portfolio.viewImage', { number: 1, total: 1 }));
+  await imageButton.locator('img').first().waitFor();
+  expect(originalUrls).toEqual([]);
+  await imageButton.click();
 
   await expect.poll(() => new Set(originalUrls).size).toBe(1);
 });
 
 test('an employer finds a freelancer by name and invites them', async ({ openApp, t }) => {
-  const freelancer = await createListedFreelancer('جُمانة الأنصاري');
+  // A retry finds the freelancer of the first attempt in the directory too.
+  const suffix = randomInt(100_000, 1_000_000);
+  const freelancer = await createListedFreelancer(`جُمانة الأنصاري ${suffix}`);
   const employer = await registerUser('employer');
   await postJob(employer);
   const page = await openApp(employer, '/my-jobs');
 
   await page.getByRole('tab', { name: t('jobs.mine.sections.freelancers') }).click();
-  await page.getByRole('searchbox').fill('جمانه انصاري');
+  await getText(page, 'سلمى الحربي').waitFor();
+  await page.getByRole('searchbox').fill(`جمانه انصاري ${suffix}`);
+  await expect(getText(page, 'سلمى الحربي')).toBeHidden();
+  await expect(getText(page, freelancer.name)).toBeVisible();
+  // The first check also passes on the skeleton.
   await expect(getText(page, 'سلمى الحربي')).toBeHidden();
   await getText(page, freelancer.name).click();
   await getButton(page, t('profiles.freelancer.invite')).click();

@@ -89,6 +89,7 @@ test("a decline reaches the freelancer's open screen", async ({ openApp, t }) =>
   const { employer, freelancer, proposal } = await createHireableProposal();
   const freelancerPage = await openApp(freelancer, `/proposals/${proposal.id}`);
   const page = await openApp(employer, `/proposals/${proposal.id}`);
+  await getText(freelancerPage, t('proposals.detail.awaitingDecision')).waitFor();
 
   await getButton(page, t('proposals.actions.decline')).click();
   await getButton(

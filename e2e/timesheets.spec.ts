@@ -1,6 +1,6 @@
 import { getButton, getInput, getSheet, getText } from '@/e2e/support/controls';
 import { DAY, HOUR } from '@/e2e/support/dev-server';
-import { fillCard, TEST_CARDS } from '@/e2e/support/payments';
+import { fillCard, getPaymentResult, TEST_CARDS } from '@/e2e/support/payments';
 import { expect, test } from '@/e2e/support/test';
 import { createMidweekContract, fillManualEntry, getSecondsUntil } from '@/e2e/support/timesheets';
 import { getBalance } from '@/e2e/support/wallet';
@@ -36,6 +36,7 @@ test('an hourly contract runs from hire to Monday payout to ending', async ({
   const { employer, freelancer, path } = await createMidweekContract(300);
   const freelancerPage = await openApp(freelancer, path);
   const employerPage = await openApp(employer, path);
+  await getText(employerPage, t('timesheets.progress.title')).waitFor();
 
   await test.step('the timer continues after a restart and opens its contract', async () => {
     await getInput(freelancerPage, t('timesheets.timer.note')).fill('شاشة تتبّع الطلب');
@@ -85,6 +86,7 @@ test('an hourly contract runs from hire to Monday payout to ending', async ({
     const sheet = getSheet(employerPage, t('payments.titles.top_up'));
     await fillCard(sheet, t, TEST_CARDS.madaApproved);
     await getButton(sheet, t('payments.actions.top_up')).click();
+    await expect(getPaymentResult(sheet, t('payments.success.top_up'))).toBeVisible();
     await expect(getButton(employerPage, t('timesheets.topUp'))).toHaveCount(0);
   });
 
@@ -103,7 +105,9 @@ test('an hourly contract runs from hire to Monday payout to ending', async ({
 
     await advanceClock(await getSecondsUntil(MONDAY_MORNING));
     await employerPage.goto(path);
-    await expect(getText(employerPage, t('contracts.statuses.completed'))).toBeVisible();
+    // The hint under the payments contains the same word.
+    const completedStatus = new RegExp(`^${t('contracts.statuses.completed')}$`);
+    await expect(getText(employerPage, completedStatus)).toBeVisible();
     await freelancerPage.goto('/wallet');
     await expect(getBalance(freelancerPage, 'pending')).toHaveText(formatMoney('270.00', 'SAR'));
   });

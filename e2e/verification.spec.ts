@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
@@ -8,7 +10,8 @@ import { expect, test } from '@/e2e/support/test';
 import { registerUser } from '@/e2e/support/users';
 import { ID_IMAGE } from '@/e2e/support/verification';
 
-const NAME = 'جمانة الشهري';
+// A retry finds the case of the first attempt in the queue too.
+const NAME = `جمانة الشهري ${randomInt(100_000, 1_000_000)}`;
 
 async function sendPassport(page: Page, t: TFunction) {
   await page.getByRole('tab', { name: t('verification.documentTypes.passport') }).click();

@@ -60,10 +60,11 @@ test('a phone without a screen lock withdraws with the password', async ({ openA
 test('a failed transfer returns the money', async ({ openApp, advanceClock, t }) => {
   const { freelancer, methodId } = await createPaidFreelancer(FAILING_EWALLET);
   const withdrawal = await requestWithdrawal(freelancer, methodId, '100');
+  const page = await openApp(freelancer, `/wallet/withdrawals/${withdrawal.id}`);
+  await getButton(page, t('withdrawals.backToWallet')).waitFor();
 
   await advanceClock(HOUR);
 
-  const page = await openApp(freelancer, `/wallet/withdrawals/${withdrawal.id}`);
   await expect(getText(page, t('withdrawals.returned'))).toBeVisible();
   await getButton(page, t('withdrawals.backToWallet')).click();
   await expect(getBalance(page, 'available')).toHaveText(formatMoney('270.00', 'SAR'));

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { readFileSync } from 'node:fs';
 
-import { getButton, getSheet } from '@/e2e/support/controls';
+import { getButton } from '@/e2e/support/controls';
 
 export type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
@@ -15,7 +15,10 @@ export function createPng(name: string): TestFile {
   return { name, mimeType: 'image/png', buffer: readFileSync('assets/images/icon.png') };
 }
 
-/** Presses `trigger`, by default an attachments field's button, and picks `files` in its sheet. */
+/**
+ * Presses `trigger`, by default an attachments field's button, and picks `files` in its sheet.
+ * It does not wait for the upload.
+ */
 export async function attachFiles(
   page: Page,
   t: TFunction,
@@ -24,7 +27,9 @@ export async function attachFiles(
 ): Promise<void> {
   await trigger.click();
   const chooser = page.waitForEvent('filechooser');
-  await getButton(page, t('files.sources.documents')).click();
+  // The sheet's title differs between pickers, so its button is what identifies it.
+  const sourceButton = getButton(page, t('files.sources.documents'));
+  await sourceButton.click();
   await (await chooser).setFiles(files);
-  await getSheet(page, t('files.addFile')).waitFor({ state: 'detached' });
+  await sourceButton.waitFor({ state: 'detached' });
 }
