@@ -125,15 +125,20 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # On Redis a higher number runs later, so periodic tasks go ahead of a backlog.
 CELERY_TASK_DEFAULT_PRIORITY = 3
+# Priority does not pass prefetched tasks, and behind several slow ones a periodic task expires.
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TASK_IGNORE_RESULT = True
 # A request does not wait for an unreachable broker: periodic tasks find the work later.
 CELERY_TASK_PUBLISH_RETRY = False
-# With a worker for each queue, job alerts never delay a sign-in code or a payment notice.
-# A worker started without --queues serves both.
+# With a worker for each queue, neither job alerts nor a hanging gateway or payout provider delay a
+# sign-in code or a payment notice. A worker started without --queues serves both.
 CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("celery", "bulk")}
 CELERY_TASK_ROUTES = {
     "mithaq.discovery.tasks.*": {"queue": "bulk"},
+    "mithaq.escrow.tasks.payments.check_due_payments": {"queue": "bulk"},
+    "mithaq.escrow.tasks.payments.send_due_refunds": {"queue": "bulk"},
     "mithaq.notifications.tasks.*_bulk_notifications": {"queue": "bulk"},
+    "mithaq.wallet.tasks.send_withdrawal": {"queue": "bulk"},
 }
 
 # With these, a phone opens PUBLIC_URL's links in the app instead of the browser.
