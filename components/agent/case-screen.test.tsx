@@ -7,12 +7,21 @@ import { createAgentCase } from '@/dev/testing/agent';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
 import { renderScreen } from '@/dev/testing/render';
 import { i18n } from '@/i18n';
+import { formatDateTime } from '@/i18n/dates';
 
 const LEGAL_NAME = 'يوسف محمود الجندي';
 const CASE_PATH = '/agent/cases/{case_id}';
 
-function renderCase(allowed_actions: Schemas['Case']['allowed_actions']) {
-  const agentCase = { ...createAgentCase({ queue: 'verification', allowed_actions }), history: [] };
+function renderCase(
+  allowed_actions: Schemas['Case']['allowed_actions'],
+  overrides: Partial<Schemas['CaseDetail']> = {},
+) {
+  const agentCase = {
+    ...createAgentCase({ queue: 'verification', allowed_actions }),
+    claim_expires_at: null,
+    history: [],
+    ...overrides,
+  };
   const onView = jest.fn();
   const onDecide = jest.fn();
   apiServer.use(
@@ -46,6 +55,24 @@ it('names the colleague who holds the case', async () => {
   renderCase([]);
 
   expect(await screen.findByText(i18n.t('agent.takenNotice', { name: 'ماجد' }))).toBeOnTheScreen();
+});
+
+it("says when a colleague's case can be taken over", async () => {
+  const expiresAt = '2027-01-13T09:00:00Z';
+
+  renderCase([], { claim_expires_at: expiresAt });
+
+  const notice = i18n.t('agent.takeoverNotice', { time: formatDateTime(expiresAt) });
+  expect(await screen.findByText(notice)).toBeOnTheScreen();
+});
+
+it.each([
+  ['', 'agent.cancelledNotice'],
+  ['approved', 'agent.closedNotice'],
+] as const)('explains a case that closed with outcome "%s"', async (outcome, noticeKey) => {
+  renderCase([], { closed_at: '2027-01-11T09:00:00Z', outcome });
+
+  expect(await screen.findByText(i18n.t(noticeKey))).toBeOnTheScreen();
 });
 
 it('explains a claim that a colleague won', async () => {

@@ -16,12 +16,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { useAction } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDateTime } from '@/i18n/dates';
-import {
-  claimCase,
-  getCaseQuery,
-  unclaimCase,
-  type AgentCase,
-} from '@/repositories/agent-repository';
+import { claimCase, getCaseQuery, unclaimCase } from '@/repositories/agent-repository';
 import { navigateBack } from '@/utils/navigation';
 
 // Each opened file and thumbnail adds a record.
@@ -52,9 +47,10 @@ export function CaseScreen({ caseId }: { caseId: string }) {
   );
 }
 
-function CaseBody({ agentCase }: { agentCase: AgentCase }) {
+function CaseBody({ agentCase }: { agentCase: Schemas['CaseDetail'] }) {
   const { t } = useTranslation();
   const { icon, Review } = QUEUES[agentCase.queue];
+  const expiresAt = agentCase.claim_expires_at;
   const backAction = {
     label: t('common.actions.back'),
     variant: 'secondary',
@@ -68,7 +64,7 @@ function CaseBody({ agentCase }: { agentCase: AgentCase }) {
           icon="checkmark-done"
           tone="neutral"
           title={t('agent.closedTitle')}
-          message={t('agent.closedNotice')}
+          message={t(agentCase.outcome ? 'agent.closedNotice' : 'agent.cancelledNotice')}
           action={backAction}
         />
       );
@@ -78,6 +74,9 @@ function CaseBody({ agentCase }: { agentCase: AgentCase }) {
           icon="person-outline"
           tone="neutral"
           title={t('agent.takenNotice', { name: agentCase.agent_name })}
+          message={
+            expiresAt ? t('agent.takeoverNotice', { time: formatDateTime(expiresAt) }) : undefined
+          }
           action={backAction}
         />
       );

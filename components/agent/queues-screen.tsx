@@ -1,9 +1,10 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { Redirect, router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isNotFoundError } from '@/api/errors';
 import { invalidateResources } from '@/api/query-client';
 import { CaseRow, getCaseState } from '@/components/agent/case-row';
 import { Button } from '@/components/ui/button';
@@ -14,6 +15,7 @@ import { TabScreen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { useAction } from '@/components/ui/toast';
 import { SPACING } from '@/constants/theme';
+import { useAppMode } from '@/hooks/use-session';
 import {
   claimCase,
   getCasesQuery,
@@ -27,6 +29,7 @@ function openCase(caseId: string): void {
 
 export function QueuesScreen() {
   const { t } = useTranslation();
+  const mode = useAppMode();
   const [chosenQueue, setChosenQueue] = useState<CaseQueue>();
   const { data: summaries } = useQuery(getQueuesQuery());
   const firstNonEmptyQueue = summaries?.find(({ open_count }) => open_count > 0)?.queue;
@@ -38,15 +41,26 @@ export function QueuesScreen() {
     openCase(caseId);
   });
 
+  // The operator may have revoked the role, which changes the app's mode.
+  const isAccessDenied = isNotFoundError(casesQuery.error);
+  useEffect(() => {
+    if (isAccessDenied) void invalidateResources(['me']);
+  }, [isAccessDenied]);
+  if (mode !== 'agent') return <Redirect href="/" />;
+
   return (
     <TabScreen title={t('common.tabs.queues')}>
       <PagedList
         header={
           <Row wraps>
-            {summaries?.map(({ queue, open_count }) => (
+            {summaries?.map(({ queue, open_count, claimed_count }) => (
               <Chip
                 key={queue}
-                label={`${t(`agent.queues.${queue}`)} (${open_count})`}
+                label={t(claimed_count > 0 ? 'agent.queueLabelWithClaims' : 'agent.queueLabel', {
+                  name: t(`agent.queues.${queue}`),
+                  total: open_count,
+                  claimed: claimed_count,
+                })}
                 isSelected={queue === selectedQueue}
                 onPress={() => setChosenQueue(queue)}
               />

@@ -1,12 +1,25 @@
-from typing import Any
+from datetime import datetime, timedelta
+from typing import Any, TypedDict
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from django_stubs_ext import WithAnnotations
 
 from mithaq.accounts.models import User
 from mithaq.audit.errors import CaseClosedError, CaseNotClaimedError
-from mithaq.audit.models import Case, CaseAction, CaseQueue
+from mithaq.audit.models import AuditRecord, Case, CaseAction, CaseQueue
+
+CLAIM_IDLE_TIMEOUT = timedelta(days=3)
+
+
+class CaseActivity(TypedDict):
+    last_action_at: datetime
+
+
+CaseWithActivity = WithAnnotations[Case, CaseActivity]
 
 
 def list_visible_cases(agent: User) -> QuerySet[Case]:
@@ -16,8 +29,12 @@ def list_visible_cases(agent: User) -> QuerySet[Case]:
     )
 
 
-def select_cases_with_users(agent: User) -> QuerySet[Case]:
-    return list_visible_cases(agent).select_related("requester", "counterparty", "agent")
+def select_cases_with_users(agent: User) -> QuerySet[CaseWithActivity]:
+    records = AuditRecord.objects.filter(case=OuterRef("id")).order_by("-created_at")
+    cases = list_visible_cases(agent).select_related("requester", "counterparty", "agent")
+    return cases.annotate(
+        last_action_at=Coalesce(Subquery(records.values("created_at")[:1]), "created_at")
+    )
 
 
 def list_open_cases(*, agent: User, queue: CaseQueue) -> QuerySet[Case]:
@@ -27,11 +44,29 @@ def list_open_cases(*, agent: User, queue: CaseQueue) -> QuerySet[Case]:
 
 def summarize_queues(agent: User) -> list[dict[str, Any]]:
     open_cases = list_visible_cases(agent).filter(closed_at=None)
-    counts = dict(open_cases.values_list("queue").annotate(Count("id")))
-    return [{"queue": queue, "open_count": counts.get(queue, 0)} for queue in CaseQueue]
+    open_counts = _count_cases_by_queue(open_cases)
+    claimed_counts = _count_cases_by_queue(open_cases.filter(agent=agent))
+    return [
+        {
+            "queue": queue,
+            "open_count": open_counts.get(queue, 0),
+            "claimed_count": claimed_counts.get(queue, 0),
+        }
+        for queue in CaseQueue
+    ]
 
 
-def get_case(*, agent: User, case_id: UUID) -> Case:
+def _count_cases_by_queue(cases: QuerySet[Case]) -> dict[str, int]:
+    return dict(cases.values_list("queue").annotate(Count("id")))
+
+
+def list_subject_records(case: Case) -> QuerySet[AuditRecord]:
+    """Newest first, including the subject's earlier cases, as a reopened ticket has."""
+    records = AuditRecord.objects.filter(subject_id=case.subject_id, case__queue=case.queue)
+    return records.order_by("-created_at")
+
+
+def get_case(*, agent: User, case_id: UUID) -> CaseWithActivity:
     return get_object_or_404(select_cases_with_users(agent), id=case_id)
 
 
@@ -53,12 +88,20 @@ def check_claim(*, case: Case, agent: User) -> None:
         raise CaseNotClaimedError
 
 
-def is_claimed(case: Case) -> bool:
-    """A claim lapses when the operator revokes its holder's `is_agent`."""
-    return case.agent is not None and case.agent.is_agent
+def get_claim_expiry(case: CaseWithActivity) -> datetime | None:
+    """When another agent may take `case` over, or None if no agent with access holds it."""
+    holder = case.agent
+    if case.closed_at or holder is None or not holder.is_agent or holder.suspended_at:
+        return None
+    return case.last_action_at + CLAIM_IDLE_TIMEOUT
 
 
-def get_allowed_actions(*, case: Case, agent: User) -> list[CaseAction]:
+def is_claimed(case: CaseWithActivity) -> bool:
+    expires_at = get_claim_expiry(case)
+    return expires_at is not None and expires_at > timezone.now()
+
+
+def get_allowed_actions(*, case: CaseWithActivity, agent: User) -> list[CaseAction]:
     if case.closed_at is not None:
         return []
     if case.agent_id == agent.id:

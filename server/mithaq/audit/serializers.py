@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from django.db.models import F
@@ -7,7 +8,12 @@ from rest_framework import serializers
 from mithaq.accounts.request_user import get_user
 from mithaq.accounts.summaries import UserSummarySerializer
 from mithaq.audit.models import ApprovalOutcome, AuditAction, Case, CaseAction, CaseQueue
-from mithaq.audit.selectors import get_allowed_actions
+from mithaq.audit.selectors import (
+    CaseWithActivity,
+    get_allowed_actions,
+    get_claim_expiry,
+    list_subject_records,
+)
 from mithaq.core.serialization import serialize_objects
 
 MAX_REASON_LENGTH = 500
@@ -17,6 +23,7 @@ MAX_HISTORY_LENGTH = 50
 class QueueSummarySerializer(serializers.Serializer):
     queue = serializers.ChoiceField(CaseQueue.choices)
     open_count = serializers.IntegerField()
+    claimed_count = serializers.IntegerField(help_text="The open cases that the caller holds.")
 
 
 class CaseQuerySerializer(serializers.Serializer):
@@ -38,7 +45,7 @@ class CaseSerializer(serializers.Serializer):
     allowed_actions = serializers.SerializerMethodField()
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(CaseAction.choices)))
-    def get_allowed_actions(self, case: Case) -> list[CaseAction]:
+    def get_allowed_actions(self, case: CaseWithActivity) -> list[CaseAction]:
         return get_allowed_actions(case=case, agent=get_user(self.context["request"]))
 
 
@@ -50,11 +57,17 @@ class AuditRecordSerializer(serializers.Serializer):
 
 
 class CaseDetailSerializer(CaseSerializer):
+    claim_expires_at = serializers.SerializerMethodField(
+        help_text="When another agent may take the case over, unless its holder acts first."
+    )
     history = serializers.SerializerMethodField()
+
+    def get_claim_expires_at(self, case: CaseWithActivity) -> datetime | None:
+        return get_claim_expiry(case)
 
     @extend_schema_field(AuditRecordSerializer(many=True))
     def get_history(self, case: Case) -> list[dict[str, Any]]:
-        records = case.records.order_by("-created_at").values(
+        records = list_subject_records(case).values(
             "id", "action", "created_at", actor_name=F("actor__name")
         )
         return serialize_objects(AuditRecordSerializer, records[:MAX_HISTORY_LENGTH])

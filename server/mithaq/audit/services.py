@@ -12,7 +12,13 @@ from django.utils import timezone
 from mithaq.accounts.models import User
 from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError
 from mithaq.audit.models import AuditAction, AuditRecord, Case, CaseQueue
-from mithaq.audit.selectors import check_claim, get_claimed_case, is_claimed, list_visible_cases
+from mithaq.audit.selectors import (
+    check_claim,
+    get_case,
+    get_claimed_case,
+    is_claimed,
+    list_visible_cases,
+)
 
 
 def open_case(
@@ -58,7 +64,9 @@ def cancel_case(*, queue: CaseQueue, subject_id: UUID) -> None:
 
 @transaction.atomic
 def claim_case(*, agent: User, case_id: UUID) -> None:
-    case = _lock_visible_case(agent, case_id)
+    _lock_visible_case(agent, case_id)
+    # A separate statement sees the audit record of a claim that committed during the lock wait.
+    case = get_case(agent=agent, case_id=case_id)
     if case.closed_at is not None:
         raise CaseClosedError
     if case.agent_id == agent.id:

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import partial
 
 import pytest
@@ -9,6 +9,7 @@ from django.utils import timezone
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError, CaseNotClaimedError
 from mithaq.audit.models import AuditRecord, CaseQueue
+from mithaq.audit.selectors import CLAIM_IDLE_TIMEOUT
 from mithaq.audit.services import (
     access_case,
     cancel_case,
@@ -85,6 +86,16 @@ def test_summary_counts_open_cases_per_queue(agent_client):
     assert (counts["verification"], counts["payout_method"]) == (2, 0)
 
 
+def test_summary_counts_the_callers_claims(client, agent, other_agent):
+    CaseFactory(agent=agent)
+    CaseFactory(agent=agent, closed_at=timezone.now())
+    CaseFactory(agent=other_agent)
+
+    counts = {row["queue"]: row["claimed_count"] for row in client.get("/agent/queues").json()}
+
+    assert (counts["verification"], counts["payout_method"]) == (1, 0)
+
+
 def test_subject_has_one_open_case(db):
     case = CaseFactory()
 
@@ -132,6 +143,39 @@ def test_claim_of_former_agent_lapses(agent_client, user):
     assert agent_client.post(f"/agent/cases/{CaseFactory(agent=user).id}/claim").status_code == 200
 
 
+def test_claim_of_suspended_agent_lapses(client):
+    case = CaseFactory(agent=UserFactory(is_agent=True, suspended_at=timezone.now()))
+
+    assert client.post(f"/agent/cases/{case.id}/claim").status_code == 200
+
+
+def test_idle_claim_can_be_taken_over(agent, other_agent, time_machine):
+    case = CaseFactory()
+    claim_case(agent=other_agent, case_id=case.id)
+    time_machine.move_to(timezone.now() + CLAIM_IDLE_TIMEOUT + timedelta(minutes=1))
+
+    claim_case(agent=agent, case_id=case.id)
+
+    case.refresh_from_db()
+    assert case.agent == agent
+
+
+def test_view_renews_the_claim(agent, other_agent):
+    case = CaseFactory(agent=other_agent, created_at=timezone.now() - 2 * CLAIM_IDLE_TIMEOUT)
+
+    access_case(agent=other_agent, case_id=case.id, queue=case.queue)
+
+    with pytest.raises(CaseAlreadyClaimedError):
+        claim_case(agent=agent, case_id=case.id)
+
+
+def test_case_states_when_its_claim_expires(client):
+    reply = client.post(f"/agent/cases/{CaseFactory().id}/claim").json()
+
+    claimed_at = datetime.fromisoformat(reply["history"][0]["created_at"])
+    assert datetime.fromisoformat(reply["claim_expires_at"]) == claimed_at + CLAIM_IDLE_TIMEOUT
+
+
 def test_only_claim_holder_can_decide(agent, other_agent):
     with pytest.raises(CaseNotClaimedError):
         decide_case(agent=agent, case=CaseFactory(agent=other_agent), outcome="approved")
@@ -155,6 +199,16 @@ def test_every_step_is_audited(agent_client, agent):
     assert [record["action"] for record in history] == ["decided", "viewed", "claimed"]
 
 
+def test_history_includes_earlier_cases_of_the_subject(client, other_agent):
+    earlier_case = CaseFactory(agent=other_agent)
+    decide_case(agent=other_agent, case=earlier_case, outcome="answered")
+    case = CaseFactory(subject_id=earlier_case.subject_id)
+
+    history = client.get(f"/agent/cases/{case.id}").json()["history"]
+
+    assert [record["actor_name"] for record in history] == [other_agent.name]
+
+
 @pytest.mark.parametrize(
     "change", [lambda records: records.update(details={}), lambda records: records.delete()]
 )
@@ -167,7 +221,8 @@ def test_audit_log_is_append_only(agent, change):
 
 @pytest.mark.django_db(transaction=True)
 def test_one_of_two_concurrent_claims_succeeds(agent, other_agent):
-    claim = partial(claim_case, case_id=CaseFactory().id)
+    case = CaseFactory(created_at=timezone.now() - 2 * CLAIM_IDLE_TIMEOUT)
+    claim = partial(claim_case, case_id=case.id)
 
     results = run_concurrently(partial(claim, agent=agent), partial(claim, agent=other_agent))
 
