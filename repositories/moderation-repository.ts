@@ -72,6 +72,7 @@ export function getSanctionQuery(id: string) {
   return queryOptions({
     queryKey: ['sanctions', id],
     queryFn: () => unwrapReply(api.GET('/sanctions/{sanction_id}', options)),
+    meta: { dependsOn: ['tickets'] },
   });
 }
 

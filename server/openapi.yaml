@@ -6313,6 +6313,13 @@ components:
           items:
             $ref: '#/components/schemas/CaseAction'
           readOnly: true
+        claim_expires_at:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: When another agent may take the case over, unless its holder
+            acts first.
         history:
           type: array
           items:
@@ -6321,6 +6328,7 @@ components:
       required:
       - agent_name
       - allowed_actions
+      - claim_expires_at
       - closed_at
       - counterparty
       - created_at
@@ -9874,7 +9882,11 @@ components:
           $ref: '#/components/schemas/CaseQueue'
         open_count:
           type: integer
+        claimed_count:
+          type: integer
+          description: The open cases that the caller holds.
       required:
+      - claimed_count
       - open_count
       - queue
     ReadMark:
@@ -10151,6 +10163,11 @@ components:
         created_at:
           type: string
           format: date-time
+        appeal_ticket_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The latest appeal.
         reversals:
           type: array
           items:
@@ -10158,6 +10175,7 @@ components:
           readOnly: true
           description: What an appeal can still reverse.
       required:
+      - appeal_ticket_id
       - content_restored_at
       - created_at
       - id

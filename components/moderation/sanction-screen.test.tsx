@@ -33,6 +33,14 @@ it('passes the appealed item to the ticket form', async () => {
   await waitFor(() => expect(getCurrentHref()).toContain('appealedItemId=item-7'));
 });
 
+it('opens the existing appeal instead of a second ticket', async () => {
+  await renderSanction({ appeal_ticket_id: 'ticket-7' });
+
+  await pressButton(i18n.t('moderation.sanctions.viewAppeal'));
+
+  await waitFor(() => expect(getCurrentHref()).toBe('/tickets/ticket-7'));
+});
+
 it('tells a suspended user that their money is safe', async () => {
   await renderSanction({
     includes_suspension: true,

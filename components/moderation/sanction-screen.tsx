@@ -83,10 +83,17 @@ function AppealFooter({ sanction }: { sanction: Sanction }) {
   const params = { subject, appealedItemId: sanction.item_id };
   return (
     <Footer>
-      <Button
-        label={t('moderation.sanctions.appeal')}
-        onPress={() => router.push({ pathname: '/tickets/new', params })}
-      />
+      {sanction.appeal_ticket_id ? (
+        <Button
+          label={t('moderation.sanctions.viewAppeal')}
+          onPress={() => router.push(`/tickets/${sanction.appeal_ticket_id}`)}
+        />
+      ) : (
+        <Button
+          label={t('moderation.sanctions.appeal')}
+          onPress={() => router.push({ pathname: '/tickets/new', params })}
+        />
+      )}
     </Footer>
   );
 }

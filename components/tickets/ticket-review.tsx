@@ -15,7 +15,7 @@ import { TicketThread } from '@/components/tickets/ticket-thread';
 import { Checkbox } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { QueryFallback } from '@/components/ui/query-view';
-import { showSuccessToast } from '@/components/ui/toast';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import type { AgentCase } from '@/repositories/agent-repository';
 import { answerTicket, getTicketCaseQuery } from '@/repositories/ticket-repository';
 import { navigateBack } from '@/utils/navigation';
@@ -43,7 +43,11 @@ export function TicketReview({ agentCase }: { agentCase: AgentCase }) {
         message_count: messageCount,
       });
     } catch (error) {
-      if (hasErrorCode(error, 'ticket_changed')) await query.refetch();
+      if (hasErrorCode(error, 'ticket_changed')) {
+        await query.refetch();
+        // The new message can push the form's own error off the screen.
+        showErrorToast(error);
+      }
       throw error;
     }
     showSuccessToast(t(values.closesTicket ? 'tickets.closed' : 'tickets.replySent'));
@@ -54,7 +58,7 @@ export function TicketReview({ agentCase }: { agentCase: AgentCase }) {
     <Form initialValues={INITIAL_VALUES} validationSchema={ANSWER_SCHEMA} onSubmit={sendAnswer}>
       <DiscardGuard />
       <TicketThread ticket={ticket} userName={agentCase.requester.name} />
-      <AppealReview caseId={agentCase.id} />
+      <AppealReview agentCase={agentCase} />
       <MessageFields label={t('tickets.reply')} hint={t('tickets.agent.hint')} />
       <AnswerControls />
     </Form>

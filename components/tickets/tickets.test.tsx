@@ -5,6 +5,7 @@ import { OpenTicketScreen } from '@/components/tickets/open-ticket-screen';
 import { TicketListScreen } from '@/components/tickets/ticket-list-screen';
 import { TicketReview } from '@/components/tickets/ticket-review';
 import { TicketScreen } from '@/components/tickets/ticket-screen';
+import { toastStore } from '@/components/ui/toast';
 import { createAgentCase } from '@/dev/testing/agent';
 import { apiServer, createErrorResponse, createPageResponse, http } from '@/dev/testing/api-server';
 import { pressButton } from '@/dev/testing/controls';
@@ -112,13 +113,27 @@ it('shows the agent a message that arrived meanwhile, and keeps the draft', asyn
   expect(screen.getByDisplayValue(DRAFT)).toBeVisible();
 });
 
+it('tells the agent in a toast that a new message stopped the reply', async () => {
+  serveTicket();
+  apiServer.use(http.post(CASE_PATH, () => createErrorResponse(409, 'ticket_changed')));
+  serveCaseSanctions([]);
+  renderScreen(<TicketReview agentCase={AGENT_CASE} />);
+  await typeReply();
+
+  await pressButton(i18n.t('tickets.sendReply'));
+
+  await waitFor(() =>
+    expect(toastStore.getState()?.message).toBe(i18n.t('tickets.errors.ticket_changed')),
+  );
+});
+
 it('lets the agent close a ticket without a reply', async () => {
   const recordBody = jest.fn();
   serveTicket();
   apiServer.use(
     http.post(CASE_PATH, async ({ request, response }) => {
       recordBody(await request.json());
-      return response(200).json({ ...AGENT_CASE, history: [] });
+      return response(200).json({ ...AGENT_CASE, claim_expires_at: null, history: [] });
     }),
   );
   serveCaseSanctions([]);

@@ -14,6 +14,7 @@ export function createSanction(overrides: Partial<Sanction> = {}): Sanction {
     content_restored_at: null,
     suspension_lifted_at: null,
     created_at: '2027-01-10T09:00:00Z',
+    appeal_ticket_id: null,
     reversals: ['restore_content'],
     ...overrides,
   };

@@ -82,6 +82,7 @@ export const moderation = {
     restored: 'أُعيد المحتوى في {{date}}.',
     lifted: 'أُلغي هذا الإيقاف في {{date}}.',
     appeal: 'الاعتراض على القرار',
+    viewAppeal: 'متابعة اعتراضك',
     appealSubject: 'اعتراض على قرار {{decision}} ({{date}})',
     open: 'التفاصيل والاعتراض',
     removedJob: 'أزال فريق الدعم هذا المشروع وأخفاه عن الآخرين.',

@@ -86,6 +86,7 @@ export const moderation: EnglishStrings<typeof arabic> = {
     restored: 'The content was restored on {{date}}.',
     lifted: 'This suspension was lifted on {{date}}.',
     appeal: 'Appeal this decision',
+    viewAppeal: 'View your appeal',
     appealSubject: 'Appeal: {{decision}} ({{date}})',
     open: 'Details and appeal',
     removedJob: 'Our support team removed this job and hid it from others.',

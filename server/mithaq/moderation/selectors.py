@@ -1,19 +1,25 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from mithaq.accounts.models import User
 from mithaq.accounts.selectors import list_blocks
 from mithaq.audit.models import Case, CaseQueue
-from mithaq.audit.selectors import get_claimed_case, list_visible_cases
+from mithaq.audit.selectors import list_visible_cases
 from mithaq.chat.models import ChatMember
 from mithaq.files.models import StoredFile
-from mithaq.moderation.models import Sanction, SanctionReversal
+from mithaq.moderation.models import ReportedItem, Sanction, SanctionReversal
+from mithaq.tickets.models import Ticket
 
 
 def list_sanctions(*, user_id: UUID) -> QuerySet[Sanction]:
-    sanctions = Sanction.objects.filter(item__owner_id=user_id).order_by("-created_at", "-id")
+    appeals = Ticket.objects.filter(user_id=user_id, appealed_case__subject_id=OuterRef("item_id"))
+    sanctions = (
+        Sanction.objects.filter(item__owner_id=user_id)
+        .annotate(appeal_ticket_id=Subquery(appeals.order_by("-created_at").values("id")[:1]))
+        .order_by("-created_at", "-id")
+    )
     return sanctions.select_related("item").prefetch_related("item__reports")
 
 
@@ -32,9 +38,16 @@ def get_allowed_reversals(sanction: Sanction) -> list[SanctionReversal]:
     return reversals
 
 
-def get_reported_file(*, agent: User, case_id: UUID, file_id: UUID) -> StoredFile:
-    case = get_claimed_case(agent=agent, case_id=case_id, queue=CaseQueue.REPORT)
-    files = StoredFile.objects.filter(reports__item_id=case.subject_id)
+def get_reported_item(case: Case) -> ReportedItem:
+    """The subject of a report's `case`, or the item whose decision a ticket's `case` appeals."""
+    if case.queue != CaseQueue.TICKET:
+        return get_object_or_404(ReportedItem, id=case.subject_id)
+    item_ids = Ticket.objects.filter(id=case.subject_id).values("appealed_case__subject_id")
+    return get_object_or_404(ReportedItem, id__in=item_ids)
+
+
+def get_reported_file(*, item: ReportedItem, file_id: UUID) -> StoredFile:
+    files = StoredFile.objects.filter(reports__item=item)
     return get_object_or_404(files.distinct(), id=file_id)
 
 

@@ -85,6 +85,7 @@ class SanctionSerializer(serializers.Serializer):
     content_restored_at = serializers.DateTimeField(allow_null=True)
     suspension_lifted_at = serializers.DateTimeField(allow_null=True)
     created_at = serializers.DateTimeField()
+    appeal_ticket_id = serializers.UUIDField(allow_null=True, help_text="The latest appeal.")
     reversals = serializers.SerializerMethodField(help_text="What an appeal can still reverse.")
 
     @extend_schema_field(

@@ -8,9 +8,9 @@ from django.db import transaction
 from mithaq.accounts.locks import lock_user
 from mithaq.accounts.models import User
 from mithaq.accounts.rate_limits import consume_rate_limit
-from mithaq.audit.models import CaseQueue
-from mithaq.audit.selectors import get_claimed_case
-from mithaq.audit.services import access_case, add_case_party, decide_case, open_case
+from mithaq.audit.models import AuditAction, CaseQueue
+from mithaq.audit.selectors import check_claim, get_case, get_claimed_case
+from mithaq.audit.services import add_case_party, decide_case, open_case, record_case_action
 from mithaq.moderation.content import CONTENT_HANDLERS
 from mithaq.moderation.errors import SelfReportError
 from mithaq.moderation.models import (
@@ -21,6 +21,7 @@ from mithaq.moderation.models import (
     ReportReason,
 )
 from mithaq.moderation.notification_types import REPORT_DISMISSED, REPORT_UPHELD
+from mithaq.moderation.selectors import get_reported_item
 from mithaq.moderation.services.sanctions import impose_sanction
 from mithaq.notifications.services import notify_user
 
@@ -58,8 +59,12 @@ def submit_report(
 
 
 def access_reported_item(*, agent: User, case_id: UUID) -> ReportedItem:
-    case = access_case(agent=agent, case_id=case_id, queue=CaseQueue.REPORT)
-    return ReportedItem.objects.get(id=case.subject_id)
+    """Authorize and audit one view. `case_id` is the item's case or that of its appeal."""
+    case = get_case(agent=agent, case_id=case_id)
+    check_claim(case=case, agent=agent)
+    item = get_reported_item(case)
+    record_case_action(case, agent, AuditAction.VIEWED)
+    return item
 
 
 @transaction.atomic

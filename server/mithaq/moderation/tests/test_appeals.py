@@ -4,6 +4,7 @@ from mithaq.audit.models import Case
 from mithaq.audit.tests.factories import claim_subject_case
 from mithaq.contracts.tests.builders import get_notified_users
 from mithaq.core.tests.support import create_idempotency_header
+from mithaq.files.tests.factories import StoredFileFactory
 from mithaq.jobs.tests.factories import JobFactory
 from mithaq.moderation.notification_types import SUSPENSION_LIFTED
 from mithaq.moderation.tests.builders import (
@@ -19,10 +20,26 @@ from mithaq.tickets.services import answer_ticket, reply_to_ticket
 
 pytestmark = pytest.mark.django_db
 
+REPORT_NOTE = "هذه الأعمال منسوخة من معرضي"
+
 
 @pytest.fixture
 def case(agent, user):
     return claim_appeal(agent, user)
+
+
+@pytest.fixture
+def report(user):
+    report = create_report("profile", user, note=REPORT_NOTE)
+    report.files.add(StoredFileFactory(owner=user))
+    return report
+
+
+@pytest.fixture
+def appeal_case(agent, user_client, report):
+    decide_item(report.item, "taken_down")
+    post_appeal(user_client, report.item.sanction)
+    return claim_subject_case(agent, Ticket.objects.get())
 
 
 def post_reversal(client, case, sanction, action="restore_content"):
@@ -71,6 +88,57 @@ def test_deciding_agent_cannot_claim_a_reopened_appeal(user_client, create_clien
 
 def test_another_users_sanction_cannot_be_appealed(user_client, stranger):
     assert post_appeal(user_client, create_sanction("profile", stranger)).status_code == 404
+
+
+def test_sanction_names_only_its_own_appeal(user_client, user):
+    appealed_sanction = create_sanction("profile", user)
+    other_sanction = create_sanction("job", JobFactory(employer=user))
+    ticket_id = post_appeal(user_client, appealed_sanction).json()["id"]
+
+    sanctions = user_client.get("/sanctions").json()["results"]
+
+    assert {sanction["id"]: sanction["appeal_ticket_id"] for sanction in sanctions} == {
+        str(appealed_sanction.id): ticket_id,
+        str(other_sanction.id): None,
+    }
+
+
+def test_appeal_shows_the_reports_behind_the_decision(agent_client, appeal_case):
+    reply = agent_client.get(f"/agent/cases/{appeal_case.id}/report").json()
+
+    assert [report["note"] for report in reply["reports"]] == [REPORT_NOTE]
+
+
+def test_appeal_serves_the_reported_files(agent_client, appeal_case):
+    reply = agent_client.get(f"/agent/cases/{appeal_case.id}/report").json()
+
+    assert agent_client.get(reply["reports"][0]["attachments"][0]["url"]).status_code == 200
+
+
+def test_reported_file_download_is_audited(agent_client, agent, report):
+    case = claim_subject_case(agent, report.item)
+
+    agent_client.get(f"/agent/cases/{case.id}/report/files/{report.files.get().id}")
+
+    assert case.records.filter(action="viewed").count() == 1
+
+
+def test_reports_of_an_appeal_need_the_claim(agent_client, appeal_case):
+    agent_client.post(f"/agent/cases/{appeal_case.id}/unclaim")
+
+    assert agent_client.get(f"/agent/cases/{appeal_case.id}/report").status_code == 403
+
+
+def test_appeal_cannot_decide_the_report_again(agent_client, appeal_case):
+    response = agent_client.post(f"/agent/cases/{appeal_case.id}/report", {"outcome": "dismissed"})
+
+    assert response.status_code == 404
+
+
+def test_ticket_that_appeals_nothing_shows_no_reports(agent_client, case, user):
+    suspend_account(user)
+
+    assert agent_client.get(f"/agent/cases/{case.id}/report").status_code == 404
 
 
 def test_ticket_lists_its_users_sanctions(agent_client, case, user):

@@ -45,5 +45,6 @@ class ReportCaseView(AgentView):
 class ReportedFileView(AgentView):
     @document_download
     def get(self, request: Request, case_id: UUID, file_id: UUID) -> FileResponse:
-        file = get_reported_file(agent=get_user(request), case_id=case_id, file_id=file_id)
+        item = access_reported_item(agent=get_user(request), case_id=case_id)
+        file = get_reported_file(item=item, file_id=file_id)
         return create_download_response(request, file)
