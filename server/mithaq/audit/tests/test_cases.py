@@ -86,12 +86,14 @@ def test_summary_counts_open_cases_per_queue(agent_client):
     assert (counts["verification"], counts["payout_method"]) == (2, 0)
 
 
-def test_summary_counts_the_callers_claims(client, agent, other_agent):
+def test_summary_counts_the_callers_claims(agent_client, agent, other_agent):
     CaseFactory(agent=agent)
     CaseFactory(agent=agent, closed_at=timezone.now())
     CaseFactory(agent=other_agent)
 
-    counts = {row["queue"]: row["claimed_count"] for row in client.get("/agent/queues").json()}
+    counts = {
+        row["queue"]: row["claimed_count"] for row in agent_client.get("/agent/queues").json()
+    }
 
     assert (counts["verification"], counts["payout_method"]) == (1, 0)
 
@@ -143,10 +145,10 @@ def test_claim_of_former_agent_lapses(agent_client, user):
     assert agent_client.post(f"/agent/cases/{CaseFactory(agent=user).id}/claim").status_code == 200
 
 
-def test_claim_of_suspended_agent_lapses(client):
+def test_claim_of_suspended_agent_lapses(agent_client):
     case = CaseFactory(agent=UserFactory(is_agent=True, suspended_at=timezone.now()))
 
-    assert client.post(f"/agent/cases/{case.id}/claim").status_code == 200
+    assert agent_client.post(f"/agent/cases/{case.id}/claim").status_code == 200
 
 
 def test_idle_claim_can_be_taken_over(agent, other_agent, time_machine):
@@ -169,8 +171,8 @@ def test_view_renews_the_claim(agent, other_agent):
         claim_case(agent=agent, case_id=case.id)
 
 
-def test_case_states_when_its_claim_expires(client):
-    reply = client.post(f"/agent/cases/{CaseFactory().id}/claim").json()
+def test_case_states_when_its_claim_expires(agent_client):
+    reply = agent_client.post(f"/agent/cases/{CaseFactory().id}/claim").json()
 
     claimed_at = datetime.fromisoformat(reply["history"][0]["created_at"])
     assert datetime.fromisoformat(reply["claim_expires_at"]) == claimed_at + CLAIM_IDLE_TIMEOUT
@@ -199,12 +201,12 @@ def test_every_step_is_audited(agent_client, agent):
     assert [record["action"] for record in history] == ["decided", "viewed", "claimed"]
 
 
-def test_history_includes_earlier_cases_of_the_subject(client, other_agent):
+def test_history_includes_earlier_cases_of_the_subject(agent_client, other_agent):
     earlier_case = CaseFactory(agent=other_agent)
     decide_case(agent=other_agent, case=earlier_case, outcome="answered")
     case = CaseFactory(subject_id=earlier_case.subject_id)
 
-    history = client.get(f"/agent/cases/{case.id}").json()["history"]
+    history = agent_client.get(f"/agent/cases/{case.id}").json()["history"]
 
     assert [record["actor_name"] for record in history] == [other_agent.name]
 
