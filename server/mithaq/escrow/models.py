@@ -90,6 +90,7 @@ class Payment(BaseModel):
                 condition=Q(next_check_at__isnull=False),
                 name="payment_due_check_index",
             ),
+            models.Index(fields=["settled_at"], name="payment_settlement_index"),
         ]
         constraints = [
             models.UniqueConstraint(
@@ -143,7 +144,8 @@ class Refund(BaseModel):
                 fields=["next_attempt_at"],
                 condition=Q(next_attempt_at__isnull=False),
                 name="refund_due_attempt_index",
-            )
+            ),
+            models.Index(fields=["settled_at"], name="refund_settlement_index"),
         ]
         constraints = [
             models.UniqueConstraint(fields=["payment", "ref_id"], name="refund_unique_per_cause"),

@@ -112,6 +112,11 @@ class LedgerEntry(BaseModel):
                 condition=IS_EARNING,
                 name="entry_earning_index",
             ),
+            models.Index(
+                fields=["created_at"],
+                condition=Q(type=WalletEntryType.COMMISSION),
+                name="entry_commission_index",
+            ),
         ]
         constraints = [
             models.UniqueConstraint(fields=["wallet", "sequence"], name="entry_sequence_unique"),
