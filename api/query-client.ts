@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 import { isRetryableError } from '@/api/errors';
 
@@ -30,9 +30,25 @@ export const queryClient = new QueryClient({
   },
 });
 
+/**
+ * TanStack Query does not restart a query's first fetch, whose reply can predate the change. Such a
+ * query is therefore invalidated again once that fetch has settled.
+ */
+export async function invalidateQueries(filters: QueryFilters = {}): Promise<void> {
+  const repeatedInvalidations = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined)
+    .map(async ({ promise, queryKey }) => {
+      await promise?.catch(() => undefined);
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    });
+  await Promise.all([queryClient.invalidateQueries(filters), ...repeatedInvalidations]);
+}
+
 /** A query's key starts with its resource: the first segment of its API path. */
 export async function invalidateResources(resources: readonly string[]): Promise<void> {
-  await queryClient.invalidateQueries({
+  await invalidateQueries({
     predicate: ({ queryKey, meta }) =>
       resources.some((resource) => resource === queryKey[0] || meta?.dependsOn?.includes(resource)),
   });

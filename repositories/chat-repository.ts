@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import { createPagedQuery } from '@/api/pagination';
-import { queryClient } from '@/api/query-client';
+import { invalidateQueries, queryClient } from '@/api/query-client';
 import { unwrapReply } from '@/api/transport';
 import type { Schemas } from '@/api/types';
 
@@ -56,10 +56,10 @@ export async function openChat(proposalId: string): Promise<Chat> {
 }
 
 export function invalidateChatList(): void {
-  void queryClient.invalidateQueries({ queryKey: getChatListQuery().queryKey });
-  void queryClient.invalidateQueries({ queryKey: getUnreadMessagesQuery().queryKey });
+  void invalidateQueries({ queryKey: getChatListQuery().queryKey });
+  void invalidateQueries({ queryKey: getUnreadMessagesQuery().queryKey });
 }
 
 export function invalidateChat(id: string): void {
-  void queryClient.invalidateQueries({ queryKey: getChatQuery(id).queryKey });
+  void invalidateQueries({ queryKey: getChatQuery(id).queryKey });
 }

@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import { createPagedQuery } from '@/api/pagination';
-import { queryClient, writeResources } from '@/api/query-client';
+import { invalidateQueries, writeResources } from '@/api/query-client';
 import { unwrapReply } from '@/api/transport';
 import type { QueryParameters, Schemas } from '@/api/types';
 
@@ -77,5 +77,5 @@ export function closeJob(jobId: string) {
 /** Refetches the lists only: the draft's own screen would show "not found" while it closes. */
 export async function deleteDraft(jobId: string) {
   await unwrapReply(api.DELETE('/jobs/{job_id}', { params: { path: { job_id: jobId } } }));
-  void queryClient.invalidateQueries({ queryKey: ['jobs', 'mine'] });
+  void invalidateQueries({ queryKey: ['jobs', 'mine'] });
 }

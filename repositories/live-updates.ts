@@ -1,6 +1,6 @@
 import { startDraftPersistence } from '@/api/drafts';
 import { startOutbox } from '@/api/outbox';
-import { invalidateResources, queryClient } from '@/api/query-client';
+import { invalidateQueries, invalidateResources } from '@/api/query-client';
 import { startSocket, subscribeToFrames, type ServerFrame } from '@/api/socket';
 import { invalidateChat, invalidateChatList } from '@/repositories/chat-repository';
 import { uploadFile } from '@/repositories/file-repository';
@@ -11,7 +11,7 @@ function applyFrame({ event, data }: ServerFrame, userId: string): void {
   switch (event) {
     case 'session.ready':
       // Events are not replayed, so anything can have changed while the socket was down.
-      void queryClient.invalidateQueries();
+      void invalidateQueries();
       break;
     case 'resource.changed':
       void invalidateResources(data.resources);

@@ -2,7 +2,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
-import { queryClient } from '@/api/query-client';
+import { invalidateQueries, queryClient } from '@/api/query-client';
 import { unwrapReply } from '@/api/transport';
 import type { QueryParameters, Schemas } from '@/api/types';
 
@@ -87,7 +87,7 @@ export function receiveMessage(message: Message): void {
   const messages = mergeMessages(getCachedMessages(message.chat_id), [message]);
   queryClient.setQueryData(queryKey, messages);
   if (getLastContiguousSeq(messages) !== messages.at(-1)?.seq) {
-    void queryClient.invalidateQueries({ queryKey });
+    void invalidateQueries({ queryKey });
   }
 }
 
