@@ -24,6 +24,7 @@ REVIEW_REMINDER_DELAY = timedelta(days=11)
 DISPUTE_REPLY_PERIOD = timedelta(days=5)
 DISPUTE_REMINDER_LEAD_TIME = timedelta(days=1)
 MAX_DISPUTE_MESSAGES_PER_AUTHOR = 30
+CLAIM_IDLE_TIMEOUT = timedelta(days=3)
 WEEK_REVIEW_PERIOD = timedelta(days=1)
 WEEK_QUERY_PERIOD = timedelta(days=7)
 MAX_TIMER_DURATION = timedelta(hours=8)

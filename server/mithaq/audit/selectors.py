@@ -1,7 +1,8 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID
 
+from django.conf import settings
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
@@ -11,8 +12,6 @@ from django_stubs_ext import WithAnnotations
 from mithaq.accounts.models import User
 from mithaq.audit.errors import CaseClosedError, CaseNotClaimedError
 from mithaq.audit.models import AuditRecord, Case, CaseAction, CaseQueue
-
-CLAIM_IDLE_TIMEOUT = timedelta(days=3)
 
 
 class CaseActivity(TypedDict):
@@ -93,7 +92,7 @@ def get_claim_expiry(case: CaseWithActivity) -> datetime | None:
     holder = case.agent
     if case.closed_at or holder is None or not holder.is_agent or holder.suspended_at:
         return None
-    return case.last_action_at + CLAIM_IDLE_TIMEOUT
+    return case.last_action_at + settings.CLAIM_IDLE_TIMEOUT
 
 
 def is_claimed(case: CaseWithActivity) -> bool:

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from functools import partial
 
 import pytest
+from django.conf import settings
 from django.db import DatabaseError, IntegrityError
 from django.http import Http404
 from django.utils import timezone
@@ -9,9 +10,9 @@ from django.utils import timezone
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError, CaseNotClaimedError
 from mithaq.audit.models import AuditRecord, CaseQueue
-from mithaq.audit.selectors import CLAIM_IDLE_TIMEOUT
 from mithaq.audit.services import (
     access_case,
+    add_case_party,
     cancel_case,
     claim_case,
     decide_case,
@@ -154,7 +155,7 @@ def test_claim_of_suspended_agent_lapses(agent_client):
 def test_idle_claim_can_be_taken_over(agent, other_agent, time_machine):
     case = CaseFactory()
     claim_case(agent=other_agent, case_id=case.id)
-    time_machine.move_to(timezone.now() + CLAIM_IDLE_TIMEOUT + timedelta(minutes=1))
+    time_machine.move_to(timezone.now() + settings.CLAIM_IDLE_TIMEOUT + timedelta(minutes=1))
 
     claim_case(agent=agent, case_id=case.id)
 
@@ -162,8 +163,18 @@ def test_idle_claim_can_be_taken_over(agent, other_agent, time_machine):
     assert case.agent == agent
 
 
+def test_party_cannot_take_over_an_idle_claim(agent, agent_client, other_agent):
+    created_at = timezone.now() - 2 * settings.CLAIM_IDLE_TIMEOUT
+    case = CaseFactory(agent=other_agent, created_at=created_at)
+    add_case_party(case=case, user_id=agent.id)
+
+    assert agent_client.post(f"/agent/cases/{case.id}/claim").status_code == 404
+
+
 def test_view_renews_the_claim(agent, other_agent):
-    case = CaseFactory(agent=other_agent, created_at=timezone.now() - 2 * CLAIM_IDLE_TIMEOUT)
+    case = CaseFactory(
+        agent=other_agent, created_at=timezone.now() - 2 * settings.CLAIM_IDLE_TIMEOUT
+    )
 
     access_case(agent=other_agent, case_id=case.id, queue=case.queue)
 
@@ -175,7 +186,10 @@ def test_case_states_when_its_claim_expires(agent_client):
     reply = agent_client.post(f"/agent/cases/{CaseFactory().id}/claim").json()
 
     claimed_at = datetime.fromisoformat(reply["history"][0]["created_at"])
-    assert datetime.fromisoformat(reply["claim_expires_at"]) == claimed_at + CLAIM_IDLE_TIMEOUT
+    assert (
+        datetime.fromisoformat(reply["claim_expires_at"])
+        == claimed_at + settings.CLAIM_IDLE_TIMEOUT
+    )
 
 
 def test_only_claim_holder_can_decide(agent, other_agent):
@@ -223,7 +237,7 @@ def test_audit_log_is_append_only(agent, change):
 
 @pytest.mark.django_db(transaction=True)
 def test_one_of_two_concurrent_claims_succeeds(agent, other_agent):
-    case = CaseFactory(created_at=timezone.now() - 2 * CLAIM_IDLE_TIMEOUT)
+    case = CaseFactory(created_at=timezone.now() - 2 * settings.CLAIM_IDLE_TIMEOUT)
     claim = partial(claim_case, case_id=case.id)
 
     results = run_concurrently(partial(claim, agent=agent), partial(claim, agent=other_agent))

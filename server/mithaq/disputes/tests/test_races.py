@@ -5,7 +5,7 @@ import pytest
 from django.utils import timezone
 
 from mithaq.accounts.tests.factories import UserFactory
-from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError
+from mithaq.audit.errors import CaseAlreadyClaimedError, CaseClosedError, CaseNotClaimedError
 from mithaq.audit.models import Case
 from mithaq.audit.services import claim_case
 from mithaq.core.errors import ActionNotAllowedError
@@ -50,6 +50,20 @@ def test_only_one_of_two_agents_rules(dispute):
     )
 
     refusals = (CaseAlreadyClaimedError, CaseClosedError)
+    [resolved_dispute] = [result for result in results if not isinstance(result, refusals)]
+    assert get_totals() == TOTALS_BY_PERCENT[resolved_dispute.percent_to_freelancer]
+
+
+def test_only_one_of_an_idle_holder_and_a_successor_rules(agent, dispute, settings, time_machine):
+    case = create_decidable_case(agent, dispute)
+    time_machine.move_to(timezone.now() + 2 * settings.CLAIM_IDLE_TIMEOUT)
+
+    results = run_concurrently(
+        partial(apply_ruling, agent, case, 0),
+        partial(claim_and_rule, UserFactory(is_agent=True), case, 100),
+    )
+
+    refusals = (CaseNotClaimedError, CaseClosedError)
     [resolved_dispute] = [result for result in results if not isinstance(result, refusals)]
     assert get_totals() == TOTALS_BY_PERCENT[resolved_dispute.percent_to_freelancer]
 
