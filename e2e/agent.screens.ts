@@ -1,8 +1,9 @@
 import { claimCase, signInAgent, signInSecondAgent } from '@/e2e/support/agent';
 import { getButton, getText } from '@/e2e/support/controls';
+import { createSubmittedContract } from '@/e2e/support/disputes';
 import { captureDataStates } from '@/e2e/support/states';
 import { expect, test } from '@/e2e/support/test';
-import { registerUser } from '@/e2e/support/users';
+import { registerUser, unwrapReply } from '@/e2e/support/users';
 import { submitPassport } from '@/e2e/support/verification';
 
 const CASES = [
@@ -37,6 +38,20 @@ test("a colleague's case", async ({ openApp, capture, t }) => {
   const page = await openApp(await signInAgent(), `/agent/cases/${params.path.case_id}`);
   await getText(page, t('agent.states.taken')).waitFor();
   await capture(page, 'agent-case-taken');
+});
+
+test('a dispute that awaits a reply', async ({ openApp, capture, t }) => {
+  const { employer, milestoneId } = await createSubmittedContract();
+  await unwrapReply(
+    employer.api.POST('/milestones/{milestone_id}/dispute', {
+      params: { path: { milestone_id: milestoneId } },
+      body: { reason: 'quality', description: 'وصلني الشعار دون دليل الألوان.' },
+    }),
+  );
+  const page = await openApp(await signInAgent(), '/queues');
+  await page.getByRole('checkbox', { name: t('agent.queues.dispute') }).click();
+  await getText(page, t('agent.replyPending')).first().waitFor();
+  await capture(page, 'agent-dispute-queue');
 });
 
 test('the data states of the queues', async ({ openApp, capture, t }) => {

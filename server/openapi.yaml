@@ -519,7 +519,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/TicketThread'
+                $ref: '#/components/schemas/TicketCase'
           description: ''
         default:
           description: Error
@@ -6176,6 +6176,13 @@ components:
           nullable: true
         outcome:
           type: string
+        reply_due_at:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: Set only while the decision must wait for the counterparty's
+            reply.
         allowed_actions:
           type: array
           items:
@@ -6190,6 +6197,7 @@ components:
       - id
       - outcome
       - queue
+      - reply_due_at
       - requester
       - subject_id
     CaseAction:
@@ -6308,6 +6316,13 @@ components:
           nullable: true
         outcome:
           type: string
+        reply_due_at:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: Set only while the decision must wait for the counterparty's
+            reply.
         allowed_actions:
           type: array
           items:
@@ -6336,6 +6351,7 @@ components:
       - id
       - outcome
       - queue
+      - reply_due_at
       - requester
       - subject_id
     CaseFile:
@@ -10530,6 +10546,48 @@ components:
       required:
       - message_count
       - outcome
+    TicketCase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        status:
+          $ref: '#/components/schemas/TicketStatus'
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketMessage'
+          readOnly: true
+        withdrawals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketWithdrawal'
+          readOnly: true
+          description: The user's latest, newest first.
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketPayment'
+          readOnly: true
+          description: The user's latest, newest first.
+      required:
+      - created_at
+      - id
+      - messages
+      - payments
+      - status
+      - subject
+      - updated_at
+      - withdrawals
     TicketInputRequest:
       type: object
       properties:
@@ -10584,6 +10642,36 @@ components:
       - answered
       - closed
       type: string
+    TicketPayment:
+      type: object
+      description: Omits the card, the payout destination and the contract, which
+        a ticket does not need.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          description: Includes the gateway fee.
+        currency:
+          $ref: '#/components/schemas/Currency'
+        created_at:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/PaymentFailureReason'
+          nullable: true
+          readOnly: true
+      required:
+      - amount
+      - created_at
+      - currency
+      - failure_reason
+      - id
+      - status
     TicketReplyRequest:
       type: object
       properties:
@@ -10627,34 +10715,35 @@ components:
       - status
       - subject
       - updated_at
-    TicketThread:
+    TicketWithdrawal:
       type: object
+      description: Omits the card, the payout destination and the contract, which
+        a ticket does not need.
       properties:
         id:
           type: string
           format: uuid
-        subject:
+        amount:
           type: string
-        status:
-          $ref: '#/components/schemas/TicketStatus'
+        currency:
+          $ref: '#/components/schemas/Currency'
         created_at:
           type: string
           format: date-time
-        updated_at:
-          type: string
-          format: date-time
-        messages:
-          type: array
-          items:
-            $ref: '#/components/schemas/TicketMessage'
+        status:
+          $ref: '#/components/schemas/WithdrawalStatus'
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/PayoutFailureReason'
+          nullable: true
           readOnly: true
       required:
+      - amount
       - created_at
+      - currency
+      - failure_reason
       - id
-      - messages
       - status
-      - subject
-      - updated_at
     TimerState:
       type: object
       properties:

@@ -4,7 +4,7 @@ import { StatusPill } from '@/components/ui/badges';
 import { ListRow } from '@/components/ui/list-row';
 import { Avatar } from '@/components/ui/person';
 import { i18n } from '@/i18n';
-import { formatTimeAgo } from '@/i18n/dates';
+import { formatDate, formatTimeAgo } from '@/i18n/dates';
 import type { AgentCase } from '@/repositories/agent-repository';
 
 const STATE_TONES = {
@@ -31,12 +31,21 @@ export function CaseRow({ agentCase, onPress }: { agentCase: AgentCase; onPress?
   const state = getCaseState(agentCase);
   // The longer a case waits, the more its age matters, so it never turns into a date.
   const age = formatTimeAgo(agentCase.created_at, Infinity);
+  const replyDueAt = agentCase.reply_due_at;
+  const replyDeadline = replyDueAt && t('agent.replyDue', { date: formatDate(replyDueAt) });
+  const summary = [describeParties(agentCase), age].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={<Avatar person={agentCase.requester} size="sm" />}
       title={agentCase.requester.name}
-      subtitle={[describeParties(agentCase), age].filter(Boolean).join(' · ')}
-      trailing={<StatusPill label={t(`agent.states.${state}`)} tone={STATE_TONES[state]} />}
+      subtitle={[summary, replyDeadline].filter(Boolean).join('\n')}
+      trailing={
+        state === 'open' && replyDueAt ? (
+          <StatusPill label={t('agent.replyPending')} tone="neutral" />
+        ) : (
+          <StatusPill label={t(`agent.states.${state}`)} tone={STATE_TONES[state]} />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -20,6 +20,12 @@ const OPEN_CASE = createAgentCase({
   created_at: subHours(new Date(), 45 * 24).toISOString(),
   allowed_actions: ['claim'],
 });
+const UNANSWERED_CASE = createAgentCase({
+  id: 'case-3',
+  queue: 'dispute',
+  reply_due_at: '2027-01-15T09:00:00Z',
+  allowed_actions: ['claim'],
+});
 
 function serveQueues() {
   apiServer.use(
@@ -58,6 +64,27 @@ it('claims and opens the oldest case that no agent holds', async () => {
 
   await waitFor(() => expect(getCurrentHref()).toBe('/agent/cases/case-2'));
   expect(onClaim).toHaveBeenCalledWith('case-2');
+});
+
+it('marks a dispute that awaits a reply', async () => {
+  apiServer.use(http.get('/agent/cases', () => createPageResponse([UNANSWERED_CASE])));
+  renderScreen(<QueuesScreen />, { user: AGENT });
+
+  expect(await screen.findByText(i18n.t('agent.replyPending'))).toBeOnTheScreen();
+});
+
+it('skips a dispute that awaits a reply when it claims the oldest case', async () => {
+  apiServer.use(
+    http.get('/agent/cases', () => createPageResponse([UNANSWERED_CASE, OPEN_CASE])),
+    http.post('/agent/cases/{case_id}/claim', ({ response }) =>
+      response(200).json({ ...OPEN_CASE, claim_expires_at: null, history: [] }),
+    ),
+  );
+  renderScreen(<QueuesScreen />, { user: AGENT });
+
+  await pressButton(i18n.t('agent.claimOldest'));
+
+  await waitFor(() => expect(getCurrentHref()).toBe(`/agent/cases/${OPEN_CASE.id}`));
 });
 
 it('reloads the queue counts too on a retry', async () => {

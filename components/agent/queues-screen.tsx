@@ -35,7 +35,9 @@ export function QueuesScreen() {
   const firstNonEmptyQueue = summaries?.find(({ open_count }) => open_count > 0)?.queue;
   const selectedQueue = chosenQueue ?? firstNonEmptyQueue ?? 'verification';
   const casesQuery = useInfiniteQuery(getCasesQuery(selectedQueue));
-  const oldestOpenCase = casesQuery.data?.find((agentCase) => getCaseState(agentCase) === 'open');
+  const oldestDecidableCase = casesQuery.data?.find(
+    (agentCase) => getCaseState(agentCase) === 'open' && !agentCase.reply_due_at,
+  );
   const claim = useAction(async (caseId: string) => {
     await claimCase(caseId);
     openCase(caseId);
@@ -82,13 +84,13 @@ export function QueuesScreen() {
           />
         }
       />
-      {oldestOpenCase && (
+      {oldestDecidableCase && (
         <Column style={styles.action}>
           <Button
             label={t('agent.claimOldest')}
             requiresNetwork
             isLoading={claim.isPending}
-            onPress={() => claim.mutate(oldestOpenCase.id)}
+            onPress={() => claim.mutate(oldestDecidableCase.id)}
           />
         </Column>
       )}

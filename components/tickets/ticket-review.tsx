@@ -12,6 +12,7 @@ import {
   type MessageValues,
 } from '@/components/tickets/message-fields';
 import { TicketThread } from '@/components/tickets/ticket-thread';
+import { TicketTransactions } from '@/components/tickets/ticket-transactions';
 import { Checkbox } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { QueryFallback } from '@/components/ui/query-view';
@@ -58,6 +59,7 @@ export function TicketReview({ agentCase }: { agentCase: AgentCase }) {
     <Form initialValues={INITIAL_VALUES} validationSchema={ANSWER_SCHEMA} onSubmit={sendAnswer}>
       <DiscardGuard />
       <TicketThread ticket={ticket} userName={agentCase.requester.name} />
+      <TicketTransactions ticket={ticket} />
       <AppealReview agentCase={agentCase} />
       <MessageFields label={t('tickets.reply')} hint={t('tickets.agent.hint')} />
       <AnswerControls />

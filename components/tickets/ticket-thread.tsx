@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { formatDate, formatDateTime } from '@/i18n/dates';
 import type { TicketMessage } from '@/repositories/ticket-repository';
 
-type TicketThreadProps = { ticket: Schemas['TicketThread']; userName: string };
+type TicketThreadProps = { ticket: Schemas['Ticket' | 'TicketCase']; userName: string };
 
 export function TicketThread({ ticket, userName }: TicketThreadProps) {
   const { t } = useTranslation();

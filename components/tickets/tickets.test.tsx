@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidateResources } from '@/api/query-client';
+import type { Schemas } from '@/api/types';
 import { OpenTicketScreen } from '@/components/tickets/open-ticket-screen';
 import { TicketListScreen } from '@/components/tickets/ticket-list-screen';
 import { TicketReview } from '@/components/tickets/ticket-review';
@@ -18,8 +19,17 @@ const CREATED_AT = '2027-01-10T09:00:00Z';
 const CASE_PATH = '/agent/cases/{case_id}/ticket';
 const DRAFT = 'شكرًا لكم';
 const AGENT_CASE = createAgentCase();
+const TRANSACTION = {
+  id: 'transaction-1',
+  amount: '307.50',
+  currency: 'SAR',
+  created_at: CREATED_AT,
+} as const;
 
-function serveTicket(bodies = ['رُفضت بطاقتي']): Ticket {
+function serveTicket(
+  bodies = ['رُفضت بطاقتي'],
+  transactions: Partial<Schemas['TicketCase']> = {},
+): Ticket {
   const ticket: Ticket = {
     id: 'ticket-1',
     subject: 'مشكلة في الدفع',
@@ -37,7 +47,9 @@ function serveTicket(bodies = ['رُفضت بطاقتي']): Ticket {
   };
   apiServer.use(
     http.get('/tickets/{ticket_id}', ({ response }) => response(200).json(ticket)),
-    http.get(CASE_PATH, ({ response }) => response(200).json(ticket)),
+    http.get(CASE_PATH, ({ response }) =>
+      response(200).json({ ...ticket, withdrawals: [], payments: [], ...transactions }),
+    ),
   );
   return ticket;
 }
@@ -144,4 +156,36 @@ it('lets the agent close a ticket without a reply', async () => {
 
   await screen.findByText(i18n.t('tickets.closed'));
   expect(recordBody).toHaveBeenCalledWith(expect.objectContaining({ outcome: 'closed', body: '' }));
+});
+
+it("shows the agent the status of the user's withdrawal", async () => {
+  serveTicket(undefined, {
+    withdrawals: [{ ...TRANSACTION, status: 'processing', failure_reason: null }],
+  });
+  serveCaseSanctions([]);
+  renderScreen(<TicketReview agentCase={AGENT_CASE} />);
+
+  await pressButton(i18n.t('tickets.agent.showTransactions'));
+
+  expect(screen.getByText(i18n.t('withdrawals.statuses.processing'))).toBeVisible();
+});
+
+it("shows the agent why the user's payment failed", async () => {
+  serveTicket(undefined, {
+    payments: [{ ...TRANSACTION, status: 'failed', failure_reason: 'declined' }],
+  });
+  serveCaseSanctions([]);
+  renderScreen(<TicketReview agentCase={AGENT_CASE} />);
+
+  await pressButton(i18n.t('tickets.agent.showTransactions'));
+
+  expect(screen.getByText(i18n.t('payments.failures.declined'), { exact: false })).toBeVisible();
+});
+
+it('tells the agent that the user has no transactions', async () => {
+  serveTicket();
+  serveCaseSanctions([]);
+  renderScreen(<TicketReview agentCase={AGENT_CASE} />);
+
+  expect(await screen.findByText(i18n.t('tickets.agent.noTransactions'))).toBeVisible();
 });

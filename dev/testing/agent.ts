@@ -12,6 +12,7 @@ export function createAgentCase(overrides: Partial<AgentCase> = {}): AgentCase {
     created_at: '2027-01-10T09:00:00Z',
     closed_at: null,
     outcome: '',
+    reply_due_at: null,
     allowed_actions: ['decide', 'unclaim'],
     ...overrides,
   };

@@ -21,6 +21,8 @@ export const agent = {
   emptyTitle: 'لا طلبات بالانتظار',
   emptyBody: 'تظهر الطلبات الجديدة هنا، والأقدم أولًا.',
   states: { open: 'بالانتظار', mine: 'لديك', taken: 'لدى زميل', closed: 'مغلق' },
+  replyPending: 'مهلة الرد',
+  replyDue: 'تنتهي مهلة الرد في {{date}}',
   claim: 'استلام الطلب',
   claimOldest: 'استلام أقدم طلب',
   unclaim: 'إعادة الطلب إلى القائمة',

@@ -24,6 +24,8 @@ export const agent: EnglishStrings<typeof arabic> = {
   emptyTitle: 'Nothing is waiting',
   emptyBody: 'New cases show here, oldest first.',
   states: { open: 'Waiting', mine: 'Yours', taken: 'Taken', closed: 'Closed' },
+  replyPending: 'Reply pending',
+  replyDue: 'Reply due by {{date}}',
   claim: 'Take this case',
   claimOldest: 'Take the oldest case',
   unclaim: 'Return to the queue',

@@ -33,6 +33,11 @@ export const tickets: EnglishStrings<typeof arabic> = {
   closed: 'Ticket closed',
   full: 'This ticket has reached its message limit. Open a new one to continue.',
   agent: {
+    showTransactions: 'Show withdrawals and payments',
+    noTransactions: 'This user has no withdrawals or payments.',
+    withdrawals: 'Latest withdrawals',
+    payments: 'Latest payments',
+    shownReason: 'The user sees: “{{reason}}”',
     closesTicket: 'Also close the ticket',
     sendAndClose: 'Send and close',
     hint: 'The reply comes from “Mithaq support”, and the case log records your name.',

@@ -45,6 +45,8 @@ class Case(BaseModel):
     # Further users with an interest in the outcome, such as the reporters of an item.
     other_party_ids = ArrayField(models.UUIDField(), default=list)
     agent = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
+    # No decision is possible before this time, unless the counterparty replies, which clears it.
+    reply_due_at = models.DateTimeField(null=True)
     closed_at = models.DateTimeField(null=True)
     outcome = models.CharField(max_length=30, blank=True)
     reason = models.TextField(blank=True)

@@ -100,6 +100,10 @@ def is_claimed(case: CaseWithActivity) -> bool:
     return expires_at is not None and expires_at > timezone.now()
 
 
+def get_pending_reply_deadline(case: Case) -> datetime | None:
+    return case.reply_due_at if case.reply_due_at and case.reply_due_at > timezone.now() else None
+
+
 def get_allowed_actions(*, case: CaseWithActivity, agent: User) -> list[CaseAction]:
     if case.closed_at is not None:
         return []

@@ -12,6 +12,7 @@ from mithaq.audit.selectors import (
     CaseWithActivity,
     get_allowed_actions,
     get_claim_expiry,
+    get_pending_reply_deadline,
     list_subject_records,
 )
 from mithaq.core.serialization import serialize_objects
@@ -42,7 +43,13 @@ class CaseSerializer(serializers.Serializer):
     created_at = serializers.DateTimeField()
     closed_at = serializers.DateTimeField(allow_null=True)
     outcome = serializers.CharField(allow_blank=True)
+    reply_due_at = serializers.SerializerMethodField(
+        help_text="Set only while the decision must wait for the counterparty's reply."
+    )
     allowed_actions = serializers.SerializerMethodField()
+
+    def get_reply_due_at(self, case: Case) -> datetime | None:
+        return get_pending_reply_deadline(case)
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(CaseAction.choices)))
     def get_allowed_actions(self, case: CaseWithActivity) -> list[CaseAction]:

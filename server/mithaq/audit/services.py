@@ -3,6 +3,7 @@
 A case is last in the lock order: a caller locks its subject first.
 """
 
+from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
@@ -22,14 +23,23 @@ from mithaq.audit.selectors import (
 
 
 def open_case(
-    *, queue: CaseQueue, subject_id: UUID, requester_id: UUID, counterparty_id: UUID | None = None
+    *,
+    queue: CaseQueue,
+    subject_id: UUID,
+    requester_id: UUID,
+    counterparty_id: UUID | None = None,
+    reply_due_at: datetime | None = None,
 ) -> Case:
     """Return the subject's open case, creating it if there is none."""
     case, _ = Case.objects.get_or_create(
         queue=queue,
         subject_id=subject_id,
         closed_at=None,
-        defaults={"requester_id": requester_id, "counterparty_id": counterparty_id},
+        defaults={
+            "requester_id": requester_id,
+            "counterparty_id": counterparty_id,
+            "reply_due_at": reply_due_at,
+        },
     )
     return case
 
@@ -54,6 +64,12 @@ def recuse_participants(*, case: Case, appealed_case: Case) -> None:
     }
     for user_id in filter(None, user_ids):
         add_case_party(case=case, user_id=user_id)
+
+
+def clear_reply_deadline(*, queue: CaseQueue, subject_id: UUID) -> None:
+    """The counterparty has replied, so the subject's open case can be decided."""
+    open_cases = Case.objects.filter(queue=queue, subject_id=subject_id, closed_at=None)
+    open_cases.update(reply_due_at=None)
 
 
 def cancel_case(*, queue: CaseQueue, subject_id: UUID) -> None:

@@ -10,7 +10,7 @@ from mithaq.accounts.models import User
 from mithaq.audit.errors import CaseClosedError
 from mithaq.audit.models import CaseQueue
 from mithaq.audit.selectors import get_claimed_case
-from mithaq.audit.services import access_case, decide_case, open_case
+from mithaq.audit.services import access_case, clear_reply_deadline, decide_case, open_case
 from mithaq.contracts.locks import LOCKED_CONTRACTS
 from mithaq.contracts.services.events import notify_parties
 from mithaq.contracts.services.settlement import freeze_milestone
@@ -86,6 +86,7 @@ def add_statement(
     if user.id == dispute.respondent_id and dispute.replied_at is None:
         dispute.replied_at = timezone.now()
         dispute.save(update_fields=["replied_at"])
+        clear_reply_deadline(queue=CaseQueue.DISPUTE, subject_id=dispute.id)
     other_party_id = dispute.contract.get_other_party_id(user.id)
     _announce_change(dispute, notification_types.DISPUTE_STATEMENT_ADDED, [other_party_id])
 
@@ -176,6 +177,7 @@ def _start_dispute(dispute: Dispute, description: str, file_ids: Sequence[UUID])
         subject_id=dispute.id,
         requester_id=dispute.opened_by_id,
         counterparty_id=dispute.respondent_id,
+        reply_due_at=dispute.reply_due_at,
     )
     _announce_change(dispute, notification_types.DISPUTE_OPENED, [dispute.respondent_id])
 

@@ -6,8 +6,12 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from mithaq.accounts.models import User
+from mithaq.escrow.models import Payment
 from mithaq.files.models import StoredFile
 from mithaq.tickets.models import Ticket, TicketAction, TicketStatus
+from mithaq.wallet.models import Withdrawal
+
+RECENT_TRANSACTION_COUNT = 5
 
 
 def list_tickets(user: User) -> QuerySet[Ticket]:
@@ -37,6 +41,16 @@ def get_own_ticket_thread(*, user: User, ticket_id: UUID) -> Ticket:
 def get_ticket_file(*, ticket_id: UUID, file_id: UUID) -> StoredFile:
     files = StoredFile.objects.filter(ticket_messages__ticket_id=ticket_id).distinct()
     return get_object_or_404(files, id=file_id)
+
+
+def list_recent_withdrawals(user_id: UUID) -> QuerySet[Withdrawal]:
+    withdrawals = Withdrawal.objects.filter(user_id=user_id)
+    return withdrawals.order_by("-created_at")[:RECENT_TRANSACTION_COUNT]
+
+
+def list_recent_payments(user_id: UUID) -> QuerySet[Payment]:
+    payments = Payment.objects.filter(contract__employer_id=user_id)
+    return payments.order_by("-created_at")[:RECENT_TRANSACTION_COUNT]
 
 
 def accepts_reply(message_count: int) -> bool:

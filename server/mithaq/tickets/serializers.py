@@ -4,7 +4,9 @@ from django.conf import settings
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from mithaq.core.fields import BoundedListField
+from mithaq.core.fields import AmountField, BoundedListField, CurrencyField
+from mithaq.core.serialization import serialize_objects
+from mithaq.escrow.models import Payment, PaymentFailureReason, PaymentStatus
 from mithaq.files.attachments import AttachmentSerializer, serialize_attachments
 from mithaq.tickets.models import (
     MAX_SUBJECT_LENGTH,
@@ -14,7 +16,12 @@ from mithaq.tickets.models import (
     TicketOutcome,
     TicketStatus,
 )
-from mithaq.tickets.selectors import get_allowed_actions
+from mithaq.tickets.selectors import (
+    get_allowed_actions,
+    list_recent_payments,
+    list_recent_withdrawals,
+)
+from mithaq.wallet.models import PayoutFailureReason, Withdrawal, WithdrawalStatus
 
 MAX_FILE_COUNT = 5
 
@@ -80,3 +87,46 @@ class TicketSerializer(TicketThreadSerializer):
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(TicketAction.choices)))
     def get_allowed_actions(self, ticket: Ticket) -> list[TicketAction]:
         return get_allowed_actions(ticket)
+
+
+class TicketTransactionSerializer(serializers.Serializer):
+    """Omits the card, the payout destination and the contract, which a ticket does not need."""
+
+    id = serializers.UUIDField()
+    amount = AmountField()
+    currency = CurrencyField()
+    created_at = serializers.DateTimeField()
+
+
+class TicketWithdrawalSerializer(TicketTransactionSerializer):
+    status = serializers.ChoiceField(WithdrawalStatus.choices)
+    failure_reason = serializers.SerializerMethodField()
+
+    @extend_schema_field(serializers.ChoiceField(PayoutFailureReason.choices, allow_null=True))
+    def get_failure_reason(self, withdrawal: Withdrawal) -> str | None:
+        return withdrawal.failure_reason or None
+
+
+class TicketPaymentSerializer(TicketTransactionSerializer):
+    amount = AmountField(source="total", help_text="Includes the gateway fee.")
+    status = serializers.ChoiceField(PaymentStatus.choices)
+    failure_reason = serializers.SerializerMethodField()
+
+    @extend_schema_field(serializers.ChoiceField(PaymentFailureReason.choices, allow_null=True))
+    def get_failure_reason(self, payment: Payment) -> str | None:
+        return payment.failure_reason or None
+
+
+class TicketCaseSerializer(TicketThreadSerializer):
+    withdrawals = serializers.SerializerMethodField(help_text="The user's latest, newest first.")
+    payments = serializers.SerializerMethodField(help_text="The user's latest, newest first.")
+
+    @extend_schema_field(TicketWithdrawalSerializer(many=True))
+    def get_withdrawals(self, ticket: Ticket) -> list[dict[str, Any]]:
+        return serialize_objects(
+            TicketWithdrawalSerializer, list_recent_withdrawals(ticket.user_id)
+        )
+
+    @extend_schema_field(TicketPaymentSerializer(many=True))
+    def get_payments(self, ticket: Ticket) -> list[dict[str, Any]]:
+        return serialize_objects(TicketPaymentSerializer, list_recent_payments(ticket.user_id))

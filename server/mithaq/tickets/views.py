@@ -27,11 +27,11 @@ from mithaq.tickets.selectors import (
 )
 from mithaq.tickets.serializers import (
     TicketAnswerSerializer,
+    TicketCaseSerializer,
     TicketInputSerializer,
     TicketReplySerializer,
     TicketSerializer,
     TicketSummarySerializer,
-    TicketThreadSerializer,
 )
 
 
@@ -98,11 +98,11 @@ class TicketFileView(APIView):
 
 
 class TicketCaseView(AgentView):
-    @extend_schema(responses=TicketThreadSerializer)
+    @extend_schema(responses=TicketCaseSerializer)
     def get(self, request: Request, case_id: UUID) -> Response:
         ticket = services.access_ticket_thread(agent=get_user(request), case_id=case_id)
         context = {"files_path": f"/agent/cases/{case_id}/ticket/files"}
-        return Response(TicketThreadSerializer(ticket, context=context).data)
+        return Response(TicketCaseSerializer(ticket, context=context).data)
 
     @extend_schema(request=TicketAnswerSerializer, responses=CaseDetailSerializer)
     def post(self, request: Request, case_id: UUID) -> Response:
