@@ -10,7 +10,10 @@ from django.db.models import Expression, Field, QuerySet
 
 
 class Placeholder(Expression):
-    """Stands in a filter for the value that `CompiledQuery.fetch_values` receives under `name`."""
+    """Stands in a filter for the value that `CompiledQuery.fetch_values` receives under `name`.
+
+    It suits only lookups that compare one value as it is, unlike `in` or `contains`.
+    """
 
     def __init__(self, name: str) -> None:
         super().__init__(output_field=Field())
@@ -35,8 +38,12 @@ class CompiledQuery:
     @classmethod
     def compile_queryset(cls, queryset: QuerySet) -> Self:
         """Constants become literals, because a reused plan cannot otherwise use a partial index."""
+        sql, params = queryset.query.sql_with_params()
+        constants = [
+            param.replace("%", "%%") if isinstance(param, str) else param for param in params
+        ]
         with connection.cursor() as cursor:
-            return cls(cursor.mogrify(*queryset.query.sql_with_params()))
+            return cls(cursor.mogrify(sql, constants))
 
     def fetch_values(self, values: dict[str, Any], *, reuse_plan: bool) -> list[Any]:
         """Return the first column of each row.

@@ -24,15 +24,15 @@ CARD = RawSQL(
             budget_type, budget_min::text, budget_max::text, currency, status, proposal_count,
             jobs_job.created_at, published_at, employer
         FROM (
-            SELECT account.id, name, country, avatar_url,
-                verify_status = 'verified' AS is_verified,
-                coalesce(rating_avg, 0) AS rating_avg,
-                coalesce(rating_count, 0) AS rating_count,
-                coalesce(posted_job_count, 0) AS posted_job_count,
-                coalesce(filled_job_count, 0) AS filled_job_count,
-                coalesce(closed_job_count, 0) AS closed_job_count
+            SELECT account.id, account.name, account.country, account.avatar_url,
+                account.verify_status = 'verified' AS is_verified,
+                coalesce(profile.rating_avg, 0) AS rating_avg,
+                coalesce(profile.rating_count, 0) AS rating_count,
+                coalesce(profile.posted_job_count, 0) AS posted_job_count,
+                coalesce(profile.filled_job_count, 0) AS filled_job_count,
+                coalesce(profile.closed_job_count, 0) AS closed_job_count
             FROM accounts_user AS account
-            LEFT JOIN profiles_employerprofile ON user_id = jobs_job.employer_id
+            LEFT JOIN profiles_employerprofile AS profile ON profile.user_id = jobs_job.employer_id
             WHERE account.id = jobs_job.employer_id
         ) AS employer
     ) AS card

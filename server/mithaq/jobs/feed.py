@@ -5,6 +5,7 @@ from functools import lru_cache
 from typing import Any
 
 from django.db.models import Q, QuerySet
+from rest_framework.request import Request
 
 from mithaq.accounts.models import User
 from mithaq.core.compiled_queries import CompiledQuery, Placeholder
@@ -39,11 +40,13 @@ def compile_page_query(
 
 
 class FeedPagination(KeysetPagination):
-    """Pages PUBLIC_FEED. Each row is a card, which holds the columns of the feed's ordering."""
-
     def __init__(self, filters: JobFilters, viewer: User | None) -> None:
         self.filters = filters
         self.viewer = viewer
+
+    def paginate_cards(self, request: Request) -> list[dict[str, Any]]:
+        """A card holds the columns of the feed's ordering, from which the cursor is built."""
+        return self.paginate_queryset(PUBLIC_FEED, request)
 
     def fetch_page(self, queryset: Any, position: list[str], row_count: int) -> list:
         lookups = get_job_lookups(self.filters)

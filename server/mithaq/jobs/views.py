@@ -68,7 +68,7 @@ class JobListView(GenericAPIView):
             jobs = selectors.get_feed_jobs(viewer)
             return create_card_page(request, jobs, RareWordPagination(filters, rare_words))
         paginator = FeedPagination(filters, viewer)
-        cards = paginator.paginate_queryset(selectors.PUBLIC_FEED, request)
+        cards = paginator.paginate_cards(request)
         return paginator.get_paginated_response([serialize_card(card) for card in cards])
 
     @extend_schema(

@@ -57,3 +57,10 @@ def run_concurrently(*operations):
     with ThreadPoolExecutor(len(operations)) as executor:
         futures = [executor.submit(run_operation, operation) for operation in operations]
     return [future.exception() or future.result() for future in futures]
+
+
+def get_generic_plan_counts():
+    """Return the number of runs on a reused plan, for each prepared statement."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT generic_plans FROM pg_prepared_statements")
+        return [row[0] for row in cursor.fetchall()]

@@ -1,24 +1,17 @@
 import pytest
-from django.db import connection
 
 from mithaq.accounts.models import User
 from mithaq.accounts.tests.factories import UserFactory
 from mithaq.core.compiled_queries import CompiledQuery, Placeholder
+from mithaq.core.tests.support import get_generic_plan_counts
 
 pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
 def query():
-    users = User.objects.filter(country="SA", name=Placeholder("name"))
+    users = User.objects.filter(country__startswith="S", name=Placeholder("name"))
     return CompiledQuery.compile_queryset(users.values("id"))
-
-
-def get_generic_plan_counts():
-    """Return the number of runs on a reused plan, for each prepared statement."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT generic_plans FROM pg_prepared_statements")
-        return [row[0] for row in cursor.fetchall()]
 
 
 @pytest.mark.parametrize("reuse_plan", [True, False])

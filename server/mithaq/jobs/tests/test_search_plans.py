@@ -1,6 +1,7 @@
 import pytest
 from django.db import connection
 
+from mithaq.core.tests.support import get_generic_plan_counts
 from mithaq.jobs.search_statistics import SearchStatistics, get_search_statistics
 from mithaq.jobs.tests.factories import JobFactory
 from mithaq.jobs.tests.feed import create_job_aged, get_feed_ids, get_ids
@@ -59,6 +60,16 @@ def test_search_with_a_rare_word_applies_the_filters(guest_client):
     job = JobFactory(skills=["Celery"], currency="EGP")
 
     assert get_feed_ids(guest_client, search="celery", currency="EGP") == get_ids(job)
+
+
+@pytest.mark.parametrize(
+    ("filters", "expected_counts"),
+    [({}, [1]), ({"currency": "SAR"}, [1]), ({"posted_within_days": 7}, [])],
+)
+def test_feed_prepares_only_plans_that_suit_all_values(guest_client, filters, expected_counts):
+    guest_client.get("/jobs", filters)
+
+    assert get_generic_plan_counts() == expected_counts
 
 
 @pytest.mark.usefixtures("python_jobs")
