@@ -32,7 +32,7 @@ DELETION_GRACE_PERIOD = timedelta(days=7)
 UNREAD_MESSAGE_PUSH_DELAY = timedelta(seconds=15)
 
 # Change it with the meaning of the terms: each user's record holds the accepted version.
-TERMS_VERSION = "2027-01"
+TERMS_VERSION = "2027-01-11"
 
 ONE_TIME_CODE_LIFETIME = timedelta(minutes=5)
 MAX_ONE_TIME_CODE_ATTEMPTS = 5
