@@ -92,7 +92,9 @@ def get_claim_expiry(case: CaseWithActivity) -> datetime | None:
     holder = case.agent
     if case.closed_at or holder is None or not holder.is_agent or holder.suspended_at:
         return None
-    return case.last_action_at + settings.CLAIM_IDLE_TIMEOUT
+    # The holder cannot rule before a pending reply is due.
+    idle_since = max(case.last_action_at, case.reply_due_at or case.last_action_at)
+    return idle_since + settings.CLAIM_IDLE_TIMEOUT
 
 
 def is_claimed(case: CaseWithActivity) -> bool:

@@ -40,7 +40,7 @@ def get_allowed_reversals(sanction: Sanction) -> list[SanctionReversal]:
 
 def get_reported_item(case: Case) -> ReportedItem:
     """The subject of a report's `case`, or the item whose decision a ticket's `case` appeals."""
-    if case.queue != CaseQueue.TICKET:
+    if case.queue == CaseQueue.REPORT:
         return get_object_or_404(ReportedItem, id=case.subject_id)
     item_ids = Ticket.objects.filter(id=case.subject_id).values("appealed_case__subject_id")
     return get_object_or_404(ReportedItem, id__in=item_ids)

@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -81,10 +82,10 @@ def test_sms_is_in_the_requested_language(guest_client, locale, expected):
     assert expected in list_messages("sms", PHONE).get().body
 
 
-def test_code_is_not_stored_as_sent(guest_client):
+def test_code_is_stored_hashed(guest_client):
     request_code(guest_client)
 
-    assert get_sms_code() not in OneTimeCode.objects.values_list().get()
+    assert re.fullmatch("[0-9a-f]{64}", OneTimeCode.objects.get().digest)
 
 
 def test_code_works_once(guest_client, phone_user):

@@ -163,6 +163,14 @@ def test_idle_claim_can_be_taken_over(agent, other_agent, time_machine):
     assert case.agent == agent
 
 
+def test_claim_is_not_idle_while_a_reply_is_pending(agent, other_agent):
+    created_at = timezone.now() - 2 * settings.CLAIM_IDLE_TIMEOUT
+    case = CaseFactory(agent=other_agent, created_at=created_at, reply_due_at=timezone.now())
+
+    with pytest.raises(CaseAlreadyClaimedError):
+        claim_case(agent=agent, case_id=case.id)
+
+
 def test_party_cannot_take_over_an_idle_claim(agent, agent_client, other_agent):
     created_at = timezone.now() - 2 * settings.CLAIM_IDLE_TIMEOUT
     case = CaseFactory(agent=other_agent, created_at=created_at)
