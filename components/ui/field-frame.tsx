@@ -32,6 +32,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const message = error ?? hint;
   useAnnouncement(error && `${label}: ${error}`);
   return (
@@ -41,7 +42,7 @@ export function FieldFrame({
           {isOptional ? `${label} (${t('common.form.optional')})` : label}
         </Text>
         {counter ? (
-          <Text variant="caption" color="secondary" direction="ltr">
+          <Text variant="caption" color="secondary" direction="ltr" style={styles.counter}>
             {counter}
           </Text>
         ) : null}
@@ -91,6 +92,7 @@ export function PickerBox({ label, value, placeholder, icon, hasError, onPress }
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
+    counter: { flexShrink: 0 },
     box: {
       minHeight: SIZES.input,
       flexDirection: 'row',

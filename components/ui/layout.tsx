@@ -1,8 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlexStyle,
+  type ViewProps,
+} from 'react-native';
 
 import { SIZES, SPACING, type Spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+
+// Percentages of a TrailingRow's width. The maximum leaves room for a switch or an icon.
+const MAIN_BASIS = 45;
+const MAX_MAIN_BASIS = 75;
 
 type StackProps = ViewProps & {
   gap?: Spacing;
@@ -33,11 +43,16 @@ type TrailingRowProps = PropsWithChildren<
   Pick<StackProps, 'align' | 'grows'> & { trailing: ReactNode }
 >;
 
-/** `trailing` goes beside `children`, or below them when it needs over half of the width. */
+/**
+ * `trailing` goes beside `children`, or below them when it would leave them too little width.
+ * That minimum grows with the font scale, because a narrow column splits large text inside words.
+ */
 export function TrailingRow({ trailing, children, ...props }: TrailingRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = `${Math.min(MAIN_BASIS * fontScale, MAX_MAIN_BASIS)}%` as const;
   return (
     <Row {...props} wraps style={styles.trailingRow}>
-      <View style={styles.mainContent}>{children}</View>
+      <View style={{ flexGrow: 1, flexBasis }}>{children}</View>
       {trailing}
     </Row>
   );
@@ -52,5 +67,4 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   grows: { flex: 1 },
   trailingRow: { columnGap: SPACING.md, rowGap: SPACING.xs },
-  mainContent: { flexGrow: 1, flexBasis: '45%' },
 });
