@@ -8,10 +8,33 @@ const ANIMATION_DURATION_MS = 600;
 const LAYOUT_DURATION_MS = 300;
 const LARGE_FONT_SCALE = 2;
 
+// Runs in the page. A sheet is moved by a script, and a toast by a CSS animation.
+async function areAnimationsFinished(): Promise<boolean> {
+  const getSheetOffsets = () =>
+    [...document.querySelectorAll('[role=dialog]')]
+      .map((sheet) => sheet.getBoundingClientRect().top)
+      .join();
+
+  const initialOffsets = getSheetOffsets();
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  const hasFiniteAnimation = document
+    .getAnimations()
+    .some(
+      ({ playState, effect }) =>
+        playState === 'running' && effect?.getTiming().iterations !== Infinity,
+    );
+  return !hasFiniteAnimation && getSheetOffsets() === initialOffsets;
+}
+
 /** Saves output/screenshots/<locale>-<variant>/<name>.png for light, dark, narrow and large. */
 export async function captureScreen(page: Page, locale: string, name: string): Promise<void> {
-  async function saveVariant(variant: string, delayMs: number) {
+  async function waitForLayout(delayMs: number) {
     await page.waitForTimeout(delayMs);
+    await expect.poll(() => page.evaluate(areAnimationsFinished)).toBe(true);
+  }
+
+  async function saveVariant(variant: string, delayMs: number) {
+    await waitForLayout(delayMs);
     await page.screenshot({ path: `output/screenshots/${locale}-${variant}/${name}.png` });
   }
 
@@ -28,6 +51,8 @@ export async function captureScreen(page: Page, locale: string, name: string): P
   const resetFontScale = await applyFontScale(page, LARGE_FONT_SCALE);
   await saveVariant('large', LAYOUT_DURATION_MS);
   await resetFontScale();
+  // A sheet that is still moving ignores a change of the viewport.
+  await waitForLayout(LAYOUT_DURATION_MS);
 
   await page.setViewportSize(NARROW_VIEWPORT);
   await saveVariant('narrow', LAYOUT_DURATION_MS);

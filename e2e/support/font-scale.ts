@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
+type Hook = {
+  memoizedState?: { fontScale?: number } | null;
+  queue?: { dispatch?: (state: object) => void } | null;
+  next?: Hook | null;
+};
+
 type Fiber = {
   return: Fiber | null;
+  memoizedState: Hook | null;
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 };
 
@@ -30,9 +37,31 @@ function buildFontScaleRules(fontScale: number): string {
     .join('');
 }
 
+// Runs in the page. react-native-web always reports a `fontScale` of 1 and has no setter, so this
+// updates the state of each mounted `useWindowDimensions`.
+function setWindowFontScale(fontScale: number): void {
+  const fibers = new Set<Fiber>();
+  for (const element of document.querySelectorAll('#root *')) {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+    let fiber: Fiber | null = fiberEntry?.[1];
+    for (; fiber && !fibers.has(fiber); fiber = fiber.return) fibers.add(fiber);
+  }
+
+  for (const fiber of fibers) {
+    for (let hook: Hook['next'] = fiber.memoizedState; hook; hook = hook.next) {
+      if (!hook.memoizedState?.fontScale) continue;
+      hook.queue?.dispatch?.((dimensions: object) => ({ ...dimensions, fontScale }));
+    }
+  }
+}
+
 /** Scales the rendered text as the phone's font size setting does, and returns the undo function. */
 export async function applyFontScale(page: Page, fontScale: number): Promise<() => Promise<void>> {
+  await page.evaluate(setWindowFontScale, fontScale);
   const rules = await page.evaluate(buildFontScaleRules, fontScale);
   const style = await page.addStyleTag({ content: `@media all { ${rules} }` });
-  return () => style.evaluate((element: Element) => element.remove());
+  return async () => {
+    await style.evaluate((element: Element) => element.remove());
+    await page.evaluate(setWindowFontScale, 1);
+  };
 }
