@@ -47,6 +47,8 @@ export async function captureScreen(page: Page, locale: string, name: string): P
   await page.emulateMedia({ colorScheme: locale === 'ar' ? 'light' : 'dark' });
   expect.soft(await listSeriousViolations(page), `axe findings in ${name}`).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
+  // Chromium drops the scheme's change event if a render reads the scheme before the next frame.
+  await waitForLayout(0);
 
   const resetFontScale = await applyFontScale(page, LARGE_FONT_SCALE);
   await saveVariant('large', LAYOUT_DURATION_MS);
