@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { number, object } from 'yup';
 
 import { Stars, StarsField } from '@/components/reviews/stars';
@@ -12,11 +13,11 @@ import { Notice } from '@/components/ui/notice';
 import { Avatar } from '@/components/ui/person';
 import { Footer, ScrollBody } from '@/components/ui/screen';
 import { Text, UserText } from '@/components/ui/text';
-import { showSuccessToast } from '@/components/ui/toast';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDate } from '@/i18n/dates';
 import { createTextRule } from '@/i18n/validation';
 import { submitReview, type ContractReviews } from '@/repositories/review-repository';
+import { playSuccessHaptic } from '@/utils/haptics';
 
 const MAX_COMMENT_LENGTH = 1000;
 const INITIAL_VALUES = { stars: 0, comment: '' };
@@ -41,7 +42,9 @@ export function ReviewForm({ contractId, reviews }: ReviewFormProps) {
 
   async function sendDraft() {
     await submitReview(contractId, draft);
-    showSuccessToast(t('reviews.sentToast'));
+    // The result replaces the form, and a toast would cover it.
+    AccessibilityInfo.announceForAccessibility(t('reviews.sent'));
+    playSuccessHaptic();
   }
 
   return (

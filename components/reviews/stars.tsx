@@ -58,7 +58,11 @@ export function StarsField({ name }: { name: string }) {
       {selectedStars ? (
         <Text weight="semibold">{t(`reviews.starNames.${selectedStars}`)}</Text>
       ) : (
-        <Text role={error ? 'alert' : undefined} color={error ? 'danger' : 'secondary'}>
+        <Text
+          role={error ? 'alert' : undefined}
+          color={error ? 'danger' : 'secondary'}
+          align="center"
+        >
           {t('reviews.chooseStars')}
         </Text>
       )}

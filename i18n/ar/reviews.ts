@@ -19,7 +19,6 @@ export const reviews = {
   confirmBody: 'لا يمكن تعديل التقييم بعد إرساله، وسيُنشر باسمك في ملف {{name}}.',
   confirm: 'تأكيد وإرسال',
   sent: 'شكرًا، وصلنا تقييمك',
-  sentToast: 'أُرسل تقييمك',
   backToContract: 'العودة إلى العقد',
   written: 'تقييمك',
   received: 'تقييم {{name}} لك',

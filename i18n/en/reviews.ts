@@ -28,7 +28,6 @@ export const reviews: EnglishStrings<typeof arabic> = {
   confirmBody: 'You cannot edit it later. It will show with your name on the profile of {{name}}.',
   confirm: 'Confirm and send',
   sent: 'Thank you for your review',
-  sentToast: 'Review sent',
   backToContract: 'Back to the contract',
   written: 'Your review',
   received: 'Review from {{name}}',
