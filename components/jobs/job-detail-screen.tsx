@@ -52,7 +52,7 @@ function JobOverview({ job }: { job: Job }) {
   const timeAgo = formatTimeAgo(job.published_at ?? job.created_at);
   return (
     <Column gap="sm">
-      <UserText role="heading" variant="title">
+      <UserText role="heading" variant="title" align="start">
         {job.title || t('jobs.untitled')}
       </UserText>
       <Row wraps>

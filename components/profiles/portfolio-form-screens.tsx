@@ -7,6 +7,7 @@ import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
 import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/use-session';
 import { i18n } from '@/i18n';
@@ -79,6 +80,13 @@ function PortfolioForm({ initialValues, onSave }: PortfolioFormProps) {
   return (
     <Form initialValues={initialValues} validationSchema={ITEM_SCHEMA} onSubmit={saveItem}>
       <ScrollBody>
+        {initialValues === EMPTY_VALUES && (
+          <SummaryCard
+            icon="images-outline"
+            title={t('profiles.portfolio.title')}
+            message={t('profiles.portfolio.empty')}
+          />
+        )}
         <FormTextField
           name="title"
           label={t('profiles.portfolio.fields.title')}
@@ -104,6 +112,7 @@ function PortfolioForm({ initialValues, onSave }: PortfolioFormProps) {
           name="link"
           kind="url"
           label={t('profiles.portfolio.fields.link')}
+          placeholder="https://"
           isOptional
         />
       </ScrollBody>

@@ -33,7 +33,7 @@ export function PortfolioItemScreen(props: { userId: string; itemId: string }) {
           <>
             <ScrollBody>
               <Column gap="sm">
-                <UserText role="heading" variant="title">
+                <UserText role="heading" variant="title" align="start">
                   {item.title}
                 </UserText>
                 <ProfileLink userId={profile.id} userRole="freelancer">

@@ -27,9 +27,11 @@ export function StateMessage({
   action,
 }: StateMessageProps) {
   const colors = useColors();
+  // The neutral container is nearly the colour of the page.
+  const backgroundColor = colors[tone === 'neutral' ? 'divider' : (`${tone}Container` as const)];
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
-      <View style={[styles.icon, { backgroundColor: colors[`${tone}Container`] }]}>
+      <View style={[styles.icon, { backgroundColor }]}>
         <Icon name={icon} size="xl" color={tone} />
       </View>
       <Column gap="xs">

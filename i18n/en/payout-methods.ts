@@ -26,7 +26,7 @@ export const payoutMethods: EnglishStrings<typeof arabic> = {
     ewallet: 'The number registered with the e-wallet.',
   },
   holderName: "Account holder's name",
-  holderNameHint: 'As the bank has it. It must match your ID.',
+  holderNameHint: 'As it appears on the account. It must match your ID.',
   securityNotice: 'We store the number encrypted and check the name before your first withdrawal.',
   submit: 'Send for review',
   added: 'Payout method added. We will tell you when it is approved',

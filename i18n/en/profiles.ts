@@ -55,7 +55,7 @@ export const profiles: EnglishStrings<typeof arabic> = {
     add: 'Add work',
     edit: 'Edit work',
     fields: { title: 'Title', images: 'Images', description: 'Description', link: 'Link' },
-    titlePlaceholder: 'For example: Identity for a coffee roastery',
+    titlePlaceholder: 'For example: Café logo',
     descriptionPlaceholder: 'The brief, your part and the result',
     imagesHint: 'The first image is the cover. Everyone can see these images.',
     imageRequired: 'Add at least one image.',
