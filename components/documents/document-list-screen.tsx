@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { DOCUMENT_ICONS } from '@/components/documents/document-icons';
-import { Column } from '@/components/ui/layout';
+import { TrailingColumn } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { PagedList } from '@/components/ui/paged-list';
@@ -52,7 +52,7 @@ function DocumentRow({ document }: { document: DocumentSummary }) {
       title={document.milestone_title || document.job_title}
       subtitle={`${t(`documents.kinds.${document.kind}`)} · ${day}`}
       trailing={
-        <Column align="flex-end">
+        <TrailingColumn>
           <Money showsCents amount={document.total} currency={document.currency} />
           <Text
             variant="label"
@@ -62,7 +62,7 @@ function DocumentRow({ document }: { document: DocumentSummary }) {
           >
             {document.number}
           </Text>
-        </Column>
+        </TrailingColumn>
       }
       onPress={() => router.push(`/documents/${document.id}`)}
     />

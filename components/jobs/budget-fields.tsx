@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { FieldRow } from '@/components/ui/field-frame';
 import { FormTextField } from '@/components/ui/form-fields';
-import { Row } from '@/components/ui/layout';
 import { i18n } from '@/i18n';
 import { getCurrencySymbol, type Currency } from '@/i18n/money';
 import { createAmountRule } from '@/i18n/validation';
@@ -32,11 +32,11 @@ export function formatBudgetInput(amount: string | null | undefined): string {
 /** The enclosing Form's `budget_min` and `budget_max`. */
 export function BudgetRangeFields({ currency }: { currency: Currency }) {
   const { t } = useTranslation();
-  const fieldProps = { kind: 'amount', suffix: getCurrencySymbol(currency), grows: true } as const;
+  const fieldProps = { kind: 'amount', suffix: getCurrencySymbol(currency) } as const;
   return (
-    <Row gap="md" align="flex-start">
+    <FieldRow>
       <FormTextField name="budget_min" label={t('jobs.fields.budgetMin')} {...fieldProps} />
       <FormTextField name="budget_max" label={t('jobs.fields.budgetMax')} {...fieldProps} />
-    </Row>
+    </FieldRow>
   );
 }

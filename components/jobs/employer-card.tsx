@@ -31,7 +31,7 @@ export function EmployerCard({ employer }: { employer: Schemas['JobEmployer'] })
           <Icon name="chevron-forward" color="outline" />
         </Row>
         <Divider />
-        <Row align="flex-start">
+        <Row wraps align="flex-start">
           <Figure label={t('jobs.detail.postedJobs')} value={String(employer.posted_job_count)} />
           <Figure label={t('jobs.detail.filledJobs')} value={String(employer.filled_job_count)} />
           {employer.hire_rate_percent !== null && (

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import type { Schemas } from '@/api/types';
+import { FieldRow } from '@/components/ui/field-frame';
 import { useFormField } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
-import { Row } from '@/components/ui/layout';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { createRequiredRule } from '@/i18n/validation';
 import { extractDigits, formatCardExpiry, formatCardNumber } from '@/utils/card-format';
@@ -49,9 +49,8 @@ export function CardFields({ showsPrivacyHint }: { showsPrivacyHint: boolean }) 
         autoComplete="cc-number"
         formatText={formatCardNumber}
       />
-      <Row align="flex-start" gap="md">
+      <FieldRow>
         <DigitsField
-          grows
           name="card.expiry"
           label={t('payments.card.expiry')}
           placeholder="MM/YY"
@@ -59,7 +58,6 @@ export function CardFields({ showsPrivacyHint }: { showsPrivacyHint: boolean }) 
           formatText={formatCardExpiry}
         />
         <DigitsField
-          grows
           name="card.security_code"
           label={t('payments.card.securityCode')}
           placeholder="CVV"
@@ -67,7 +65,7 @@ export function CardFields({ showsPrivacyHint }: { showsPrivacyHint: boolean }) 
           secureTextEntry
           formatText={extractDigits}
         />
-      </Row>
+      </FieldRow>
       <FormTextField
         name="card.holder_name"
         label={t('payments.card.holderName')}

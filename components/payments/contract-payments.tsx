@@ -7,7 +7,7 @@ import { describePaymentSource } from '@/components/payments/payment-source';
 import { StatusPill } from '@/components/ui/badges';
 import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
-import { Column } from '@/components/ui/layout';
+import { TrailingColumn } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Money } from '@/components/ui/money';
 import { QueryFallback } from '@/components/ui/query-view';
@@ -88,13 +88,13 @@ function PaymentRow({ payment }: { payment: Payment }) {
       subtitle={`${formatDate(payment.created_at)} · ${describePaymentSource(payment)}`}
       onPress={createReceiptHandler(payment)}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <TrailingColumn gap="xs">
           <Money amount={total} currency={currency} color={isFailed ? 'secondary' : 'text'} />
           <StatusPill
             label={t(`payments.history.statuses.${status}`)}
             tone={STATUS_TONES[status]}
           />
-        </Column>
+        </TrailingColumn>
       }
     />
   );
@@ -110,13 +110,13 @@ function RefundRow({ refund, currency }: { refund: Refund; currency: Payment['cu
       subtitle={formatDate(refund.created_at)}
       onPress={createReceiptHandler(refund)}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <TrailingColumn gap="xs">
           <Money showsPlusSign color="success" amount={refund.total} currency={currency} />
           <StatusPill
             label={t(`payments.history.refundStatuses.${refund.status}`)}
             tone={STATUS_TONES[refund.status]}
           />
-        </Column>
+        </TrailingColumn>
       }
     />
   );

@@ -49,7 +49,7 @@ export function ProfileHeader({ profile, headline, children }: ProfileHeaderProp
           </Row>
         </Column>
         <Divider />
-        <Row align="flex-start">
+        <Row wraps align="flex-start">
           <RatingFigure profile={profile} />
           {children}
         </Row>

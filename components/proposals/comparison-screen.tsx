@@ -15,13 +15,15 @@ import { Footer, Screen, ScrollBody } from '@/components/ui/screen';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { NotFoundState } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getProposalQuery, type Proposal } from '@/repositories/proposal-repository';
 
 export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
   const { t } = useTranslation();
   const queries = useQueries({ queries: proposalIds.map(getProposalQuery) });
   const hireSheet = useHireSheet();
+  const isOnline = useIsOnline();
   const missingQuery = queries.find((query) => query.data === undefined);
   const proposals = queries.flatMap((query) => query.data ?? []);
 
@@ -59,7 +61,8 @@ export function ComparisonScreen({ proposalIds }: { proposalIds: string[] }) {
                     name: proposal.freelancer.name,
                   })}
                   isCompact
-                  requiresNetwork
+                  // The offline banner gives the reason; a column has no room for it.
+                  isDisabled={!isOnline}
                   onPress={() => hireSheet.open(proposal)}
                 />
               ) : (
@@ -80,7 +83,13 @@ function ColumnHeading({ proposal }: { proposal: Proposal }) {
   return (
     <ProfileLink userId={proposal.freelancer.id} userRole="freelancer" style={styles.heading}>
       <Avatar person={proposal.freelancer} />
-      <Text variant="detail" weight="semibold" align="center" numberOfLines={2}>
+      <Text
+        variant="detail"
+        weight="semibold"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {proposal.freelancer.name}
       </Text>
     </ProfileLink>

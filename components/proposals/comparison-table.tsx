@@ -50,7 +50,15 @@ function ComparisonRow({ label, proposals, renderCell, ranking }: ComparisonRowP
 }
 
 function CellText(props: TextProps) {
-  return <Text variant="detail" align="center" style={styles.cellText} {...props} />;
+  return (
+    <Text
+      variant="detail"
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      style={styles.cellText}
+      {...props}
+    />
+  );
 }
 
 export function ComparisonTable({ proposals }: { proposals: Proposal[] }) {
@@ -63,9 +71,7 @@ export function ComparisonTable({ proposals }: { proposals: Proposal[] }) {
         label={t(isHourly ? 'proposals.terms.hourlyRate' : 'proposals.comparison.price')}
         proposals={proposals}
         renderCell={({ price, currency }) => (
-          <CellText weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
-            {formatMoney(price, currency)}
-          </CellText>
+          <CellText weight="semibold">{formatMoney(price, currency)}</CellText>
         )}
         ranking={{
           label: t('proposals.comparison.lowest'),
@@ -126,7 +132,13 @@ export function ComparisonTable({ proposals }: { proposals: Proposal[] }) {
         label={t('proposals.detail.coverLetter')}
         proposals={proposals}
         renderCell={(proposal) => (
-          <UserText variant="caption" color="secondary" numberOfLines={8} style={styles.cellText}>
+          <UserText
+            variant="caption"
+            color="secondary"
+            numberOfLines={8}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+            style={styles.cellText}
+          >
             {proposal.cover_letter}
           </UserText>
         )}

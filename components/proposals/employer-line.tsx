@@ -1,4 +1,4 @@
-import { Column, Row } from '@/components/ui/layout';
+import { Row, TrailingRow } from '@/components/ui/layout';
 import { Avatar, PersonName } from '@/components/ui/person';
 import { Text } from '@/components/ui/text';
 import { formatTimeAgo } from '@/i18n/dates';
@@ -6,14 +6,17 @@ import type { ProposalJob } from '@/repositories/proposal-repository';
 
 export function EmployerLine({ job, time }: { job: ProposalJob; time: string }) {
   return (
-    <Row>
-      <Avatar person={job.employer} size="xs" />
-      <Column grows>
+    <TrailingRow
+      trailing={
+        <Text variant="caption" color="secondary">
+          {formatTimeAgo(time)}
+        </Text>
+      }
+    >
+      <Row>
+        <Avatar person={job.employer} size="xs" />
         <PersonName person={job.employer} variant="caption" weight="regular" color="secondary" />
-      </Column>
-      <Text variant="caption" color="secondary">
-        {formatTimeAgo(time)}
-      </Text>
-    </Row>
+      </Row>
+    </TrailingRow>
   );
 }

@@ -4,10 +4,13 @@ import { ProfileLink } from '@/components/profiles/profile-link';
 import { Column, Row } from '@/components/ui/layout';
 import { Avatar, PersonName, Rating } from '@/components/ui/person';
 import { Text, UserText } from '@/components/ui/text';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
+import { SPACING } from '@/constants/theme';
 import { getCountryName } from '@/i18n/countries';
 import type { Proposal } from '@/repositories/proposal-repository';
 
 export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freelancer'] }) {
+  const hasLargeText = useHasLargeText();
   return (
     <ProfileLink userId={freelancer.id} userRole="freelancer">
       <Row gap="md">
@@ -17,7 +20,7 @@ export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freela
             <PersonName person={freelancer} />
             <Rating average={freelancer.rating_avg} count={freelancer.rating_count} />
           </Row>
-          <Row justify="space-between">
+          <Row justify="space-between" wraps={hasLargeText} style={styles.details}>
             {freelancer.headline !== '' && (
               <UserText variant="caption" color="secondary" align="start" numberOfLines={1}>
                 {freelancer.headline}
@@ -33,4 +36,7 @@ export function FreelancerHeading({ freelancer }: { freelancer: Proposal['freela
   );
 }
 
-const styles = StyleSheet.create({ country: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  details: { columnGap: SPACING.sm, rowGap: SPACING.none },
+  country: { flexShrink: 0 },
+});

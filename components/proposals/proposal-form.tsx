@@ -10,11 +10,14 @@ import {
   MAX_COVER_LETTER_LENGTH,
   PROPOSAL_SCHEMAS,
 } from '@/components/proposals/proposal-values';
+import { Card } from '@/components/ui/card';
+import { FieldRow } from '@/components/ui/field-frame';
 import { DiscardGuard, Form, SubmitButton } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Footer, ScrollBody } from '@/components/ui/screen';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { getCurrencySymbol, type Currency } from '@/i18n/money';
 import type { Proposal, ProposalJob, ProposalTerms } from '@/repositories/proposal-repository';
 
@@ -28,6 +31,9 @@ type ProposalFormProps = {
 
 export function ProposalForm({ job, proposal, defaultHourlyRate, onSubmit }: ProposalFormProps) {
   const { t } = useTranslation();
+  // At large text the earnings would make the footer cover half of the form.
+  const hasLargeText = useHasLargeText();
+  const earnings = <EarningsPreview job={job} proposalId={proposal?.id} />;
   return (
     <Form
       initialValues={createProposalValues(proposal, defaultHourlyRate)}
@@ -48,9 +54,10 @@ export function ProposalForm({ job, proposal, defaultHourlyRate, onSubmit }: Pro
           placeholder={t('proposals.form.coverLetterPlaceholder')}
           characterLimit={MAX_COVER_LETTER_LENGTH}
         />
+        {hasLargeText && <Card>{earnings}</Card>}
       </ScrollBody>
       <Footer>
-        <EarningsPreview job={job} proposalId={proposal?.id} />
+        {!hasLargeText && earnings}
         <SubmitButton label={t(proposal ? 'proposals.form.save' : 'proposals.form.submit')} />
       </Footer>
       <DiscardGuard />
@@ -62,22 +69,20 @@ function HourlyFields({ currency }: { currency: Currency }) {
   const { t } = useTranslation();
   return (
     <Column gap="md">
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormTextField
           name="hourly_rate"
           kind="amount"
           label={t('proposals.terms.hourlyRate')}
           suffix={getCurrencySymbol(currency)}
-          grows
         />
         <FormTextField
           name="weekly_limit_hours"
           kind="integer"
           label={t('proposals.terms.weeklyLimit')}
           suffix={t('proposals.terms.hoursUnit')}
-          grows
         />
-      </Row>
+      </FieldRow>
       <Notice tone="success" message={t('proposals.form.hourlyHint')} />
     </Column>
   );

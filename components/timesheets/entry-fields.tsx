@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/ui/field-frame';
 import { FormTextField } from '@/components/ui/form-fields';
-import { Row } from '@/components/ui/layout';
 import { i18n } from '@/i18n';
 import { createIntegerRule } from '@/i18n/validation';
 import { parseInteger } from '@/utils/typed-input';
@@ -29,22 +29,20 @@ export function EntryFields({ isNoteOptional }: { isNoteOptional?: boolean }) {
 
   return (
     <>
-      <Row align="flex-start" gap="md">
+      <FieldRow>
         <FormTextField
-          grows
           name="hours"
           kind="integer"
           label={t('timesheets.form.hours')}
           placeholder="0"
         />
         <FormTextField
-          grows
           name="extraMinutes"
           kind="integer"
           label={t('timesheets.form.minutes')}
           placeholder="0"
         />
-      </Row>
+      </FieldRow>
       <FormTextField
         name="note"
         label={t('timesheets.form.note')}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -15,28 +16,18 @@ export type FieldProps = {
   hint?: string;
   error?: string;
   isOptional?: boolean;
-  /** Shares a Row equally with its siblings. */
-  grows?: boolean;
 };
 
 type FieldFrameProps = PropsWithChildren<FieldProps & { counter?: string }>;
 
 /** A control's label, with its error or hint under it. */
-export function FieldFrame({
-  label,
-  hint,
-  error,
-  isOptional,
-  grows,
-  counter,
-  children,
-}: FieldFrameProps) {
+export function FieldFrame({ label, hint, error, isOptional, counter, children }: FieldFrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const message = error ?? hint;
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <Column gap="xs" grows={grows}>
+    <Column gap="xs">
       <Row justify="space-between">
         <Text variant="detail" weight="semibold" color="secondary">
           {isOptional ? `${label} (${t('common.form.optional')})` : label}
@@ -57,6 +48,18 @@ export function FieldFrame({
           {message}
         </Text>
       ) : null}
+    </Column>
+  );
+}
+
+/** Fields of equal width side by side. They stack at large text, where their labels would wrap. */
+export function FieldRow({ children }: PropsWithChildren) {
+  const isStacked = useHasLargeText();
+  return (
+    <Column gap="md" style={{ flexDirection: isStacked ? 'column' : 'row' }}>
+      {Children.map(children, (field) => (
+        <Column grows={!isStacked}>{field}</Column>
+      ))}
     </Column>
   );
 }

@@ -7,6 +7,7 @@ import {
   type ViewProps,
 } from 'react-native';
 
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { SIZES, SPACING, type Spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 
@@ -56,6 +57,11 @@ export function TrailingRow({ trailing, children, ...props }: TrailingRowProps) 
       {trailing}
     </Row>
   );
+}
+
+/** Several lines of `trailing` content. At large text they are below the title and align with it. */
+export function TrailingColumn(props: Omit<StackProps, 'align'>) {
+  return <Column {...props} align={useHasLargeText() ? 'flex-start' : 'flex-end'} />;
 }
 
 export function Divider() {

@@ -33,7 +33,6 @@ export const TagsField = memo(function TagsField({
   value,
   onChange,
   suggestions = [],
-  grows,
   ...field
 }: TagsFieldProps) {
   const { t } = useTranslation();
@@ -54,7 +53,7 @@ export const TagsField = memo(function TagsField({
   }
 
   return (
-    <Column gap="sm" grows={grows}>
+    <Column gap="sm">
       <TextField
         {...field}
         value={text}

@@ -38,7 +38,6 @@ export const TextField = memo(function TextField({
   hint,
   error,
   isOptional,
-  grows,
   kind = 'text',
   suffix,
   characterLimit,
@@ -60,7 +59,7 @@ export const TextField = memo(function TextField({
   const counter = characterLimit && length > 0 ? `${length} / ${characterLimit}` : undefined;
 
   return (
-    <FieldFrame {...{ label, hint, error, isOptional, grows, counter }}>
+    <FieldFrame {...{ label, hint, error, isOptional, counter }}>
       <View style={boxStyle}>
         <Input
           ref={inputRef}

@@ -15,7 +15,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { showSuccessToast } from '@/components/ui/toast';
 import { describeDestination } from '@/components/wallet/destination';
-import type { Tone } from '@/constants/theme';
+import { SPACING, type Tone } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import {
   getPayoutMethodsQuery,
@@ -84,7 +84,7 @@ function PayoutMethodCard({ method }: { method: PayoutMethod }) {
         }
       />
       <Column>
-        <Row justify="space-between">
+        <Row justify="space-between" style={{ paddingVertical: SPACING.xs }}>
           <Text variant="detail" color="secondary">
             {method.holder_name}
           </Text>

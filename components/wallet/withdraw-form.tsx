@@ -8,8 +8,10 @@ import { RowGroup, Section } from '@/components/ui/card';
 import { Choice } from '@/components/ui/choices';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormTextField } from '@/components/ui/form-fields';
+import { Column } from '@/components/ui/layout';
 import { Footer, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { describeDestination } from '@/components/wallet/destination';
 import {
   WithdrawalConfirmation,
@@ -92,30 +94,38 @@ export function WithdrawForm({ options, header }: WithdrawFormProps) {
 function AmountField({ options }: { options: WithdrawalOptions }) {
   const { t } = useTranslation();
   const { onChange } = useFormField<string>('amount');
+  // At large text the button would leave the input too narrow for the amount.
+  const hasLargeText = useHasLargeText();
+  const withdrawAllButton = (
+    <Button
+      variant={hasLargeText ? 'secondary' : 'plain'}
+      isCompact
+      label={t('withdrawals.withdrawAll')}
+      onPress={() => onChange(options.available_amount)}
+    />
+  );
   const suffix = (
     <>
       <Text variant="detail" color="secondary">
         {getCurrencySymbol(options.currency)}
       </Text>
-      <Button
-        variant="plain"
-        isCompact
-        label={t('withdrawals.withdrawAll')}
-        onPress={() => onChange(options.available_amount)}
-      />
+      {!hasLargeText && withdrawAllButton}
     </>
   );
   return (
-    <FormTextField
-      name="amount"
-      kind="amount"
-      label={t('withdrawals.amount')}
-      suffix={suffix}
-      hint={t('withdrawals.limits', {
-        minimum: formatMoney(options.minimum_amount, options.currency),
-        remaining: options.remaining_count,
-      })}
-    />
+    <Column gap="sm">
+      <FormTextField
+        name="amount"
+        kind="amount"
+        label={t('withdrawals.amount')}
+        suffix={suffix}
+        hint={t('withdrawals.limits', {
+          minimum: formatMoney(options.minimum_amount, options.currency),
+          remaining: options.remaining_count,
+        })}
+      />
+      {hasLargeText && withdrawAllButton}
+    </Column>
   );
 }
 
