@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { ProposeScreen } from '@/components/proposals/propose-screen';
 import { apiServer, createErrorResponse, http } from '@/dev/testing/api-server';
@@ -45,6 +46,23 @@ it("shows the server's net amount for the typed terms", async () => {
 
   await waitFor(() => expect(screen.getByTestId('net-amount')).toHaveTextContent(/900/));
 });
+
+it.each([
+  { fontScale: 1, expectedCount: 1 },
+  { fontScale: 2, expectedCount: 0 },
+])(
+  'shows $expectedCount net amount in the footer at font scale $fontScale',
+  async ({ fontScale, expectedCount }) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+    renderProposeScreen();
+
+    await screen.findByTestId('net-amount');
+
+    expect(within(screen.getByTestId('footer')).queryAllByTestId('net-amount')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 it.each([
   ['SAR', '140'],

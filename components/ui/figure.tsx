@@ -26,5 +26,10 @@ export function Figure({ label, value }: { label: string; value: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  inline: { width: '100%', flexDirection: 'row', gap: SPACING.sm },
+  inline: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });
