@@ -7,7 +7,6 @@ import { CURRENCIES, formatBudgetInput } from '@/components/jobs/budget-fields';
 import { AvatarEditor } from '@/components/profiles/avatar-editor';
 import { useSkillSuggestions } from '@/components/profiles/use-skill-suggestions';
 import { Card, RowGroup } from '@/components/ui/card';
-import { FieldRow } from '@/components/ui/field-frame';
 import { DiscardGuard, Form, SubmitButton, useFormField } from '@/components/ui/form';
 import { FormSelectField, FormTagsField, FormTextField } from '@/components/ui/form-fields';
 import { FormSkeleton } from '@/components/ui/form-skeleton';
@@ -141,13 +140,13 @@ function SkillsField() {
 function RateFields() {
   const { t } = useTranslation();
   return (
-    <FieldRow>
+    <>
       <FormTextField name="hourly_rate" kind="amount" label={t('profiles.hourlyRate')} isOptional />
       <FormSelectField
         name="currency"
         label={t('jobs.fields.currency')}
         options={CURRENCIES.map((value) => ({ value, label: t(`common.currencyNames.${value}`) }))}
       />
-    </FieldRow>
+    </>
   );
 }
