@@ -19,7 +19,7 @@ export const tickets: EnglishStrings<typeof arabic> = {
   introTitle: 'Write to support',
   intro: 'The reply arrives in your support tickets, and we notify you.',
   subject: 'Subject',
-  subjectPlaceholder: 'For example: My withdrawal has not arrived',
+  subjectPlaceholder: 'For example: Delayed withdrawal',
   details: 'Details',
   detailsPlaceholder: 'What happened, when, and in which contract or payment?',
   files: 'Attachments',
