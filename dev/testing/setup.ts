@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { setAdapters } from '@/adapters/registry';
 import { queryClient } from '@/api/query-client';
@@ -23,6 +24,8 @@ beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
 beforeEach(async () => {
   setAdapters(createTestAdapters());
   onlineManager.setOnline(true);
+  // React Native's mock reports a font scale of 2.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   await AsyncStorage.clear();
   await i18n.changeLanguage('ar');
 });
