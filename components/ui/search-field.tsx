@@ -6,6 +6,7 @@ import { IconAction } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Input } from '@/components/ui/input';
 import { Row } from '@/components/ui/layout';
+import { useHasLargeText } from '@/components/ui/use-has-large-text';
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useDebounce } from '@/hooks/use-debounce';
@@ -18,6 +19,7 @@ type SearchFieldProps = { placeholder: string; value: string; onSearch: (text: s
 export function SearchField({ placeholder, value, onSearch }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState(value);
   const debouncedText = useDebounce(text);
 
@@ -36,7 +38,8 @@ export function SearchField({ placeholder, value, onSearch }: SearchFieldProps) 
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        // At large text `placeholder` is wider than the input, which clips it inside a word.
+        placeholder={hasLargeText ? t('common.actions.search') : placeholder}
         value={text}
         onChangeText={setText}
         maxLength={MAX_SEARCH_LENGTH}

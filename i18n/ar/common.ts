@@ -14,6 +14,7 @@ export const common = {
     remove: 'إزالة {{name}}',
     retry: 'إعادة المحاولة',
     save: 'حفظ',
+    search: 'بحث',
     showMore: 'عرض المزيد',
     showPassword: 'إظهار كلمة المرور',
     hidePassword: 'إخفاء كلمة المرور',

@@ -78,7 +78,7 @@ export const profiles = {
     title: 'تصفية المستقلين',
     verified: 'الموثّقون فقط',
     skill: 'المهارة',
-    skillPlaceholder: 'اكتب مهارة أو اختر من المقترحات',
+    skillPlaceholder: 'اكتب مهارة أو اخترها',
     country: 'الدولة',
     anyCountry: 'كل الدول',
     rating: 'التقييم',

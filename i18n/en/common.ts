@@ -17,6 +17,7 @@ export const common: EnglishStrings<typeof arabic> = {
     remove: 'Remove {{name}}',
     retry: 'Try again',
     save: 'Save',
+    search: 'Search',
     showMore: 'Show more',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
