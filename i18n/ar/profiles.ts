@@ -53,7 +53,7 @@ export const profiles = {
     add: 'إضافة عمل',
     edit: 'تعديل العمل',
     fields: { title: 'عنوان العمل', images: 'الصور', description: 'الوصف', link: 'رابط العمل' },
-    titlePlaceholder: 'مثال: هوية بصرية لمحمصة قهوة',
+    titlePlaceholder: 'مثال: هوية بصرية لمقهى',
     descriptionPlaceholder: 'ما المطلوب؟ وما دورك؟ وما النتيجة؟',
     imagesHint: 'الصورة الأولى هي الغلاف. تظهر الصور للجميع.',
     imageRequired: 'أضف صورة واحدة على الأقل.',

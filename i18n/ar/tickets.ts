@@ -16,7 +16,7 @@ export const tickets = {
   introTitle: 'اكتب إلى فريق الدعم',
   intro: 'يصلك الرد في تذاكر الدعم، وننبّهك فور وصوله.',
   subject: 'الموضوع',
-  subjectPlaceholder: 'مثال: لم يصل مبلغ السحب إلى حسابي',
+  subjectPlaceholder: 'مثال: لم يصل مبلغ السحب',
   details: 'التفاصيل',
   detailsPlaceholder: 'ماذا حدث؟ ومتى؟ وفي أي عقد أو عملية؟',
   files: 'المرفقات',
