@@ -96,7 +96,7 @@ test('an agent approves a bank account that its owner added', async ({ openApp, 
   const { id } = await findCase(agent, 'payout_method', freelancer);
   const agentPage = await openApp(agent, `/agent/cases/${id}`);
   await getButton(agentPage, t('agent.claim')).click();
-  await expect(getText(agentPage, 'SA0380000000608010167519')).toBeVisible();
+  await expect(getText(agentPage, 'SA03 8000 0000 6080 1016 7519')).toBeVisible();
   await agentPage.getByRole('radio', { name: t('agent.outcomes.approved') }).click();
   await getButton(agentPage, t('agent.submitDecision')).click();
   await getButton(agentPage, t('agent.confirmTitle')).click();

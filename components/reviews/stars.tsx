@@ -11,14 +11,19 @@ import { SIZES } from '@/constants/theme';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
-/** Fills from the start of the line. An average rounds to the nearest whole star. */
+/** Fills from the start of the line. An average rounds to the nearest half star. */
 export function Stars({ value }: { value: number }) {
   const { t } = useTranslation();
+  const roundedValue = Math.round(value * 2) / 2;
   return (
     <Row accessible role="img" aria-label={t('reviews.starsLabel', { stars: value })} gap="none">
-      {STAR_VALUES.map((stars) => (
-        <Star key={stars} size="sm" isFilled={stars <= Math.round(value)} />
-      ))}
+      {STAR_VALUES.map((stars) =>
+        stars === roundedValue + 0.5 ? (
+          <Icon key={stars} name="star-half" size="sm" color="star" />
+        ) : (
+          <Star key={stars} size="sm" isFilled={stars <= roundedValue} />
+        ),
+      )}
     </Row>
   );
 }

@@ -7,7 +7,8 @@ import { useColors } from '@/hooks/use-theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const DIRECTIONAL_ICON_NAME = /^((chevron|arrow|caret)-(forward|back|undo|redo)|send|log-(in|out))/;
+const DIRECTIONAL_ICON_NAME =
+  /^((chevron|arrow|caret)-(forward|back|undo|redo)|send|log-(in|out)|star-half)/;
 
 type IconProps = { name: IconName; size?: keyof typeof ICON_SIZES; color?: ColorName };
 

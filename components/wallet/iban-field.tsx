@@ -3,7 +3,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { compactTypedText } from '@/utils/typed-input';
 
 /** Groups by four, as banks print it, and drops the label that is often pasted with it. */
-function formatIban(text: string): string {
+export function formatIban(text: string): string {
   return compactTypedText(text)
     .replace(/^IBAN:?/i, '')
     .replace(/.{4}(?=.)/g, '$& ');

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-view';
 import { describeDestination } from '@/components/wallet/destination';
+import { formatIban } from '@/components/wallet/iban-field';
 import {
   decidePayoutMethod,
   getPayoutMethodCaseQuery,
@@ -19,12 +20,13 @@ export function PayoutMethodReview({ agentCase }: { agentCase: AgentCase }) {
   const query = useQuery(getPayoutMethodCaseQuery(agentCase.id));
   const method = query.data;
   if (!method) return <QueryFallback query={query} />;
+  const number = method.kind === 'iban' ? formatIban(method.number) : method.number;
 
   return (
     <>
       <Section title={t('payoutMethods.review.title')}>
         <RowGroup>
-          <ListRow {...describeDestination(method)} subtitle={isolateLeftToRight(method.number)} />
+          <ListRow {...describeDestination(method)} subtitle={isolateLeftToRight(number)} />
           <ListRow
             icon="person-outline"
             title={method.holder_name}
