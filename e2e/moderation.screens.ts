@@ -94,7 +94,7 @@ test('suspension and appeal', async ({ openApp, capture, t }) => {
   await capture(appealPage, 'moderation-appeal');
 
   await page.goto(decisionUrl);
-  await getButton(page, t('moderation.sanctions.appeal')).waitFor();
+  await getButton(page, t('moderation.sanctions.viewAppeal')).waitFor();
   await captureDataStates(page, capture, 'moderation-decision', { showsOneObject: true });
 });
 

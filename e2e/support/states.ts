@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 import { API_URL } from '@/e2e/support/environment';
 
@@ -44,6 +44,7 @@ export async function captureDataStates(
 
   await reloadWithReplies(page, answerWithError(500, 'error'));
   await page.waitForTimeout(RETRY_DELAY_MS);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture(page, `${name}-error`);
 
   if (options.showsOneObject) {
